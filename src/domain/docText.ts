@@ -1,0 +1,35 @@
+/** The document as the text that storage holds. */
+import type { Doc } from '../types/document';
+import { refuse, type Result } from '../types/result';
+import { checkDoc } from './integrity';
+
+/** Android saves a larger value without complaint, and may then fail to read it. */
+const MAX_STORED_BYTES = 900_000;
+
+const texts = new WeakMap<Doc, string>();
+
+export function storedText(doc: Doc): string {
+  const text = texts.get(doc) ?? JSON.stringify(doc);
+  texts.set(doc, text);
+  return text;
+}
+
+export function parseDoc(text: string): Result<Doc> {
+  if (text.trim() === '') return refuse('It is empty.');
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    return refuse("It isn't JSON, or it was cut short.");
+  }
+  return checkDoc(json);
+}
+
+/** The gate before every write: the document is valid, and small enough to be read back. */
+export function checkStorable(input: Doc): Result<Doc> {
+  const checked = checkDoc(input);
+  return checked.ok &&
+    new TextEncoder().encode(storedText(checked.value)).length >= MAX_STORED_BYTES
+    ? refuse('That is more data than the app can store: the limit is 900 KB.')
+    : checked;
+}

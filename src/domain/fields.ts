@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+import { ok, refuse, type FieldErrors, type Result } from '../types/result';
+
+/** Runs an editor's input through the document's own schema, keeping each field's first error. */
+export function checkFields<Item>(
+  schema: v.GenericSchema<unknown, Item>,
+  input: unknown,
+): Result<Item, FieldErrors> {
+  const result = v.safeParse(schema, input);
+  if (result.success) return ok(result.output);
+  const errors: FieldErrors = {};
+  for (const issue of result.issues) errors[v.getDotPath(issue) ?? 'value'] ??= issue.message;
+  return refuse(errors);
+}
+
+export const errorsOf = (result: Result<unknown, FieldErrors>): FieldErrors =>
+  result.ok ? {} : result.problem;
+
+export const textOrNull = (typed: string): string | null => typed.trim() || null;

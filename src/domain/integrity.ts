@@ -1,0 +1,137 @@
+/** Checks a whole document: every record against the schema, then the rules between records. */
+import * as v from 'valibot';
+import {
+  courseSchema,
+  meetingSchema,
+  SCHEMA_VERSION,
+  semesterSchema,
+  settingsSchema,
+  type Doc,
+} from '../types/document';
+import { ok, refuse, type Result } from '../types/result';
+import { findStep } from './scales';
+
+class Fault extends Error {}
+
+type Fields = Record<string, unknown>;
+
+const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+function quote(value: unknown): string {
+  if (typeof value !== 'string')
+    return isFields(value) || Array.isArray(value) ? 'a group' : String(value);
+  return `"${value.length > 30 ? `${[...value.slice(0, 60)].slice(0, 30).join('')}…` : value}"`;
+}
+
+function nameOf(kind: string, index: number, record: unknown): string {
+  const name = isFields(record) ? (record.code ?? record.name ?? record.id) : undefined;
+  return `${kind} ${index + 1}${typeof name === 'string' ? ` (${quote(name)})` : ''}`;
+}
+
+/**
+ * Records and lists that the schema has produced. They are immutable, so an edit pays only for
+ * what it changed, and what it didn't change keeps its identity for the screens.
+ */
+const vetted = new WeakSet<object>();
+
+function vet<Item extends object>(
+  schema: v.GenericSchema<unknown, Item>,
+  input: unknown,
+  name: () => string,
+): Item {
+  if (!isFields(input)) throw new Fault(`${name()}: the record is missing or has no fields.`);
+  if (vetted.has(input)) return input as Item;
+  const result = v.safeParse(schema, input, { abortEarly: true });
+  if (result.success) {
+    vetted.add(result.output);
+    return result.output;
+  }
+  const [{ path, message }] = result.issues;
+  if (!path) throw new Fault(`${name()}: ${message}`);
+  const { key, value } = path[0];
+  throw new Fault(
+    value === undefined
+      ? `${name()}: "${String(key)}" is missing.`
+      : `${name()}: ${message} Found ${quote(value)}.`,
+  );
+}
+
+function vetList<Item extends { id: string }>(
+  schema: v.GenericSchema<unknown, Item>,
+  input: unknown,
+  kind: string,
+): readonly Item[] {
+  if (!Array.isArray(input)) throw new Fault(`The list of ${kind.toLowerCase()}s is missing.`);
+  if (vetted.has(input)) return input;
+  const items = input.map((item, index) => vet(schema, item, () => nameOf(kind, index, item)));
+  const seen = new Set<string>();
+  forbid(
+    items,
+    kind,
+    ({ id }) => seen.size === seen.add(id).size && `The ID ${quote(id)} is used twice.`,
+  );
+  vetted.add(items);
+  return items;
+}
+
+function forbid<Item>(
+  items: readonly Item[],
+  kind: string,
+  fault: (item: Item) => string | false,
+): void {
+  items.forEach((item, index) => {
+    const message = fault(item);
+    if (message) throw new Fault(`${nameOf(kind, index, item)}: ${message}`);
+  });
+}
+
+function checkLinks({ settings: { scale }, semesters, courses, meetings }: Doc): void {
+  const firstCurrent = semesters.find(({ isCurrent }) => isCurrent);
+  forbid(
+    semesters,
+    'Semester',
+    (semester) =>
+      semester.isCurrent && semester !== firstCurrent && 'Only one semester can be current.',
+  );
+  const semesterIds = new Set(semesters.map(({ id }) => id));
+  forbid(courses, 'Course', ({ semesterId, grade }) => {
+    if (!semesterIds.has(semesterId)) return `Its semester, ${quote(semesterId)}, is missing.`;
+    return (
+      grade !== null &&
+      !findStep(scale, grade) &&
+      `The ${scale} scale has no grade ${quote(grade)}.`
+    );
+  });
+  const courseIds = new Set(courses.map(({ id }) => id));
+  forbid(
+    meetings,
+    'Meeting',
+    ({ courseId }) => !courseIds.has(courseId) && `Its course, ${quote(courseId)}, is missing.`,
+  );
+}
+
+/** The clean form of a document, or its first fault with the record that has it. */
+export function checkDoc(input: unknown): Result<Doc> {
+  if (!isFields(input) || input.schemaVersion === undefined) {
+    return refuse('It has no format version, so this app did not write it.');
+  }
+  if (input.schemaVersion !== SCHEMA_VERSION) {
+    const found = quote(input.schemaVersion);
+    return refuse(`Its format version is ${found}, and this app reads version ${SCHEMA_VERSION}.`);
+  }
+  try {
+    const doc: Doc = {
+      schemaVersion: SCHEMA_VERSION,
+      settings: vet(settingsSchema, input.settings, () => 'Settings'),
+      semesters: vetList(semesterSchema, input.semesters, 'Semester'),
+      courses: vetList(courseSchema, input.courses, 'Course'),
+      meetings: vetList(meetingSchema, input.meetings, 'Meeting'),
+    };
+    checkLinks(doc);
+    return ok(doc);
+  } catch (error) {
+    if (error instanceof Fault) return refuse(error.message);
+    throw error;
+  }
+}
