@@ -1,0 +1,210 @@
+import * as fc from 'fast-check';
+import { degrees, doc } from '../../test/support/builders';
+import { failAll, heal, phone, resetPhone, store, stored } from '../../test/support/phone';
+import { changeSettings } from '../domain/edits';
+import { EMPTY_DOC } from '../types/document';
+import { createDocStore } from './docStore';
+
+const OLD = degrees(1);
+const NEW = doc();
+const pass = (ms = 60_000) => jest.advanceTimersByTimeAsync(ms);
+
+async function opened(content) {
+  if (content) store(content);
+  const adopted = jest.fn();
+  const record = createDocStore(adopted);
+  void record.open();
+  await pass(5001);
+  const edit = (requiredCredits) =>
+    record.commit((d) => changeSettings(d, { requiredCredits, onboarded: true }));
+  return { ...record, adopted, edit, state: record.store.getState };
+}
+
+async function outcome(promise) {
+  const result = promise.then(
+    () => 'done',
+    () => 'failed',
+  );
+  await pass();
+  return result;
+}
+
+const credits = () => stored().settings.requiredCredits;
+const failOnce = (how) => {
+  const next = phone.storageCalls.length;
+  phone.fault = ({ index }) => (index === next ? how : undefined);
+};
+
+test('an edit that the reader would refuse is not made', async () => {
+  const { commit, state } = await opened(OLD);
+  expect(commit((d) => ({ ...d, semesters: [] })).problem).toMatch('is missing');
+  expect(commit(() => degrees(60)).problem).toMatch('900 KB');
+  await pass();
+  expect([state().doc, stored()]).toEqual([OLD, OLD]);
+});
+
+test.each(['reject', 'hang'])(
+  'writes that %s keep the state, and the next change retries',
+  async (how) => {
+    const { edit, state } = await opened(OLD);
+    failAll('write', how);
+    edit(1);
+    await pass(5001);
+    expect([state().saveFailed, state().doc.settings.requiredCredits, state().saved]).toEqual([
+      true,
+      1,
+      OLD,
+    ]);
+    heal();
+    edit(2);
+    await pass();
+    expect([state().saveFailed, credits()]).toEqual([false, 2]);
+  },
+);
+
+test('mounting the app again keeps unsaved changes', async () => {
+  const { edit, open, state } = await opened(OLD);
+  failAll('write');
+  edit(1);
+  await outcome(open());
+  expect(state().doc.settings.requiredCredits).toBe(1);
+});
+
+test.each([
+  ['a newer edit', (r) => r.edit(2), changeSettings(OLD, { requiredCredits: 2 })],
+  ['an import', (r) => r.replace(NEW), NEW],
+  ['an erase', (r) => r.erase(), null],
+])('a slow or late write never outlasts %s', async (_what, act, expected) => {
+  for (const delay of [3000, 9000]) {
+    const record = await opened(OLD);
+    failOnce(delay);
+    record.edit(1);
+    await pass(10);
+    void act(record);
+    await pass();
+    expect([stored(), record.state().saveFailed]).toEqual([expected, false]);
+  }
+});
+
+test.each(['reject', 'hang', 7000])(
+  'after a read that fails (%s), nothing is written until a read works',
+  async (how) => {
+    failAll('read', how);
+    const { edit, state, adopted } = await opened(OLD);
+    expect(state()).toMatchObject({ opened: true, doc: EMPTY_DOC, saved: null, unread: true });
+    edit(1);
+    await pass();
+    expect([state().saveFailed, stored()]).toEqual([true, OLD]);
+    heal();
+    edit(2);
+    await pass();
+    expect([state().doc, stored(), state().unread]).toEqual([OLD, OLD, false]);
+    expect(adopted.mock.calls).toMatchObject([[{ settings: { requiredCredits: 2 } }]]);
+  },
+);
+
+test('a late first write after a failed read is not mistaken for recovered data', async () => {
+  failAll('read');
+  const { edit, state, adopted } = await opened();
+  failAll('write', 9000);
+  edit(1);
+  await pass(5001);
+  heal();
+  edit(2);
+  await pass();
+  expect([credits(), state().doc.settings.requiredCredits, adopted.mock.calls]).toEqual([2, 2, []]);
+});
+
+test('unreadable text goes to the first free key before the first write, and only then', async () => {
+  phone.disk.set('gpa.v1.unreadable', 'older').set('gpa.v1.unreadable.3', 'other');
+  const { edit, retry } = await opened('broken');
+  await outcome(retry());
+  expect(phone.disk.get('gpa.v1')).toBe('broken');
+  edit(1);
+  await pass();
+  expect([
+    phone.disk.get('gpa.v1.unreadable'),
+    phone.disk.get('gpa.v1.unreadable.2'),
+    credits(),
+  ]).toEqual(['older', 'broken', 1]);
+  expect((await opened()).state().asideKeys).toHaveLength(3);
+});
+
+test('if the copy fails, the unreadable text is not written over', async () => {
+  const { edit, state } = await opened('broken');
+  phone.fault = ({ key }) => (key === 'gpa.v1.unreadable' ? 'reject' : undefined);
+  edit(1);
+  await pass();
+  expect([phone.disk.get('gpa.v1'), state().saveFailed]).toEqual(['broken', true]);
+});
+
+test('an import sets unreadable text aside', async () => {
+  const { replace } = await opened('broken');
+  await outcome(replace(NEW));
+  expect([phone.disk.get('gpa.v1.unreadable'), stored()]).toEqual(['broken', NEW]);
+});
+
+describe.each(['reject', 'hang'])('when reads always %s', (how) => {
+  test.each([
+    ['discard', (r) => r.discardUnreadable(), []],
+    ['erase', (r) => r.erase(), []],
+    ['import', (r) => r.replace(NEW), ['gpa.v1.unreadable.2', 'gpa.v1']],
+  ])('%s still works', async (_what, act, keys) => {
+    phone.disk.set('gpa.v1.unreadable.2', 'older');
+    failAll('read', how);
+    const record = await opened('broken');
+    expect(await outcome(act(record))).toBe('done');
+    expect([[...phone.disk.keys()], record.state().unread]).toEqual([keys, false]);
+  });
+});
+
+describe.each(['reject', 'hang', 9000])('a failure (%s) at any step', (how) => {
+  test.each([
+    ['import', (r) => r.replace(NEW, 'gpa.v1.unreadable'), NEW],
+    ['erase', (r) => r.erase(), null],
+  ])(
+    'of an %s leaves the old data or the new, and the screen agrees',
+    async (_what, act, wanted) => {
+      const results = [];
+      for (let step = 0, reached = true; reached; step++) {
+        resetPhone();
+        phone.disk.set('gpa.v1.unreadable', 'older').set('gpa.widget', '{}');
+        const record = await opened(OLD);
+        const failing = phone.storageCalls.length + step;
+        phone.fault = ({ index }) => (index === failing ? how : undefined);
+        await outcome(act(record));
+        expect(record.state().doc).toEqual(stored() ?? EMPTY_DOC);
+        results.push(stored());
+        reached = phone.storageCalls.length > failing;
+      }
+      expect(results.length).toBeGreaterThan(2);
+      expect(results).toEqual([OLD, ...results.slice(1).map(() => wanted)]);
+    },
+  );
+});
+
+test('whatever storage does, it ends up holding the latest state, or the failure is shown', async () => {
+  const faults = fc.array(fc.constantFrom(undefined, 'reject', 'hang', 100, 4000, 6000, 20_000), {
+    maxLength: 12,
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      faults,
+      fc.array(fc.nat(8000), { minLength: 1, maxLength: 8 }),
+      async (script, pauses) => {
+        resetPhone();
+        const { edit, state } = await opened(NEW);
+        const first = phone.storageCalls.length;
+        phone.fault = ({ index }) => script[index - first];
+        for (const [index, pause] of pauses.entries()) {
+          edit(index + 1);
+          await pass(pause);
+        }
+        await pass(600_000);
+        expect(state().doc.settings.requiredCredits).toBe(pauses.length);
+        expect(state().saveFailed || credits() === pauses.length).toBe(true);
+      },
+    ),
+    { numRuns: 100 },
+  );
+});

@@ -1,0 +1,45 @@
+/** The app's one document store, and what the screens use of it. */
+import { useStore } from 'zustand';
+import type { Edit } from '../domain/edits';
+import { contentsText } from '../domain/history';
+import type { Doc } from '../types/document';
+import { ask, tell } from './dialog';
+import { createDocStore, type DocState } from './docStore';
+import { exportDoc } from './transfer';
+
+async function announceAdoption(displaced: Doc): Promise<void> {
+  const title = 'Your saved data is back';
+  if (displaced.semesters.length === 0)
+    return tell(title, 'It could be read this time, and is now on screen.');
+  const answer = await ask({
+    title,
+    message: `It takes the place of what was on screen, which was never saved: ${contentsText(displaced)}.`,
+    confirm: 'OK',
+    other: 'Export the unsaved data',
+    cancel: null,
+  });
+  if (answer === 'other') await exportDoc(displaced);
+}
+
+export const record = createDocStore((displaced) => void announceAdoption(displaced));
+
+export const useRecord = <Part>(select: (state: DocState) => Part): Part =>
+  useStore(record.store, select);
+
+export const useDoc = <Part>(select: (doc: Doc) => Part): Part =>
+  useRecord(({ doc }) => select(doc));
+
+export const useWholeDoc = (): Doc => useDoc((doc) => doc);
+
+export const currentDoc = (): Doc => record.store.getState().doc;
+
+/** Commits an edit, or tells the student why it was refused. */
+export function change(edit: Edit): boolean {
+  const result = record.commit(edit);
+  if (!result.ok) void tell("That change wasn't made", result.problem);
+  return result.ok;
+}
+
+/** Unique enough for one student's records, across devices too. */
+export const newId = (): string =>
+  `${Date.now().toString(36)}${Math.random().toString(36).slice(2, 10)}`;

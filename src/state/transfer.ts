@@ -1,0 +1,40 @@
+/** Files leaving and entering the app. */
+import { create } from 'zustand';
+import { backupFile, readBackup, type TextFile } from '../domain/backup';
+import { shareFiles, withPickedFile } from '../storage/files';
+import type { Doc } from '../types/document';
+import { useClock } from './clock';
+import { tell } from './dialog';
+
+/** Android throws on a second picker or share sheet while one is open. */
+export const useTransfer = create(() => ({ busy: false }));
+
+async function alone<Value>(task: () => Promise<Value>, failure: string): Promise<Value | null> {
+  if (useTransfer.getState().busy) return null;
+  useTransfer.setState({ busy: true });
+  try {
+    return await task();
+  } catch {
+    void tell(
+      failure,
+      'Nothing has changed. Check that the device has free space, then try again.',
+    );
+    return null;
+  } finally {
+    useTransfer.setState({ busy: false });
+  }
+}
+
+export async function exportFiles(files: readonly TextFile[]): Promise<void> {
+  await alone(() => shareFiles(files), "Couldn't export");
+}
+
+export const exportDoc = (doc: Doc): Promise<void> =>
+  exportFiles([backupFile(doc, useClock.getState().date)]);
+
+/** Null when the student cancels, or has been told what is wrong with the file. */
+export async function pickBackup(): Promise<Doc | null> {
+  const read = await alone(() => withPickedFile(readBackup), "Couldn't open that file");
+  if (read?.ok === false) void tell("This file isn't a valid backup", read.problem);
+  return read?.ok ? read.value : null;
+}

@@ -1,0 +1,30 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile, TextFile } from '../domain/backup';
+
+let exportedUrls: string[] = [];
+
+export function clearCachedFiles(): void {
+  exportedUrls.forEach((url) => URL.revokeObjectURL(url));
+  exportedUrls = [];
+}
+
+export async function shareFiles(files: readonly TextFile[]): Promise<void> {
+  clearCachedFiles();
+  for (const { name, text } of files) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    link.download = name;
+    link.click();
+    exportedUrls.push(link.href);
+  }
+}
+
+export async function withPickedFile<Value>(
+  read: (file: PickedFile) => Promise<Value>,
+): Promise<Value | null> {
+  const asset = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0];
+  if (!asset?.file) return null;
+  URL.revokeObjectURL(asset.uri);
+  const { file } = asset;
+  return read({ size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
+}

@@ -1,0 +1,150 @@
+'use no memo';
+// The library calls these components as plain functions: no hooks, fragments or null results.
+import type { JSX } from 'react';
+import { PixelRatio } from 'react-native';
+import {
+  FlexWidget,
+  TextWidget,
+  type TextWidgetStyle,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
+import { expo } from '../../app.json';
+import { palettes, type Palette } from '../constants/palettes';
+import { dateText } from '../domain/calendar';
+import {
+  faceAt,
+  REFRESH_MESSAGE,
+  type ClockReading,
+  type Face,
+  type FaceRow,
+} from '../domain/snapshot';
+import { longDayText, rangeText, timeText } from '../domain/timeText';
+import type { WidgetSnapshot } from '../types/snapshot';
+import { fitRows, PADDING, ROW_GAP, type Fit, type Size } from './fit';
+
+type Part = JSX.Element | false;
+type Look = Fit & { palette: Palette; now: ClockReading };
+
+const ACROSS = { width: 'match_parent', flexDirection: 'row', alignItems: 'center' } as const;
+const BOLD = { fontSize: 13, fontWeight: '700' } as const;
+
+const line = (text: string, style: TextWidgetStyle, maxLines = 1): JSX.Element => (
+  <TextWidget text={text} maxLines={maxLines} truncate="END" style={style} />
+);
+
+/** Takes the width that its neighbours leave, so that its text is the one to be cut short. */
+const rest = (...parts: Part[]): JSX.Element => (
+  <FlexWidget style={{ flex: 1, width: 0 }}>{parts}</FlexWidget>
+);
+
+function classText(row: FaceRow, { palette, wide, compact, fontScale, now }: Look): Part[] {
+  const code = line(row.code, { ...BOLD, color: palette.text });
+  const small = { fontSize: 11, color: row.isOn ? palette.accent : palette.muted };
+  const start = timeText(row.startMinutes, now.use24Hour);
+  const mark = line(row.isOn ? 'Now' : '', {
+    ...small,
+    fontWeight: '700',
+    width: Math.ceil(28 * fontScale),
+  });
+  if (compact) {
+    const time = line(start, { ...small, width: Math.ceil((now.use24Hour ? 36 : 56) * fontScale) });
+    return [time, rest(code), rest(line(row.location ?? '', { ...small, marginLeft: 4 })), mark];
+  }
+  const brief = row.isOn ? `Now–${timeText(row.endMinutes, now.use24Hour)}` : start;
+  const detail = [wide ? rangeText(row, now.use24Hour) : brief, row.location]
+    .filter(Boolean)
+    .join(' · ');
+  return [rest(code, line(detail, small)), wide && mark];
+}
+
+function classRow(row: FaceRow, look: Look): JSX.Element {
+  const { palette, rowHeight: height } = look;
+  const backgroundColor = row.isOn ? palette.accentTint : palette.card;
+  const bar = (
+    <FlexWidget
+      style={{ width: 4, height, marginRight: 6, borderRadius: 2, backgroundColor: row.color }}
+    />
+  );
+  return (
+    <FlexWidget style={{ ...ACROSS, height, marginTop: ROW_GAP, borderRadius: 4, backgroundColor }}>
+      {[bar, ...classText(row, look)]}
+    </FlexWidget>
+  );
+}
+
+function content(face: Face, look: Look): Part[] {
+  const { palette, wide, now } = look;
+  const hidden = 'rows' in face ? face.rows.length - look.rows + face.more : 0;
+  const more = hidden > 0 && line(`+${hidden} more`, { fontSize: 11, color: palette.muted });
+  const date = wide ? longDayText(now.date) : dateText(now.date, 'EEE, MMM d');
+  const heading = (
+    <FlexWidget style={ACROSS}>
+      {[rest(line(date, { ...BOLD, color: palette.accent })), wide && more]}
+    </FlexWidget>
+  );
+  if ('rows' in face)
+    return [
+      heading,
+      ...face.rows.slice(0, look.rows).map((row) => classRow(row, look)),
+      !wide && more,
+    ];
+  const message = (
+    <FlexWidget style={{ flex: 1, height: 0, width: 'match_parent', justifyContent: 'center' }}>
+      {line(face.message, { ...BOLD, fontSize: wide ? 16 : 13, color: palette.text }, wide ? 1 : 2)}
+      {face.note !== null &&
+        line(face.note, { fontSize: wide ? 12 : 11, color: palette.muted }, look.noteLines)}
+    </FlexWidget>
+  );
+  return [heading, message];
+}
+
+function spoken(face: Face, now: ClockReading): string {
+  const say = (row: FaceRow): string =>
+    [row.isOn && 'Now', row.code, rangeText(row, now.use24Hour), row.location]
+      .filter(Boolean)
+      .join(', ');
+  const parts =
+    'rows' in face
+      ? [...face.rows.map(say), face.more > 0 && `${face.more} more`]
+      : [face.message, face.note];
+  return [longDayText(now.date), ...parts].filter(Boolean).join('. ');
+}
+
+/** Both themes, each with one click target on its root: a tap anywhere opens Today. */
+function framed(label: string, draw: (palette: Palette) => Part[]): WidgetRepresentation {
+  const frame = (palette: Palette): JSX.Element => (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: `${expo.scheme}://today` }}
+      accessibilityLabel={label}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        padding: PADDING,
+        borderRadius: 20,
+        backgroundColor: palette.card,
+      }}
+    >
+      {draw(palette)}
+    </FlexWidget>
+  );
+  return { light: frame(palettes.light), dark: frame(palettes.dark) };
+}
+
+/** The date is always printed, since an old picture stays up when Android withholds updates. */
+export function drawWidget(
+  snapshot: WidgetSnapshot | null,
+  now: ClockReading,
+  size: Size,
+): WidgetRepresentation {
+  const face = faceAt(snapshot, now);
+  const [count, more] = 'rows' in face ? [face.rows.length, face.more] : [0, 0];
+  const fit = fitRows(size, PixelRatio.getFontScale(), count, more);
+  return framed(spoken(face, now), (palette) => content(face, { ...fit, palette, now }));
+}
+
+/** For when even the clock can't be read. */
+export const drawFallback = (): WidgetRepresentation =>
+  framed(REFRESH_MESSAGE, (palette) => [
+    line(REFRESH_MESSAGE, { ...BOLD, color: palette.text }, 3),
+  ]);

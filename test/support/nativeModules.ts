@@ -1,0 +1,75 @@
+/** Stand-ins for the native side of each library. The libraries' own JavaScript runs for real. */
+import { NativeModules, Platform } from 'react-native';
+import { phone as mockPhone } from './phone';
+
+function storageCall(kind, key, callback, act) {
+  const call = { kind, key, index: mockPhone.storageCalls.length };
+  mockPhone.storageCalls.push(call);
+  const fault = mockPhone.fault(call);
+  const finish = () => callback(undefined, act());
+  if (fault === 'reject') callback([{ message: 'Storage refused' }]);
+  else if (typeof fault === 'number') setTimeout(finish, fault);
+  else if (fault !== 'hang') finish();
+}
+
+NativeModules.RNCAsyncStorage = {
+  multiGet: ([key], done) =>
+    storageCall('read', key, done, () => [[key, mockPhone.disk.get(key) ?? null]]),
+  getAllKeys: (done) => storageCall('read', null, done, () => [...mockPhone.disk.keys()]),
+  multiSet: ([[key, value]], done) =>
+    storageCall('write', key, done, () => mockPhone.disk.set(key, value)),
+  multiRemove: ([key], done) => storageCall('write', key, done, () => mockPhone.disk.delete(key)),
+};
+
+if (Platform.OS === 'android') {
+  const picker = (action) => ({
+    open: async () => ({ action, timestamp: mockPhone.pickedTimestamp, utcOffset: 0 }),
+  });
+  Object.assign(NativeModules, {
+    RNCDatePicker: picker('dateSetAction'),
+    RNCTimePicker: picker('timeSetAction'),
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+    AndroidWidget: {
+      getWidgetInfo: async (name) =>
+        mockPhone.widgets.filter(({ widgetName }) => widgetName === name),
+      drawWidgetById: (trees, _name, id) => mockPhone.drawn.set(id, trees),
+      requestPinWidget: async () => mockPhone.canPin,
+    },
+  });
+}
+
+jest.mock('expo-localization/build/ExpoLocalization', () => ({
+  __esModule: true,
+  default: { getCalendars: () => [mockPhone] },
+}));
+
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({
+  __esModule: true,
+  default: {
+    async shareAsync(uri, options) {
+      const { File } = jest.requireActual('expo-file-system');
+      mockPhone.shared.push({ uri, ...options, text: await new File(uri).text() });
+    },
+  },
+}));
+
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
+  __esModule: true,
+  default: {
+    async getDocumentAsync() {
+      if (mockPhone.fileToPick === null) return { canceled: true, assets: null };
+      const { File, Paths } = jest.requireActual('expo-file-system');
+      const copy = new File(Paths.cache, 'DocumentPicker', 'picked.bin');
+      copy.create({ intermediates: true });
+      copy.write(new Uint8Array(Buffer.from(mockPhone.fileToPick)));
+      // As on Android, the size can be missing.
+      return { canceled: false, assets: [{ uri: copy.uri, name: 'picked.bin' }] };
+    },
+  },
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
