@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '../constants/metrics';
+import { gpaText, workingText, type Tally } from '../domain/tally';
+import { paletteStyles } from '../hooks/usePalette';
+import { AppText } from './UI/AppText';
+import { Card } from './UI/Card';
+import { Row } from './UI/Stack';
+
+interface Props {
+  label: string;
+  sum: Tally;
+  gpaTestID: string;
+  earnedTestID: string;
+}
+
+/** The lead card: a GPA, its working, and the credits behind it. */
+export function GpaCard({ label, sum, gpaTestID, earnedTestID }: Props): ReactNode {
+  const styles = useStyles();
+  const figures = [
+    { name: 'Earned', credits: sum.earned, testID: earnedTestID },
+    { name: 'Attempted', credits: sum.attempted },
+    { name: 'In progress', credits: sum.inProgress },
+  ];
+  return (
+    <Card style={styles.lead}>
+      <View>
+        <AppText kind="section" ink="muted" centered>
+          {label}
+        </AppText>
+        <AppText kind="hero" ink="accent" centered testID={gpaTestID}>
+          {gpaText(sum)}
+        </AppText>
+        <AppText kind="small" ink="muted" centered>
+          {workingText(sum)}
+        </AppText>
+      </View>
+      <Row wrap style={styles.figures}>
+        {figures.map(({ name, credits, testID }) => (
+          <View key={name} accessible accessibilityHint="credits" style={styles.figure}>
+            <AppText kind="figure" centered testID={testID}>
+              {credits}
+            </AppText>
+            <AppText kind="tiny" ink="muted" centered>
+              {name}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  lead: { borderRadius: radius.lead, paddingTop: space.gutter },
+  figures: { paddingTop: space.md, borderTopWidth: 1, borderColor: palette.line },
+  figure: { flexGrow: 1, minWidth: '30%' },
+}));

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { FAIL, markText, PASS, WITHDRAWN, type Mark } from '../domain/outcome';
+import { STEPS } from '../domain/scales';
+import { useDoc } from '../state/record';
+import { Chips } from './UI/Chips';
+
+interface Props {
+  mark: Mark;
+  passFail: boolean;
+  onChoose: (mark: Mark) => void;
+}
+
+export function GradeChips({ mark, passFail, onChoose }: Props): ReactNode {
+  const scale = useDoc((doc) => doc.settings.scale);
+  const marks = [
+    ...(passFail ? [PASS, FAIL] : STEPS[scale].map(({ letter }) => letter)),
+    WITHDRAWN,
+    null,
+  ];
+  const options = marks.map((value) => ({
+    value,
+    label: markText(value),
+    spoken: value === WITHDRAWN ? 'W, withdrawn' : undefined,
+  }));
+  return (
+    <Chips
+      label="Grade"
+      options={options}
+      chosen={[marks.includes(mark) ? mark : null]}
+      onPress={onChoose}
+    />
+  );
+}

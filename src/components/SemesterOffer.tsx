@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { putSemester } from '../domain/edits';
+import { oldestFirst } from '../domain/history';
+import { ask } from '../state/dialog';
+import { change, useDoc } from '../state/record';
+import type { Semester } from '../types/document';
+import { Button } from './UI/Button';
+import { EmptyState } from './UI/EmptyState';
+
+function chooseCurrent(semesters: readonly Semester[]): void {
+  void ask({
+    title: 'Which semester is current?',
+    body: (close) =>
+      oldestFirst(semesters)
+        .reverse()
+        .map((semester) => (
+          <Button
+            key={semester.id}
+            look="plain"
+            label={semester.name}
+            onPress={() => {
+              close();
+              change((doc) => putSemester(doc, { ...semester, isCurrent: true }));
+            }}
+          />
+        )),
+  });
+}
+
+/** The two ways to a current semester: start one, or choose one that exists. */
+export function SemesterOffer({ startLabel }: { startLabel: string }): ReactNode {
+  const navigation = useNavigation();
+  const others = useDoc((doc) => doc.semesters).filter(({ isCurrent }) => !isCurrent);
+  return (
+    <>
+      <Button
+        label={startLabel}
+        onPress={() => navigation.navigate('SemesterEditor', { forTimetable: true })}
+      />
+      {others.length > 0 && (
+        <Button look="plain" label="Choose an existing one" onPress={() => chooseCurrent(others)} />
+      )}
+    </>
+  );
+}
+
+export function NoCurrentSemester(): ReactNode {
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title="Set a current semester"
+      message="Your timetable shows the classes of the semester you are in."
+    >
+      <SemesterOffer startLabel="Start a semester" />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { radius, space, TOUCH } from '../../constants/metrics';
+import { paletteStyles } from '../../hooks/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+
+const INKS = {
+  main: 'onAccent',
+  plain: 'accent',
+  add: 'accent',
+  cancel: 'muted',
+  danger: 'bad',
+} as const;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof INKS;
+  icon?: IconName;
+  /** Shares a row with other buttons, and wraps when they don't fit. */
+  inRow?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function Button({
+  label,
+  look = 'main',
+  icon = look === 'add' ? 'add' : undefined,
+  inRow,
+  ...props
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap {...props} aria-label={label} style={[styles.button, styles[look], inRow && styles.inRow]}>
+      {icon && <Icon name={icon} ink={INKS[look]} />}
+      <AppText kind="strong" ink={INKS[look]} centered style={styles.label}>
+        {label}
+      </AppText>
+    </Tap>
+  );
+}
+
+export function DeleteButton(props: Pick<Props, 'label' | 'onPress'>): ReactNode {
+  return <Button {...props} look="danger" icon="trash-outline" />;
+}
+
+export function IconButton({
+  label,
+  icon,
+  ...props
+}: Pick<Props, 'label' | 'onPress' | 'testID'> & { icon: IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap {...props} aria-label={label} style={styles.round}>
+      <Icon name={icon} size={22} ink="text" />
+    </Tap>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  button: {
+    minHeight: TOUCH + 4,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: palette.accent,
+  },
+  inRow: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+  main: { backgroundColor: palette.accent },
+  plain: {},
+  add: { borderStyle: 'dashed' },
+  cancel: { borderStyle: 'dashed', borderColor: palette.outline },
+  danger: { borderColor: palette.bad },
+  round: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { radius, space, TOUCH } from '../../constants/metrics';
+import { paletteStyles } from '../../hooks/usePalette';
+import { AppText } from './AppText';
+import { Labelled, type LabelledProps } from './Labelled';
+import { Row } from './Stack';
+import { Tap } from './Tap';
+
+interface Option<Value> {
+  value: Value;
+  label: string;
+  /** What a screen reader says, where the label is short for it. */
+  spoken?: string;
+  testID?: string;
+}
+
+interface Props<Value> extends LabelledProps {
+  options: readonly Option<Value>[];
+  chosen: readonly Value[];
+  onPress: (value: Value) => void;
+  multiple?: boolean;
+}
+
+export function Chips<Value>({
+  options,
+  chosen,
+  onPress,
+  multiple,
+  ...labelled
+}: Props<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Labelled {...labelled}>
+      <Row
+        wrap
+        role={multiple ? 'group' : 'radiogroup'}
+        aria-label={labelled.label}
+        style={styles.group}
+      >
+        {options.map(({ value, label, spoken, testID }) => {
+          const checked = chosen.includes(value);
+          return (
+            <Tap
+              key={String(value)}
+              role={multiple ? 'checkbox' : 'radio'}
+              aria-checked={checked}
+              aria-label={spoken ?? label}
+              testID={testID}
+              onPress={() => onPress(value)}
+              style={[styles.chip, checked && styles.checked]}
+            >
+              <AppText
+                kind="label"
+                ink={checked ? 'accent' : 'text'}
+                centered
+                style={label.length > 4 && styles.wordy}
+              >
+                {label}
+              </AppText>
+            </Tap>
+          );
+        })}
+      </Row>
+    </Labelled>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  group: { gap: 6 },
+  wordy: { marginHorizontal: space.xs },
+  chip: {
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  checked: {
+    borderWidth: 2,
+    paddingHorizontal: space.sm - 1,
+    borderColor: palette.accent,
+    backgroundColor: palette.accentTint,
+  },
+}));

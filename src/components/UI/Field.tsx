@@ -1,0 +1,48 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { radius, space, TOUCH } from '../../constants/metrics';
+import { paletteStyles, usePalette } from '../../hooks/usePalette';
+import { Labelled, type LabelledProps } from './Labelled';
+
+interface Props extends LabelledProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  numeric?: boolean;
+}
+
+export function Field({ label, hint, error, style, numeric, ...input }: Props): ReactNode {
+  const styles = useInputStyles();
+  const palette = usePalette();
+  return (
+    <Labelled label={label} hint={hint} error={error} style={style}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        autoComplete="off"
+        autoCorrect={false}
+        autoCapitalize="words"
+        inputMode={numeric ? 'decimal' : 'text'}
+        selectTextOnFocus={numeric}
+        returnKeyType="done"
+        placeholderTextColor={palette.muted}
+        {...input}
+        style={[styles.box, styles.text, error !== undefined && styles.invalid]}
+      />
+    </Labelled>
+  );
+}
+
+export const useInputStyles = paletteStyles((palette) => ({
+  box: {
+    minHeight: TOUCH + 4,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  text: { width: '100%', fontSize: 16, color: palette.text },
+  picker: { borderStyle: 'dashed', justifyContent: 'center' },
+  invalid: { borderColor: palette.bad },
+  /** For two fields that share a row where there is room. */
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+}));

@@ -1,0 +1,56 @@
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+import { Note } from './Badge';
+import { useReveal } from './Scroller';
+import { Column } from './Stack';
+
+/** A form's count of refused saves. Each one brings its first error into view again. */
+export const RefusalsContext = createContext(0);
+
+function FieldError({ message }: { message: string }): ReactNode {
+  const view = useRef<View>(null);
+  const reveal = useReveal();
+  const refusals = useContext(RefusalsContext);
+  useEffect(() => reveal(view.current), [reveal, refusals]);
+  // An alert's role alone isn't spoken on a phone.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View ref={view} role="alert" collapsable={false}>
+      <Note icon="alert-circle" ink="bad" testID="field-error">
+        {message}
+      </Note>
+    </View>
+  );
+}
+
+export interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A control with its label above, and its error or hint below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  style,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactNode {
+  return (
+    <Column gap="xs" style={style}>
+      <AppText kind="label" ink="muted">
+        {label}
+      </AppText>
+      {children}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <AppText kind="small" ink="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}

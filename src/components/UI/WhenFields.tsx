@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { clockMinutes, clockText, dayText, timeText } from '../../domain/timeText';
+import { useIs24Hour } from '../../state/clock';
+import { dateExists, MINUTES_PER_DAY } from '../../types/document';
+import { Labelled } from './Labelled';
+import type { PickerProps } from './picker';
+import { PickerInput } from './PickerInput';
+
+interface Props<Value> {
+  label: string;
+  value: Value;
+  error?: string;
+  onChange: (value: Value) => void;
+}
+
+// With no basis of its own, a picker takes the width of its text and wraps when two don't fit.
+const GROW = { flexGrow: 1 };
+
+function PickerField({
+  error,
+  ...picker
+}: Omit<PickerProps, 'invalid'> & { error?: string }): ReactNode {
+  return (
+    <Labelled label={picker.label} error={error} style={GROW}>
+      <PickerInput {...picker} invalid={error !== undefined} />
+    </Labelled>
+  );
+}
+
+export function DateField(props: Props<string>): ReactNode {
+  return (
+    <PickerField
+      {...props}
+      mode="date"
+      shown={dateExists(props.value) ? dayText(props.value) : ''}
+    />
+  );
+}
+
+/** In minutes. An unfinished time is NaN, which the schema refuses. */
+export function TimeField({ value, onChange, ...props }: Props<number>): ReactNode {
+  const use24Hour = useIs24Hour();
+  return (
+    <PickerField
+      {...props}
+      mode="time"
+      value={Number.isNaN(value) ? '' : clockText(value % MINUTES_PER_DAY)}
+      shown={timeText(value, use24Hour)}
+      onChange={(clock) => onChange(clock ? clockMinutes(clock) : NaN)}
+    />
+  );
+}

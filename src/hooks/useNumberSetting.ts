@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { changeSettings } from '../domain/edits';
+import { checkFields, errorsOf } from '../domain/fields';
+import { numberText, readNumber } from '../domain/numbers';
+import { change, useDoc } from '../state/record';
+import { settingsSchema } from '../types/document';
+import type { TextBinding } from './useForm';
+
+type NumberKey = 'requiredCredits' | 'requiredMajorCredits' | 'requiredGenEdCredits' | 'targetGpa';
+
+interface Typing {
+  text: string;
+  /** The setting before this spell of typing, and as the typing has left it. */
+  before: number | null;
+  stored: number | null;
+}
+
+/**
+ * A setting that saves as it is typed. While the text is invalid the earlier value is put back, so
+ * that "1200" doesn't leave 120 behind on its way.
+ */
+export function useNumberSetting(key: NumberKey): TextBinding & { onBlur: () => void } {
+  const settings = useDoc((doc) => doc.settings);
+  const [lastTyping, setTyping] = useState<Typing | null>(null);
+  // A change from elsewhere, such as an import, takes the place of the typed text.
+  const typing = lastTyping?.stored === settings[key] ? lastTyping : null;
+  const errorIn = (text: string): string | undefined =>
+    errorsOf(checkFields(settingsSchema, { ...settings, [key]: readNumber(text) }))[key];
+  const value = typing?.text ?? numberText(settings[key]);
+
+  return {
+    value,
+    error: errorIn(value),
+    onBlur: () => setTyping(typing && { ...typing, before: typing.stored }),
+    onChangeText(text) {
+      const before = typing ? typing.before : settings[key];
+      const stored = errorIn(text) ? before : readNumber(text);
+      setTyping({ text, before, stored });
+      if (stored !== settings[key]) change((doc) => changeSettings(doc, { [key]: stored }));
+    },
+  };
+}

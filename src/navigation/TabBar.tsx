@@ -1,0 +1,76 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../components/UI/AppText';
+import { Icon } from '../components/UI/Icon';
+import { Tap } from '../components/UI/Tap';
+import { radius, space } from '../constants/metrics';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { paletteStyles } from '../hooks/usePalette';
+import type { TabRoutes } from './routes';
+
+const ICONS = {
+  Today: 'sunny',
+  Schedule: 'calendar',
+  Grades: 'school',
+  Progress: 'stats-chart',
+} as const;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  if (useKeyboardShown()) return null;
+  return (
+    <View role="tablist" style={styles.bar}>
+      {state.routes.map(({ key, name }, index) => {
+        const active = index === state.index;
+        const icon = ICONS[name as keyof TabRoutes];
+        const ink = active ? 'accent' : 'muted';
+        return (
+          <Tap
+            key={key}
+            role="tab"
+            aria-selected={active}
+            aria-label={name}
+            testID={`tab-${name.toLowerCase()}`}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, active && styles.active]}
+          >
+            <Icon name={active ? icon : `${icon}-outline`} size={22} ink={ink} />
+            <AppText
+              kind="tiny"
+              ink={ink}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+              style={styles.label}
+            >
+              {name}
+            </AppText>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.ground,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: palette.ground,
+  },
+  active: { borderColor: palette.accent },
+  label: { fontWeight: '600' },
+}));

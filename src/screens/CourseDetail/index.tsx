@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ColorBar } from '../../components/ColorBar';
+import { OverlapNote } from '../../components/OverlapNote';
+import { Gone, StackPage } from '../../components/Pages';
+import { AppText } from '../../components/UI/AppText';
+import { Note } from '../../components/UI/Badge';
+import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
+import { Card, Section } from '../../components/UI/Card';
+import { Icon } from '../../components/UI/Icon';
+import { Scroller } from '../../components/UI/Scroller';
+import { Column, Row } from '../../components/UI/Stack';
+import { CATEGORY_NAMES } from '../../constants/categories';
+import { weekOrder } from '../../domain/calendar';
+import { byId } from '../../domain/history';
+import { markOf, markText, whyLeftOut } from '../../domain/outcome';
+import { DAY_NAMES, rangeText } from '../../domain/timeText';
+import { inWeekOrder, lessonsOf } from '../../domain/timetable';
+import type { RouteProps } from '../../navigation/routes';
+import { useIs24Hour } from '../../state/clock';
+import { deleteCourse } from '../../state/courses';
+import { useWholeDoc } from '../../state/record';
+
+export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>): ReactNode {
+  const doc = useWholeDoc();
+  const use24Hour = useIs24Hour();
+  const course = byId(doc.courses, route.params.courseId);
+  if (!course) return <Gone />;
+
+  const { id: courseId, semesterId } = course;
+  const leftOut = whyLeftOut(course);
+  const lessons = lessonsOf(doc, semesterId);
+  const own = doc.meetings.filter((meeting) => meeting.courseId === courseId).sort(inWeekOrder);
+  const meetings = weekOrder(doc.settings.weekStart).flatMap((day) =>
+    own.filter(({ weekday }) => weekday === day),
+  );
+  const facts = [
+    ['Grade', markText(markOf(course))],
+    ['Credits', String(course.credits)],
+    ['Category', CATEGORY_NAMES[course.category]],
+    ['Professor', course.professor],
+    ['Location', course.location],
+  ].filter(([, value]) => value);
+
+  return (
+    <StackPage
+      title={course.code}
+      subtitle={byId(doc.semesters, semesterId)?.name}
+      right={
+        <IconButton
+          icon="create-outline"
+          label="Edit course"
+          onPress={() => navigation.navigate('CourseEditor', { semesterId, courseId })}
+        />
+      }
+    >
+      <Scroller>
+        <Card>
+          <Row gap="md">
+            <ColorBar color={course.color} />
+            <Column grow>
+              <AppText kind="figure">{course.title || course.code}</AppText>
+            </Column>
+          </Row>
+          <Row wrap gap="md" style={TOP}>
+            {facts.map(([label, value]) => (
+              <View key={label} accessible style={FACT}>
+                <AppText kind="tiny" ink="muted">
+                  {label}
+                </AppText>
+                <AppText>{value}</AppText>
+              </View>
+            ))}
+          </Row>
+          {leftOut && <Note icon="information-circle-outline">{leftOut}</Note>}
+        </Card>
+        <Section title="Class times" icon="time-outline">
+          {course.exclusion === 'withdrawn' && (
+            <Note icon="eye-off-outline">A withdrawn course is hidden from the timetable.</Note>
+          )}
+          {meetings.map(({ id, weekday, location, ...times }) => (
+            <Card
+              key={id}
+              accessibilityHint="Edits this class"
+              onPress={() => navigation.navigate('MeetingEditor', { semesterId, meetingId: id })}
+            >
+              <Row>
+                <Column grow gap="xs">
+                  <AppText kind="strong">{DAY_NAMES[weekday]}</AppText>
+                  <AppText kind="small" ink="muted">
+                    {[rangeText(times, use24Hour), location || course.location]
+                      .filter(Boolean)
+                      .join(' · ')}
+                  </AppText>
+                  {byId(lessons, id)?.clashes && <OverlapNote />}
+                </Column>
+                <Icon name="chevron-forward" size={16} />
+              </Row>
+            </Card>
+          ))}
+          <Button
+            look="add"
+            label="Add class time"
+            onPress={() => navigation.navigate('MeetingEditor', { semesterId, courseId })}
+          />
+        </Section>
+        <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />
+      </Scroller>
+    </StackPage>
+  );
+}
+
+const TOP = { alignItems: 'flex-start' } as const;
+const FACT = { minWidth: '45%', maxWidth: '100%' } as const;

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/UI/AppText';
+import { Card } from '../../../components/UI/Card';
+import { Row } from '../../../components/UI/Stack';
+import { space } from '../../../constants/metrics';
+import { whatIf, type CourseDraft } from '../../../domain/courseDraft';
+import { cumulative, termTally } from '../../../domain/history';
+import { gpaText, workingText, type Tally } from '../../../domain/tally';
+import type { Doc } from '../../../types/document';
+
+function Shift({
+  label,
+  before,
+  after,
+  testID,
+}: {
+  label: string;
+  before: Tally;
+  after: Tally;
+  testID: string;
+}): ReactNode {
+  const [from, to] = [gpaText(before), gpaText(after)];
+  return (
+    <View accessible>
+      <Row wrap style={SPREAD}>
+        <AppText kind="label">{label}</AppText>
+        <AppText kind="figure" ink={from === to ? 'text' : 'accent'} testID={testID}>
+          {from !== to && before.gradedHalves > 0 && (
+            <AppText kind="small" ink="muted">
+              {`${from} → `}
+            </AppText>
+          )}
+          {to}
+        </AppText>
+      </Row>
+      <AppText kind="tiny" ink="muted">
+        {workingText(after)}
+      </AppText>
+    </View>
+  );
+}
+
+/** What saving would do to both GPAs, which makes the editor a what-if as well. */
+export function GpaEffect({ doc, draft }: { doc: Doc; draft: CourseDraft }): ReactNode {
+  const after = whatIf(doc, draft);
+  const term = termTally(doc, draft.semesterId);
+  const overall = cumulative(doc);
+  return (
+    <Card style={SNUG}>
+      <Shift label="Term GPA" before={term} after={after?.term ?? term} testID="what-if-term" />
+      <Shift
+        label="Cumulative GPA"
+        before={overall}
+        after={after?.overall ?? overall}
+        testID="what-if-cumulative"
+      />
+      {after?.ifReplacing && (
+        <Shift
+          label="If this is a retake"
+          before={overall}
+          after={after.ifReplacing}
+          testID="what-if-retake"
+        />
+      )}
+    </Card>
+  );
+}
+
+const SPREAD = { justifyContent: 'space-between', rowGap: 0 } as const;
+const SNUG = { gap: space.sm, paddingVertical: space.md };

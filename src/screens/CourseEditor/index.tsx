@@ -1,0 +1,121 @@
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { CodeAndCredits } from '../../components/CodeAndCredits';
+import { GradeChips } from '../../components/GradeChips';
+import { EditorPage, Gone } from '../../components/Pages';
+import { Button, DeleteButton } from '../../components/UI/Button';
+import { Chips } from '../../components/UI/Chips';
+import { Field } from '../../components/UI/Field';
+import { Toggle } from '../../components/UI/Toggle';
+import { CATEGORY_NAMES } from '../../constants/categories';
+import { blankCourse, courseFrom, draftOfCourse } from '../../domain/courseDraft';
+import { byId } from '../../domain/history';
+import { isGraded, outcomeOf } from '../../domain/outcome';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { RouteProps } from '../../navigation/routes';
+import { deleteCourse, saveCourse } from '../../state/courses';
+import { currentDoc, newId, useWholeDoc } from '../../state/record';
+import { CATEGORIES, type Course, type Doc, type Semester } from '../../types/document';
+import { GpaEffect } from './components/GpaEffect';
+import { Swatches } from './components/Swatches';
+
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_NAMES[value] }));
+
+function CourseForm({
+  doc,
+  semester,
+  course,
+}: {
+  doc: Doc;
+  semester: Semester;
+  course?: Course;
+}): ReactNode {
+  const [entry, setEntry] = useState(() => ({ id: newId(), lastSaved: '' }));
+  const codeInput = useRef<TextInput>(null);
+  const form = useForm(
+    course ? draftOfCourse(course) : blankCourse(doc, semester.id, entry.id),
+    courseFrom,
+  );
+  const finish = useLeaveGuard(form.changed);
+  const { draft, set } = form;
+  /** Nothing typed since "Save and add another": there is no course to save or to complain of. */
+  const idle = entry.lastSaved !== '' && !form.changed;
+
+  function save(): void {
+    finish(() => {
+      const checked = idle ? null : form.submit();
+      return checked ? saveCourse(checked) !== null : idle;
+    });
+  }
+
+  async function saveAndAddAnother(): Promise<void> {
+    if (idle || byId(currentDoc().courses, entry.id)) return codeInput.current?.focus();
+    const checked = form.submit();
+    const questions = checked && saveCourse(checked);
+    if (!checked || !questions) return;
+    form.reset();
+    setEntry({ id: newId(), lastSaved: checked.code });
+    await questions;
+    codeInput.current?.focus();
+  }
+
+  return (
+    <EditorPage
+      title={course ? 'Edit course' : 'New course'}
+      subtitle={entry.lastSaved ? `${entry.lastSaved} saved to ${semester.name}` : semester.name}
+      refusals={form.refusals}
+      onSave={save}
+      besideSave={
+        !course && (
+          <Button inRow look="plain" label="Save and add another" onPress={saveAndAddAnother} />
+        )
+      }
+    >
+      <CodeAndCredits
+        code={form.text('code')}
+        credits={form.text('credits')}
+        autoFocus={!course}
+        codeRef={codeInput}
+      />
+      <GradeChips mark={draft.mark} passFail={draft.passFail} onChoose={(mark) => set({ mark })} />
+      <GpaEffect doc={doc} draft={draft} />
+      <Toggle
+        label="Pass/fail"
+        hint="Credit without GPA. Also for transfer and AP credit."
+        value={draft.passFail}
+        onChange={(passFail) => set({ passFail })}
+      />
+      {course && isGraded(outcomeOf(draft.mark, draft.passFail, false)) && (
+        <Toggle
+          label="Replaced by a retake"
+          hint="Stays in its term GPA, and leaves the cumulative GPA and credits earned."
+          value={draft.retaken}
+          onChange={(retaken) => set({ retaken })}
+        />
+      )}
+      <Field {...form.text('title')} label="Title" placeholder="Optional" />
+      <Chips
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        chosen={[draft.category]}
+        onPress={(category) => set({ category })}
+      />
+      <Swatches color={draft.color} set={set} />
+      <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
+      <Field {...form.text('location')} label="Location" placeholder="Optional" />
+      {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
+    </EditorPage>
+  );
+}
+
+export function CourseEditor({ route: { params } }: RouteProps<'CourseEditor'>): ReactNode {
+  const doc = useWholeDoc();
+  const course = byId(doc.courses, params.courseId);
+  const semester = byId(doc.semesters, params.semesterId);
+  return semester && (course || !params.courseId) ? (
+    <CourseForm doc={doc} semester={semester} course={course} />
+  ) : (
+    <Gone />
+  );
+}

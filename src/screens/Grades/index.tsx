@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { FlatList, type ListRenderItem } from 'react-native';
+import { GpaCard } from '../../components/GpaCard';
+import { TabPage } from '../../components/Pages';
+import { Button } from '../../components/UI/Button';
+import { EmptyState } from '../../components/UI/EmptyState';
+import { bodyStyles } from '../../components/UI/Scroller';
+import { Column } from '../../components/UI/Stack';
+import { termRecords, type TermRecord } from '../../domain/history';
+import { tally } from '../../domain/tally';
+import { useDoc } from '../../state/record';
+import { SemesterCard } from './components/SemesterCard';
+
+const renderTerm: ListRenderItem<TermRecord> = ({ item }) => (
+  <SemesterCard semester={item.semester} {...item.sum} />
+);
+
+export function Grades(): ReactNode {
+  const navigation = useNavigation();
+  const semesters = useDoc((doc) => doc.semesters);
+  const courses = useDoc((doc) => doc.courses);
+  const scale = useDoc((doc) => doc.settings.scale);
+  const terms = useMemo(
+    () => termRecords(semesters, courses, scale).reverse(),
+    [semesters, courses, scale],
+  );
+  const add = (
+    <Button
+      look={terms.length > 0 ? 'add' : 'main'}
+      label="Add semester"
+      testID="add-semester"
+      onPress={() => navigation.navigate('SemesterEditor')}
+    />
+  );
+  return (
+    <TabPage title="Grades" subtitle={`${scale} scale`}>
+      <FlatList
+        data={terms}
+        keyExtractor={({ semester }) => semester.id}
+        renderItem={renderTerm}
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        contentContainerStyle={bodyStyles.content}
+        ListHeaderComponent={
+          <Column gap="md">
+            <GpaCard
+              label="Cumulative GPA"
+              sum={tally(courses, scale, 'cumulative')}
+              gpaTestID="cumulative-gpa"
+              earnedTestID="earned-credits"
+            />
+            {terms.length > 0 && add}
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="school-outline"
+            title="Add your first semester"
+            message="Past or present, in any order."
+          >
+            {add}
+          </EmptyState>
+        }
+      />
+    </TabPage>
+  );
+}

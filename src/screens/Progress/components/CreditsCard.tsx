@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
+import { useShallow } from 'zustand/react/shallow';
+import { AppText } from '../../../components/UI/AppText';
+import { Card } from '../../../components/UI/Card';
+import { Column, Row } from '../../../components/UI/Stack';
+import { CATEGORY_NAMES } from '../../../constants/categories';
+import { radius } from '../../../constants/metrics';
+import { counted } from '../../../domain/numbers';
+import { creditProgress, percentOf } from '../../../domain/progress';
+import { paletteStyles, usePalette } from '../../../hooks/usePalette';
+import { useDoc } from '../../../state/record';
+
+interface BarProps {
+  label: string;
+  earned: number;
+  required: number | null;
+  testID: string;
+}
+
+function Bar({ label, earned, required, testID }: BarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" accessible>
+      <Row wrap style={styles.spread}>
+        <AppText kind="label">{label}</AppText>
+        <AppText kind="strong" testID={testID}>
+          {required === null ? earned : `${earned}/${required}`}
+        </AppText>
+      </Row>
+      {required !== null && (
+        <View style={styles.track}>
+          <View
+            testID={`${testID}-bar`}
+            style={[
+              styles.fill,
+              earned >= required && styles.met,
+              { width: `${percentOf(earned, required)}%` },
+            ]}
+          />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+export function CreditsCard(): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const progress = useDoc(useShallow(creditProgress));
+  const { earned, required, inProgress } = progress;
+  const percent = percentOf(earned, required);
+  return (
+    <Card style={styles.lead}>
+      <Row gap="lg" wrap>
+        <View accessible role="img" aria-label={`${percent}% of your degree earned`}>
+          <CircularProgress
+            size={88}
+            width={9}
+            fill={percent}
+            rotation={0}
+            lineCap="round"
+            tintColor={percent < 100 ? palette.accent : palette.good}
+            backgroundColor={palette.mutedTint}
+          >
+            {() => (
+              <AppText kind="figure" maxFontSizeMultiplier={1.25}>
+                {percent}%
+              </AppText>
+            )}
+          </CircularProgress>
+        </View>
+        <Column gap="xs" style={styles.words}>
+          <AppText kind="figure">
+            {earned < required
+              ? `${counted(required - earned, 'credit')} to go`
+              : 'Total credits met'}
+          </AppText>
+          {inProgress > 0 && (
+            <AppText kind="small" ink="muted">
+              {inProgress} in progress
+            </AppText>
+          )}
+        </Column>
+      </Row>
+      <Bar label="Total" earned={earned} required={required} testID="credits-total" />
+      <Bar
+        label={CATEGORY_NAMES.major}
+        earned={progress.majorEarned}
+        required={progress.majorRequired}
+        testID="credits-major"
+      />
+      <Bar
+        label={CATEGORY_NAMES.gened}
+        earned={progress.genEdEarned}
+        required={progress.genEdRequired}
+        testID="credits-gened"
+      />
+    </Card>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  lead: { borderRadius: radius.lead },
+  words: { flexGrow: 1, flexBasis: 140 },
+  spread: { justifyContent: 'space-between', rowGap: 0 },
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: palette.mutedTint,
+  },
+  fill: { height: 8, borderRadius: radius.pill, backgroundColor: palette.accent },
+  met: { backgroundColor: palette.good },
+}));

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/UI/AppText';
+import { Card, Section } from '../../../components/UI/Card';
+import { Field, useInputStyles } from '../../../components/UI/Field';
+import { checkFields, errorsOf } from '../../../domain/fields';
+import { cumulative } from '../../../domain/history';
+import { readNumber } from '../../../domain/numbers';
+import { defaultPlannedCredits, planFor } from '../../../domain/planner';
+import { gpaText, workingText } from '../../../domain/tally';
+import { useNumberSetting } from '../../../hooks/useNumberSetting';
+import { useWholeDoc } from '../../../state/record';
+import { plannedCreditsSchema } from '../../../types/document';
+import { PlanResult } from './PlanResult';
+
+const HALF = { flexGrow: 1, flexBasis: 110 };
+
+export function Planner(): ReactNode {
+  const input = useInputStyles();
+  const doc = useWholeDoc();
+  const { scale, targetGpa, requiredCredits } = doc.settings;
+  const sum = cumulative(doc);
+  const target = useNumberSetting('targetGpa');
+  // Null while the default applies, so that it follows the record.
+  const [typed, setTyped] = useState<string | null>(null);
+  const plannedText = typed ?? String(defaultPlannedCredits(sum, requiredCredits) || '');
+  const planned = checkFields(plannedCreditsSchema, readNumber(plannedText));
+  const plannedError = plannedText.trim() === '' ? undefined : errorsOf(planned).value;
+
+  return (
+    <Section title="Target GPA planner" icon="flag-outline">
+      <Card>
+        <View style={input.pair}>
+          <Field
+            {...target}
+            label="Target GPA"
+            placeholder="e.g. 3.5"
+            numeric
+            testID="target-input"
+            style={HALF}
+          />
+          <Field
+            value={plannedText}
+            onChangeText={setTyped}
+            error={plannedError}
+            label="Planned credits"
+            numeric
+            testID="planned-input"
+            style={HALF}
+          />
+        </View>
+        {targetGpa !== null && !target.error && planned.ok ? (
+          <PlanResult
+            plan={planFor(sum, scale, targetGpa, planned.value)}
+            credits={planned.value}
+          />
+        ) : (
+          !target.error &&
+          !plannedError && (
+            <AppText kind="small">
+              {planned.ok
+                ? 'Enter a target to see the grades you need.'
+                : 'Enter the credits you still plan to take.'}
+            </AppText>
+          )
+        )}
+        {sum.gradedHalves > 0 && (
+          <AppText kind="tiny" ink="muted">
+            Now {gpaText(sum)}, from {workingText(sum)}
+          </AppText>
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { layOutDay } from '../../../domain/grid';
+import type { Times } from '../../../domain/timeText';
+import type { Lesson } from '../../../domain/timetable';
+import { paletteStyles } from '../../../hooks/usePalette';
+
+import type { Weekday } from '../../../types/document';
+import { heightOf, MIN_BLOCK_MINUTES } from './geometry';
+import { LessonBlock } from './LessonBlock';
+
+const SLOT_MINUTES = 30;
+
+interface Props {
+  semesterId: string;
+  weekday: Weekday;
+  isToday: boolean;
+  lessons: readonly Lesson[];
+  range: Times;
+  width: number;
+}
+
+export function DayColumn({
+  semesterId,
+  weekday,
+  isToday,
+  lessons,
+  range,
+  width,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  // Taken as the press begins: in a browser, the event that ends it has no location.
+  const pressedY = useRef(0);
+
+  function addClass(): void {
+    const slot = Math.max(0, Math.floor(pressedY.current / heightOf(SLOT_MINUTES)));
+    const startMinutes = Math.min(
+      range.startMinutes + slot * SLOT_MINUTES,
+      range.endMinutes - SLOT_MINUTES,
+    );
+    navigation.navigate('MeetingEditor', { semesterId, weekday, startMinutes });
+  }
+
+  return (
+    <View style={styles.column}>
+      {/* For touch only: "Add class" does the same for keyboards and screen readers. */}
+      <Pressable
+        testID={`free-time-${weekday}`}
+        aria-hidden
+        tabIndex={-1}
+        onPressIn={({ nativeEvent }) => (pressedY.current = nativeEvent.locationY)}
+        onPress={addClass}
+        style={({ pressed }) => [styles.free, isToday && styles.today, pressed && styles.pressed]}
+      />
+
+      {layOutDay(lessons, MIN_BLOCK_MINUTES, range.endMinutes).map((block) => (
+        <LessonBlock
+          key={block.item.id}
+          block={block}
+          gridStart={range.startMinutes}
+          dayWidth={width}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  column: { flex: 1, borderLeftWidth: 1, borderColor: palette.line },
+  free: { flex: 1 },
+  today: { backgroundColor: palette.accent, opacity: 0.07 },
+  pressed: { backgroundColor: palette.accent, opacity: 0.16 },
+}));

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { TabPage } from '../../components/Pages';
+import { NoCurrentSemester } from '../../components/SemesterOffer';
+import { AppText } from '../../components/UI/AppText';
+import { IconButton } from '../../components/UI/Button';
+import { Scroller } from '../../components/UI/Scroller';
+import { space } from '../../constants/metrics';
+import { currentSemester } from '../../domain/history';
+import { lessonsOf } from '../../domain/timetable';
+import { useDoc } from '../../state/record';
+import { WeekGrid } from './components/WeekGrid';
+
+const HINT = { paddingHorizontal: space.gutter, paddingBottom: space.md };
+
+export function Schedule(): ReactNode {
+  const navigation = useNavigation();
+  const semester = useDoc((doc) => currentSemester(doc.semesters));
+  const courses = useDoc((doc) => doc.courses);
+  const meetings = useDoc((doc) => doc.meetings);
+  const lessons = useMemo(
+    () => (semester ? lessonsOf({ courses, meetings }, semester.id) : []),
+    [courses, meetings, semester],
+  );
+
+  if (!semester) {
+    return (
+      <TabPage title="Schedule" subtitle="Your week at a glance">
+        <Scroller>
+          <NoCurrentSemester />
+        </Scroller>
+      </TabPage>
+    );
+  }
+  return (
+    <TabPage
+      title="Schedule"
+      subtitle={semester.name}
+      action={
+        <IconButton
+          icon="add"
+          label="Add class"
+          onPress={() => navigation.navigate('MeetingEditor', { semesterId: semester.id })}
+        />
+      }
+    >
+      {lessons.length === 0 && (
+        <AppText kind="small" ink="accent" centered style={HINT}>
+          Tap a free slot to add a class.
+        </AppText>
+      )}
+      <WeekGrid key={semester.id} semesterId={semester.id} lessons={lessons} />
+    </TabPage>
+  );
+}

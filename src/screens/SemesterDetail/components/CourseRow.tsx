@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ColorBar } from '../../../components/ColorBar';
+import { AppText } from '../../../components/UI/AppText';
+import { Badge } from '../../../components/UI/Badge';
+import { Card } from '../../../components/UI/Card';
+import { Column, Row } from '../../../components/UI/Stack';
+import { Tap } from '../../../components/UI/Tap';
+import { CATEGORY_NAMES } from '../../../constants/categories';
+import { space } from '../../../constants/metrics';
+import { counted } from '../../../domain/numbers';
+import { markOf, whyLeftOut } from '../../../domain/outcome';
+import type { Course } from '../../../types/document';
+import { GradeBadge } from './GradeBadge';
+
+export const CourseRow = memo(function CourseRow({ course }: { course: Course }): ReactNode {
+  const navigation = useNavigation();
+  const leftOut = whyLeftOut(course);
+  return (
+    <Card style={styles.card}>
+      <Tap
+        style={styles.open}
+        onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+      >
+        <ColorBar color={course.color} />
+        <Column grow gap="xs">
+          <AppText kind="strong">{course.title || course.code}</AppText>
+          <Row wrap style={styles.facts}>
+            <AppText kind="small" ink="muted">
+              {course.title && `${course.code} · `}
+              {counted(course.credits, 'credit')}
+            </AppText>
+            <Badge label={CATEGORY_NAMES[course.category]} />
+          </Row>
+          {leftOut && (
+            <AppText kind="tiny" ink={markOf(course) === null ? 'muted' : 'caution'}>
+              {leftOut}
+            </AppText>
+          )}
+        </Column>
+      </Tap>
+      <GradeBadge course={course} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+  },
+  open: { flexGrow: 1, flexShrink: 1, flexBasis: 150, flexDirection: 'row', gap: space.md },
+  facts: { rowGap: space.xs },
+});

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { GradeChips } from '../../../components/GradeChips';
+import { AppText } from '../../../components/UI/AppText';
+import { Tap } from '../../../components/UI/Tap';
+import { radius, space, TOUCH } from '../../../constants/metrics';
+import type { Tone } from '../../../constants/palettes';
+import { byId } from '../../../domain/history';
+import { markOf, markText, outcomeOf, type Mark } from '../../../domain/outcome';
+import { paletteStyles, usePalette } from '../../../hooks/usePalette';
+import { saveCourse } from '../../../state/courses';
+import { ask } from '../../../state/dialog';
+import { currentDoc } from '../../../state/record';
+import type { Course } from '../../../types/document';
+
+/** By a mark's first letter, which also covers Pass and Fail. */
+const TONES: Partial<Record<string, Tone>> = {
+  A: 'good',
+  P: 'good',
+  B: 'accent',
+  C: 'caution',
+  D: 'caution',
+  F: 'bad',
+};
+
+function setMark(courseId: string, mark: Mark): void {
+  const course = byId(currentDoc().courses, courseId);
+  if (course)
+    void saveCourse({
+      ...course,
+      ...outcomeOf(mark, course.passFail, course.exclusion === 'retaken'),
+    });
+}
+
+/** Shows the grade, and opens the grades directly. */
+export function GradeBadge({ course }: { course: Course }): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const mark = markOf(course);
+  const tone = (!course.exclusion && TONES[mark?.[0] ?? '']) || 'muted';
+
+  function choose(): void {
+    void ask({
+      title: course.code,
+      body: (close) => (
+        <GradeChips
+          mark={mark}
+          passFail={course.passFail}
+          onChoose={(chosen) => {
+            close();
+            setMark(course.id, chosen);
+          }}
+        />
+      ),
+    });
+  }
+
+  return (
+    <Tap
+      aria-label={`Grade for ${course.code}: ${markText(mark)}`}
+      onPress={choose}
+      style={[
+        styles.badge,
+        mark === null ? styles.open : { backgroundColor: palette[`${tone}Tint`] },
+      ]}
+    >
+      <AppText kind={mark === null ? 'tiny' : 'figure'} ink={tone}>
+        {markText(mark)}
+      </AppText>
+      {course.exclusion === 'retaken' && (
+        <AppText kind="tiny" ink={tone}>
+          retaken
+        </AppText>
+      )}
+    </Tap>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  badge: {
+    minWidth: TOUCH + 8,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
+  open: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.outline },
+}));

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StackPage } from '../../components/Pages';
+import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
+import { Card, Section } from '../../components/UI/Card';
+import { Chips } from '../../components/UI/Chips';
+import { Scroller } from '../../components/UI/Scroller';
+import { changeSettings } from '../../domain/edits';
+import { useNumberSetting } from '../../hooks/useNumberSetting';
+import { paletteStyles } from '../../hooks/usePalette';
+import { eraseAll, exportBackup, importBackup } from '../../state/backup';
+import { change, useDoc } from '../../state/record';
+import { switchScale } from '../../state/scale';
+import { useTransfer } from '../../state/transfer';
+import { SettingsRow } from './components/SettingsRow';
+import { WidgetRow } from './components/WidgetRow';
+
+const WEEK_STARTS = [
+  { value: 'mon', label: 'Monday' },
+  { value: 'sun', label: 'Sunday' },
+] as const;
+
+export function Settings(): ReactNode {
+  const styles = useStyles();
+  const { scale, weekStart } = useDoc((doc) => doc.settings);
+  const { busy } = useTransfer();
+  const total = useNumberSetting('requiredCredits');
+  const major = useNumberSetting('requiredMajorCredits');
+  const genEd = useNumberSetting('requiredGenEdCredits');
+  return (
+    <StackPage title="Settings" subtitle="Changes save as you make them">
+      <Scroller>
+        <Section title="Your degree" icon="school-outline">
+          <Card>
+            <ScaleChips scale={scale} onChoose={switchScale} />
+            <RequirementFields total={total} major={major} genEd={genEd} />
+          </Card>
+        </Section>
+        <Section title="Timetable" icon="calendar-outline">
+          <Card>
+            <Chips
+              label="First day of week"
+              options={WEEK_STARTS}
+              chosen={[weekStart]}
+              onPress={(value) => change((doc) => changeSettings(doc, { weekStart: value }))}
+            />
+            <WidgetRow />
+          </Card>
+        </Section>
+        <Section title="Your data" icon="lock-closed-outline">
+          <Card>
+            <SettingsRow
+              icon="share-outline"
+              title="Export backup"
+              detail="Your data is in no cloud backup. This file is how it reaches a new phone."
+              testID="export-backup"
+              disabled={busy}
+              onPress={exportBackup}
+            />
+            <SettingsRow
+              icon="download-outline"
+              title="Import backup"
+              detail="Replaces everything here, after asking."
+              testID="import-backup"
+              disabled={busy}
+              onPress={importBackup}
+            />
+          </Card>
+          <Card style={styles.danger}>
+            <SettingsRow
+              icon="trash-outline"
+              tone="bad"
+              title="Erase all data"
+              detail="Removes everything from this device."
+              testID="erase-data"
+              onPress={eraseAll}
+            />
+          </Card>
+        </Section>
+      </Scroller>
+    </StackPage>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  danger: { borderWidth: 1, borderColor: palette.bad },
+}));

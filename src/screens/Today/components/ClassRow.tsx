@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ColorBar } from '../../../components/ColorBar';
+import { OverlapNote } from '../../../components/OverlapNote';
+import { AppText } from '../../../components/UI/AppText';
+import { Badge, Note } from '../../../components/UI/Badge';
+import { Card } from '../../../components/UI/Card';
+import { Column, Row } from '../../../components/UI/Stack';
+import { space } from '../../../constants/metrics';
+import type { Phase } from '../../../domain/agenda';
+import { rangeText } from '../../../domain/timeText';
+import type { Lesson } from '../../../domain/timetable';
+import { paletteStyles } from '../../../hooks/usePalette';
+
+const TONES = { over: 'muted', on: 'accent', ahead: 'good' } as const;
+
+interface Props {
+  lesson: Lesson;
+  phase: Phase;
+  status: string | null;
+  use24Hour: boolean;
+}
+
+/** A finished class loses its card and its strong text, but stays readable. */
+export function ClassRow({ lesson, phase, status, use24Hour }: Props): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { course } = lesson;
+  const ink = phase === 'over' ? 'muted' : 'text';
+  return (
+    <Card
+      testID={`today-row-${lesson.id}`}
+      style={[styles.row, styles[phase]]}
+      onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+    >
+      <ColorBar color={course.color} />
+      <Column grow gap="xs">
+        <Row wrap style={styles.top}>
+          <AppText kind="figure" ink={ink}>
+            {course.code}
+          </AppText>
+          {status && <Badge label={status} tone={TONES[phase]} />}
+        </Row>
+        {course.title ? (
+          <AppText kind="small" ink="muted">
+            {course.title}
+          </AppText>
+        ) : null}
+        <AppText kind="strong" ink={ink}>
+          {rangeText(lesson, use24Hour)}
+        </AppText>
+        {lesson.location ? <Note icon="location-outline">{lesson.location}</Note> : null}
+        {course.professor ? <Note icon="person-outline">{course.professor}</Note> : null}
+        {lesson.clashes && <OverlapNote />}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  row: { flexDirection: 'row', padding: space.lg - 2, borderWidth: 2, borderColor: palette.card },
+  top: { justifyContent: 'space-between', rowGap: space.xs },
+  over: { backgroundColor: palette.ground, borderColor: palette.line, boxShadow: 'none' },
+  on: { backgroundColor: palette.accentTint, borderColor: palette.accent },
+  ahead: {},
+}));

@@ -1,0 +1,180 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { heightOf } from '../../src/screens/Schedule/components/geometry';
+import { useClock } from '../../src/state/clock';
+import {
+  errors,
+  launch,
+  openLink,
+  pick,
+  read,
+  setAppState,
+  tap,
+  tapId,
+  title,
+  type,
+  wait,
+} from '../support/app';
+import { course, doc, meeting, pastSemester, semester } from '../support/builders';
+import { phone, stored } from '../support/phone';
+
+const MINUTE = 60_000;
+const WEDNESDAY = doc({
+  courses: [
+    course({
+      id: 'c',
+      code: 'CS 101',
+      color: '#be185d',
+      professor: 'Instructor A',
+      location: 'Hall 4',
+    }),
+  ],
+  meetings: [meeting('c', 3, '10:00', '11:15', { id: 'm' })],
+});
+
+async function newClass(record = WEDNESDAY) {
+  await launch(record);
+  await tapId('tab-schedule');
+  await tap('Add class');
+}
+
+test('acceptance check 8: Today shows times, location, professor and colour bar', async () => {
+  await launch(WEDNESDAY);
+  expect(read('today-row-m')).toMatch(/CS 101.*10:00–11:15.*Hall 4.*Instructor A/);
+  expect(screen.getByTestId('color-bar')).toHaveStyle({ backgroundColor: '#be185d' });
+  await tapId('today-row-m');
+  expect(title()).toBe('CS 101');
+});
+
+test.each([
+  [
+    ['Start', '10:00'],
+    ['End', '09:00'],
+  ],
+  [
+    ['End', '09:00'],
+    ['Start', '10:00'],
+  ],
+])(
+  'acceptance check 12: %p then %p is an inline error, and saves nothing',
+  async (first, second) => {
+    await newClass();
+    await tap('CS 101');
+    await tap('Monday');
+    await pick(...first);
+    await pick(...second);
+    await tapId('save');
+    expect([errors(), stored()]).toEqual([['End must be after the start.'], WEDNESDAY]);
+  },
+);
+
+test('Today follows the clock by the minute and past midnight', async () => {
+  await launch(WEDNESDAY);
+  expect(read('today-row-m')).toMatch('Starts in 2 h');
+  await wait(121 * MINUTE);
+  expect(read('today-row-m')).toMatch('Now · 1 h 14 min left');
+  await wait(74 * MINUTE);
+  expect(read('today-row-m')).toMatch('Finished');
+  await wait(765 * MINUTE);
+  expect(screen.getByText('No classes today')).toBeOnTheScreen();
+  expect(screen.getByText('Next: CS 101, Wednesday at 10:00')).toBeOnTheScreen();
+});
+
+test('no timer runs in the background, and a return picks up the time, the zone and the clock style', async () => {
+  await launch(WEDNESDAY);
+  await setAppState('background');
+  await wait(30 * MINUTE);
+  expect(useClock.getState().minutes).toBe(8 * 60);
+  Object.assign(phone, { timeZone: 'America/Sao_Paulo', uses24hourClock: false });
+  await setAppState('active');
+  expect(read('today-row-m')).toMatch(/Now · 45 min left.*10:00–11:15 AM/);
+});
+
+test('a first-year gets from no semester to a first block', async () => {
+  await launch(doc({ semesters: [] }));
+  await tapId('tab-schedule');
+  expect(screen.getByText('Set a current semester')).toBeOnTheScreen();
+  await tap('Start a semester');
+  await tapId('save');
+  const tuesday = screen.getByTestId('free-time-2', { includeHiddenElements: true });
+  fireEvent(tuesday, 'pressIn', { nativeEvent: { locationY: heightOf(165) } });
+  fireEvent.press(tuesday);
+  await wait();
+  await type('Code', 'BIO 1');
+  await tap('Thursday');
+  await type('Room', 'Lab 2');
+  await tapId('save');
+  expect(
+    screen.getAllByTestId(/^meeting-block/).map((block) => block.props.accessibilityLabel),
+  ).toEqual(['BIO 1, Tuesday, 09:30–10:20, Lab 2', 'BIO 1, Thursday, 09:30–10:20, Lab 2']);
+});
+
+test('a clash is named, allowed, and marked on both blocks', async () => {
+  await newClass();
+  await tap('CS 101');
+  await tapId('save');
+  expect(errors()).toEqual(['Choose at least one day.']);
+  await tap('Wednesday');
+  await pick('Start', '11:00');
+  expect(screen.getByText('Overlaps CS 101 on Wednesday, 10:00–11:15')).toBeOnTheScreen();
+  await tapId('save');
+  expect(screen.getAllByLabelText(/overlaps another class$/)).toHaveLength(2);
+});
+
+test('a meeting can be edited to end at midnight, and deleted', async () => {
+  await launch(WEDNESDAY);
+  await tapId('today-row-m');
+  await tap('Wednesday');
+  await pick('End', '00:00');
+  await tapId('save');
+  expect(stored().meetings).toMatchObject([{ id: 'm', startMinutes: 600, endMinutes: 1440 }]);
+  await tap('Wednesday');
+  await tap('Delete class time');
+  await tapId('dialog-confirm');
+  expect([title(), stored().meetings]).toEqual(['CS 101', []]);
+});
+
+test('after the semester has ended, Today says so and can make another current', async () => {
+  await launch(
+    doc({
+      semesters: [pastSemester('old', 2026, { isCurrent: true }), semester({ isCurrent: false })],
+    }),
+  );
+  expect(screen.getByText('Fall 2026 ended on Dec 18, 2026')).toBeOnTheScreen();
+  await tap('Choose an existing one');
+  await tap('Spring 2027');
+  expect(stored().semesters.map((s) => s.isCurrent)).toEqual([false, true]);
+});
+
+describe("the widget's link", () => {
+  const LINK = 'gpacalculatorplanner://today';
+
+  test('opens Today from a cold start, or Onboarding before that is done', async () => {
+    phone.initialUrl = LINK;
+    await launch();
+    expect(title()).toBe('Welcome');
+    await tapId('onboarding-save');
+    expect(title()).toBe('Grades');
+    await launch();
+    expect(title()).toBe('Today');
+  });
+
+  test('opens Today from another tab, and closes the screens above it', async () => {
+    await launch(WEDNESDAY);
+    await tapId('tab-grades');
+    await openLink(LINK);
+    expect(title()).toBe('Today');
+    await tapId('tab-grades');
+    await tapId('semester-card-s1');
+    await openLink(LINK);
+    expect(title()).toBe('Today');
+    expect(screen.queryByText('Term GPA', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('asks before it closes a changed form', async () => {
+    await newClass();
+    await tap('Monday');
+    await openLink(LINK);
+    await tap('Discard');
+    expect(title()).toBe('Today');
+  });
+});

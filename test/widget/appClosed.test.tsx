@@ -1,0 +1,112 @@
+import { File, Paths } from 'expo-file-system';
+import { PixelRatio } from 'react-native';
+import { busyWeek } from '../support/busyWeek';
+import { failAll, phone, store } from '../support/phone';
+import { wake, widgetTexts } from '../support/widget';
+
+// A wake must not start the app's stores.
+jest.mock('zustand', () => {
+  throw new Error('The stores were loaded');
+});
+
+const WEEK = busyWeek([3, 4]);
+const DATE = 'Wednesday, January 6';
+const setTime = (local) => jest.setSystemTime(new Date(local));
+const codes = () => widgetTexts().filter((text) => WEEK.courses.some(({ code }) => code === text));
+
+test('it draws four classes, marks the one in progress, counts the rest, and opens Today', async () => {
+  store(WEEK);
+  const { light, dark } = await wake({ width: 330, height: 140 });
+  expect(widgetTexts().slice(0, 6)).toEqual([
+    DATE,
+    '+2 more',
+    '08:00',
+    'BIO 101',
+    'Science 214',
+    'Now',
+  ]);
+  expect(codes()).toHaveLength(4);
+  expect(light.props).toMatchObject({
+    clickAction: 'OPEN_URI',
+    clickActionData: { uri: 'gpacalculatorplanner://today' },
+  });
+  expect(dark.props.backgroundColor).not.toBe(light.props.backgroundColor);
+  expect(JSON.stringify([light, phone.disk.get('gpa.widget')])).not.toContain('B+');
+  expect(await new File(Paths.document, 'widget-wakes.txt').text()).toMatch(
+    /^2027-01-06 08:00\n2027-01-06 08:50\n/,
+  );
+});
+
+test('after the last class it says so, and names the next', async () => {
+  store({ ...WEEK, meetings: WEEK.meetings.filter(({ courseId }) => courseId === 'BIO 101') });
+  setTime('2027-01-06T08:50');
+  await wake();
+  expect(widgetTexts()).toEqual([
+    DATE,
+    'No more classes today',
+    'Next: BIO 101, tomorrow at 08:00',
+  ]);
+});
+
+test.each([
+  [110, 110, 1, 1],
+  [160, 180, 1, 3],
+  [330, 110, 1, 3],
+  [330, 110, 1.3, 2],
+  [0, 0, 1, 4],
+])(
+  'at %d×%d with text at %d×, %d classes fit and the rest are counted',
+  async (width, height, fontScale, rows) => {
+    PixelRatio.getFontScale.mockReturnValue(fontScale);
+    store(WEEK);
+    await wake({ width, height });
+    expect(codes()).toHaveLength(rows);
+    expect(widgetTexts()).toContain(`+${6 - rows} more`);
+  },
+);
+
+test('with empty storage it draws, and stores nothing', async () => {
+  await wake();
+  expect([widgetTexts(), phone.disk.size]).toEqual([
+    [DATE, 'No classes today', 'Set a current semester'],
+    0,
+  ]);
+});
+
+test("with an unreadable document it uses today's snapshot, and no older one", async () => {
+  store(WEEK);
+  await wake();
+  store('broken');
+  setTime('2027-01-06T10:15');
+  await wake();
+  expect(codes()).toEqual(['MATH 221', 'HIST 140']);
+  setTime('2027-01-07T07:00');
+  await wake();
+  expect([widgetTexts(), phone.disk.get('gpa.v1')]).toEqual([
+    ['Thursday, January 7', 'Open the app to refresh'],
+    'broken',
+  ]);
+});
+
+test.each(['reject', 'hang'])('it still draws when reads or writes %s', async (how) => {
+  store(WEEK);
+  failAll('write', how);
+  await wake();
+  expect(codes()).toHaveLength(4);
+  failAll('read', how);
+  await wake();
+  expect(widgetTexts()).toEqual([DATE, 'Open the app to refresh']);
+});
+
+test('it draws a fallback for a snapshot it cannot trust, or a clock it cannot read', async () => {
+  store('broken').set('gpa.widget', '{"date":"2027-01-06","items":[{"color":"red"}]}');
+  await wake();
+  expect(widgetTexts()).toEqual([DATE, 'Open the app to refresh']);
+  jest.spyOn(Date, 'now').mockReturnValueOnce(NaN);
+  await wake();
+  expect(widgetTexts()).toEqual(['Open the app to refresh']);
+});
+
+test('a removed widget is not drawn', async () => {
+  expect(await wake(undefined, 'WIDGET_DELETED')).toBeUndefined();
+});
