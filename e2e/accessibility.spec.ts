@@ -1,0 +1,159 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { degrees, doc, meeting, pastSemester } from '../test/support/builders';
+import { choose, expect, open, stored, tap, tapId, test, upload } from './support';
+
+const FULL = degrees(1);
+FULL.meetings.push(meeting('c37', 3, '09:30', '10:00'));
+Object.assign(FULL.courses[0], {
+  exclusion: 'retaken',
+  title: 'Introduction to the Comparative Anatomy of Vertebrates, with Laboratory',
+});
+Object.assign(FULL.courses[1], {
+  grade: null,
+  passFail: true,
+  passed: true,
+  code: 'INTERDISCIPLINARY 20',
+});
+const NOTHING = doc({ semesters: [] });
+
+const VIEWS = {
+  onboarding: [null, '/'],
+  'the notice': ['broken', '/'],
+  today: [FULL, '/today'],
+  'today, with no semester': [NOTHING, '/today'],
+  'today, after the semester': [
+    doc({ semesters: [pastSemester('s', 2026, { isCurrent: true })] }),
+    '/today',
+  ],
+  schedule: [FULL, '/schedule'],
+  'an empty schedule': [doc(), '/schedule'],
+  grades: [FULL, '/today', (page) => tapId(page, 'tab-grades')],
+  'empty grades': [NOTHING, '/grades'],
+  progress: [FULL, '/progress', (page) => page.locator('canvas').waitFor()],
+  settings: [FULL, '/settings'],
+  'semester detail': [FULL, '/semester/s1'],
+  'an empty semester': [doc(), '/semester/s1'],
+  'course detail': [FULL, '/course/c37'],
+  'semester editor': [FULL, '/edit-semester'],
+  'course editor': [FULL, '/edit-course/s1?courseId=c1'],
+  'course editor, with an error': [FULL, '/edit-course/s8', (page) => tapId(page, 'save')],
+  'meeting editor, with errors': [
+    FULL,
+    '/edit-class/s8?weekday=1',
+    (page) => choose(page, 'New course').then(() => tapId(page, 'save')),
+  ],
+  'the grade dialog': [FULL, '/semester/s8', (page) => tap(page, 'Grade for BIO 311: In progress')],
+  'the semester dialog': [
+    { ...FULL, semesters: FULL.semesters.map((s) => ({ ...s, isCurrent: false })) },
+    '/today',
+    (page) => tap(page, 'Choose an existing one'),
+  ],
+  'the scale dialog': [FULL, '/settings', (page) => tapId(page, 'scale-4.5')],
+  'the erase dialog': [FULL, '/settings', (page) => tapId(page, 'erase-data')],
+  'a refused import': [
+    FULL,
+    '/settings',
+    (page) => upload(page, 'import-backup', '{').then(() => page.getByTestId('dialog').waitFor()),
+  ],
+};
+
+/** Does to the page what a phone's 200% text does, within the limits that the app sets. */
+function doubleText() {
+  const LIMITS = [
+    ['[data-testid=week-grid] *, [data-testid=trend-chart] *, [aria-hidden=true]', 1],
+    ['[role=tablist] *, [role=img] *, [data-testid=day-headings] *', 1.25],
+    ['h1, h1 + *', 1.4],
+    ['*', 2],
+  ];
+  [...document.querySelectorAll('[dir], input')]
+    .map((element) => [
+      element,
+      getComputedStyle(element).fontSize,
+      getComputedStyle(element).lineHeight,
+    ])
+    .forEach(([element, size, line]) => {
+      const [, scale] = LIMITS.find(([selector]) => element.matches(selector));
+      element.style.fontSize = `${parseFloat(size) * scale}px`;
+      element.style.lineHeight = `${parseFloat(line) * scale}px`;
+    });
+}
+
+/** Text that is cut off or spills out of its parent, and controls too small for a thumb. */
+function layoutFaults() {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (element) =>
+        element.checkVisibility() &&
+        !element.closest('[data-testid=week-grid], [data-testid=trend-chart], [aria-hidden=true]'),
+    );
+  const clipped = shown('div[dir], h1, h2, input').filter((element) => {
+    const [box, parent] = [element, element.parentElement].map((node) =>
+      node.getBoundingClientRect(),
+    );
+    const overflows =
+      element.tagName !== 'INPUT' &&
+      (element.scrollWidth > element.clientWidth + 1 ||
+        element.scrollHeight > element.clientHeight + 3);
+    return (
+      overflows ||
+      box.left < 0 ||
+      box.right > Math.min(innerWidth, parent.right) + 1 ||
+      box.bottom > parent.bottom + 1
+    );
+  });
+  const small = shown(
+    'button, input, [role=radio], [role=checkbox], [role=switch], [role=tab]',
+  ).filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < 44);
+  return [...clipped, ...small].map((element) => element.textContent || element.ariaLabel);
+}
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+for (const [name, [record, path, act]] of Object.entries(VIEWS)) {
+  test(`${name}: no axe violations in either theme, and nothing clipped at 100% or 200%`, async ({
+    page,
+  }) => {
+    await open(page, record, path);
+    await act?.(page);
+    for (const [colorScheme, ground] of [
+      ['dark', 'rgb(15, 17, 23)'],
+      ['light', 'rgb(248, 245, 242)'],
+    ]) {
+      await page.emulateMedia({ colorScheme });
+      await expect(page.locator('main')).toHaveCSS('background-color', ground);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual(
+        [],
+      );
+    }
+    expect(await page.evaluate(layoutFaults)).toEqual([]);
+    await page.evaluate(doubleText);
+    expect(await page.evaluate(layoutFaults)).toEqual([]);
+  });
+}
+
+test('a course and its class can be entered by keyboard alone', async ({ page }) => {
+  async function reach(name, key = 'Enter') {
+    const focused = () =>
+      page.evaluate(() => document.activeElement.ariaLabel ?? document.activeElement.textContent);
+    for (let presses = 0; presses < 80 && (await focused()) !== name; presses++)
+      await page.keyboard.press('Tab');
+    expect(await focused()).toBe(name);
+    await page.keyboard.press(key);
+  }
+  await open(page, null);
+  await reach('4.3', 'Space');
+  for (const name of ['Get started', 'Add semester', 'Save', 'Add course']) await reach(name);
+  await page.keyboard.type('CS 1');
+  await reach('A+', 'Space');
+  await reach('Back');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  for (const name of ['Save', 'Back', 'Schedule', 'Add class', 'CS 1']) await reach(name);
+  await reach('Friday', 'Space');
+  await reach('Save');
+  expect(await stored(page)).toMatchObject({
+    courses: [{ code: 'CS 1', grade: 'A+' }],
+    meetings: [{ weekday: 5 }],
+  });
+});

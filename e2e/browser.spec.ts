@@ -1,0 +1,130 @@
+/** What only a real layout, a real canvas or a second tab can show. */
+import { course, degrees, doc, meeting } from '../test/support/builders';
+import { choose, control, expect, fill, open, stored, tap, tapId, test, upload } from './support';
+
+test('the grid opens on the classes, marks clashes, and prefills a tapped slot', async ({
+  page,
+}) => {
+  const meetings = [
+    meeting('c', 1, '14:00', '17:00', { id: 'a' }),
+    meeting('c', 1, '15:00', '16:00', { id: 'b' }),
+    meeting('c', 2, '15:00', '16:00', { id: 'c' }),
+  ];
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open(page, doc({ courses: [course({ id: 'c' })], meetings }), '/schedule');
+  await expect(page.getByTestId('meeting-block-a')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Mon', { exact: true })).toBeInViewport();
+  await expect(page.getByTestId('overlap-warning')).toHaveCount(2);
+  const box = await page.getByTestId('meeting-block-c').boundingBox();
+  await page.mouse.click(box.x + box.width * 1.5, box.y + box.height * 0.75);
+  await expect(control(page, 'checkbox', 'Wednesday')).toBeChecked();
+  await expect(page.getByLabel('Start', { exact: true })).toHaveValue('15:30');
+  await tap(page, 'Back');
+  await expect(page.getByTestId('meeting-block-a')).toBeInViewport({ ratio: 1 });
+});
+
+test('a refused save brings its error into view, and "Save and add another" the code', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open(page, doc(), '/edit-course/s1');
+  await fill(page, 'Location', 'Hall 4');
+  await tapId(page, 'save');
+  await expect(page.getByTestId('field-error')).toBeInViewport();
+  await fill(page, 'Code', 'CS 1');
+  await fill(page, 'Location', 'Hall 5');
+  await control(page, 'button', 'Save and add another').dblclick();
+  await expect(page.getByLabel('Code')).toBeInViewport();
+  await expect(page.getByLabel('Code')).toBeFocused();
+  expect((await stored(page)).courses).toHaveLength(1);
+});
+
+test('Skia loads only for the chart, and draws it', async ({ page }) => {
+  const wasm = [];
+  page.on('request', (request) => request.url().endsWith('.wasm') && wasm.push(request));
+  await open(page, degrees(1), '/grades');
+  expect(wasm).toHaveLength(0);
+  await tapId(page, 'tab-progress');
+  const canvas = page.getByTestId('trend-chart').locator('canvas');
+  const linePixels = async () =>
+    page.evaluate(
+      async (bytes) => {
+        const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+        const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+        context.drawImage(image, 0, 0);
+        const { data } = context.getImageData(0, 0, image.width, image.height);
+        return data.filter((red, n) => n % 4 === 0 && red < 90 && data[n + 2] > 180).length;
+      },
+      [...(await canvas.screenshot())],
+    );
+  await expect.poll(linePixels).toBeGreaterThan(400);
+  await tapId(page, 'tab-grades');
+  await tapId(page, 'tab-progress');
+  await expect.poll(linePixels).toBeGreaterThan(400);
+  expect(wasm).toHaveLength(1);
+});
+
+for (const [what, hinder] of [
+  [
+    'WebGL',
+    (page) => page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null)),
+  ],
+  ['CanvasKit', (page) => page.route('**/*.wasm', (route) => route.abort())],
+]) {
+  test(`without ${what}, the chart's figures are text`, async ({ page, faults }) => {
+    await hinder(page);
+    await open(page, degrees(1), '/progress');
+    await expect(page.getByTestId('trend-text')).toContainText('Fall 2023: 3.57');
+    // CanvasKit reports its own failure to the page as well.
+    for (const fault of faults.splice(0)) expect(fault).toMatch('fetching of the wasm failed');
+  });
+}
+
+test("two tabs can't undo each other's changes, even in the same open editor", async ({
+  page,
+  context,
+}) => {
+  await open(
+    page,
+    doc({ courses: [course({ id: 'c', code: 'CS 1' })] }),
+    '/edit-course/s1?courseId=c',
+  );
+  await fill(page, 'Title', 'From the first tab');
+  const other = await context.newPage();
+  await other.goto('/semester/s1');
+  await tap(other, 'Grade for CS 1: In progress');
+  await choose(other, 'B');
+  await expect(control(page, 'radio', 'B')).toBeChecked();
+  await tapId(page, 'save');
+  await expect(other.getByText('From the first tab')).toBeVisible();
+  expect((await stored(page)).courses).toMatchObject([{ title: 'From the first tab', grade: 'B' }]);
+
+  await tapId(page, 'open-settings');
+  await tapId(page, 'erase-data');
+  await tapId(page, 'dialog-confirm');
+  await expect(other.getByTestId('onboarding-save')).toBeVisible();
+});
+
+test('markup in a backup stays text, and a bad file changes nothing', async ({ page }) => {
+  const backup = doc({ courses: [course({ title: '<img src=x onerror=alert(1)>' })] });
+  await open(page, null);
+  await upload(page, 'restore-backup', `\ufeff${JSON.stringify(backup)}`);
+  await tapId(page, 'dialog-confirm');
+  await tapId(page, 'open-settings');
+  await upload(page, 'import-backup', Buffer.from('\ufeff{}', 'utf16le'));
+  await expect(page.getByTestId('dialog')).toContainText(/This file isn't a valid backup.*UTF-8/);
+  await page.goto('/semester/s1');
+  await expect(page.getByText(backup.courses[0].title)).toBeVisible();
+});
+
+test("a link to a record that is gone leads to the tabs, and the browser's Back asks about a changed form", async ({
+  page,
+}) => {
+  await open(page, doc(), '/course/gone');
+  await tapId(page, 'tab-grades');
+  await tapId(page, 'add-semester');
+  await page.getByTestId('semester-name').fill('Changed');
+  await page.goBack();
+  await tap(page, 'Keep editing');
+  await expect(page.getByTestId('semester-name')).toHaveValue('Changed');
+});
