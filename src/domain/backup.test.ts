@@ -38,6 +38,12 @@ test('the version 1 fixture opens whole', async () => {
   expect(gpaText(cumulative(value))).toBe('2.66');
 });
 
+test('the example in the manual opens', async () => {
+  const manual = readFileSync(require.resolve('../../docs/backup.md'), 'utf8');
+  const { value } = await read(/```json(.*?)```/s.exec(manual)[1]);
+  expect(gpaText(cumulative(value))).toBe('3.70');
+});
+
 test.each([
   ['a byte-order mark and CRLF', `\ufeff${TEXT.replaceAll('\n', '\r\n')}`],
   ['tabs and CR', TEXT.replaceAll('  ', '\t').replaceAll('\n', '\r')],
@@ -46,6 +52,7 @@ test.each([
   ['nullable fields left out', rekeyed((entries) => entries.filter(([, value]) => value !== null))],
   ['typed grades', TEXT.replace('"A-"', '"a−"').replace('"B"', '" B "')],
   ['an en dash', TEXT.replace('"A-"', '"A–"')],
+  ['typed words', TEXT.replace('"major"', '" Major"').replace('"mon"', '"MON"')],
   ['a null exclusion', altered((d) => (d.courses[0].exclusion = null))],
   ['onboarded: false', altered((d) => (d.settings.onboarded = false))],
 ])('a file with %s reads as the clean one', async (_what, content) => {
@@ -58,6 +65,7 @@ test.each(
     [Buffer.from(`\ufeff${TEXT}`, 'utf16le'), "isn't UTF-8"],
     [Buffer.from(TEXT, 'latin1'), "isn't UTF-8"],
     [TEXT.slice(0, 700), 'cut short'],
+    [TEXT.replace('"mon",', '"mon",,'), `position ${TEXT.indexOf('"mon",') + 6}`],
     ['[]', 'no format version'],
     ['null', 'no format version'],
     [altered((d) => (d.schemaVersion = 2)), 'version is 2'],
@@ -68,7 +76,13 @@ test.each(
       altered((d) => (d.courses[0].credits = 12.5)),
       'Credits must be from 0 to 12, in steps of 0.5. Found 12.5.',
     ],
-    [altered((d) => (d.courses[0].credits = '3')), 'Found "3".'],
+    [altered((d) => (d.courses[0].credits = '3')), 'Found text in quotes, "3".'],
+    [altered((d) => (d.meetings[0].weekday = '1')), 'Found text in quotes, "1".'],
+    [altered((d) => (d.semesters[0].isCurrent = 'true')), 'Found text in quotes, "true".'],
+    [altered((d) => (d.schemaVersion = '1')), 'version is text in quotes, "1"'],
+    [altered((d) => (d.settings.scale = '5.0')), 'or "4.5". Found "5.0".'],
+    [altered((d) => (d.courses[0].category = 'minor')), 'or "elective". Found "minor".'],
+    [altered((d) => (d.semesters[0].startDate = '1/4/2027')), 'written as YYYY-MM-DD'],
     [altered((d) => (d.courses[0].code = 'X'.repeat(21))), 'Code can be up to 20'],
     [altered((d) => (d.courses[0].color = 'red')), '#RRGGBB'],
     [

@@ -19,8 +19,9 @@ export function parseDoc(text: string): Result<Doc> {
   let json: unknown;
   try {
     json = JSON.parse(text);
-  } catch {
-    return refuse("It isn't JSON, or it was cut short.");
+  } catch (error) {
+    // The engine's own words say where, which someone who edited the file needs.
+    return refuse(`It isn't JSON, or it was cut short.\n${(error as Error).message}`);
   }
   return checkDoc(json);
 }

@@ -24,6 +24,12 @@ function quote(value: unknown): string {
   return `"${value.length > 30 ? `${[...value.slice(0, 60)].slice(0, 30).join('')}…` : value}"`;
 }
 
+/** A number in quotes looks right, so where text doesn't belong it is called text. */
+const found = (value: unknown, expected: string | null): string =>
+  typeof value === 'string' && /^(number|boolean|\(\d)/.test(expected ?? '')
+    ? `text in quotes, ${quote(value)}`
+    : quote(value);
+
 function nameOf(kind: string, index: number, record: unknown): string {
   const name = isFields(record) ? (record.code ?? record.name ?? record.id) : undefined;
   return `${kind} ${index + 1}${typeof name === 'string' ? ` (${quote(name)})` : ''}`;
@@ -47,13 +53,13 @@ function vet<Item extends object>(
     vetted.add(result.output);
     return result.output;
   }
-  const [{ path, message }] = result.issues;
+  const [{ path, message, expected }] = result.issues;
   if (!path) throw new Fault(`${name()}: ${message}`);
   const { key, value } = path[0];
   throw new Fault(
     value === undefined
       ? `${name()}: "${String(key)}" is missing.`
-      : `${name()}: ${message} Found ${quote(value)}.`,
+      : `${name()}: ${message} Found ${found(value, expected)}.`,
   );
 }
 
@@ -117,8 +123,10 @@ export function checkDoc(input: unknown): Result<Doc> {
     return refuse('It has no format version, so this app did not write it.');
   }
   if (input.schemaVersion !== SCHEMA_VERSION) {
-    const found = quote(input.schemaVersion);
-    return refuse(`Its format version is ${found}, and this app reads version ${SCHEMA_VERSION}.`);
+    const version = found(input.schemaVersion, 'number');
+    return refuse(
+      `Its format version is ${version}, and this app reads version ${SCHEMA_VERSION}.`,
+    );
   }
   try {
     const doc: Doc = {

@@ -34,15 +34,24 @@ const stepped = (min: number, max: number, stepsPerUnit: number, message: string
 const credits = (label: string, min: number, max: number) =>
   stepped(min, max, 2, `${label} must be from ${min} to ${max}, in steps of 0.5.`);
 
+const DATE_FORM = /^\d{4}-\d\d-\d\d$/;
+
 export function dateExists(date: string): boolean {
-  const time = /^\d{4}-\d\d-\d\d$/.test(date) ? Date.parse(date) : NaN;
+  const time = DATE_FORM.test(date) ? Date.parse(date) : NaN;
   return !Number.isNaN(time) && new Date(time).toISOString().startsWith(date);
 }
 
 const date = (label: string) => {
-  const message = `${label} must be a date that exists.`;
-  return v.pipe(v.string(message), v.check(dateExists, message));
+  const misspelt = `${label} must be written as YYYY-MM-DD.`;
+  // A browser's picker gives an empty value for a date that is unfinished or doesn't exist.
+  const problem = ({ input }: { input: string }): string =>
+    input === '' || DATE_FORM.test(input) ? `${label} must be a date that exists.` : misspelt;
+  return v.pipe(v.string(misspelt), v.check(dateExists, problem));
 };
+
+/** One of a few words, in either case and with any spaces around it. */
+const word = <const Words extends readonly string[]>(words: Words, message: string) =>
+  v.pipe(v.string(message), v.trim(), v.toLowerCase(), v.picklist(words, message));
 
 const time = (label: string) =>
   stepped(0, MINUTES_PER_DAY, 1, `${label} must be a time within the day.`);
@@ -68,12 +77,12 @@ const targetMessage = (scale: string): string =>
 
 export const settingsSchema = v.pipe(
   v.object({
-    scale: v.picklist(SCALES, 'Scale must be "4.0", "4.3" or "4.5".'),
+    scale: word(SCALES, 'Scale must be "4.0", "4.3" or "4.5".'),
     requiredCredits: credits('Total credits', 0.5, 999),
     requiredMajorCredits: orNull(credits('Major credits', 0.5, 999)),
     requiredGenEdCredits: orNull(credits('General education credits', 0.5, 999)),
     targetGpa: orNull(v.number('Target must be a number, such as 3.5.')),
-    weekStart: v.picklist(['mon', 'sun'], 'First day of week must be "mon" or "sun".'),
+    weekStart: word(['mon', 'sun'], 'First day of week must be "mon" or "sun".'),
     onboarded: flag('"onboarded"'),
   }),
   v.forward(
@@ -111,7 +120,7 @@ export const courseSchema = v.pipe(
     code: filledText('Code', 20),
     title: text('Title', 80),
     credits: credits('Credits', 0, 12),
-    category: v.picklist(CATEGORIES, 'Category must be "major", "gened" or "elective".'),
+    category: word(CATEGORIES, 'Category must be "major", "gened" or "elective".'),
     color: colorSchema,
     professor: orNull(text('Professor')),
     location: orNull(text('Location')),
@@ -124,7 +133,7 @@ export const courseSchema = v.pipe(
     passFail: flag('"passFail"'),
     passed: orNull(flag('"passed"')),
     exclusion: v.nullish(
-      v.picklist(['withdrawn', 'retaken'], 'Exclusion must be "withdrawn" or "retaken".'),
+      word(['withdrawn', 'retaken'], 'Exclusion must be "withdrawn" or "retaken".'),
     ),
   }),
   v.check((c) => !c.passFail || c.grade === null, "A pass/fail course can't have a letter."),
