@@ -83,7 +83,7 @@ function layoutFaults() {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
       (element) =>
-        element.checkVisibility() &&
+        element.checkVisibility({ visibilityProperty: true }) &&
         !element.closest('[data-testid=week-grid], [data-testid=trend-chart], [aria-hidden=true]'),
     );
   const clipped = shown('div[dir], h1, h2, input').filter((element) => {

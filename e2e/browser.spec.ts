@@ -43,6 +43,8 @@ test('Skia loads only for the chart, and draws it', async ({ page }) => {
   const wasm = [];
   page.on('request', (request) => request.url().endsWith('.wasm') && wasm.push(request));
   await open(page, degrees(1), '/grades');
+  await page.getByTestId('trend-chart').getByText('4.0').first().waitFor({ state: 'attached' });
+  await page.waitForLoadState('networkidle');
   expect(wasm).toHaveLength(0);
   await tapId(page, 'tab-progress');
   const canvas = page.getByTestId('trend-chart').locator('canvas');
@@ -58,6 +60,10 @@ test('Skia loads only for the chart, and draws it', async ({ page }) => {
       [...(await canvas.screenshot())],
     );
   await expect.poll(linePixels).toBeGreaterThan(400);
+  // Each time that Skia asks for a context it builds a renderer, and never frees the last.
+  await canvas.evaluate((element) => (element.getContext = () => reportError(Error('A leak'))));
+  await tapId(page, 'open-settings');
+  await tap(page, 'Back');
   await tapId(page, 'tab-grades');
   await tapId(page, 'tab-progress');
   await expect.poll(linePixels).toBeGreaterThan(400);

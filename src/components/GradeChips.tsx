@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { FAIL, markText, PASS, WITHDRAWN, type Mark } from '../domain/outcome';
 import { STEPS } from '../domain/scales';
-import { useDoc } from '../state/record';
+import type { Scale } from '../types/document';
 import { Chips } from './UI/Chips';
 
 interface Props {
+  scale: Scale;
   mark: Mark;
   passFail: boolean;
   onChoose: (mark: Mark) => void;
 }
 
-export function GradeChips({ mark, passFail, onChoose }: Props): ReactNode {
-  const scale = useDoc((doc) => doc.settings.scale);
+export function GradeChips({ scale, mark, passFail, onChoose }: Props): ReactNode {
   const marks = [
     ...(passFail ? [PASS, FAIL] : STEPS[scale].map(({ letter }) => letter)),
     WITHDRAWN,

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { putSemester } from '../domain/edits';
 import { oldestFirst } from '../domain/history';
+import { useDoc } from '../hooks/useDoc';
 import { ask } from '../state/dialog';
-import { change, useDoc } from '../state/record';
+import { change } from '../state/record';
 import type { Semester } from '../types/document';
 import { Button } from './UI/Button';
 import { EmptyState } from './UI/EmptyState';
@@ -31,7 +32,7 @@ function chooseCurrent(semesters: readonly Semester[]): void {
 /** The two ways to a current semester: start one, or choose one that exists. */
 export function SemesterOffer({ startLabel }: { startLabel: string }): ReactNode {
   const navigation = useNavigation();
-  const others = useDoc((doc) => doc.semesters).filter(({ isCurrent }) => !isCurrent);
+  const others = useDoc().semesters.filter(({ isCurrent }) => !isCurrent);
   return (
     <>
       <Button

@@ -25,10 +25,7 @@ interface Agenda {
 }
 
 /** What is on at a moment. Today and the widget both ask here, so they can't disagree. */
-export function agendaAt(
-  doc: Pick<Doc, 'semesters' | 'courses' | 'meetings'>,
-  now: Moment,
-): Agenda {
+export function agendaAt(doc: Doc, now: Moment): Agenda {
   const semester = currentSemester(doc.semesters);
   if (!semester) return { semester, today: [], coming: [] };
   const lessons = lessonsOf(doc, semester.id);

@@ -1,7 +1,7 @@
 import type { Category, Doc } from '../types/document';
 import { cumulative } from './history';
 
-interface CreditProgress {
+export interface CreditProgress {
   earned: number;
   required: number;
   inProgress: number;

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { errorsOf } from '../domain/fields';
 import type { FieldErrors, Result } from '../types/result';
 
@@ -19,6 +19,8 @@ interface Form<Draft, Value> {
   errors: FieldErrors;
   changed: boolean;
   set: (changes: Partial<Draft>) => void;
+  /** The same function for a key on every render, so that untouched controls aren't drawn again. */
+  setter: <Key extends keyof Draft>(key: Key) => (value: Draft[Key]) => void;
   text: (key: TextKey<Draft>) => TextBinding;
   /** The checked value, or null once the errors are showing. */
   submit: () => Value | null;
@@ -37,7 +39,13 @@ export function useForm<Draft extends object, Value>(
 ): Form<Draft, Value> {
   const [changes, setChanges] = useState<Partial<Draft>>({});
   const [refusals, setRefusals] = useState(0);
-  const set = useCallback((more: Partial<Draft>) => setChanges((old) => ({ ...old, ...more })), []);
+  const [setters] = useState(() => new Map<keyof Draft, (value: unknown) => void>());
+  const set = (more: Partial<Draft>): void => setChanges((old) => ({ ...old, ...more }));
+  const setter = (key: keyof Draft): ((value: unknown) => void) => {
+    const known = setters.get(key) ?? ((value) => set({ [key]: value } as Partial<Draft>));
+    setters.set(key, known);
+    return known;
+  };
   const draft = { ...base, ...changes };
   const errors = refusals > 0 ? errorsOf(check(draft)) : {};
   return {
@@ -45,12 +53,9 @@ export function useForm<Draft extends object, Value>(
     errors,
     refusals,
     set,
+    setter,
     changed: JSON.stringify(draft) !== JSON.stringify(base),
-    text: (key) => ({
-      value: String(draft[key]),
-      onChangeText: (text) => set({ [key]: text } as Partial<Draft>),
-      error: errors[key],
-    }),
+    text: (key) => ({ value: String(draft[key]), onChangeText: setter(key), error: errors[key] }),
     submit() {
       const result = check(draft);
       if (!result.ok) setRefusals(refusals + 1);

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { changeSettings } from '../domain/edits';
 import { checkFields, errorsOf } from '../domain/fields';
 import { numberText, readNumber } from '../domain/numbers';
-import { change, useDoc } from '../state/record';
+import { change } from '../state/record';
 import { settingsSchema } from '../types/document';
+import { useDoc } from './useDoc';
 import type { TextBinding } from './useForm';
 
 type NumberKey = 'requiredCredits' | 'requiredMajorCredits' | 'requiredGenEdCredits' | 'targetGpa';
@@ -20,7 +21,7 @@ interface Typing {
  * that "1200" doesn't leave 120 behind on its way.
  */
 export function useNumberSetting(key: NumberKey): TextBinding & { onBlur: () => void } {
-  const settings = useDoc((doc) => doc.settings);
+  const { settings } = useDoc();
   const [lastTyping, setTyping] = useState<Typing | null>(null);
   // A change from elsewhere, such as an import, takes the place of the typed text.
   const typing = lastTyping?.stored === settings[key] ? lastTyping : null;

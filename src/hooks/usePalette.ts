@@ -10,11 +10,10 @@ export const usePalette = (): Palette => useContext(PaletteContext);
 export function paletteStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = new Map<Palette, Styles>();
+  // Up front: on the web, a rule that arrives later makes the browser restyle every screen.
+  const light = StyleSheet.create(build(palettes.light));
+  const dark = StyleSheet.create(build(palettes.dark));
   return function useStyles() {
-    const palette = usePalette();
-    const sheet = sheets.get(palette) ?? StyleSheet.create(build(palette));
-    sheets.set(palette, sheet);
-    return sheet;
+    return usePalette() === palettes.dark ? dark : light;
   };
 }

@@ -16,9 +16,11 @@ import { SemesterDetail } from '../screens/SemesterDetail';
 import { SemesterEditor } from '../screens/SemesterEditor';
 import { Settings } from '../screens/Settings';
 import { Today } from '../screens/Today';
-import { useDoc } from '../state/record';
+import { useRecord } from '../state/record';
+import { PRESENTATION } from './Cover';
 import { linking } from './linking';
 import type { StackRoutes, TabRoutes } from './routes';
+import { inScene } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -26,11 +28,13 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const ON_GRADES = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Grades' }] } }] };
 
+const TAB_OPTIONS = { headerShown: false, lazy: false };
+
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
 function Tabs(): ReactNode {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={renderTabBar} screenLayout={inScene} screenOptions={TAB_OPTIONS}>
       <Tab.Screen name="Today" component={Today} />
       <Tab.Screen name="Schedule" component={Schedule} />
       <Tab.Screen name="Grades" component={Grades} />
@@ -41,7 +45,7 @@ function Tabs(): ReactNode {
 
 /** Onboarding stands outside the navigator, so no link can get past it, and it leads to Grades. */
 export function AppRoutes(): ReactNode {
-  const onboarded = useDoc((doc) => doc.settings.onboarded);
+  const onboarded = useRecord(({ doc }) => doc.settings.onboarded);
   const [sawOnboarding, setSawOnboarding] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   const { ground } = usePalette();
@@ -61,7 +65,10 @@ export function AppRoutes(): ReactNode {
       initialState={sawOnboarding ? ON_GRADES : undefined}
       documentTitle={{ formatter: () => expo.name }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenLayout={inScene}
+        screenOptions={{ headerShown: false, animation, presentation: PRESENTATION }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Screen name="SemesterDetail" component={SemesterDetail} />

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/UI/AppText';
 import { Icon } from '../components/UI/Icon';
@@ -16,38 +16,46 @@ const ICONS = {
   Progress: 'stats-chart',
 } as const;
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: string;
+  active: boolean;
+}
+
+const TabButton = memo(function TabButton({ name, active, navigation }: TabProps): ReactNode {
+  const styles = useStyles();
+  const icon = ICONS[name as keyof TabRoutes];
+  const ink = active ? 'accent' : 'muted';
+  return (
+    <Tap
+      role="tab"
+      aria-selected={active}
+      aria-label={name}
+      testID={`tab-${name.toLowerCase()}`}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, active && styles.active]}
+    >
+      <Icon name={active ? icon : `${icon}-outline`} size={22} ink={ink} />
+      <AppText
+        kind="tiny"
+        ink={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
+        style={styles.label}
+      >
+        {name}
+      </AppText>
+    </Tap>
+  );
+});
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   if (useKeyboardShown()) return null;
   return (
     <View role="tablist" style={styles.bar}>
-      {state.routes.map(({ key, name }, index) => {
-        const active = index === state.index;
-        const icon = ICONS[name as keyof TabRoutes];
-        const ink = active ? 'accent' : 'muted';
-        return (
-          <Tap
-            key={key}
-            role="tab"
-            aria-selected={active}
-            aria-label={name}
-            testID={`tab-${name.toLowerCase()}`}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, active && styles.active]}
-          >
-            <Icon name={active ? icon : `${icon}-outline`} size={22} ink={ink} />
-            <AppText
-              kind="tiny"
-              ink={ink}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.25}
-              style={styles.label}
-            >
-              {name}
-            </AppText>
-          </Tap>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton key={key} name={name} active={index === state.index} navigation={navigation} />
+      ))}
     </View>
   );
 }

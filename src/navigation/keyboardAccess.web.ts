@@ -1,8 +1,4 @@
-import { enableScreens } from 'react-native-screens';
-
 export function enableKeyboardAccess(): void {
-  // Without it, the controls of hidden tabs stay in reach of the Tab key.
-  enableScreens();
   // React Native for Web lets Space press only buttons; people expect it of these roles too.
   document.addEventListener('keydown', (event) => {
     const { key, target } = event;

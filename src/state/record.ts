@@ -26,11 +26,6 @@ export const record = createDocStore((displaced) => void announceAdoption(displa
 export const useRecord = <Part>(select: (state: DocState) => Part): Part =>
   useStore(record.store, select);
 
-export const useDoc = <Part>(select: (doc: Doc) => Part): Part =>
-  useRecord(({ doc }) => select(doc));
-
-export const useWholeDoc = (): Doc => useDoc((doc) => doc);
-
 export const currentDoc = (): Doc => record.store.getState().doc;
 
 /** Commits an edit, or tells the student why it was refused. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { radius, space, TOUCH } from '../../constants/metrics';
 import { paletteStyles } from '../../hooks/usePalette';
 import { AppText } from './AppText';
@@ -21,6 +21,37 @@ interface Props<Value> extends LabelledProps {
   multiple?: boolean;
 }
 
+interface ChipProps<Value> extends Option<Value>, Pick<Props<Value>, 'onPress' | 'multiple'> {
+  checked: boolean;
+}
+
+function OneChip<Value>(props: ChipProps<Value>): ReactNode {
+  const { value, label, spoken, testID, checked, multiple, onPress } = props;
+  const styles = useStyles();
+  return (
+    <Tap
+      role={multiple ? 'checkbox' : 'radio'}
+      aria-checked={checked}
+      aria-label={spoken ?? label}
+      testID={testID}
+      onPress={() => onPress(value)}
+      style={[styles.chip, checked && styles.checked]}
+    >
+      <AppText
+        kind="label"
+        ink={checked ? 'accent' : 'text'}
+        centered
+        style={label.length > 4 && styles.wordy}
+      >
+        {label}
+      </AppText>
+    </Tap>
+  );
+}
+
+// memo() would lose the type parameter.
+const Chip = memo(OneChip) as typeof OneChip;
+
 export function Chips<Value>({
   options,
   chosen,
@@ -37,29 +68,15 @@ export function Chips<Value>({
         aria-label={labelled.label}
         style={styles.group}
       >
-        {options.map(({ value, label, spoken, testID }) => {
-          const checked = chosen.includes(value);
-          return (
-            <Tap
-              key={String(value)}
-              role={multiple ? 'checkbox' : 'radio'}
-              aria-checked={checked}
-              aria-label={spoken ?? label}
-              testID={testID}
-              onPress={() => onPress(value)}
-              style={[styles.chip, checked && styles.checked]}
-            >
-              <AppText
-                kind="label"
-                ink={checked ? 'accent' : 'text'}
-                centered
-                style={label.length > 4 && styles.wordy}
-              >
-                {label}
-              </AppText>
-            </Tap>
-          );
-        })}
+        {options.map((option) => (
+          <Chip
+            {...option}
+            key={String(option.value)}
+            checked={chosen.includes(option.value)}
+            multiple={multiple}
+            onPress={onPress}
+          />
+        ))}
       </Row>
     </Labelled>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, space, TOUCH } from '../../constants/metrics';
 import { paletteStyles, usePalette } from '../../hooks/usePalette';
@@ -9,7 +9,14 @@ interface Props extends LabelledProps, Omit<TextInputProps, 'style'> {
   numeric?: boolean;
 }
 
-export function Field({ label, hint, error, style, numeric, ...input }: Props): ReactNode {
+export const Field = memo(function Field({
+  label,
+  hint,
+  error,
+  style,
+  numeric,
+  ...input
+}: Props): ReactNode {
   const styles = useInputStyles();
   const palette = usePalette();
   return (
@@ -29,7 +36,7 @@ export function Field({ label, hint, error, style, numeric, ...input }: Props): 
       />
     </Labelled>
   );
-}
+});
 
 export const useInputStyles = paletteStyles((palette) => ({
   box: {

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { usePalette } from '../../hooks/usePalette';
 import type { Ink } from './AppText';
 
@@ -17,7 +17,12 @@ interface Props {
 }
 
 /** Always decoration: the words beside it, or its control's label, carry the meaning. */
-export function Icon({ size = 20, ink = 'muted', color, ...props }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  size = 20,
+  ink = 'muted',
+  color,
+  ...props
+}: Props): ReactNode {
   const palette = usePalette();
   return <Ionicons {...props} size={size} color={color ?? palette[ink]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, TOUCH } from '../../constants/metrics';
 import { paletteStyles } from '../../hooks/usePalette';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A switch whose whole row can be tapped. */
-export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
+export const Toggle = memo(function Toggle({ label, hint, value, onChange }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Tap
@@ -36,7 +36,7 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
       </View>
     </Tap>
   );
-}
+});
 
 const useStyles = paletteStyles((palette) => ({
   row: {

@@ -16,13 +16,13 @@ import { byId } from '../../domain/history';
 import { markOf, markText, whyLeftOut } from '../../domain/outcome';
 import { DAY_NAMES, rangeText } from '../../domain/timeText';
 import { inWeekOrder, lessonsOf } from '../../domain/timetable';
+import { useDoc } from '../../hooks/useDoc';
 import type { RouteProps } from '../../navigation/routes';
 import { useIs24Hour } from '../../state/clock';
 import { deleteCourse } from '../../state/courses';
-import { useWholeDoc } from '../../state/record';
 
 export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>): ReactNode {
-  const doc = useWholeDoc();
+  const doc = useDoc();
   const use24Hour = useIs24Hour();
   const course = byId(doc.courses, route.params.courseId);
   if (!course) return <Gone />;

@@ -6,16 +6,18 @@ import { EditorPage, Gone } from '../../components/Pages';
 import { Button, DeleteButton } from '../../components/UI/Button';
 import { Chips } from '../../components/UI/Chips';
 import { Field } from '../../components/UI/Field';
+import { Later } from '../../components/UI/Later';
 import { Toggle } from '../../components/UI/Toggle';
 import { CATEGORY_NAMES } from '../../constants/categories';
 import { blankCourse, courseFrom, draftOfCourse } from '../../domain/courseDraft';
 import { byId } from '../../domain/history';
 import { isGraded, outcomeOf } from '../../domain/outcome';
+import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { deleteCourse, saveCourse } from '../../state/courses';
-import { currentDoc, newId, useWholeDoc } from '../../state/record';
+import { currentDoc, newId } from '../../state/record';
 import { CATEGORIES, type Course, type Doc, type Semester } from '../../types/document';
 import { GpaEffect } from './components/GpaEffect';
 import { Swatches } from './components/Swatches';
@@ -38,7 +40,7 @@ function CourseForm({
     courseFrom,
   );
   const finish = useLeaveGuard(form.changed);
-  const { draft, set } = form;
+  const { draft, setter } = form;
   /** Nothing typed since "Save and add another": there is no course to save or to complain of. */
   const idle = entry.lastSaved !== '' && !form.changed;
 
@@ -78,39 +80,46 @@ function CourseForm({
         autoFocus={!course}
         codeRef={codeInput}
       />
-      <GradeChips mark={draft.mark} passFail={draft.passFail} onChoose={(mark) => set({ mark })} />
+      <GradeChips
+        scale={doc.settings.scale}
+        mark={draft.mark}
+        passFail={draft.passFail}
+        onChoose={setter('mark')}
+      />
       <GpaEffect doc={doc} draft={draft} />
-      <Toggle
-        label="Pass/fail"
-        hint="Credit without GPA. Also for transfer and AP credit."
-        value={draft.passFail}
-        onChange={(passFail) => set({ passFail })}
-      />
-      {course && isGraded(outcomeOf(draft.mark, draft.passFail, false)) && (
+      <Later>
         <Toggle
-          label="Replaced by a retake"
-          hint="Stays in its term GPA, and leaves the cumulative GPA and credits earned."
-          value={draft.retaken}
-          onChange={(retaken) => set({ retaken })}
+          label="Pass/fail"
+          hint="Credit without GPA. Also for transfer and AP credit."
+          value={draft.passFail}
+          onChange={setter('passFail')}
         />
-      )}
-      <Field {...form.text('title')} label="Title" placeholder="Optional" />
-      <Chips
-        label="Category"
-        options={CATEGORY_OPTIONS}
-        chosen={[draft.category]}
-        onPress={(category) => set({ category })}
-      />
-      <Swatches color={draft.color} set={set} />
-      <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
-      <Field {...form.text('location')} label="Location" placeholder="Optional" />
-      {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
+        {course && isGraded(outcomeOf(draft.mark, draft.passFail, false)) && (
+          <Toggle
+            label="Replaced by a retake"
+            hint="Stays in its term GPA, and leaves the cumulative GPA and credits earned."
+            value={draft.retaken}
+            onChange={setter('retaken')}
+          />
+        )}
+        <Field {...form.text('title')} label="Title" placeholder="Optional" />
+        <Chips
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          chosen={[draft.category]}
+          onPress={setter('category')}
+        />
+        <Swatches color={draft.color} onChoose={setter('color')} />
+        <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
+        <Field {...form.text('location')} label="Location" placeholder="Optional" />
+        {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
+      </Later>
     </EditorPage>
   );
 }
 
 export function CourseEditor({ route: { params } }: RouteProps<'CourseEditor'>): ReactNode {
-  const doc = useWholeDoc();
+  const doc = useDoc();
   const course = byId(doc.courses, params.courseId);
   const semester = byId(doc.semesters, params.semesterId);
   return semester && (course || !params.courseId) ? (

@@ -9,7 +9,7 @@ import { bodyStyles } from '../../components/UI/Scroller';
 import { Column } from '../../components/UI/Stack';
 import { termRecords, type TermRecord } from '../../domain/history';
 import { tally } from '../../domain/tally';
-import { useDoc } from '../../state/record';
+import { useDoc } from '../../hooks/useDoc';
 import { SemesterCard } from './components/SemesterCard';
 
 const renderTerm: ListRenderItem<TermRecord> = ({ item }) => (
@@ -18,9 +18,8 @@ const renderTerm: ListRenderItem<TermRecord> = ({ item }) => (
 
 export function Grades(): ReactNode {
   const navigation = useNavigation();
-  const semesters = useDoc((doc) => doc.semesters);
-  const courses = useDoc((doc) => doc.courses);
-  const scale = useDoc((doc) => doc.settings.scale);
+  const { semesters, courses, settings } = useDoc();
+  const { scale } = settings;
   const terms = useMemo(
     () => termRecords(semesters, courses, scale).reverse(),
     [semesters, courses, scale],

@@ -19,12 +19,13 @@ import {
 } from '../../domain/meetingDraft';
 import { DAY_NAMES, rangeText, shortDayName } from '../../domain/timeText';
 import { attendedCourses } from '../../domain/timetable';
+import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { RouteProps, StackRoutes } from '../../navigation/routes';
 import { useIs24Hour } from '../../state/clock';
 import { agrees } from '../../state/dialog';
-import { change, newId, useWholeDoc } from '../../state/record';
+import { change, newId } from '../../state/record';
 import { MINUTES_PER_DAY, type Doc, type Weekday } from '../../types/document';
 
 async function deleteMeeting(id: string): Promise<void> {
@@ -51,7 +52,7 @@ function MeetingForm({
     meetingEdit(doc, draft, newId),
   );
   const finish = useLeaveGuard(form.changed);
-  const { draft, errors, set } = form;
+  const { draft, errors, set, setter } = form;
 
   const course = byId(doc.courses, draft.courseId ?? undefined);
   const courses = attendedCourses(doc, semesterId);
@@ -83,7 +84,7 @@ function MeetingForm({
             { value: NEW_COURSE, label: '+ New course', spoken: 'New course' },
           ]}
           chosen={draft.courseId === null ? [] : [draft.courseId]}
-          onPress={(courseId) => set({ courseId })}
+          onPress={setter('courseId')}
         />
       )}
       {draft.courseId === NEW_COURSE && (
@@ -106,7 +107,7 @@ function MeetingForm({
           label="Start"
           value={draft.startMinutes}
           error={errors.startMinutes}
-          onChange={(startMinutes) => set({ startMinutes })}
+          onChange={setter('startMinutes')}
         />
         <TimeField
           label="End"
@@ -135,7 +136,7 @@ function MeetingForm({
 }
 
 export function MeetingEditor({ route: { params } }: RouteProps<'MeetingEditor'>): ReactNode {
-  const doc = useWholeDoc();
+  const doc = useDoc();
   const exists =
     byId(doc.semesters, params.semesterId) &&
     (!params.courseId || byId(doc.courses, params.courseId)) &&

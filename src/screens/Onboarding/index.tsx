@@ -12,12 +12,12 @@ import { numberText, readNumber } from '../../domain/numbers';
 import { changeScale } from '../../domain/scaleChange';
 import { useForm } from '../../hooks/useForm';
 import { importBackup } from '../../state/backup';
-import { change, useDoc } from '../../state/record';
+import { change, useRecord } from '../../state/record';
 import { useTransfer } from '../../state/transfer';
 import { settingsSchema } from '../../types/document';
 
 export function Onboarding(): ReactNode {
-  const settings = useDoc((doc) => doc.settings);
+  const settings = useRecord(({ doc }) => doc.settings);
   const { busy } = useTransfer();
   const form = useForm(
     {
@@ -51,7 +51,7 @@ export function Onboarding(): ReactNode {
       <RefusalsContext value={form.refusals}>
         <Scroller>
           <Card>
-            <ScaleChips scale={form.draft.scale} onChoose={(scale) => form.set({ scale })} />
+            <ScaleChips scale={form.draft.scale} onChoose={form.setter('scale')} />
 
             <RequirementFields
               total={form.text('requiredCredits')}

@@ -8,16 +8,15 @@ import { Scroller } from '../../components/UI/Scroller';
 import { space } from '../../constants/metrics';
 import { currentSemester } from '../../domain/history';
 import { lessonsOf } from '../../domain/timetable';
-import { useDoc } from '../../state/record';
+import { useDoc } from '../../hooks/useDoc';
 import { WeekGrid } from './components/WeekGrid';
 
 const HINT = { paddingHorizontal: space.gutter, paddingBottom: space.md };
 
 export function Schedule(): ReactNode {
   const navigation = useNavigation();
-  const semester = useDoc((doc) => currentSemester(doc.semesters));
-  const courses = useDoc((doc) => doc.courses);
-  const meetings = useDoc((doc) => doc.meetings);
+  const { semesters, courses, meetings, settings } = useDoc();
+  const semester = currentSemester(semesters);
   const lessons = useMemo(
     () => (semester ? lessonsOf({ courses, meetings }, semester.id) : []),
     [courses, meetings, semester],
@@ -49,7 +48,12 @@ export function Schedule(): ReactNode {
           Tap a free slot to add a class.
         </AppText>
       )}
-      <WeekGrid key={semester.id} semesterId={semester.id} lessons={lessons} />
+      <WeekGrid
+        key={semester.id}
+        semesterId={semester.id}
+        lessons={lessons}
+        weekStart={settings.weekStart}
+      />
     </TabPage>
   );
 }

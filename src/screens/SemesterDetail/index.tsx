@@ -1,30 +1,29 @@
 import type { ReactNode } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+
 import { GpaCard } from '../../components/GpaCard';
 import { Gone, StackPage } from '../../components/Pages';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
-import { bodyStyles } from '../../components/UI/Scroller';
-import { Column } from '../../components/UI/Stack';
-import { byId, coursesIn } from '../../domain/history';
-import { tally } from '../../domain/tally';
+import { Later } from '../../components/UI/Later';
+import { Scroller } from '../../components/UI/Scroller';
+import { byId, coursesIn, termTally } from '../../domain/history';
+
 import { spanText } from '../../domain/timeText';
+import { useDoc } from '../../hooks/useDoc';
 import type { RouteProps } from '../../navigation/routes';
 import { deleteSemester } from '../../state/courses';
-import { useDoc } from '../../state/record';
 import type { Course } from '../../types/document';
 import { CourseRow } from './components/CourseRow';
 
-const renderCourse: ListRenderItem<Course> = ({ item }) => <CourseRow course={item} />;
+const FIRST_SCREENFUL = 5;
+
+const courseRow = (course: Course): ReactNode => <CourseRow key={course.id} course={course} />;
 
 export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail'>): ReactNode {
   const { semesterId } = route.params;
-  const semester = useDoc((doc) => byId(doc.semesters, semesterId));
-  const courses = coursesIn(
-    useDoc((doc) => doc.courses),
-    semesterId,
-  );
-  const scale = useDoc((doc) => doc.settings.scale);
+  const doc = useDoc();
+  const semester = byId(doc.semesters, semesterId);
+  const courses = coursesIn(doc.courses, semesterId);
   if (!semester) return <Gone />;
 
   const addCourse = (): void => navigation.navigate('CourseEditor', { semesterId });
@@ -40,24 +39,19 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
         />
       }
     >
-      <FlatList
-        data={courses}
-        renderItem={renderCourse}
-        contentContainerStyle={bodyStyles.content}
-        ListHeaderComponent={
-          courses.length > 0 ? (
-            <Column gap="md">
-              <GpaCard
-                label="Term GPA"
-                sum={tally(courses, scale, 'term')}
-                gpaTestID="semester-gpa"
-                earnedTestID="semester-earned"
-              />
-              <Button look="add" label="Add course" onPress={addCourse} />
-            </Column>
-          ) : null
-        }
-        ListEmptyComponent={
+      <Scroller>
+        {courses.length > 0 ? (
+          <>
+            <GpaCard
+              label="Term GPA"
+              sum={termTally(doc, semesterId)}
+              gpaTestID="semester-gpa"
+              earnedTestID="semester-earned"
+            />
+            <Button look="add" label="Add course" onPress={addCourse} />
+            {courses.slice(0, FIRST_SCREENFUL).map(courseRow)}
+          </>
+        ) : (
           <EmptyState
             icon="book-outline"
             title="No courses yet"
@@ -65,11 +59,12 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
           >
             <Button label="Add course" onPress={addCourse} />
           </EmptyState>
-        }
-        ListFooterComponent={
+        )}
+        <Later>
+          {courses.slice(FIRST_SCREENFUL).map(courseRow)}
           <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />
-        }
-      />
+        </Later>
+      </Scroller>
     </StackPage>
   );
 }

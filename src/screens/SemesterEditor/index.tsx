@@ -13,11 +13,12 @@ import { putSemester } from '../../domain/edits';
 import { checkFields } from '../../domain/fields';
 import { byId, currentSemester } from '../../domain/history';
 import { startsAsCurrent, suggestTerm, termAt, type Term } from '../../domain/terms';
+import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { useToday } from '../../state/clock';
-import { change, newId, useDoc } from '../../state/record';
+import { change, newId } from '../../state/record';
 import { semesterSchema } from '../../types/document';
 
 /** `isCurrent` is null until the switch is touched, and follows the dates meanwhile. */
@@ -27,7 +28,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   const { semesterId, forTimetable = false } = route.params ?? {};
   const input = useInputStyles();
   const today = useToday();
-  const semesters = useDoc((doc) => doc.semesters);
+  const { semesters } = useDoc();
   const existing = byId(semesters, semesterId);
   const [fresh] = useState(() => ({
     id: newId(),
@@ -92,13 +93,13 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
           label="Start date"
           value={draft.startDate}
           error={errors.startDate}
-          onChange={(startDate) => form.set({ startDate })}
+          onChange={form.setter('startDate')}
         />
         <DateField
           label="End date"
           value={draft.endDate}
           error={errors.endDate}
-          onChange={(endDate) => form.set({ endDate })}
+          onChange={form.setter('endDate')}
         />
       </View>
       <Toggle
@@ -109,7 +110,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
             : 'Its classes fill Today, Schedule and the widget.'
         }
         value={isCurrent(draft)}
-        onChange={(value) => form.set({ isCurrent: value })}
+        onChange={form.setter('isCurrent')}
       />
       {isCurrent(draft) && !includesDate(draft, today) && (
         <Note icon="information-circle" ink="caution">

@@ -3,12 +3,14 @@ import { StackPage } from '../../components/Pages';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Card, Section } from '../../components/UI/Card';
 import { Chips } from '../../components/UI/Chips';
+import { Later } from '../../components/UI/Later';
 import { Scroller } from '../../components/UI/Scroller';
 import { changeSettings } from '../../domain/edits';
+import { useDoc } from '../../hooks/useDoc';
 import { useNumberSetting } from '../../hooks/useNumberSetting';
 import { paletteStyles } from '../../hooks/usePalette';
 import { eraseAll, exportBackup, importBackup } from '../../state/backup';
-import { change, useDoc } from '../../state/record';
+import { change } from '../../state/record';
 import { switchScale } from '../../state/scale';
 import { useTransfer } from '../../state/transfer';
 import { SettingsRow } from './components/SettingsRow';
@@ -21,7 +23,7 @@ const WEEK_STARTS = [
 
 export function Settings(): ReactNode {
   const styles = useStyles();
-  const { scale, weekStart } = useDoc((doc) => doc.settings);
+  const { scale, weekStart } = useDoc().settings;
   const { busy } = useTransfer();
   const total = useNumberSetting('requiredCredits');
   const major = useNumberSetting('requiredMajorCredits');
@@ -35,47 +37,49 @@ export function Settings(): ReactNode {
             <RequirementFields total={total} major={major} genEd={genEd} />
           </Card>
         </Section>
-        <Section title="Timetable" icon="calendar-outline">
-          <Card>
-            <Chips
-              label="First day of week"
-              options={WEEK_STARTS}
-              chosen={[weekStart]}
-              onPress={(value) => change((doc) => changeSettings(doc, { weekStart: value }))}
-            />
-            <WidgetRow />
-          </Card>
-        </Section>
-        <Section title="Your data" icon="lock-closed-outline">
-          <Card>
-            <SettingsRow
-              icon="share-outline"
-              title="Export backup"
-              detail="Your data is in no cloud backup. This file is how it reaches a new phone."
-              testID="export-backup"
-              disabled={busy}
-              onPress={exportBackup}
-            />
-            <SettingsRow
-              icon="download-outline"
-              title="Import backup"
-              detail="Replaces everything here, after asking."
-              testID="import-backup"
-              disabled={busy}
-              onPress={importBackup}
-            />
-          </Card>
-          <Card style={styles.danger}>
-            <SettingsRow
-              icon="trash-outline"
-              tone="bad"
-              title="Erase all data"
-              detail="Removes everything from this device."
-              testID="erase-data"
-              onPress={eraseAll}
-            />
-          </Card>
-        </Section>
+        <Later>
+          <Section title="Timetable" icon="calendar-outline">
+            <Card>
+              <Chips
+                label="First day of week"
+                options={WEEK_STARTS}
+                chosen={[weekStart]}
+                onPress={(value) => change((doc) => changeSettings(doc, { weekStart: value }))}
+              />
+              <WidgetRow />
+            </Card>
+          </Section>
+          <Section title="Your data" icon="lock-closed-outline">
+            <Card>
+              <SettingsRow
+                icon="share-outline"
+                title="Export backup"
+                detail="Your data is in no cloud backup. This file is how it reaches a new phone."
+                testID="export-backup"
+                disabled={busy}
+                onPress={exportBackup}
+              />
+              <SettingsRow
+                icon="download-outline"
+                title="Import backup"
+                detail="Replaces everything here, after asking."
+                testID="import-backup"
+                disabled={busy}
+                onPress={importBackup}
+              />
+            </Card>
+            <Card style={styles.danger}>
+              <SettingsRow
+                icon="trash-outline"
+                tone="bad"
+                title="Erase all data"
+                detail="Removes everything from this device."
+                testID="erase-data"
+                onPress={eraseAll}
+              />
+            </Card>
+          </Section>
+        </Later>
       </Scroller>
     </StackPage>
   );

@@ -5,17 +5,14 @@ import { Note } from '../../components/UI/Badge';
 import { Scroller } from '../../components/UI/Scroller';
 import { agendaAt, nextClassText } from '../../domain/agenda';
 import { durationText, longDayText } from '../../domain/timeText';
+import { useDoc } from '../../hooks/useDoc';
 import { useClock } from '../../state/clock';
-import { useDoc } from '../../state/record';
 import { ClassRow } from './components/ClassRow';
 import { FreeDay } from './components/FreeDay';
 
 export function Today(): ReactNode {
   const now = useClock();
-  const semesters = useDoc((doc) => doc.semesters);
-  const courses = useDoc((doc) => doc.courses);
-  const meetings = useDoc((doc) => doc.meetings);
-  const agenda = agendaAt({ semesters, courses, meetings }, now);
+  const agenda = agendaAt(useDoc(), now);
   const { semester, today } = agenda;
   const next = nextClassText(agenda, now.date, now.use24Hour);
   const nextStart = today.find(({ phase }) => phase === 'ahead')?.lesson.startMinutes;

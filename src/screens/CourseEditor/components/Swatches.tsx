@@ -11,10 +11,10 @@ import type { Color } from '../../../types/document';
 
 interface Props {
   color: Color;
-  set: (changes: { color: Color }) => void;
+  onChoose: (color: Color) => void;
 }
 
-export const Swatches = memo(function Swatches({ color, set }: Props): ReactNode {
+export const Swatches = memo(function Swatches({ color, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const chosen = SWATCHES.find((swatch) => swatch.color === color.toLowerCase());
   // An imported course can have a colour of its own.
@@ -30,7 +30,7 @@ export const Swatches = memo(function Swatches({ color, set }: Props): ReactNode
               role="radio"
               aria-checked={checked}
               aria-label={swatch.name}
-              onPress={() => set({ color: swatch.color })}
+              onPress={() => onChoose(swatch.color)}
               style={styles.cell}
             >
               <View

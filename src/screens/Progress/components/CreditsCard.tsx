@@ -1,16 +1,15 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
-import { useShallow } from 'zustand/react/shallow';
+
 import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../../constants/categories';
 import { radius } from '../../../constants/metrics';
 import { counted } from '../../../domain/numbers';
-import { creditProgress, percentOf } from '../../../domain/progress';
+import { percentOf, type CreditProgress } from '../../../domain/progress';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
-import { useDoc } from '../../../state/record';
 
 interface BarProps {
   label: string;
@@ -45,10 +44,11 @@ function Bar({ label, earned, required, testID }: BarProps): ReactNode {
   );
 }
 
-export function CreditsCard(): ReactNode {
+/** Takes the figures as separate numbers, so that typing a target doesn't draw it again. */
+export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const progress = useDoc(useShallow(creditProgress));
+
   const { earned, required, inProgress } = progress;
   const percent = percentOf(earned, required);
   return (
@@ -99,7 +99,7 @@ export function CreditsCard(): ReactNode {
       />
     </Card>
   );
-}
+});
 
 const useStyles = paletteStyles((palette) => ({
   lead: { borderRadius: radius.lead },

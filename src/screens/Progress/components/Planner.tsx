@@ -8,8 +8,8 @@ import { cumulative } from '../../../domain/history';
 import { readNumber } from '../../../domain/numbers';
 import { defaultPlannedCredits, planFor } from '../../../domain/planner';
 import { gpaText, workingText } from '../../../domain/tally';
+import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';
-import { useWholeDoc } from '../../../state/record';
 import { plannedCreditsSchema } from '../../../types/document';
 import { PlanResult } from './PlanResult';
 
@@ -17,7 +17,7 @@ const HALF = { flexGrow: 1, flexBasis: 110 };
 
 export function Planner(): ReactNode {
   const input = useInputStyles();
-  const doc = useWholeDoc();
+  const doc = useDoc();
   const { scale, targetGpa, requiredCredits } = doc.settings;
   const sum = cumulative(doc);
   const target = useNumberSetting('targetGpa');

@@ -3,7 +3,7 @@ import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
 import { termRecords } from '../../../domain/history';
 import { trendLines, trendPoints } from '../../../domain/trend';
-import { useDoc } from '../../../state/record';
+import { useDoc } from '../../../hooks/useDoc';
 import { TrendChart } from './TrendChart';
 
 /** Shows `instead` when Skia can't load or draw. */
@@ -18,9 +18,8 @@ class Safeguard extends Component<{ instead: ReactNode; children: ReactNode }> {
 }
 
 export function Trend(): ReactNode {
-  const semesters = useDoc((doc) => doc.semesters);
-  const courses = useDoc((doc) => doc.courses);
-  const scale = useDoc((doc) => doc.settings.scale);
+  const { semesters, courses, settings } = useDoc();
+  const { scale } = settings;
   const points = useMemo(
     () => trendPoints(termRecords(semesters, courses, scale)),
     [semesters, courses, scale],

@@ -1,4 +1,13 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  lazy,
+  memo,
+  startTransition,
+  Suspense,
+  useCallback,
+  useState,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { hundredthsText } from '../../../domain/numbers';
@@ -10,6 +19,13 @@ import { loadCanvas } from './loadCanvas';
 
 const TrendCanvas = lazy(loadCanvas);
 
+/** The tab is mounted ahead of its first visit, and Skia must not load until that visit. */
+function OnceVisited({ children }: { children: ReactNode }): ReactNode {
+  const [visited, setVisited] = useState(false);
+  useFocusEffect(useCallback(() => startTransition(() => setVisited(true)), []));
+  return visited && <Suspense>{children}</Suspense>;
+}
+
 const AXIS_WIDTH = 22;
 const TOP = 22;
 const PLOT_HEIGHT = 130;
@@ -18,7 +34,7 @@ const BOTTOM = TOP + PLOT_HEIGHT;
 const LABEL_WIDTH = 26;
 
 /** Skia draws the line. The labels are ordinary text, so no font has to be loaded into it. */
-export function TrendChart({
+export const TrendChart = memo(function TrendChart({
   points,
   scale,
 }: {
@@ -50,8 +66,7 @@ export function TrendChart({
       role="img"
       aria-label={`GPA per semester. ${trendLines(points).join(', ')}`}
       style={styles.chart}
-      // A hidden tab measures zero; keeping the width keeps the canvas.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {ticks.map((tick) => (
         <View key={tick} style={[styles.tick, { top: yOf(tick) }]}>
@@ -61,7 +76,7 @@ export function TrendChart({
         </View>
       ))}
       {width > 0 && (
-        <Suspense>
+        <OnceVisited>
           <TrendCanvas
             dots={dots}
             radius={Math.min(4, pitch / 3)}
@@ -69,7 +84,7 @@ export function TrendChart({
             width={width}
             height={BOTTOM + 6}
           />
-        </Suspense>
+        </OnceVisited>
       )}
       {labelled.map(({ id, x, y, gpa, name, below }) => (
         <View key={id} style={[styles.slot, { left: x - labelWidth / 2, width: labelWidth }]}>
@@ -91,7 +106,7 @@ export function TrendChart({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = paletteStyles((palette) => ({
   chart: { height: BOTTOM + 46 },

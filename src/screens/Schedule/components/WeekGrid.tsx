@@ -8,7 +8,7 @@ import { hourText, shortDayName } from '../../../domain/timeText';
 import type { Lesson } from '../../../domain/timetable';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useIs24Hour, useToday } from '../../../state/clock';
-import { useDoc } from '../../../state/record';
+import type { Settings } from '../../../types/document';
 import { DayColumn } from './DayColumn';
 import { GUTTER, heightOf, RIGHT_MARGIN } from './geometry';
 import { NowLine } from './NowLine';
@@ -16,16 +16,18 @@ import { NowLine } from './NowLine';
 interface Props {
   semesterId: string;
   lessons: readonly Lesson[];
+  weekStart: Settings['weekStart'];
 }
 
-export const WeekGrid = memo(function WeekGrid({ semesterId, lessons }: Props): ReactNode {
+export const WeekGrid = memo(function WeekGrid({
+  semesterId,
+  lessons,
+  weekStart,
+}: Props): ReactNode {
   const styles = useStyles();
   const use24Hour = useIs24Hour();
   const today = weekdayOf(useToday());
-  const days = visibleDays(
-    lessons,
-    useDoc((doc) => doc.settings.weekStart),
-  );
+  const days = visibleDays(lessons, weekStart);
   const range = visibleHours(lessons);
   const dayWidth =
     (Math.min(useWindowDimensions().width, MAX_WIDTH) - GUTTER - RIGHT_MARGIN) / days.length;

@@ -43,6 +43,7 @@ export function GradeBadge({ course }: { course: Course }): ReactNode {
       title: course.code,
       body: (close) => (
         <GradeChips
+          scale={currentDoc().settings.scale}
           mark={mark}
           passFail={course.passFail}
           onChoose={(chosen) => {

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+export interface CoverProps {
+  shown: boolean;
+  children: ReactNode;
+}
+
+export const PRESENTATION: 'card' | 'transparentModal' = 'card';
+
+/** On a phone, the navigator detaches hidden screens by itself and keeps their layout. */
+export const Cover = ({ children }: CoverProps): ReactNode => children;

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import type { CoverProps } from './Cover';
+
+/** Keeps the navigator from hiding covered screens itself, which it does with `display: none`. */
+export const PRESENTATION = 'transparentModal';
+
+const FILL = { position: 'absolute', inset: 0, display: 'flex', contain: 'strict' } as const;
+
+/**
+ * Takes a hidden screen out of sight and out of the Tab key's reach, and keeps its layout. Laying
+ * it out again would slow every return, and Skia leaks a graphics context at each layout.
+ */
+export const Cover = ({ shown, children }: CoverProps): ReactNode => (
+  <div style={{ ...FILL, visibility: shown ? 'visible' : 'hidden' }}>{children}</div>
+);
