@@ -51,3 +51,15 @@ test("without Skia's native module, the chart's figures are shown as text", asyn
   console.error.mockRestore();
   jest.spyOn(console, 'error');
 });
+
+test('a number is selected as it gains the focus, and never again while it is typed', async () => {
+  await openSemester(doc());
+  await tap('Add course');
+  const credits = () => screen.getByLabelText('Credits');
+  const selects = [credits().props.selectTextOnFocus];
+  for (const event of ['focus', 'blur']) {
+    fireEvent(credits(), event);
+    selects.push(credits().props.selectTextOnFocus);
+  }
+  expect(selects).toEqual([true, false, true]);
+});

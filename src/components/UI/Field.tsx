@@ -1,10 +1,10 @@
-import { memo, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, space, TOUCH } from '../../constants/metrics';
 import { paletteStyles, usePalette } from '../../hooks/usePalette';
 import { Labelled, type LabelledProps } from './Labelled';
 
-interface Props extends LabelledProps, Omit<TextInputProps, 'style'> {
+interface Props extends LabelledProps, Omit<TextInputProps, 'style' | 'onFocus'> {
   ref?: Ref<TextInput>;
   numeric?: boolean;
 }
@@ -19,6 +19,7 @@ export const Field = memo(function Field({
 }: Props): ReactNode {
   const styles = useInputStyles();
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
   return (
     <Labelled label={label} hint={hint} error={error} style={style}>
       <TextInput
@@ -28,11 +29,24 @@ export const Field = memo(function Field({
         autoCorrect={false}
         autoCapitalize="words"
         inputMode={numeric ? 'decimal' : 'text'}
-        selectTextOnFocus={numeric}
+        // Left on, Android selects all again at the next layout, and the next key replaces it.
+        selectTextOnFocus={numeric && !focused}
         returnKeyType="done"
         placeholderTextColor={palette.muted}
+        cursorColor={palette.accent}
+        selectionHandleColor={palette.accent}
         {...input}
-        style={[styles.box, styles.text, error !== undefined && styles.invalid]}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[
+          styles.box,
+          styles.text,
+          focused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
       />
     </Labelled>
   );
@@ -49,7 +63,8 @@ export const useInputStyles = paletteStyles((palette) => ({
   },
   text: { width: '100%', fontSize: 16, color: palette.text },
   picker: { borderStyle: 'dashed', justifyContent: 'center' },
-  invalid: { borderColor: palette.bad },
+  focused: { borderColor: palette.accent, outlineColor: palette.accent },
+  invalid: { borderColor: palette.bad, outlineColor: palette.bad },
   /** For two fields that share a row where there is room. */
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 }));

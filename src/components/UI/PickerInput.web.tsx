@@ -25,6 +25,7 @@ export function PickerInput({ mode, label, value, invalid, onChange }: PickerPro
           background: 'none',
           font: '16px -apple-system, "Segoe UI", Roboto, sans-serif',
           color: palette.text,
+          outlineColor: palette.accent,
           colorScheme: palette === palettes.dark ? 'dark' : 'light',
         }}
       />
