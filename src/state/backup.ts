@@ -10,12 +10,16 @@ import { exportDoc, pickBackup } from './transfer';
 /** Exports what is on screen, saved or not. */
 export const exportBackup = (): Promise<void> => exportDoc(currentDoc());
 
-const summary = (doc: Doc): string => `${contentsText(doc)}; GPA ${gpaText(cumulative(doc))}`;
+const summary = (doc: Doc): string => `${contentsText(doc)} (GPA ${gpaText(cumulative(doc))})`;
 
-function replacedText(): string {
+/** Null when the device holds nothing to lose. */
+function replacedText(): string | null {
   const { doc, unread } = record.store.getState();
-  const shown = doc.semesters.length > 0 ? summary(doc) : 'No semesters';
-  return unread ? `${shown}, and any saved data that couldn't be read` : shown;
+  const parts = [
+    doc.semesters.length > 0 && summary(doc),
+    unread && "saved data that couldn't be read",
+  ];
+  return parts.filter(Boolean).join(', and ') || null;
 }
 
 export async function offerReplacement(
@@ -23,12 +27,22 @@ export async function offerReplacement(
   source: string,
   recoveredFrom?: string | null,
 ): Promise<void> {
-  const agreed = await agrees({
-    title: 'Replace your data?',
-    message: `${source} holds\n${summary(doc)}\n\nIt replaces\n${replacedText()}`,
-    confirm: 'Replace',
-    destructive: currentDoc().semesters.length > 0,
-  });
+  const replaced = replacedText();
+  const incoming = `${source} holds ${summary(doc)}.`;
+  const agreed = await agrees(
+    replaced
+      ? {
+          title: 'Replace your data?',
+          message: `${incoming}\n\nIt replaces ${replaced}.`,
+          confirm: 'Replace',
+          destructive: true,
+        }
+      : {
+          title: 'Restore this data?',
+          message: `${incoming}\n\nThere are no semesters here to replace.`,
+          confirm: 'Restore',
+        },
+  );
   if (!agreed) return;
   await record
     .replace(doc, recoveredFrom)
