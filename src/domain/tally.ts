@@ -1,6 +1,6 @@
 import type { Course, Scale } from '../types/document';
 import { counted, hundredthsText, roundHalfUp } from './numbers';
-import type { Outcome } from './outcome';
+import { isGraded, type Outcome } from './outcome';
 import { stepOf } from './scales';
 
 export interface Tally {
@@ -23,8 +23,9 @@ export function tally(
   span: 'term' | 'cumulative',
 ): Tally {
   const sum: Tally = { gradedHalves: 0, qualityUnits: 0, attempted: 0, earned: 0, inProgress: 0 };
-  for (const { credits, grade, passed, exclusion } of courses) {
-    if (grade === null && passed === null && !exclusion) {
+  for (const course of courses) {
+    const { credits, grade, passed, exclusion } = course;
+    if (!isGraded(course) && !exclusion) {
       sum.inProgress += credits;
       continue;
     }

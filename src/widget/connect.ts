@@ -4,7 +4,7 @@ import {
   requestWidgetUpdate,
 } from 'react-native-android-widget';
 import { readClock } from '../storage/deviceClock';
-import { keepSnapshot, writeWakeTimes } from '../storage/widgetData';
+import { deviceWriter } from './deviceWriter';
 import { handleWidgetTask } from './handler';
 import type { WidgetHost } from './publish';
 import { drawWidget } from './TodayWidget';
@@ -15,16 +15,12 @@ const widgetName = 'Today';
 export function connect(): WidgetHost {
   registerWidgetTaskHandler(handleWidgetTask);
   return {
-    async writeSnapshot(snapshot, keep) {
-      await Promise.all([
-        requestWidgetUpdate({
-          widgetName,
-          renderWidget: (size) => drawWidget(snapshot, readClock(), size),
-        }),
-        keepSnapshot(keep ? snapshot : null),
-      ]);
-    },
-    writeWakeTimes,
+    ...deviceWriter((snapshot) =>
+      requestWidgetUpdate({
+        widgetName,
+        renderWidget: (size) => drawWidget(snapshot, readClock(), size),
+      }),
+    ),
     requestPin: () => requestPinWidget({ widgetName }),
   };
 }

@@ -2,8 +2,9 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 import { readClock } from '../storage/deviceClock';
 import { readStored } from '../storage/storedDoc';
-import { keepSnapshot, readSnapshot, writeWakeTimes } from '../storage/widgetData';
+import { readSnapshot } from '../storage/widgetData';
 import type { WidgetSnapshot } from '../types/snapshot';
+import { deviceWriter } from './deviceWriter';
 import { publish } from './publish';
 import { drawFallback, drawWidget } from './TodayWidget';
 
@@ -14,11 +15,7 @@ async function redraw({ widgetInfo, renderWidget }: WidgetTaskHandlerProps): Pro
   const draw = (snapshot: WidgetSnapshot | null): void =>
     renderWidget(drawWidget(snapshot, now, widgetInfo));
   if (!doc) return draw(kept);
-  const writeSnapshot = (snapshot: WidgetSnapshot, keep: boolean): Promise<void> => {
-    draw(snapshot);
-    return keepSnapshot(keep ? snapshot : null);
-  };
-  await publish({ writeSnapshot, writeWakeTimes }, doc, now);
+  await publish(deviceWriter(draw), doc, now);
 }
 
 export async function handleWidgetTask(task: WidgetTaskHandlerProps): Promise<void> {

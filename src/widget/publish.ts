@@ -4,7 +4,7 @@ import type { WidgetSnapshot } from '../types/snapshot';
 
 export interface SnapshotWriter {
   /** Draws the snapshot, and keeps it for a wake that can't read the document. */
-  writeSnapshot: (snapshot: WidgetSnapshot, keep: boolean) => Promise<void>;
+  writeSnapshot: (snapshot: WidgetSnapshot, keep: boolean) => Promise<unknown>;
   writeWakeTimes: (times: readonly string[]) => Promise<void>;
 }
 
@@ -14,7 +14,7 @@ export interface WidgetHost extends SnapshotWriter {
 }
 
 /**
- * Never rejects: the next wake rebuilds whatever failed. Before onboarding and after an erase
+ * A failed write is dropped, since the next wake repeats it. Before onboarding and after an erase
  * nothing is kept, so that no file of ours is left.
  */
 export async function publish(writer: SnapshotWriter, doc: Doc, now: ClockReading): Promise<void> {

@@ -12,8 +12,16 @@ export function Column({ gap = 'sm', grow, style, ...props }: Props): ReactNode 
   return <View {...props} style={[styles[gap], grow && styles.grow, style]} />;
 }
 
-export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
-  return <Column {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+interface RowProps extends Props {
+  wrap?: boolean;
+  /** A label at one end and its figure at the other. */
+  spread?: boolean;
+}
+
+export function Row({ wrap, spread, style, ...props }: RowProps): ReactNode {
+  return (
+    <Column {...props} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -25,4 +33,5 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between', rowGap: 0 },
 });

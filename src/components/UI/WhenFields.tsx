@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { clockMinutes, clockText, dayText, timeText } from '../../domain/timeText';
 import { useIs24Hour } from '../../state/clock';
 import { dateExists, MINUTES_PER_DAY } from '../../types/document';
@@ -13,15 +14,12 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-// With no basis of its own, a picker takes the width of its text and wraps when two don't fit.
-const GROW = { flexGrow: 1 };
-
 function PickerField({
   error,
   ...picker
 }: Omit<PickerProps, 'invalid'> & { error?: string }): ReactNode {
   return (
-    <Labelled label={picker.label} error={error} style={GROW}>
+    <Labelled label={picker.label} error={error} style={styles.field}>
       <PickerInput {...picker} invalid={error !== undefined} />
     </Labelled>
   );
@@ -50,3 +48,6 @@ export function TimeField({ value, onChange, ...props }: Props<number>): ReactNo
     />
   );
 }
+
+// With no basis of its own, a picker takes the width of its text and wraps when two don't fit.
+const styles = StyleSheet.create({ field: { flexGrow: 1 } });

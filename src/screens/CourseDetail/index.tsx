@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ColorBar } from '../../components/ColorBar';
 import { OverlapNote } from '../../components/OverlapNote';
 import { Gone, StackPage } from '../../components/Pages';
@@ -62,9 +62,9 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
               <AppText kind="figure">{course.title || course.code}</AppText>
             </Column>
           </Row>
-          <Row wrap gap="md" style={TOP}>
+          <Row wrap gap="md" style={styles.facts}>
             {facts.map(([label, value]) => (
-              <View key={label} accessible style={FACT}>
+              <View key={label} accessible style={styles.fact}>
                 <AppText kind="tiny" ink="muted">
                   {label}
                 </AppText>
@@ -110,5 +110,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
   );
 }
 
-const TOP = { alignItems: 'flex-start' } as const;
-const FACT = { minWidth: '45%', maxWidth: '100%' } as const;
+const styles = StyleSheet.create({
+  facts: { alignItems: 'flex-start' },
+  fact: { minWidth: '45%', maxWidth: '100%' },
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { TabPage } from '../../components/Pages';
 import { NoCurrentSemester } from '../../components/SemesterOffer';
 import { AppText } from '../../components/UI/AppText';
@@ -10,8 +11,6 @@ import { currentSemester } from '../../domain/history';
 import { lessonsOf } from '../../domain/timetable';
 import { useDoc } from '../../hooks/useDoc';
 import { WeekGrid } from './components/WeekGrid';
-
-const HINT = { paddingHorizontal: space.gutter, paddingBottom: space.md };
 
 export function Schedule(): ReactNode {
   const navigation = useNavigation();
@@ -44,7 +43,7 @@ export function Schedule(): ReactNode {
       }
     >
       {lessons.length === 0 && (
-        <AppText kind="small" ink="accent" centered style={HINT}>
+        <AppText kind="small" ink="accent" centered style={styles.hint}>
           Tap a free slot to add a class.
         </AppText>
       )}
@@ -57,3 +56,7 @@ export function Schedule(): ReactNode {
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: space.gutter, paddingBottom: space.md },
+});

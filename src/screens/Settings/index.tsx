@@ -9,10 +9,10 @@ import { changeSettings } from '../../domain/edits';
 import { useDoc } from '../../hooks/useDoc';
 import { useNumberSetting } from '../../hooks/useNumberSetting';
 import { paletteStyles } from '../../hooks/usePalette';
-import { eraseAll, exportBackup, importBackup } from '../../state/backup';
+import { eraseAll } from '../../state/backup';
 import { change } from '../../state/record';
 import { switchScale } from '../../state/scale';
-import { useTransfer } from '../../state/transfer';
+import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';
 import { WidgetRow } from './components/WidgetRow';
 
@@ -24,7 +24,7 @@ const WEEK_STARTS = [
 export function Settings(): ReactNode {
   const styles = useStyles();
   const { scale, weekStart } = useDoc().settings;
-  const { busy } = useTransfer();
+
   const total = useNumberSetting('requiredCredits');
   const major = useNumberSetting('requiredMajorCredits');
   const genEd = useNumberSetting('requiredGenEdCredits');
@@ -51,22 +51,7 @@ export function Settings(): ReactNode {
           </Section>
           <Section title="Your data" icon="lock-closed-outline">
             <Card>
-              <SettingsRow
-                icon="share-outline"
-                title="Export backup"
-                detail="Your data is in no cloud backup. This file is how it reaches a new phone."
-                testID="export-backup"
-                disabled={busy}
-                onPress={exportBackup}
-              />
-              <SettingsRow
-                icon="download-outline"
-                title="Import backup"
-                detail="Replaces everything here, after asking."
-                testID="import-backup"
-                disabled={busy}
-                onPress={importBackup}
-              />
+              <BackupRows />
             </Card>
             <Card style={styles.danger}>
               <SettingsRow

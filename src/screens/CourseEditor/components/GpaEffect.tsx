@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Row } from '../../../components/UI/Stack';
@@ -23,7 +23,7 @@ function Shift({
   const [from, to] = [gpaText(before), gpaText(after)];
   return (
     <View accessible>
-      <Row wrap style={SPREAD}>
+      <Row wrap spread>
         <AppText kind="label">{label}</AppText>
         <AppText kind="figure" ink={from === to ? 'text' : 'accent'} testID={testID}>
           {from !== to && before.gradedHalves > 0 && (
@@ -47,7 +47,7 @@ export function GpaEffect({ doc, draft }: { doc: Doc; draft: CourseDraft }): Rea
   const term = termTally(doc, draft.semesterId);
   const overall = cumulative(doc);
   return (
-    <Card style={SNUG}>
+    <Card style={styles.snug}>
       <Shift label="Term GPA" before={term} after={after?.term ?? term} testID="what-if-term" />
       <Shift
         label="Cumulative GPA"
@@ -67,5 +67,4 @@ export function GpaEffect({ doc, draft }: { doc: Doc; draft: CourseDraft }): Rea
   );
 }
 
-const SPREAD = { justifyContent: 'space-between', rowGap: 0 } as const;
-const SNUG = { gap: space.sm, paddingVertical: space.md };
+const styles = StyleSheet.create({ snug: { gap: space.sm, paddingVertical: space.md } });

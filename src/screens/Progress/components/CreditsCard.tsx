@@ -22,7 +22,7 @@ function Bar({ label, earned, required, testID }: BarProps): ReactNode {
   const styles = useStyles();
   return (
     <Column gap="xs" accessible>
-      <Row wrap style={styles.spread}>
+      <Row wrap spread>
         <AppText kind="label">{label}</AppText>
         <AppText kind="strong" testID={testID}>
           {required === null ? earned : `${earned}/${required}`}
@@ -104,7 +104,7 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
 const useStyles = paletteStyles((palette) => ({
   lead: { borderRadius: radius.lead },
   words: { flexGrow: 1, flexBasis: 140 },
-  spread: { justifyContent: 'space-between', rowGap: 0 },
+
   track: {
     height: 8,
     overflow: 'hidden',

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
 import { Field, useInputStyles } from '../../../components/UI/Field';
@@ -12,8 +12,6 @@ import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';
 import { plannedCreditsSchema } from '../../../types/document';
 import { PlanResult } from './PlanResult';
-
-const HALF = { flexGrow: 1, flexBasis: 110 };
 
 export function Planner(): ReactNode {
   const input = useInputStyles();
@@ -37,7 +35,7 @@ export function Planner(): ReactNode {
             placeholder="e.g. 3.5"
             numeric
             testID="target-input"
-            style={HALF}
+            style={styles.half}
           />
           <Field
             value={plannedText}
@@ -46,7 +44,7 @@ export function Planner(): ReactNode {
             label="Planned credits"
             numeric
             testID="planned-input"
-            style={HALF}
+            style={styles.half}
           />
         </View>
         {targetGpa !== null && !target.error && planned.ok ? (
@@ -73,3 +71,5 @@ export function Planner(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 110 } });

@@ -35,7 +35,7 @@ export function ClassRow({ lesson, phase, status, use24Hour }: Props): ReactNode
     >
       <ColorBar color={course.color} />
       <Column grow gap="xs">
-        <Row wrap style={styles.top}>
+        <Row wrap spread>
           <AppText kind="figure" ink={ink}>
             {course.code}
           </AppText>
@@ -59,7 +59,7 @@ export function ClassRow({ lesson, phase, status, use24Hour }: Props): ReactNode
 
 const useStyles = paletteStyles((palette) => ({
   row: { flexDirection: 'row', padding: space.lg - 2, borderWidth: 2, borderColor: palette.card },
-  top: { justifyContent: 'space-between', rowGap: space.xs },
+
   over: { backgroundColor: palette.ground, borderColor: palette.line, boxShadow: 'none' },
   on: { backgroundColor: palette.accentTint, borderColor: palette.accent },
   ahead: {},

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { exportBackup, importBackup } from '../../../state/backup';
+import { useTransfer } from '../../../state/transfer';
+import { SettingsRow } from './SettingsRow';
+
+export function BackupRows(): ReactNode {
+  const { busy } = useTransfer();
+  return (
+    <>
+      <SettingsRow
+        icon="share-outline"
+        title="Export backup"
+        detail="Your data is in no cloud backup. This file is how it reaches a new phone."
+        testID="export-backup"
+        disabled={busy}
+        onPress={exportBackup}
+      />
+      <SettingsRow
+        icon="download-outline"
+        title="Import backup"
+        detail="Replaces everything here, after asking."
+        testID="import-backup"
+        disabled={busy}
+        onPress={importBackup}
+      />
+    </>
+  );
+}
