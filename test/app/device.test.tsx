@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { launch, openSemester, read, tap, tapId, title, type, wait } from '../support/app';
 import { degrees, doc } from '../support/builders';
 
@@ -62,4 +62,18 @@ test('a number is selected as it gains the focus, and never again while it is ty
     selects.push(credits().props.selectTextOnFocus);
   }
   expect(selects).toEqual([true, false, true]);
+});
+
+test("the keyboard scrolls the planner's answer into view only while Progress is on show", async () => {
+  await launch(degrees(1));
+  const { measureLayout } = View.prototype;
+  const reveals = [];
+  for (const tab of ['tab-grades', 'tab-progress']) {
+    await tapId(tab);
+    measureLayout.mockClear();
+    await emit('keyboardDidShow', { endCoordinates: { screenY: 500 } });
+    reveals.push(measureLayout.mock.calls.length > 0);
+    await emit('keyboardDidHide', {});
+  }
+  expect(reveals).toEqual([false, true]);
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
@@ -44,7 +45,8 @@ export function PlanResult({ plan, credits }: { plan: Plan; credits: number }): 
   // The answer comes as one types, so it must not sit under the keyboard.
   const view = useRef<View>(null);
   const reveal = useReveal();
-  const typing = useKeyboardShown();
+  const onShow = useIsFocused();
+  const typing = useKeyboardShown() && onShow;
   useEffect(() => {
     if (typing) reveal(view.current);
   }, [typing, reveal, plan]);
