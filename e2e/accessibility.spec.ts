@@ -129,6 +129,8 @@ for (const [name, [record, path, act]] of Object.entries(VIEWS)) {
     expect(await page.evaluate(layoutFaults)).toEqual([]);
     await page.evaluate(doubleText);
     expect(await page.evaluate(layoutFaults)).toEqual([]);
+    for (const answer of await page.getByTestId(/^dialog-/).all())
+      await expect(answer).toBeInViewport({ ratio: 1 });
   });
 }
 

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useMemo, type ReactNode, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import type { TextBinding } from '../hooks/useForm';
 import { Field, useInputStyles } from './UI/Field';
 
@@ -12,6 +12,9 @@ interface Props {
 
 export function CodeAndCredits({ code, credits, autoFocus, codeRef }: Props): ReactNode {
   const input = useInputStyles();
+  // With large text, the two fields take a row each.
+  const { fontScale } = useWindowDimensions();
+  const codeStyle = useMemo(() => ({ flexGrow: 2, flexBasis: 140 * fontScale }), [fontScale]);
   return (
     <View style={input.pair}>
       <Field
@@ -21,7 +24,7 @@ export function CodeAndCredits({ code, credits, autoFocus, codeRef }: Props): Re
         placeholder="e.g. CS 101"
         autoCapitalize="characters"
         autoFocus={autoFocus}
-        style={styles.code}
+        style={codeStyle}
       />
       <Field {...credits} label="Credits" numeric style={styles.credits} />
     </View>
@@ -29,6 +32,5 @@ export function CodeAndCredits({ code, credits, autoFocus, codeRef }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  code: { flexGrow: 2, flexBasis: 140 },
   credits: { flexGrow: 1, flexBasis: 100 },
 });

@@ -7,7 +7,7 @@ import type { OpenQuestion } from '../../state/dialog';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 
 export function Dialog({ question }: { question: OpenQuestion }): ReactNode {
   const styles = useStyles();
@@ -19,28 +19,38 @@ export function Dialog({ question }: { question: OpenQuestion }): ReactNode {
       <View
         style={[styles.scrim, { paddingTop: top + space.lg, paddingBottom: bottom + space.lg }]}
       >
-        <ScrollView testID="dialog" style={styles.card} contentContainerStyle={styles.content}>
-          <AppText kind="figure" role="heading" aria-level={2} centered>
-            {title}
-          </AppText>
-          {message ? <AppText centered>{message}</AppText> : null}
-          {body?.(dismiss)}
-          {other ? <Button look="plain" label={other} onPress={() => answer('other')} /> : null}
-          <Row wrap>
-            {cancel ? (
-              <Button inRow look="cancel" label={cancel} onPress={dismiss} testID="dialog-cancel" />
-            ) : null}
-            {confirm ? (
-              <Button
-                inRow
-                look={destructive ? 'danger' : 'main'}
-                label={confirm}
-                onPress={() => answer('confirm')}
-                testID="dialog-confirm"
-              />
-            ) : null}
-          </Row>
-        </ScrollView>
+        <View testID="dialog" style={styles.card}>
+          <ScrollView style={styles.words} contentContainerStyle={styles.content}>
+            <AppText kind="figure" role="heading" aria-level={2} centered>
+              {title}
+            </AppText>
+            {message ? <AppText centered>{message}</AppText> : null}
+            {body?.(dismiss)}
+          </ScrollView>
+          <Column gap="md" style={styles.answers}>
+            {other ? <Button look="plain" label={other} onPress={() => answer('other')} /> : null}
+            <Row wrap>
+              {cancel ? (
+                <Button
+                  inRow
+                  look="cancel"
+                  label={cancel}
+                  onPress={dismiss}
+                  testID="dialog-cancel"
+                />
+              ) : null}
+              {confirm ? (
+                <Button
+                  inRow
+                  look={destructive ? 'danger' : 'main'}
+                  label={confirm}
+                  onPress={() => answer('confirm')}
+                  testID="dialog-confirm"
+                />
+              ) : null}
+            </Row>
+          </Column>
+        </View>
       </View>
     </Overlay>
   );
@@ -55,11 +65,15 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.scrim,
   },
   card: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
     maxWidth: 400,
     borderRadius: radius.lead,
     backgroundColor: palette.card,
   },
-  content: { gap: space.md, padding: space.gutter },
+  // Long text scrolls, and the answers stay in sight under it.
+  words: { flexGrow: 0 },
+  content: { gap: space.md, padding: space.gutter, paddingBottom: space.xs },
+  answers: { padding: space.gutter, paddingTop: space.sm },
 }));
