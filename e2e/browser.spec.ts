@@ -134,3 +134,19 @@ test("a link to a record that is gone leads to the tabs, and the browser's Back 
   await tap(page, 'Keep editing');
   await expect(page.getByTestId('semester-name')).toHaveValue('Changed');
 });
+
+test('a screen that is covered the moment it appears keeps its place', async ({ page }) => {
+  await page.addInitScript(() => {
+    const observer = new MutationObserver(() => {
+      window.firstFigure = document.querySelector('[data-testid=cumulative-gpa]');
+      if (!window.firstFigure) return;
+      observer.disconnect();
+      document.querySelector('[data-testid=open-settings]').click();
+    });
+    observer.observe(document, { childList: true, subtree: true });
+  });
+  await open(page, degrees(1), '/grades');
+  await tap(page, 'Back');
+  await expect(page.getByTestId('cumulative-gpa')).toBeVisible();
+  expect(await page.evaluate(() => window.firstFigure.isConnected)).toBe(true);
+});

@@ -28,6 +28,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const ON_GRADES = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Grades' }] } }] };
 
+/** Every tab mounts ahead of its first visit, in the background: see Scene. */
 const TAB_OPTIONS = { headerShown: false, lazy: false };
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;

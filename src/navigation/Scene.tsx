@@ -10,8 +10,8 @@ import { Cover } from './Cover';
  */
 function Scene({ children }: { children: ReactNode }): ReactNode {
   const latest = useRecord(({ doc }) => doc);
-  const deferred = useDeferredValue(latest, null);
   const shown = useIsFocused();
+  const deferred = useDeferredValue(latest, shown ? latest : null);
   const doc = shown ? latest : deferred;
   return (
     doc && (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
-
 import { Button } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
 import { RefusalsContext } from '../../components/UI/Labelled';

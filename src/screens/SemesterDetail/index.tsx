@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { GpaCard } from '../../components/GpaCard';
 import { Gone, StackPage } from '../../components/Pages';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
@@ -7,7 +6,6 @@ import { EmptyState } from '../../components/UI/EmptyState';
 import { Later } from '../../components/UI/Later';
 import { Scroller } from '../../components/UI/Scroller';
 import { byId, coursesIn, termTally } from '../../domain/history';
-
 import { spanText } from '../../domain/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import type { RouteProps } from '../../navigation/routes';

@@ -24,7 +24,6 @@ const WEEK_STARTS = [
 export function Settings(): ReactNode {
   const styles = useStyles();
   const { scale, weekStart } = useDoc().settings;
-
   const total = useNumberSetting('requiredCredits');
   const major = useNumberSetting('requiredMajorCredits');
   const genEd = useNumberSetting('requiredGenEdCredits');

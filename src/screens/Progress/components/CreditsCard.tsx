@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
-
 import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
@@ -48,7 +47,6 @@ function Bar({ label, earned, required, testID }: BarProps): ReactNode {
 export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-
   const { earned, required, inProgress } = progress;
   const percent = percentOf(earned, required);
   return (
@@ -104,7 +102,6 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
 const useStyles = paletteStyles((palette) => ({
   lead: { borderRadius: radius.lead },
   words: { flexGrow: 1, flexBasis: 140 },
-
   track: {
     height: 8,
     overflow: 'hidden',

@@ -5,7 +5,6 @@ import { layOutDay } from '../../../domain/grid';
 import type { Times } from '../../../domain/timeText';
 import type { Lesson } from '../../../domain/timetable';
 import { paletteStyles } from '../../../hooks/usePalette';
-
 import type { Weekday } from '../../../types/document';
 import { heightOf, MIN_BLOCK_MINUTES } from './geometry';
 import { LessonBlock } from './LessonBlock';

@@ -59,7 +59,6 @@ export function ClassRow({ lesson, phase, status, use24Hour }: Props): ReactNode
 
 const useStyles = paletteStyles((palette) => ({
   row: { flexDirection: 'row', padding: space.lg - 2, borderWidth: 2, borderColor: palette.card },
-
   over: { backgroundColor: palette.ground, borderColor: palette.line, boxShadow: 'none' },
   on: { backgroundColor: palette.accentTint, borderColor: palette.accent },
   ahead: {},
