@@ -10,7 +10,7 @@ import { exportDoc, pickBackup } from './transfer';
 /** Exports what is on screen, saved or not. */
 export const exportBackup = (): Promise<void> => exportDoc(currentDoc());
 
-const summary = (doc: Doc): string => `${contentsText(doc)} (GPA ${gpaText(cumulative(doc))})`;
+const summary = (doc: Doc): string => `${contentsText(doc)}\nGPA ${gpaText(cumulative(doc))}`;
 
 /** Null when the device holds nothing to lose. */
 function replacedText(): string | null {
@@ -19,7 +19,7 @@ function replacedText(): string | null {
     doc.semesters.length > 0 && summary(doc),
     unread && "saved data that couldn't be read",
   ];
-  return parts.filter(Boolean).join(', and ') || null;
+  return parts.filter(Boolean).join('\nand ') || null;
 }
 
 export async function offerReplacement(
@@ -28,12 +28,12 @@ export async function offerReplacement(
   recoveredFrom?: string | null,
 ): Promise<void> {
   const replaced = replacedText();
-  const incoming = `${source} holds ${summary(doc)}.`;
+  const incoming = `${source} holds\n${summary(doc)}`;
   const agreed = await agrees(
     replaced
       ? {
           title: 'Replace your data?',
-          message: `${incoming}\n\nIt replaces ${replaced}.`,
+          message: `${incoming}\n\nIt replaces\n${replaced}`,
           confirm: 'Replace',
           destructive: true,
         }
