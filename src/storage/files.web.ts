@@ -26,5 +26,8 @@ export async function withPickedFile<Value>(
   if (!asset?.file) return null;
   URL.revokeObjectURL(asset.uri);
   const { file } = asset;
-  return read({ size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
+  return read({
+    size: file.size,
+    read: async (limit) => new Uint8Array(await file.slice(0, limit).arrayBuffer()),
+  });
 }

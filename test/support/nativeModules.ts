@@ -31,8 +31,11 @@ if (Platform.OS === 'android') {
     RNCMaterialDatePicker: {},
     RNCMaterialTimePicker: {},
     AndroidWidget: {
-      getWidgetInfo: async (name) =>
-        mockPhone.widgets.filter(({ widgetName }) => widgetName === name),
+      async getWidgetInfo(name) {
+        if (mockPhone.widgetListDelay)
+          await new Promise((done) => setTimeout(done, mockPhone.widgetListDelay));
+        return mockPhone.widgets.filter(({ widgetName }) => widgetName === name);
+      },
       drawWidgetById: (trees, _name, id) => mockPhone.drawn.set(id, trees),
       requestPinWidget: async () => mockPhone.canPin,
     },
@@ -57,14 +60,17 @@ jest.mock('expo-sharing/build/SharingNativeModule', () => ({
 jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
   __esModule: true,
   default: {
-    async getDocumentAsync() {
+    async getDocumentAsync({ copyToCacheDirectory }) {
       if (mockPhone.fileToPick === null) return { canceled: true, assets: null };
       const { File, Paths } = jest.requireActual('expo-file-system');
-      const copy = new File(Paths.cache, 'DocumentPicker', 'picked.bin');
-      copy.create({ intermediates: true });
-      copy.write(new Uint8Array(Buffer.from(mockPhone.fileToPick)));
-      // As on Android, the size can be missing.
-      return { canceled: false, assets: [{ uri: copy.uri, name: 'picked.bin' }] };
+      const file = copyToCacheDirectory
+        ? new File(Paths.cache, 'DocumentPicker', 'picked.bin')
+        : new File('content://documents/document/primary%3ADownload%2Fpicked.bin');
+      file.create({ intermediates: true, overwrite: true });
+      file.write(new Uint8Array(Buffer.from(mockPhone.fileToPick)));
+      mockPhone.pickedUri = file.uri;
+      const size = mockPhone.reportsFileSize ? file.size : null;
+      return { canceled: false, assets: [{ uri: file.uri, name: 'picked.bin', size }] };
     },
   },
 }));

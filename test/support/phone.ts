@@ -10,10 +10,16 @@ const fresh = () => ({
   /** Widgets on the home screen, and the last tree drawn for each by its ID. */
   widgets: [],
   drawn: new Map(),
+  /** How long Android takes to list the widgets, in ms. */
+  widgetListDelay: 0,
   canPin: true,
   pickedTimestamp: null,
   /** The bytes that the document picker will return; null cancels it. */
   fileToPick: null,
+  /** Whether the picker reports the file's size, which some Android providers don't. */
+  reportsFileSize: true,
+  /** Where the last picked file was: the student's own, or the picker's copy. */
+  pickedUri: null,
   shared: [],
   appStateListeners: new Set(),
   linkListeners: new Set(),
