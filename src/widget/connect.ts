@@ -1,26 +1,15 @@
-import {
-  registerWidgetTaskHandler,
-  requestPinWidget,
-  requestWidgetUpdate,
-} from 'react-native-android-widget';
+import { registerWidgetTaskHandler, requestPinWidget } from 'react-native-android-widget';
 import { readClock } from '../storage/deviceClock';
 import { deviceWriter } from './deviceWriter';
+import { drawAll, widgetName } from './drawAll';
 import { handleWidgetTask } from './handler';
 import type { WidgetHost } from './publish';
 import { drawWidget } from './TodayWidget';
 
-/** As named in app.json. */
-const widgetName = 'Today';
-
 export function connect(): WidgetHost {
   registerWidgetTaskHandler(handleWidgetTask);
   return {
-    ...deviceWriter((snapshot) =>
-      requestWidgetUpdate({
-        widgetName,
-        renderWidget: (size) => drawWidget(snapshot, readClock(), size),
-      }),
-    ),
+    ...deviceWriter((snapshot) => drawAll((size) => drawWidget(snapshot, readClock(), size))),
     requestPin: () => requestPinWidget({ widgetName }),
   };
 }

@@ -2,9 +2,10 @@ import { keepSnapshot, writeWakeTimes } from '../storage/widgetData';
 import type { WidgetSnapshot } from '../types/snapshot';
 import type { SnapshotWriter } from './publish';
 
-/** The open app and a wake store the same things, and differ only in how they draw. */
+/** The open app and a wake store the same things, and differ only in when they read the clock. */
 export const deviceWriter = (draw: (snapshot: WidgetSnapshot) => unknown): SnapshotWriter => ({
+  // A failed write must not end a wake before its drawing is done.
   writeSnapshot: (snapshot, keep) =>
-    Promise.all([draw(snapshot), keepSnapshot(keep ? snapshot : null)]),
+    Promise.allSettled([draw(snapshot), keepSnapshot(keep ? snapshot : null)]),
   writeWakeTimes,
 });

@@ -12,7 +12,8 @@ jest.mock('zustand', () => {
 const WEEK = busyWeek([3, 4]);
 const DATE = 'Wednesday, January 6';
 const setTime = (local) => jest.setSystemTime(new Date(local));
-const codes = () => widgetTexts().filter((text) => WEEK.courses.some(({ code }) => code === text));
+const codes = (id) =>
+  widgetTexts(id).filter((text) => WEEK.courses.some(({ code }) => code === text));
 
 test('it draws four classes, marks the one in progress, counts the rest, and opens Today', async () => {
   store(WEEK);
@@ -109,4 +110,43 @@ test('it draws a fallback for a snapshot it cannot trust, or a clock it cannot r
 
 test('a removed widget is not drawn', async () => {
   expect(await wake(undefined, 'WIDGET_DELETED')).toBeUndefined();
+});
+
+const SMALL = { width: 110, height: 110 };
+const TALL = { width: 160, height: 180 };
+
+test.each(['WIDGET_ADDED', 'WIDGET_UPDATE', 'WIDGET_RESIZED', 'WIDGET_DELETED'])(
+  "one widget's %s redraws the others, each at its own size",
+  async (action) => {
+    store(WEEK);
+    await wake(undefined, action, [SMALL, TALL]);
+    expect([codes(2).length, codes(3).length]).toEqual([1, 3]);
+  },
+);
+
+test('the snapshot and the fallback reach every widget too', async () => {
+  store(WEEK);
+  await wake();
+  store('broken');
+  await wake(undefined, undefined, [TALL]);
+  expect(codes(2)).toHaveLength(3);
+  jest.spyOn(Date, 'now').mockReturnValueOnce(NaN);
+  await wake(undefined, undefined, [TALL]);
+  expect(widgetTexts(2)).toEqual(['Open the app to refresh']);
+});
+
+test('a widget that fails to draw shows the fallback, and the next still draws', async () => {
+  store(WEEK);
+  PixelRatio.getFontScale.mockImplementationOnce(() => {
+    throw new Error('No font scale');
+  });
+  await wake(undefined, undefined, [TALL]);
+  expect([widgetTexts(), codes(2).length]).toEqual([['Open the app to refresh'], 3]);
+});
+
+test('a wake lasts until it has drawn, even when its write fails first', async () => {
+  store(WEEK);
+  failAll('write');
+  phone.widgetListDelay = 500;
+  expect(await wake()).toBeDefined();
 });
