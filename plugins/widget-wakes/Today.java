@@ -19,37 +19,57 @@ public class Today extends RNWidgetProvider {
 
     @Override
     public void onReceive(Context context, Intent intent) {
-        // Not ".WIDGET...", which the parent takes for a click.
-        String refresh = context.getPackageName() + ".REFRESH";
         String action = intent.getAction();
         AppWidgetManager widgets = AppWidgetManager.getInstance(context);
         if (action == null || widgets == null) return;
-        int[] ids = widgets.getAppWidgetIds(new ComponentName(context, Today.class));
 
-        if (action.equals(refresh)
+        if (action.equals(refreshAction(context))
             || action.equals(Intent.ACTION_TIME_CHANGED)
             || action.equals(Intent.ACTION_TIMEZONE_CHANGED)
             || action.equals(Intent.ACTION_BOOT_COMPLETED)
             || action.equals(Intent.ACTION_MY_PACKAGE_REPLACED)) {
-            onUpdate(context, widgets, ids);
+            int[] ids = widgets.getAppWidgetIds(new ComponentName(context, Today.class));
+            if (ids.length > 0) onUpdate(context, widgets, ids);
         } else {
             super.onReceive(context, intent);
         }
+    }
 
+    /**
+     * Only a redraw moves the alarm. An alarm can be due and not yet delivered, and a tap that
+     * replaced it would leave the old picture up.
+     */
+    @Override
+    public void onUpdate(Context context, AppWidgetManager widgets, int[] ids) {
+        super.onUpdate(context, widgets, ids);
         try {
-            AlarmManager alarms = (AlarmManager) context.getSystemService(Context.ALARM_SERVICE);
-            PendingIntent wake = PendingIntent.getBroadcast(
-                context, 0, new Intent(context, Today.class).setAction(refresh),
-                PendingIntent.FLAG_UPDATE_CURRENT | PendingIntent.FLAG_IMMUTABLE);
-            if (ids.length == 0) {
-                alarms.cancel(wake);
-            } else {
-                File times = new File(context.getFilesDir(), "widget-wakes.txt");
-                long next = NextWake.after(System.currentTimeMillis(), TimeZone.getDefault(), times);
-                alarms.setWindow(AlarmManager.RTC, next, WINDOW_MS, wake);
-            }
+            File times = new File(context.getFilesDir(), "widget-wakes.txt");
+            long next = NextWake.after(System.currentTimeMillis(), TimeZone.getDefault(), times);
+            alarms(context).setWindow(AlarmManager.RTC, next, WINDOW_MS, wake(context));
         } catch (RuntimeException error) {
             Log.w("TodayWidget", "No alarm set; the periodic update still runs", error);
         }
+    }
+
+    /** Android calls this when the last widget is removed. */
+    @Override
+    public void onDisabled(Context context) {
+        super.onDisabled(context);
+        alarms(context).cancel(wake(context));
+    }
+
+    /** It must not start with ".WIDGET", which the parent takes for a click. */
+    private static String refreshAction(Context context) {
+        return context.getPackageName() + ".REFRESH";
+    }
+
+    private static AlarmManager alarms(Context context) {
+        return (AlarmManager) context.getSystemService(Context.ALARM_SERVICE);
+    }
+
+    private static PendingIntent wake(Context context) {
+        return PendingIntent.getBroadcast(
+            context, 0, new Intent(context, Today.class).setAction(refreshAction(context)),
+            PendingIntent.FLAG_UPDATE_CURRENT | PendingIntent.FLAG_IMMUTABLE);
     }
 }
