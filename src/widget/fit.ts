@@ -11,7 +11,7 @@ export const ROW_GAP = 4;
 /** The heights of a bold and a small line of text, at the system's normal size. */
 const BOLD = 18;
 const SMALL = 15;
-/** Launchers can report a size of zero. */
+/** Launchers can report a size of zero. The library's patch draws its picture at this size too. */
 const ASSUMED: Size = { width: 250, height: 180 };
 const WIDE = 240;
 
