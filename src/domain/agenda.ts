@@ -1,8 +1,9 @@
 import type { Doc, Semester } from '../types/document';
 import { dateText, daysBetween, includesDate, shiftDate, weekdayOf, type Moment } from './calendar';
 import { currentSemester } from './history';
-import { dayText, timeText, type Times } from './timeText';
 import { lessonsOf, type Lesson } from './timetable';
+import { dayText, timeText, type Times } from './timeText';
+import { displayName } from './userText';
 
 export type Phase = 'over' | 'on' | 'ahead';
 
@@ -44,8 +45,8 @@ export function agendaAt(doc: Doc, now: Moment): Agenda {
 
 /** Why a semester has no classes on a date outside it; null for a date inside. */
 export function outOfTermText({ name, startDate, endDate }: Semester, date: string): string | null {
-  if (date < startDate) return `${name} starts on ${dayText(startDate)}`;
-  return date > endDate ? `${name} ended on ${dayText(endDate)}` : null;
+  if (date < startDate) return `${displayName(name)} starts on ${dayText(startDate)}`;
+  return date > endDate ? `${displayName(name)} ended on ${dayText(endDate)}` : null;
 }
 
 export function nextClassText(
@@ -56,5 +57,5 @@ export function nextClassText(
   if (!next) return null;
   const days = daysBetween(today, next.date);
   const day = days === 1 ? 'tomorrow' : dateText(next.date, days < 7 ? 'EEEE' : 'MMM d');
-  return `Next: ${next.lesson.course.code}, ${day} at ${timeText(next.lesson.startMinutes, use24Hour)}`;
+  return `Next: ${next.lesson.code}, ${day} at ${timeText(next.lesson.startMinutes, use24Hour)}`;
 }

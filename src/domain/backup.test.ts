@@ -9,7 +9,7 @@ import { gpaText } from './tally';
 
 const read = (content) => {
   const bytes = Buffer.from(content);
-  return readBackup({ size: bytes.length, bytes: async () => bytes });
+  return readBackup({ size: bytes.length, read: async () => bytes });
 };
 
 const CLEAN = doc({
@@ -66,9 +66,14 @@ test.each(
     [Buffer.from(TEXT, 'latin1'), "isn't UTF-8"],
     [TEXT.slice(0, 700), 'cut short'],
     [TEXT.replace('"mon",', '"mon",,'), `position ${TEXT.indexOf('"mon",') + 6}`],
+    [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), "It isn't a file this app exported."],
+    [
+      'Code,Grade\nCS 1,A',
+      "It isn't a file this app exported. It isn't JSON, or it was cut short.\nA backup",
+    ],
     ['[]', 'no format version'],
     ['null', 'no format version'],
-    [altered((d) => (d.schemaVersion = 2)), 'version is 2'],
+    [altered((d) => (d.schemaVersion = 2)), 'needs a newer version of this app'],
     [altered((d) => delete d.meetings), 'list of meetings is missing'],
     [altered((d) => delete d.courses[1].credits), 'Course 2 ("ART 2"): "credits" is missing.'],
     [altered((d) => (d.courses[0] = null)), 'Course 1: the record is missing'],
@@ -119,9 +124,18 @@ test.each(
 });
 
 test('a file over 5 MB is refused without being read', async () => {
-  const bytes = jest.fn();
-  expect((await readBackup({ size: 5_000_001, bytes })).problem).toMatch('over 5 MB');
-  expect(bytes).not.toHaveBeenCalled();
+  const readBytes = jest.fn();
+  expect((await readBackup({ size: 5_000_001, read: readBytes })).problem).toMatch('over 5 MB');
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('the 900 KB limit counts bytes, not characters', async () => {
+  const courses = Array.from({ length: 1500 }, () =>
+    course({ title: '한'.repeat(80), location: '글'.repeat(120) }),
+  );
+  const text = JSON.stringify(doc({ courses }));
+  expect(text.length).toBeLessThan(900_000);
+  expect((await read(text)).problem).toMatch('900 KB');
 });
 
 test('any valid document survives export and import unchanged', async () => {

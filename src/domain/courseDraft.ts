@@ -10,6 +10,7 @@ import { markOf, outcomeOf, type Mark } from './outcome';
 import { repeatOf, setRetaken } from './retakes';
 import { findStep } from './scales';
 import type { Tally } from './tally';
+import { cleanText } from './userText';
 
 export interface CourseDraft {
   id: string;
@@ -58,8 +59,8 @@ export const courseFrom = (draft: CourseDraft): Result<Course, FieldErrors> =>
   checkFields(courseSchema, {
     ...draft,
     ...outcomeOf(draft.mark, draft.passFail, draft.retaken),
-    code: draft.code.trim(),
-    title: draft.title.trim(),
+    code: cleanText(draft.code),
+    title: cleanText(draft.title),
     credits: readNumber(draft.credits),
     professor: textOrNull(draft.professor),
     location: textOrNull(draft.location),

@@ -1,7 +1,7 @@
 /** The document as the text that storage holds. */
 import type { Doc } from '../types/document';
 import { refuse, type Result } from '../types/result';
-import { checkDoc } from './integrity';
+import { checkDoc, isNewerVersion } from './integrity';
 
 /** Android saves a larger value without complaint, and may then fail to read it. */
 const MAX_STORED_BYTES = 900_000;
@@ -24,6 +24,15 @@ export function parseDoc(text: string): Result<Doc> {
     return refuse(`It isn't JSON, or it was cut short.\n${(error as Error).message}`);
   }
   return checkDoc(json);
+}
+
+/** Such text is never called damaged: a later release of the app reads it. */
+export function needsNewerApp(text: string): boolean {
+  try {
+    return isNewerVersion(JSON.parse(text).schemaVersion);
+  } catch {
+    return false;
+  }
 }
 
 /** The gate before every write: the document is valid, and small enough to be read back. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ok, refuse, type FieldErrors, type Result } from '../types/result';
+import { cleanText } from './userText';
 
 /** Runs an editor's input through the document's own schema, keeping each field's first error. */
 export function checkFields<Item>(
@@ -16,4 +17,4 @@ export function checkFields<Item>(
 export const errorsOf = (result: Result<unknown, FieldErrors>): FieldErrors =>
   result.ok ? {} : result.problem;
 
-export const textOrNull = (typed: string): string | null => typed.trim() || null;
+export const textOrNull = (typed: string): string | null => cleanText(typed) || null;

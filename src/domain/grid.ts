@@ -12,6 +12,9 @@ export interface Block<Item> {
   lanes: number;
 }
 
+/** More blocks than this side by side could be neither read nor tapped. */
+const MAX_LANES = 12;
+
 export const visibleDays = (
   meetings: readonly { weekday: Weekday }[],
   weekStart: Settings['weekStart'],
@@ -50,7 +53,7 @@ function widen<Item>(lanes: readonly Block<Item>[][]): void {
 /**
  * Places one day's meetings side by side. Each connected group shares out the width by itself, so
  * a clash in the morning leaves the afternoon wide. The minimum height is applied first, so short
- * blocks never cover each other. O(n log n) while the number of lanes stays small.
+ * blocks never cover each other. A meeting that finds no free lane is left out.
  */
 export function layOutDay<Item extends Times>(
   items: readonly Item[],
@@ -73,6 +76,7 @@ export function layOutDay<Item extends Times>(
 
   let lanes: Block<Item>[][] = [];
   let groupBottom = 0;
+  const placed: Block<Item>[] = [];
   for (const block of blocks) {
     if (block.top >= groupBottom) {
       widen(lanes);
@@ -80,9 +84,11 @@ export function layOutDay<Item extends Times>(
     }
     const free = lanes.findIndex((lane) => isFree(lane, block));
     block.lane = free < 0 ? lanes.length : free;
+    if (block.lane === MAX_LANES) continue;
     (lanes[block.lane] ??= []).push(block);
+    placed.push(block);
     groupBottom = Math.max(groupBottom, block.bottom);
   }
   widen(lanes);
-  return blocks;
+  return placed;
 }

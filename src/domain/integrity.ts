@@ -117,10 +117,18 @@ function checkLinks({ settings: { scale }, semesters, courses, meetings }: Doc):
   );
 }
 
+export const isNewerVersion = (version: unknown): boolean =>
+  typeof version === 'number' && Number.isInteger(version) && version > SCHEMA_VERSION;
+
 /** The clean form of a document, or its first fault with the record that has it. */
 export function checkDoc(input: unknown): Result<Doc> {
   if (!isFields(input) || input.schemaVersion === undefined) {
-    return refuse('It has no format version, so this app did not write it.');
+    return refuse('It has no format version.');
+  }
+  if (isNewerVersion(input.schemaVersion)) {
+    return refuse(
+      `It needs a newer version of this app. Its format version is ${input.schemaVersion}, and this app reads up to ${SCHEMA_VERSION}.`,
+    );
   }
   if (input.schemaVersion !== SCHEMA_VERSION) {
     const version = found(input.schemaVersion, 'number');

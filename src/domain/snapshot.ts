@@ -20,7 +20,7 @@ export function buildSnapshot(doc: Doc, now: ClockReading): WidgetSnapshot {
   return {
     date: now.date,
     items: remaining.slice(0, MAX_ITEMS).map(({ lesson }) => ({
-      code: lesson.course.code,
+      code: lesson.code,
       color: lesson.course.color,
       start: clockText(lesson.startMinutes),
       end: clockText(lesson.endMinutes),

@@ -1,11 +1,13 @@
 import type { Course, Doc, Meeting, Weekday } from '../types/document';
 import { coursesIn } from './history';
 import { DAY_NAMES, rangeText, type Times } from './timeText';
+import { displayName, displayText } from './userText';
 
 /** A meeting with what a timetable shows of its course. */
 export interface Lesson extends Meeting {
   course: Course;
-  /** The meeting's own location, or else the course's. */
+  /** The course's code and the meeting's location, ready to show. */
+  code: string;
   location: string | null;
   clashes: boolean;
 }
@@ -18,6 +20,10 @@ export const overlap = (a: Slot, b: Slot): boolean =>
 
 export const inWeekOrder = (a: Slot, b: Slot): number =>
   a.weekday - b.weekday || a.startMinutes - b.startMinutes || b.endMinutes - a.endMinutes;
+
+/** The meeting's own location, or else its course's, ready to show. */
+export const locationOf = (meeting: Meeting, course: Course): string | null =>
+  displayText(meeting.location) || displayText(course.location) || null;
 
 export const attendedCourses = (doc: Pick<Doc, 'courses'>, semesterId: string): Course[] =>
   coursesIn(doc.courses, semesterId).filter((course) => course.exclusion !== 'withdrawn');
@@ -32,7 +38,8 @@ export function lessonsOf(doc: Pick<Doc, 'courses' | 'meetings'>, semesterId: st
       lessons.push({
         ...meeting,
         course,
-        location: meeting.location || course.location,
+        code: displayName(course.code),
+        location: locationOf(meeting, course),
         clashes: false,
       });
     }
@@ -51,7 +58,7 @@ export function lessonsOf(doc: Pick<Doc, 'courses' | 'meetings'>, semesterId: st
 
 export const lessonLabel = (lesson: Lesson, use24Hour: boolean): string =>
   [
-    lesson.course.code,
+    lesson.code,
     DAY_NAMES[lesson.weekday],
     rangeText(lesson, use24Hour),
     lesson.location,

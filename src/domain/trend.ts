@@ -3,6 +3,7 @@ import type { Scale } from '../types/document';
 import type { TermRecord } from './history';
 import { hundredthsText } from './numbers';
 import { gpaHundredths } from './tally';
+import { displayName } from './userText';
 
 export interface TrendPoint {
   id: string;
@@ -14,7 +15,7 @@ export interface TrendPoint {
 export const trendPoints = (terms: readonly TermRecord[]): TrendPoint[] =>
   terms.flatMap(({ semester: { id, name }, sum }) => {
     const gpa = gpaHundredths(sum);
-    return gpa === null ? [] : [{ id, name, gpa }];
+    return gpa === null ? [] : [{ id, name: displayName(name), gpa }];
   });
 
 /** The axis, in hundredths: from the whole point below the lowest GPA up to the scale's maximum. */

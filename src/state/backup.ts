@@ -1,85 +1,113 @@
 /** Export, import and erase, with the questions that go with them. */
-import { cumulative, contentsText } from '../domain/history';
+import { FREE_SPACE_ADVICE } from '../constants/messages';
+import { contentsText, cumulative } from '../domain/history';
 import { gpaText } from '../domain/tally';
 import { clearCachedFiles } from '../storage/files';
-import { EMPTY_DOC, type Doc } from '../types/document';
-import { agrees, ask, tell } from './dialog';
+import type { Doc } from '../types/document';
+import { askThenAct, offScreenDataText, UNANSWERED_DATA } from './consent';
+import { agrees, tell, type Question } from './dialog';
+import { hasFailedRead, type DocState } from './docState';
+import type { Consent, Ending } from './docStore';
 import { currentDoc, record } from './record';
 import { exportDoc, pickBackup } from './transfer';
+import { dismissUndo, offerUndo } from './undo';
 
 /** Exports what is on screen, saved or not. */
-export const exportBackup = (): Promise<void> => exportDoc(currentDoc());
+export async function exportBackup(): Promise<void> {
+  // Without a failed read there is nothing to wait for, not even a save that hangs.
+  if (hasFailedRead(record.store.getState())) await record.readAgain();
+  await exportDoc(currentDoc());
+}
 
 const summary = (doc: Doc): string => `${contentsText(doc)}\nGPA ${gpaText(cumulative(doc))}`;
 
-/** Null when the device holds nothing to lose. */
-function replacedText(): string | null {
-  const { doc, unread } = record.store.getState();
-  const parts = [
-    doc.semesters.length > 0 && summary(doc),
-    unread && "saved data that couldn't be read",
-  ];
-  return parts.filter(Boolean).join('\nand ') || null;
+function replacementQuestion(incoming: string, { doc, stored }: DocState): Question {
+  const replaced = [];
+  if (doc.semesters.length > 0) replaced.push(summary(doc));
+  if (stored.status === 'unanswered') replaced.push(`${UNANSWERED_DATA}. That can't be undone.`);
+  const kept = stored.status === 'unreadable' ? "\n\nThe text that couldn't be read is kept." : '';
+  return replaced.length > 0
+    ? {
+        title: 'Replace your data?',
+        message: `${incoming}\n\nIt replaces\n${replaced.join('\nand ')}${kept}`,
+        confirm: 'Replace',
+        destructive: true,
+      }
+    : {
+        title: 'Restore this data?',
+        message: `${incoming}\n\nThere are no semesters here to replace.${kept}`,
+        confirm: 'Restore',
+      };
 }
 
-export async function offerReplacement(
-  doc: Doc,
-  source: string,
-  recoveredFrom?: string | null,
-): Promise<void> {
-  const replaced = replacedText();
-  const incoming = `${source} holds\n${summary(doc)}`;
-  const agreed = await agrees(
-    replaced
-      ? {
-          title: 'Replace your data?',
-          message: `${incoming}\n\nIt replaces\n${replaced}`,
-          confirm: 'Replace',
-          destructive: true,
-        }
-      : {
-          title: 'Restore this data?',
-          message: `${incoming}\n\nThere are no semesters here to replace.`,
-          confirm: 'Restore',
-        },
-  );
-  if (!agreed) return;
-  await record
-    .replace(doc, recoveredFrom)
-    .catch(() =>
-      tell("Couldn't import", 'The backup could not be saved, so your data is unchanged.'),
+/** `recoveredText` is the kept text that the document came from, if it isn't from a file. */
+export async function offerReplacement(doc: Doc, recoveredText?: string): Promise<void> {
+  const incoming = `${recoveredText ? 'The recovered data' : 'The backup'} holds\n${summary(doc)}`;
+  let replaced = record.store.getState();
+  const ending = await askThenAct({
+    questionFor(state) {
+      replaced = state;
+      return replacementQuestion(incoming, state);
+    },
+    act: (consent) => record.replace(doc, consent, recoveredText),
+  });
+  if (ending === 'refused') {
+    await tell(
+      "Couldn't import",
+      `It could not be saved, so your data is unchanged. ${FREE_SPACE_ADVICE}`,
     );
+  }
+  // What was never read can't be put back.
+  if (ending === 'done' && replaced.stored.status !== 'unanswered') {
+    const message = recoveredText ? 'Data recovered' : 'Backup imported';
+    offerUndo({ message, before: replaced.doc, recoveredText });
+  }
 }
 
 export async function importBackup(): Promise<void> {
   const doc = await pickBackup();
-  if (doc) await offerReplacement(doc, 'The backup');
+  if (doc) await offerReplacement(doc);
 }
 
-async function erase(): Promise<void> {
+function eraseQuestion(state: DocState): Question {
+  const offScreen = offScreenDataText(state);
+  const paragraphs = [
+    `This removes ${contentsText(state.doc)} and your settings from this device.`,
+    offScreen && `It also removes ${offScreen}.`,
+    'Only a backup can bring them back.',
+  ];
+  return {
+    title: 'Erase all data?',
+    message: paragraphs.filter(Boolean).join(offScreen ? '\n\n' : ' '),
+    confirm: 'Erase',
+    other: 'Export a backup instead',
+    destructive: true,
+  };
+}
+
+async function eraseWithCachedFiles(consent: Consent): Promise<Ending> {
+  const ending = await record.erase(consent);
+  if (ending === 'refused' || ending === 'questionOutdated') return ending;
+  dismissUndo();
   try {
-    await record.erase().finally(clearCachedFiles);
+    clearCachedFiles();
+    return ending;
   } catch {
-    const again = await agrees({
-      title: "Couldn't erase everything",
-      message:
-        currentDoc() === EMPTY_DOC
-          ? 'Your record is erased, but some copies of it could not be removed.'
-          : 'Storage refused, so your data is unchanged.',
-      confirm: 'Try again',
-    });
-    if (again) await erase();
+    return 'unfinished';
   }
 }
 
 export async function eraseAll(): Promise<void> {
-  const answer = await ask({
-    title: 'Erase all data?',
-    message: `This removes ${contentsText(currentDoc())} and your settings from this device. Only a backup can bring them back.`,
-    confirm: 'Erase',
-    other: 'Export a backup instead',
-    destructive: true,
+  const ending = await askThenAct({ questionFor: eraseQuestion, act: eraseWithCachedFiles });
+  if (ending === 'other') await exportBackup();
+  if (ending !== 'refused' && ending !== 'unfinished') return;
+  const triesAgain = await agrees({
+    title: "Couldn't erase everything",
+    message:
+      ending === 'refused'
+        ? 'Storage refused, so your data is unchanged.'
+        : 'Your data has left the app, but storage may still hold a copy of it.',
+    confirm: 'Try again',
   });
-  if (answer === 'other') await exportBackup();
-  if (answer === 'confirm') await erase();
+  if (triesAgain) await eraseAll();
 }

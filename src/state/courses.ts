@@ -2,17 +2,20 @@
 import { putCourse, removeCourses, removeSemester, type Edit } from '../domain/edits';
 import { byId, coursesIn, cumulative } from '../domain/history';
 import { counted } from '../domain/numbers';
-import { markOf, markText } from '../domain/outcome';
+import { markOf, markText, outcomeOf, type Mark } from '../domain/outcome';
 import { orphanedRetakes, repeatOf, setRetaken } from '../domain/retakes';
 import { gpaText } from '../domain/tally';
+import { displayName, displayText } from '../domain/userText';
 import type { Course, Doc, Semester } from '../types/document';
 import { agrees } from './dialog';
 import { change, currentDoc } from './record';
+import { offerUndo } from './undo';
 
 const attemptsText = (doc: Doc, attempts: readonly Course[]): string =>
   attempts
     .map(
-      (c) => `the ${markText(markOf(c))} in ${c.code} (${byId(doc.semesters, c.semesterId)?.name})`,
+      (c) =>
+        `the ${markText(markOf(c))} in ${displayName(c.code)} (${displayText(byId(doc.semesters, c.semesterId)?.name)})`,
     )
     .join(' and ');
 
@@ -55,9 +58,31 @@ function changeGrades(edit: Edit, savedId?: string): Promise<void> | null {
 export const saveCourse = (course: Course): Promise<void> | null =>
   changeGrades((doc) => putCourse(doc, course), course.id);
 
+/** Undo takes back the edit together with whatever its questions changed. */
+async function changeGradesWithUndo(edit: Edit, message: string, savedId?: string): Promise<void> {
+  const before = currentDoc();
+  const questions = changeGrades(edit, savedId);
+  if (!questions) return;
+  await questions;
+  offerUndo({ message, before });
+}
+
+export async function setMark(courseId: string, mark: Mark): Promise<void> {
+  const course = byId(currentDoc().courses, courseId);
+  if (!course || markOf(course) === mark) return;
+  const outcome = outcomeOf(mark, course.passFail, course.exclusion === 'retaken');
+  await changeGradesWithUndo(
+    (doc) => putCourse(doc, { ...course, ...outcome }),
+    `${displayName(course.code)} set to ${markText(mark)}`,
+    courseId,
+  );
+}
+
 async function deleteIfAgreed(name: string, message: string, edit: Edit): Promise<void> {
-  const question = { title: `Delete ${name}?`, message, confirm: 'Delete', destructive: true };
-  if (await agrees(question)) await changeGrades(edit);
+  const title = `Delete ${displayName(name)}?`;
+  if (await agrees({ title, message, confirm: 'Delete', destructive: true })) {
+    await changeGradesWithUndo(edit, `${displayName(name)} deleted`);
+  }
 }
 
 export const deleteCourse = ({ id, code }: Pick<Course, 'id' | 'code'>): Promise<void> =>

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 export type Answer = 'confirm' | 'other' | 'cancel';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   /** Content under the message. It can close the dialog itself. */

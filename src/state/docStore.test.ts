@@ -7,6 +7,7 @@ import { createDocStore } from './docStore';
 
 const OLD = degrees(1);
 const NEW = doc();
+const agreed = () => true;
 const pass = (ms = 60_000) => jest.advanceTimersByTimeAsync(ms);
 
 async function opened(content) {
@@ -21,12 +22,8 @@ async function opened(content) {
 }
 
 async function outcome(promise) {
-  const result = promise.then(
-    () => 'done',
-    () => 'failed',
-  );
   await pass();
-  return result;
+  return promise;
 }
 
 const credits = () => stored().settings.requiredCredits;
@@ -50,15 +47,15 @@ test.each(['reject', 'hang'])(
     failAll('write', how);
     edit(1);
     await pass(5001);
-    expect([state().saveFailed, state().doc.settings.requiredCredits, state().saved]).toEqual([
-      true,
+    expect([state().saveStatus, state().doc.settings.requiredCredits, state().saved]).toEqual([
+      'failed',
       1,
       OLD,
     ]);
     heal();
     edit(2);
     await pass();
-    expect([state().saveFailed, credits()]).toEqual([false, 2]);
+    expect([state().saveStatus, credits()]).toEqual(['nothingToSave', 2]);
   },
 );
 
@@ -72,8 +69,8 @@ test('mounting the app again keeps unsaved changes', async () => {
 
 test.each([
   ['a newer edit', (r) => r.edit(2), changeSettings(OLD, { requiredCredits: 2 })],
-  ['an import', (r) => r.replace(NEW), NEW],
-  ['an erase', (r) => r.erase(), null],
+  ['an import', (r) => r.replace(NEW, agreed), NEW],
+  ['an erase', (r) => r.erase(agreed), null],
 ])('a slow or late write never outlasts %s', async (_what, act, expected) => {
   for (const delay of [3000, 9000]) {
     const record = await opened(OLD);
@@ -82,7 +79,7 @@ test.each([
     await pass(10);
     void act(record);
     await pass();
-    expect([stored(), record.state().saveFailed]).toEqual([expected, false]);
+    expect([stored(), record.state().saveStatus]).toEqual([expected, 'nothingToSave']);
   }
 });
 
@@ -91,14 +88,18 @@ test.each(['reject', 'hang', 7000])(
   async (how) => {
     failAll('read', how);
     const { edit, state, adopted } = await opened(OLD);
-    expect(state()).toMatchObject({ opened: true, doc: EMPTY_DOC, saved: null, unread: true });
+    expect(state()).toMatchObject({
+      doc: EMPTY_DOC,
+      saved: null,
+      stored: { status: 'unanswered' },
+    });
     edit(1);
     await pass();
-    expect([state().saveFailed, stored()]).toEqual([true, OLD]);
+    expect([state().saveStatus, stored()]).toEqual(['failed', OLD]);
     heal();
     edit(2);
     await pass();
-    expect([state().doc, stored(), state().unread]).toEqual([OLD, OLD, false]);
+    expect([state().doc, stored(), state().stored.status]).toEqual([OLD, OLD, 'accountedFor']);
     expect(adopted.mock.calls).toMatchObject([[{ settings: { requiredCredits: 2 } }]]);
   },
 );
@@ -106,6 +107,7 @@ test.each(['reject', 'hang', 7000])(
 test('a late first write after a failed read is not mistaken for recovered data', async () => {
   failAll('read');
   const { edit, state, adopted } = await opened();
+  await pass();
   failAll('write', 9000);
   edit(1);
   await pass(5001);
@@ -117,8 +119,8 @@ test('a late first write after a failed read is not mistaken for recovered data'
 
 test('unreadable text goes to the first free key before the first write, and only then', async () => {
   phone.disk.set('gpa.v1.unreadable', 'older').set('gpa.v1.unreadable.3', 'other');
-  const { edit, retry } = await opened('broken');
-  await outcome(retry());
+  const { edit, save } = await opened('broken');
+  await outcome(save());
   expect(phone.disk.get('gpa.v1')).toBe('broken');
   edit(1);
   await pass();
@@ -127,7 +129,7 @@ test('unreadable text goes to the first free key before the first write, and onl
     phone.disk.get('gpa.v1.unreadable.2'),
     credits(),
   ]).toEqual(['older', 'broken', 1]);
-  expect((await opened()).state().asideKeys).toHaveLength(3);
+  expect((await opened()).state().keptTexts).toHaveLength(3);
 });
 
 test('if the copy fails, the unreadable text is not written over', async () => {
@@ -135,33 +137,33 @@ test('if the copy fails, the unreadable text is not written over', async () => {
   phone.fault = ({ key }) => (key === 'gpa.v1.unreadable' ? 'reject' : undefined);
   edit(1);
   await pass();
-  expect([phone.disk.get('gpa.v1'), state().saveFailed]).toEqual(['broken', true]);
+  expect([phone.disk.get('gpa.v1'), state().saveStatus]).toEqual(['broken', 'failed']);
 });
 
 test('an import sets unreadable text aside', async () => {
   const { replace } = await opened('broken');
-  await outcome(replace(NEW));
+  await outcome(replace(NEW, agreed));
   expect([phone.disk.get('gpa.v1.unreadable'), stored()]).toEqual(['broken', NEW]);
 });
 
 describe.each(['reject', 'hang'])('when reads always %s', (how) => {
   test.each([
-    ['discard', (r) => r.discardUnreadable(), []],
-    ['erase', (r) => r.erase(), []],
-    ['import', (r) => r.replace(NEW), ['gpa.v1.unreadable.2', 'gpa.v1']],
+    ['discard', (r) => r.discardUnreadable(agreed), []],
+    ['erase', (r) => r.erase(agreed), []],
+    ['import', (r) => r.replace(NEW, agreed), ['gpa.v1.unreadable.2', 'gpa.v1']],
   ])('%s still works', async (_what, act, keys) => {
     phone.disk.set('gpa.v1.unreadable.2', 'older');
     failAll('read', how);
     const record = await opened('broken');
     expect(await outcome(act(record))).toBe('done');
-    expect([[...phone.disk.keys()], record.state().unread]).toEqual([keys, false]);
+    expect([[...phone.disk.keys()], record.state().stored.status]).toEqual([keys, 'accountedFor']);
   });
 });
 
-describe.each(['reject', 'hang', 9000])('a failure (%s) at any step', (how) => {
+describe.each(['reject', 'hang', 9000])('a failure (%s) at any write', (how) => {
   test.each([
-    ['import', (r) => r.replace(NEW, 'gpa.v1.unreadable'), NEW],
-    ['erase', (r) => r.erase(), null],
+    ['import', (r) => r.replace(NEW, agreed, 'older'), NEW],
+    ['erase', (r) => r.erase(agreed), null],
   ])(
     'of an %s leaves the old data or the new, and the screen agrees',
     async (_what, act, wanted) => {
@@ -170,12 +172,12 @@ describe.each(['reject', 'hang', 9000])('a failure (%s) at any step', (how) => {
         resetPhone();
         phone.disk.set('gpa.v1.unreadable', 'older').set('gpa.widget', '{}');
         const record = await opened(OLD);
-        const failing = phone.storageCalls.length + step;
-        phone.fault = ({ index }) => (index === failing ? how : undefined);
+        let writes = 0;
+        phone.fault = ({ kind }) => (kind === 'write' && writes++ === step ? how : undefined);
         await outcome(act(record));
         expect(record.state().doc).toEqual(stored() ?? EMPTY_DOC);
         results.push(stored());
-        reached = phone.storageCalls.length > failing;
+        reached = writes > step;
       }
       expect(results.length).toBeGreaterThan(2);
       expect(results).toEqual([OLD, ...results.slice(1).map(() => wanted)]);
@@ -202,7 +204,7 @@ test('whatever storage does, it ends up holding the latest state, or the failure
         }
         await pass(600_000);
         expect(state().doc.settings.requiredCredits).toBe(pauses.length);
-        expect(state().saveFailed || credits() === pauses.length).toBe(true);
+        expect(state().saveStatus === 'failed' || credits() === pauses.length).toBe(true);
       },
     ),
     { numRuns: 100 },

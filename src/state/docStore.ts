@@ -1,200 +1,213 @@
 /**
  * The document, and the only way to change it. Storage work runs in one queue, so a pending save
- * can't land on an import or an erase, and what couldn't be read is never written over.
+ * can't land on an import or an erase, and what couldn't be read is never written over unasked.
  */
 import { createStore, type StoreApi } from 'zustand';
 import { checkStorable, storedText } from '../domain/docText';
 import type { Edit } from '../domain/edits';
-import { readKey, SNAPSHOT_KEY, writeKey } from '../storage/keyValue';
+import { SNAPSHOT_KEY, StorageTimeout, writeKey } from '../storage/keyValue';
 import { createQueue } from '../storage/queue';
-import { listSetAside, removeAllSetAside, setAside } from '../storage/setAside';
-import { readStored, writeStored, type Stored } from '../storage/storedDoc';
+import { readStored, writeStored } from '../storage/storedDoc';
 import { EMPTY_DOC, type Doc } from '../types/document';
 import type { Result } from '../types/result';
+import { hasFailedRead, mayHaveKeptTexts, OPENING_STATE, type DocState } from './docState';
+import { createTextKeeper } from './textKeeper';
 
-export interface DocState {
-  opened: boolean;
-  /** What the screens show. */
-  doc: Doc;
-  /** The document last read or written; null after a failed read. */
-  saved: Doc | null;
-  /** Storage may hold data that has been neither read nor set aside. */
-  unread: boolean;
-  saveFailed: boolean;
-  /** The keys of unreadable text that has been set aside. */
-  asideKeys: readonly string[];
-}
+/** How an import, an erase or a discard ended. */
+export type Ending =
+  | 'done'
+  /** Storage turned out to hold something other than the student agreed to lose. Nothing changed. */
+  | 'questionOutdated'
+  /** Storage refused. Nothing changed. */
+  | 'refused'
+  /** The screen shows the result, and storage has not confirmed all of it. */
+  | 'unfinished';
 
-export interface UnreadableText {
-  /** Null while the text is still under the document's own key. */
-  key: string | null;
-  text: string;
-}
+/** Says whether the question that the student answered is still true of a state. */
+export type Consent = (state: DocState) => boolean;
 
 interface DocStore {
   store: StoreApi<DocState>;
   open: () => Promise<void>;
   /** Applies an edit if the result is a valid document, and saves it in the background. */
   commit: (edit: Edit) => Result<Doc>;
-  /** Reads or saves again after a failure. */
-  retry: () => Promise<void>;
+  /** Tries a failed save again. */
+  save: () => Promise<void>;
+  /** Reads whatever couldn't be read before, and adopts a document that reads well now. */
+  readAgain: () => Promise<void>;
   /** Takes up a change made in another browser tab. */
   reload: () => Promise<void>;
-  /** An import and an erase reject when storage refuses, and leave the old document in place. */
-  replace: (doc: Doc, recoveredFrom?: string | null) => Promise<void>;
-  erase: () => Promise<void>;
-  discardUnreadable: () => Promise<void>;
-  unreadableTexts: () => Promise<UnreadableText[]>;
+  /** A document recovered from kept text names that text, which then goes. */
+  replace: (doc: Doc, consent: Consent, recoveredText?: string) => Promise<Ending>;
+  erase: (consent: Consent) => Promise<Ending>;
+  discardUnreadable: (consent: Consent) => Promise<Ending>;
+  /** Puts back the text that a recovery removed. Rejects when storage refuses. */
+  keepAgain: (text: string) => Promise<void>;
 }
 
-const CLOSED: DocState = {
-  opened: false,
-  doc: EMPTY_DOC,
-  saved: null,
-  unread: false,
-  saveFailed: false,
-  asideKeys: [],
-};
+const ACCOUNTED_FOR = { status: 'accountedFor' } as const;
 
-/** `onAdopted` hears when stored data takes the place of what was on screen but never saved. */
+/** `onAdopted` hears when stored data takes the place of a document that was never saved. */
 export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
-  const store = createStore<DocState>(() => CLOSED);
+  const store = createStore<DocState>(() => OPENING_STATE);
   const { getState: get, setState: set } = store;
   const enqueue = createQueue();
+  const keeper = createTextKeeper(store, enqueue);
   let queuedSave: Promise<void> | null = null;
-  /** A write failed or landed late, so storage may not hold `saved`. */
-  let inDoubt = false;
+  /** How many writes timed out and may yet land. */
+  let overdueWrites = 0;
 
-  const write = (doc: Doc): Promise<void> =>
-    writeStored(doc, () => {
-      inDoubt = true;
-      void save();
-    });
+  const showAsSaved = (doc: Doc): void =>
+    set({ doc, saved: doc, stored: ACCOUNTED_FOR, saveStatus: 'nothingToSave' });
 
-  const settle = (doc: Doc): void => set({ doc, saved: doc, unread: false, saveFailed: false });
-
-  function adopt(doc: Doc): void {
-    const { doc: shown, saved } = get();
-    settle(doc);
-    if (shown !== saved) onAdopted(shown);
+  async function readDocument(): Promise<void> {
+    const read = await readStored().catch(() => null);
+    const { doc: shown, saved, stored, saveStatus } = get();
+    if (!read) return set({ stored: { status: 'unanswered' } });
+    if (!read.doc) return set({ stored: { status: 'unreadable', text: read.text } });
+    if (stored.status === 'opening') return showAsSaved(read.doc);
+    const expected = saved ?? EMPTY_DOC;
+    if (storedText(read.doc) === storedText(expected)) {
+      return set({ saved: expected, stored: ACCOUNTED_FOR });
+    }
+    showAsSaved(read.doc);
+    if (saved === null || saveStatus !== 'nothingToSave') onAdopted(shown);
   }
 
-  async function keepUnreadable(stored: Stored): Promise<void> {
-    if (stored.doc) return;
-    const asideKeys = await setAside(stored.text, (key) => {
-      if (!get().asideKeys.includes(key)) writeKey(key, null).catch(() => undefined);
+  async function readAgain(): Promise<void> {
+    await Promise.all([
+      hasFailedRead(get()) && readDocument(),
+      mayHaveKeptTexts(get()) && keeper.read(),
+    ]);
+  }
+
+  async function keepUnreadableText(): Promise<void> {
+    const { stored } = get();
+    if (stored.status !== 'unreadable') return;
+    await keeper.keepOnce(stored.text);
+    set({ stored: ACCOUNTED_FOR });
+  }
+
+  /** A write that was given up on has landed, over whatever came after it. */
+  function repairLateWrite(): void {
+    void enqueue(() => {
+      overdueWrites -= 1;
+      if (get().saveStatus === 'nothingToSave') set({ saveStatus: 'saving' });
+      return saveNow();
     });
-    set({ asideKeys });
+  }
+
+  async function write(doc: Doc): Promise<'written' | 'refused' | 'timedOut'> {
+    try {
+      await writeStored(doc, repairLateWrite);
+      return 'written';
+    } catch (error) {
+      if (!(error instanceof StorageTimeout)) return 'refused';
+      overdueWrites += 1;
+      return 'timedOut';
+    }
+  }
+
+  async function writeWhatIsShown(): Promise<boolean> {
+    const { doc } = get();
+    const result = await write(doc);
+    if (result === 'timedOut') set({ stored: ACCOUNTED_FOR, saveStatus: 'failed' });
+    if (result !== 'written') return false;
+    const saveStatus = get().doc === doc ? 'nothingToSave' : 'saving';
+    set({ saved: doc, stored: ACCOUNTED_FOR, saveStatus });
+    return true;
   }
 
   async function saveNow(): Promise<void> {
-    if (get().unread) {
-      const stored = await readStored();
-      if (stored.doc && stored.doc !== EMPTY_DOC) return adopt(stored.doc);
-      if (!stored.doc && get().doc === EMPTY_DOC) return;
-      await keepUnreadable(stored);
-      set({ unread: false });
-    }
-    const { doc, saved } = get();
-    if (doc === saved && !inDoubt) return;
-    inDoubt = false;
-    await write(doc).catch((error: unknown) => {
-      inDoubt = true;
-      throw error;
-    });
-    set({ saved: doc, saveFailed: false });
+    if (hasFailedRead(get())) await readDocument();
+    if (get().saveStatus === 'nothingToSave') return;
+    await keepUnreadableText().catch(() => {});
+    const isSaved = !hasFailedRead(get()) && (await writeWhatIsShown());
+    if (!isSaved) set({ saveStatus: 'failed' });
   }
-
-  // With nothing entered yet, a failed read is not also a failed save.
-  const saveOrFlag = (): Promise<void> =>
-    saveNow().catch(() => set(({ doc, unread }) => ({ saveFailed: doc !== EMPTY_DOC || !unread })));
 
   /** Changes made while a save waits its turn share it. */
   function save(): Promise<void> {
-    return (queuedSave ??= enqueue(() => {
+    queuedSave ??= enqueue(() => {
       queuedSave = null;
-      return saveOrFlag();
-    }));
+      return saveNow();
+    });
+    return queuedSave;
   }
 
-  async function dropAllSetAside(): Promise<void> {
-    await removeAllSetAside(get().asideKeys);
-    set({ asideKeys: [] });
+  /** Writes first and shows afterwards, so that a failure leaves the old document in place. */
+  async function overwrite(doc: Doc): Promise<Ending> {
+    const result = await write(doc);
+    if (result === 'written') {
+      showAsSaved(doc);
+      return 'done';
+    }
+    if (result === 'refused' || !hasFailedRead(get())) return 'refused';
+    // The write may still land, and what it replaces can't be put back, so the change stands.
+    set({ doc, stored: ACCOUNTED_FOR, saveStatus: 'failed' });
+    return 'unfinished';
   }
+
+  const withConsent = (consent: Consent, task: () => Promise<Ending>): Promise<Ending> =>
+    enqueue(async () => {
+      await readAgain();
+      return consent(get()) ? task().catch((): Ending => 'refused') : 'questionOutdated';
+    });
 
   return {
     store,
-    retry: save,
+    save,
+    readAgain: () => enqueue(readAgain),
+    keepAgain: (text) => enqueue(() => keeper.keep(text)),
 
     open: () =>
       enqueue(async () => {
         // Android can mount the app again in a runtime that still holds unsaved changes.
-        if (get().opened) return;
-        const [stored, asideKeys] = await Promise.all([
-          readStored().catch(() => null),
-          listSetAside().catch(() => []),
-        ]);
-        const saved = stored?.doc ?? null;
-        set({ ...CLOSED, opened: true, doc: saved ?? EMPTY_DOC, saved, unread: !saved, asideKeys });
+        if (get().stored.status === 'opening') await Promise.all([readDocument(), keeper.read()]);
       }),
+
+    reload: () => enqueue(async () => void (await Promise.all([readDocument(), keeper.read()]))),
 
     commit(edit) {
-      const next = checkStorable(edit(get().doc));
-      if (next.ok) {
-        set({ doc: next.value });
+      const checked = checkStorable(edit(get().doc));
+      if (checked.ok) {
+        const saveStatus = get().saveStatus === 'failed' ? 'failed' : 'saving';
+        set({ doc: checked.value, saveStatus });
         void save();
       }
-      return next;
+      return checked;
     },
 
-    reload: () =>
-      enqueue(async () => {
-        const doc = (await readStored().catch(() => null))?.doc;
-        const { saved, unread, asideKeys } = get();
-        if (!doc) set({ unread: true });
-        else if (unread || !saved || storedText(doc) !== storedText(saved)) adopt(doc);
-        set({ asideKeys: await listSetAside().catch(() => asideKeys) });
+    replace: (doc, consent, recoveredText) =>
+      withConsent(consent, async () => {
+        const checked = checkStorable(doc);
+        if (!checked.ok) return 'refused';
+        await keepUnreadableText();
+        const ending = await overwrite(checked.value);
+        // The text stays, with its notice, if it can't be removed or a late write could undo this one.
+        if (ending === 'done' && recoveredText && overdueWrites === 0) {
+          await keeper.remove(recoveredText).catch(() => {});
+        }
+        return ending;
       }),
 
-    replace: (doc, recoveredFrom) =>
-      enqueue(async () => {
-        // The student has agreed to replace what is stored, so a failed read doesn't stop them.
-        const stored = get().unread ? await readStored().catch(() => null) : null;
-        if (stored) await keepUnreadable(stored);
-        await write(doc);
-        settle(doc);
-        if (!recoveredFrom) return;
-        await writeKey(recoveredFrom, null).then(
-          () => set({ asideKeys: get().asideKeys.filter((key) => key !== recoveredFrom) }),
-          () => undefined,
+    erase: (consent) =>
+      withConsent(consent, async () => {
+        const ending = await overwrite(EMPTY_DOC);
+        if (ending === 'refused') return ending;
+        return Promise.all([keeper.removeAll(), writeKey(SNAPSHOT_KEY, null)]).then(
+          () => ending,
+          () => 'unfinished',
         );
       }),
 
-    erase: () =>
-      enqueue(async () => {
-        await write(EMPTY_DOC);
-        settle(EMPTY_DOC);
-        await Promise.all([dropAllSetAside(), writeKey(SNAPSHOT_KEY, null)]);
-      }),
-
-    discardUnreadable: () =>
-      enqueue(async () => {
-        if (get().unread) {
-          set({ unread: false, saved: null });
-          await saveOrFlag();
-        }
-        await dropAllSetAside();
-      }),
-
-    unreadableTexts: () =>
-      enqueue(async () => {
-        const texts: UnreadableText[] = [];
-        for (const key of get().asideKeys) {
-          const text = await readKey(key);
-          if (text !== null) texts.push({ key, text });
-        }
-        const stored = get().unread ? await readStored() : null;
-        return stored?.doc === null ? [...texts, { key: null, text: stored.text }] : texts;
+    discardUnreadable: (consent) =>
+      withConsent(consent, async () => {
+        // Until a document has been written, the key itself still holds the unreadable text.
+        const keyHoldsText = hasFailedRead(get()) || get().saved === null;
+        if (keyHoldsText && !(await writeWhatIsShown())) return 'refused';
+        await keeper.removeAll();
+        return 'done';
       }),
   };
 }

@@ -4,16 +4,17 @@ import type { Edit } from '../domain/edits';
 import { contentsText } from '../domain/history';
 import type { Doc } from '../types/document';
 import { ask, tell } from './dialog';
-import { createDocStore, type DocState } from './docStore';
+import type { DocState } from './docState';
+import { createDocStore } from './docStore';
 import { exportDoc } from './transfer';
 
 async function announceAdoption(displaced: Doc): Promise<void> {
   const title = 'Your saved data is back';
-  if (displaced.semesters.length === 0)
-    return tell(title, 'It could be read this time, and is now on screen.');
+  const message = `It could be read this time, and is now on screen: ${contentsText(currentDoc())}.`;
+  if (displaced.semesters.length === 0) return tell(title, message);
   const answer = await ask({
     title,
-    message: `It takes the place of what was on screen, which was never saved: ${contentsText(displaced)}.`,
+    message: `${message}\n\nIt takes the place of what was never saved: ${contentsText(displaced)}.`,
     confirm: 'OK',
     other: 'Export the unsaved data',
     cancel: null,

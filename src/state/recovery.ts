@@ -1,58 +1,72 @@
-/** What the notice about unreadable data offers. */
+/** What the notice about a failed read or save offers. */
+import { FREE_SPACE_ADVICE } from '../constants/messages';
 import { readBackupText } from '../domain/backup';
 import { offerReplacement } from './backup';
 import { useClock } from './clock';
-import { agrees, tell } from './dialog';
-import type { DocState, UnreadableText } from './docStore';
+import { askThenAct, offScreenDataText } from './consent';
+import { tell, type Question } from './dialog';
+import { hasFailedRead, mayHaveKeptTexts, unreadableTexts, type DocState } from './docState';
 import { record } from './record';
 import { exportFiles } from './transfer';
 
 const STILL_UNREADABLE = "Still can't read it";
 
-export const hasUnreadable = ({ unread, asideKeys }: DocState): boolean =>
-  unread || asideKeys.length > 0;
+const tellStorageIsSilent = (): Promise<void> =>
+  tell(STILL_UNREADABLE, "The device's storage isn't answering. Restarting the app may help.");
 
-async function textsOrApology(): Promise<UnreadableText[]> {
-  return record.unreadableTexts().catch(() => {
-    void tell(
-      STILL_UNREADABLE,
-      "The device's storage isn't answering. Restarting the app may help.",
-    );
-    return [];
-  });
+export const hasOffScreenData = (state: DocState): boolean =>
+  hasFailedRead(state) || mayHaveKeptTexts(state);
+
+async function recoverOrExplain(state: DocState): Promise<void> {
+  let problem: string | null = null;
+  for (const text of unreadableTexts(state)) {
+    const parsed = readBackupText(text);
+    if (parsed.ok) return offerReplacement(parsed.value, text);
+    problem = parsed.problem;
+  }
+  return problem && state.stored.status !== 'unanswered'
+    ? tell(STILL_UNREADABLE, problem)
+    : tellStorageIsSilent();
 }
 
 export async function retryStorage(): Promise<void> {
-  await record.retry();
-  if (!hasUnreadable(record.store.getState())) return;
-  const attempts = (await textsOrApology()).map(({ key, text }) => ({
-    key,
-    read: readBackupText(text),
-  }));
-  const best = attempts.find(({ read }) => read.ok) ?? attempts.at(-1);
-  if (!best) return;
-  if (best.read.ok) await offerReplacement(best.read.value, 'The recovered data', best.key);
-  else await tell(STILL_UNREADABLE, best.read.problem);
+  const hadFailedSave = record.store.getState().saveStatus === 'failed';
+  await record.readAgain();
+  if (hadFailedSave) await record.save();
+  const state = record.store.getState();
+  if (state.saveStatus === 'failed' && state.stored.status !== 'unanswered') {
+    return tell("Still can't save", `${FREE_SPACE_ADVICE} Until then, export a backup.`);
+  }
+  const hasJustSaved = hadFailedSave && state.saveStatus !== 'failed';
+  if (hasOffScreenData(state) && !hasJustSaved) await recoverOrExplain(state);
 }
 
 /** The notice stays, because a cancelled share looks like a finished one. */
 export async function exportUnreadable(): Promise<void> {
+  await record.readAgain();
+  const state = record.store.getState();
   const { date } = useClock.getState();
-  const texts = await textsOrApology();
-  await exportFiles(
-    texts.map(({ text }, index) => ({ name: `gpa-unreadable-${date}-${index + 1}.json`, text })),
-  );
+  const files = unreadableTexts(state).map((text, index) => ({
+    name: `gpa-unreadable-${date}-${index + 1}.json`,
+    text,
+  }));
+  if (files.length > 0) await exportFiles(files);
+  else if (hasOffScreenData(state)) await tellStorageIsSilent();
+}
+
+function discardQuestion(state: DocState): Question | null {
+  if (!hasOffScreenData(state)) return null;
+  return {
+    title: 'Discard this data?',
+    message: `This removes ${offScreenDataText(state)}.\n\nIt can't be recovered afterwards. What is on screen now stays.`,
+    confirm: 'Discard',
+    destructive: true,
+  };
 }
 
 export async function discardUnreadable(): Promise<void> {
-  const agreed = await agrees({
-    title: 'Discard the unreadable data?',
-    message: "It can't be recovered afterwards. What is on screen now is kept.",
-    confirm: 'Discard',
-    destructive: true,
-  });
-  if (!agreed) return;
-  await record
-    .discardUnreadable()
-    .catch(() => tell("Couldn't discard it", 'Storage refused. Try again later.'));
+  const ending = await askThenAct({ questionFor: discardQuestion, act: record.discardUnreadable });
+  if (ending === 'refused') {
+    await tell("Couldn't discard it", "Storage didn't confirm that it is gone. Try again later.");
+  }
 }

@@ -5,7 +5,8 @@ import { letterText, pointsText, type Step } from '../domain/scales';
 import { gpaText } from '../domain/tally';
 import type { Doc, Scale } from '../types/document';
 import { agrees } from './dialog';
-import { change, currentDoc } from './record';
+import { currentDoc } from './record';
+import { changeWithUndo } from './undo';
 
 const stepText = ({ letter, tenths }: Step): string =>
   `${letterText(letter)} (${pointsText(tenths)})`;
@@ -30,11 +31,12 @@ function previewText(doc: Doc, scale: Scale): string {
 }
 
 export async function switchScale(scale: Scale): Promise<void> {
+  if (scale === currentDoc().settings.scale) return;
   const message = previewText(currentDoc(), scale);
   if (
     !message ||
     (await agrees({ title: `Switch to the ${scale} scale?`, message, confirm: 'Switch' }))
   ) {
-    change((doc) => changeScale(doc, scale));
+    changeWithUndo((doc) => changeScale(doc, scale), `Switched to the ${scale} scale`);
   }
 }

@@ -5,13 +5,16 @@ export const SNAPSHOT_KEY = 'gpa.widget';
 
 const PATIENCE_MS = 5000;
 
+/** Unlike an operation that storage refused, one that timed out may still happen. */
+export class StorageTimeout extends Error {}
+
 /** Rejects once an operation has taken too long, and calls `onLate` if it then succeeds after all. */
 function inTime<Value>(operation: Promise<Value>, onLate?: () => void): Promise<Value> {
   return new Promise((resolve, reject) => {
     let late = false;
     const timer = setTimeout(() => {
       late = true;
-      reject(new Error('Storage did not answer in time'));
+      reject(new StorageTimeout('Storage did not answer in time'));
     }, PATIENCE_MS);
     operation
       .then((value) => (late ? onLate?.() : resolve(value)), reject)

@@ -1,4 +1,4 @@
-type Queue = <Value>(task: () => Promise<Value>) => Promise<Value>;
+export type Queue = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
 /** Runs tasks one at a time, in order. A failed task doesn't stop the next. */
 export function createQueue(): Queue {

@@ -12,5 +12,8 @@ export async function readStored(): Promise<Stored> {
   return parsed.ok ? { doc: parsed.value } : { doc: null, text };
 }
 
-export const writeStored = (doc: Doc, onLate: () => void): Promise<void> =>
-  writeKey(DOC_KEY, doc === EMPTY_DOC ? null : storedText(doc), onLate);
+/** A document from before onboarding holds nothing of the student's, so it leaves no key behind. */
+export function writeStored(doc: Doc, onLate: () => void): Promise<void> {
+  const isBlank = !doc.settings.onboarded && doc.semesters.length === 0;
+  return writeKey(DOC_KEY, isBlank ? null : storedText(doc), onLate);
+}

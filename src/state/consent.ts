@@ -1,0 +1,50 @@
+/** Questions about losing stored data, which have to be true at the moment that it goes. */
+import { needsNewerApp, parseDoc } from '../domain/docText';
+import { contentsText } from '../domain/history';
+import { ask, type Question } from './dialog';
+import type { DocState } from './docState';
+import type { Consent, Ending } from './docStore';
+import { record } from './record';
+
+interface Step {
+  /** Null when there turns out to be nothing to ask. */
+  questionFor: (state: DocState) => Question | null;
+  act: (consent: Consent) => Promise<Ending>;
+}
+
+/**
+ * Reads again, asks, and acts. If storage then holds something that the question didn't name, it
+ * asks again with what is really there.
+ */
+export async function askThenAct({ questionFor, act }: Step): Promise<Ending | 'cancel' | 'other'> {
+  await record.readAgain();
+  for (;;) {
+    const question = questionFor(record.store.getState());
+    const answer = question ? await ask(question) : 'cancel';
+    if (answer !== 'confirm') return answer;
+    const ending = await act((state) => questionFor(state)?.message === question?.message);
+    if (ending !== 'questionOutdated') return ending;
+  }
+}
+
+export const UNANSWERED_DATA =
+  "whatever is saved on this device, which couldn't be read and may be all your grades and classes";
+
+function describeText(text: string | null): string {
+  if (text === null) return "a kept copy that can't be read now, and may be intact";
+  if (needsNewerApp(text)) return 'data saved by a newer version of this app';
+  const parsed = parseDoc(text);
+  return parsed.ok
+    ? `a kept copy that can be recovered, with ${contentsText(parsed.value)}`
+    : "saved text that couldn't be read";
+}
+
+/** Names everything in storage that is not on screen, or is empty when there is nothing. */
+export function offScreenDataText({ stored, keptTexts }: DocState): string {
+  const parts = keptTexts?.map(({ text }) => describeText(text)) ?? [
+    "any earlier copy, which storage won't list",
+  ];
+  if (stored.status === 'unanswered') parts.unshift(UNANSWERED_DATA);
+  if (stored.status === 'unreadable') parts.unshift(describeText(stored.text));
+  return [...new Set(parts)].join('; and ');
+}
