@@ -2,16 +2,18 @@ import { Fredoka_500Medium } from '@expo-google-fonts/fredoka/500Medium';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Frame } from './src/components/Frame';
+import { ErrorBoundary } from './src/components/UI/ErrorBoundary';
 import { ICON_FONT } from './src/components/UI/Icon';
 import { DISPLAY_FONT } from './src/constants/metrics';
 import { palettes } from './src/constants/palettes';
 import { PaletteContext } from './src/hooks/usePalette';
 import { AppRoutes } from './src/navigation/AppRoutes';
 import { enableKeyboardAccess } from './src/navigation/keyboardAccess';
+import { Crash } from './src/screens/Crash';
 import { launch } from './src/state/launch';
 import { useRecord } from './src/state/record';
 
@@ -22,7 +24,17 @@ export function App(): ReactNode {
   const dark = useColorScheme() === 'dark';
   const palette = dark ? palettes.dark : palettes.light;
   const [fontsLoaded, fontError] = useFonts({ ...ICON_FONT, [DISPLAY_FONT]: Fredoka_500Medium });
-  const ready = useRecord(({ opened }) => opened) && (fontsLoaded || fontError !== null);
+  const ready =
+    useRecord(({ stored }) => stored.status !== 'opening') && (fontsLoaded || fontError !== null);
+  const [hasCrashed, setHasCrashed] = useState(false);
+
+  function showCrash(retry: () => void): ReactNode {
+    return (
+      <Frame>
+        <Crash onRetry={retry} />
+      </Frame>
+    );
+  }
 
   useEffect(launch, []);
   useEffect(() => void setBackgroundColorAsync(palette.ground), [palette]);
@@ -35,9 +47,11 @@ export function App(): ReactNode {
       <PaletteContext value={palette}>
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
         {ready && (
-          <Frame>
-            <AppRoutes />
-          </Frame>
+          <ErrorBoundary fallback={showCrash} onError={() => setHasCrashed(true)}>
+            <Frame>
+              <AppRoutes ignoresOpeningLink={hasCrashed} />
+            </Frame>
+          </ErrorBoundary>
         )}
       </PaletteContext>
     </SafeAreaProvider>

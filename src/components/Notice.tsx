@@ -1,35 +1,64 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { FREE_SPACE_ADVICE } from '../constants/messages';
 import { radius, space, TOUCH } from '../constants/metrics';
+import { needsNewerApp } from '../domain/docText';
+import { announce } from '../hooks/useAnnouncement';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { paletteStyles } from '../hooks/usePalette';
 import { exportBackup } from '../state/backup';
+import { hasFailedRead, unreadableTexts, type DocState } from '../state/docState';
 import { useRecord } from '../state/record';
 import {
   discardUnreadable,
   exportUnreadable,
-  hasUnreadable,
+  hasOffScreenData,
   retryStorage,
 } from '../state/recovery';
 import { AppText } from './UI/AppText';
 import { Column, Row } from './UI/Stack';
 import { Tap } from './UI/Tap';
 
-/** The lasting banner for a failed read or save. It shrinks to its title while the keyboard is up. */
-export function Notice(): ReactNode {
-  const styles = useStyles();
-  const unreadable = useRecord(hasUnreadable);
-  const saveFailed = useRecord((state) => state.saveFailed);
-  const typing = useKeyboardShown();
-  if (!unreadable && !saveFailed) return null;
+/** Why some data is not on screen, and what becomes of it. */
+function readProblem(state: DocState): { title: string; detail: string } {
+  const detail = 'It is kept until you discard it.';
+  if (unreadableTexts(state).some(needsNewerApp)) {
+    return { title: 'Some saved data needs a newer version of this app', detail };
+  }
+  if (hasFailedRead(state)) return { title: "Couldn't read your saved data", detail };
+  if (state.keptTexts === null) {
+    return { title: "Couldn't check for earlier data", detail: 'What is on screen was read well.' };
+  }
+  return {
+    title: 'Earlier data is set aside',
+    detail: "It couldn't be read, and is kept until you discard it. What is on screen is fine.",
+  };
+}
 
-  const message = [
-    saveFailed && 'Your latest changes are on screen only.',
-    unreadable &&
-      (saveFailed
-        ? "Earlier data couldn't be read, and is kept."
-        : 'It is kept until you discard it.'),
+/** The lasting banner for a failed read or save. */
+export function Notice(): ReactNode {
+  const isNeeded = useRecord((state) => state.saveStatus === 'failed' || hasOffScreenData(state));
+  return isNeeded && <Banner />;
+}
+
+/** It shrinks to its title while the keyboard is up. */
+function Banner(): ReactNode {
+  const styles = useStyles();
+  const state = useRecord((whole) => whole);
+  const typing = useKeyboardShown();
+  const saveFailed = state.saveStatus === 'failed';
+  const unreadable = hasOffScreenData(state);
+
+  const saveDetail = [
+    'Your latest changes are on screen only.',
+    state.stored.status !== 'unanswered' && FREE_SPACE_ADVICE,
+    unreadable && "Earlier data couldn't be read, and is kept.",
   ];
+  const { title, detail } = saveFailed
+    ? { title: "Couldn't save", detail: saveDetail.filter(Boolean).join(' ') }
+    : readProblem(state);
+  useEffect(() => announce(title), [title]);
+
   const actions: [string, () => Promise<void>][] = [['Try again', retryStorage]];
   if (saveFailed) actions.push(['Export backup', exportBackup]);
   if (unreadable) actions.push(['Export text', exportUnreadable], ['Discard', discardUnreadable]);
@@ -38,9 +67,9 @@ export function Notice(): ReactNode {
     <ScrollView testID="notice" style={styles.notice}>
       <Column gap="xs" role="alert" style={styles.words}>
         <AppText kind="label" ink="caution">
-          {saveFailed ? "Couldn't save" : "Couldn't read your saved data"}
+          {title}
         </AppText>
-        {!typing && <AppText kind="small">{message.filter(Boolean).join(' ')}</AppText>}
+        {!typing && <AppText kind="small">{detail}</AppText>}
       </Column>
       {!typing && (
         <Row wrap gap="xs" style={styles.actions}>

@@ -5,6 +5,7 @@ import { Button, IconButton } from './UI/Button';
 import { RefusalsContext } from './UI/Labelled';
 import { Screen, type ScreenProps } from './UI/Screen';
 import { Scroller } from './UI/Scroller';
+import { UndoBar } from './UndoBar';
 
 function SettingsButton(): ReactNode {
   const navigation = useNavigation();
@@ -22,6 +23,7 @@ function SettingsButton(): ReactNode {
 
 export function TabPage({
   action,
+  children,
   ...props
 }: Omit<ScreenProps, 'left' | 'right'> & { action?: ReactNode }): ReactNode {
   return (
@@ -33,17 +35,23 @@ export function TabPage({
           <SettingsButton />
         </>
       }
-    />
+    >
+      {children}
+      <UndoBar />
+    </Screen>
   );
 }
 
-export function StackPage(props: Omit<ScreenProps, 'left'>): ReactNode {
+export function StackPage({ children, ...props }: Omit<ScreenProps, 'left'>): ReactNode {
   const navigation = useNavigation();
   return (
     <Screen
       {...props}
       left={<IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
-    />
+    >
+      {children}
+      <UndoBar />
+    </Screen>
   );
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { putSemester } from '../domain/edits';
 import { oldestFirst } from '../domain/history';
+import { displayName } from '../domain/userText';
 import { useDoc } from '../hooks/useDoc';
 import { ask } from '../state/dialog';
 import { change } from '../state/record';
@@ -9,17 +10,21 @@ import type { Semester } from '../types/document';
 import { Button } from './UI/Button';
 import { EmptyState } from './UI/EmptyState';
 
+/** An older semester can still be made current in its editor. */
+const MAX_CHOICES = 24;
+
 function chooseCurrent(semesters: readonly Semester[]): void {
   void ask({
     title: 'Which semester is current?',
     body: (close) =>
       oldestFirst(semesters)
         .reverse()
+        .slice(0, MAX_CHOICES)
         .map((semester) => (
           <Button
             key={semester.id}
             look="plain"
-            label={semester.name}
+            label={displayName(semester.name)}
             onPress={() => {
               close();
               change((doc) => putSemester(doc, { ...semester, isCurrent: true }));

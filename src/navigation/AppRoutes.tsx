@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { expo } from '../../app.json';
 import { usePalette } from '../hooks/usePalette';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -17,10 +17,9 @@ import { SemesterEditor } from '../screens/SemesterEditor';
 import { Settings } from '../screens/Settings';
 import { Today } from '../screens/Today';
 import { useRecord } from '../state/record';
-import { PRESENTATION } from './Cover';
+import { Cover, PRESENTATION } from './Cover';
 import { linking } from './linking';
 import type { StackRoutes, TabRoutes } from './routes';
-import { inScene } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -28,14 +27,17 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const ON_GRADES = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Grades' }] } }] };
 
-/** Every tab mounts ahead of its first visit, in the background: see Scene. */
-const TAB_OPTIONS = { headerShown: false, lazy: false };
+const ON_TODAY = { routes: [{ name: 'Tabs' }] };
+
+const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
+
+const inCover = ({ children }: { children: ReactNode }): ReactElement => <Cover>{children}</Cover>;
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
 function Tabs(): ReactNode {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenLayout={inScene} screenOptions={TAB_OPTIONS}>
+    <Tab.Navigator tabBar={renderTabBar} screenLayout={inCover} screenOptions={TAB_OPTIONS}>
       <Tab.Screen name="Today" component={Today} />
       <Tab.Screen name="Schedule" component={Schedule} />
       <Tab.Screen name="Grades" component={Grades} />
@@ -44,8 +46,11 @@ function Tabs(): ReactNode {
   );
 }
 
-/** Onboarding stands outside the navigator, so no link can get past it, and it leads to Grades. */
-export function AppRoutes(): ReactNode {
+/**
+ * Onboarding stands outside the navigator, so no link can get past it, and it leads to Grades.
+ * After a crash the opening link is ignored, since in a browser it names the screen that crashed.
+ */
+export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean }): ReactNode {
   const onboarded = useRecord(({ doc }) => doc.settings.onboarded);
   const [sawOnboarding, setSawOnboarding] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
@@ -59,16 +64,22 @@ export function AppRoutes(): ReactNode {
     if (!sawOnboarding) setSawOnboarding(true);
     return <Onboarding />;
   }
+  const stateWithoutLink = ignoresOpeningLink ? ON_TODAY : undefined;
   return (
     <NavigationContainer
       linking={linking}
       theme={theme}
-      initialState={sawOnboarding ? ON_GRADES : undefined}
+      initialState={sawOnboarding ? ON_GRADES : stateWithoutLink}
       documentTitle={{ formatter: () => expo.name }}
     >
       <Stack.Navigator
-        screenLayout={inScene}
-        screenOptions={{ headerShown: false, animation, presentation: PRESENTATION }}
+        screenLayout={inCover}
+        screenOptions={{
+          headerShown: false,
+          animation,
+          presentation: PRESENTATION,
+          freezeOnBlur: true,
+        }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Settings" component={Settings} />

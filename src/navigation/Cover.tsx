@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 export interface CoverProps {
-  shown: boolean;
   children: ReactNode;
 }
 

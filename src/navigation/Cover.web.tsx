@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { CoverProps } from './Cover';
 
@@ -10,6 +11,8 @@ const FILL = { position: 'absolute', inset: 0, display: 'flex', contain: 'strict
  * Takes a hidden screen out of sight and out of the Tab key's reach, and keeps its layout. Laying
  * it out again would slow every return, and Skia leaks a graphics context at each layout.
  */
-export const Cover = ({ shown, children }: CoverProps): ReactNode => (
-  <div style={{ ...FILL, visibility: shown ? 'visible' : 'hidden' }}>{children}</div>
-);
+export function Cover({ children }: CoverProps): ReactNode {
+  return (
+    <div style={{ ...FILL, visibility: useIsFocused() ? 'visible' : 'hidden' }}>{children}</div>
+  );
+}

@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactNode } from 'react';
+import { memo, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/UI/AppText';
+import { shieldLastTap } from '../components/UI/doubleTap';
 import { Icon } from '../components/UI/Icon';
 import { Tap } from '../components/UI/Tap';
 import { radius, space } from '../constants/metrics';
@@ -50,6 +51,8 @@ const TabButton = memo(function TabButton({ name, active, navigation }: TabProps
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  // A tab that has been visited comes back without any control being mounted.
+  useLayoutEffect(shieldLastTap, [state.index]);
   if (useKeyboardShown()) return null;
   return (
     <View role="tablist" style={styles.bar}>

@@ -3,6 +3,25 @@ import { expo } from '../../app.json';
 import { WEEKDAYS } from '../types/document';
 import type { StackRoutes } from './routes';
 
+/** An ID is any string, and a URL can't hold half a surrogate pair. JSON's escapes can. */
+const escapeId = (id?: string): string => JSON.stringify(id ?? '').slice(1, -1);
+
+function unescapeId(text: string): string {
+  try {
+    return JSON.parse(`"${text}"`);
+  } catch {
+    return text;
+  }
+}
+
+const PARSE_IDS = { semesterId: unescapeId, courseId: unescapeId, meetingId: unescapeId };
+
+const pathWithIds = (path: string) => ({
+  path,
+  parse: PARSE_IDS,
+  stringify: { semesterId: escapeId, courseId: escapeId, meetingId: escapeId },
+});
+
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [`${expo.scheme}://`],
   config: {
@@ -12,13 +31,14 @@ export const linking: LinkingOptions<StackRoutes> = {
         screens: { Today: 'today', Schedule: 'schedule', Grades: 'grades', Progress: 'progress' },
       },
       Settings: 'settings',
-      SemesterDetail: 'semester/:semesterId',
-      SemesterEditor: 'edit-semester',
-      CourseDetail: 'course/:courseId',
-      CourseEditor: 'edit-course/:semesterId',
+      SemesterDetail: pathWithIds('semester/:semesterId'),
+      SemesterEditor: pathWithIds('edit-semester'),
+      CourseDetail: pathWithIds('course/:courseId'),
+      CourseEditor: pathWithIds('edit-course/:semesterId'),
       MeetingEditor: {
-        path: 'edit-class/:semesterId',
+        ...pathWithIds('edit-class/:semesterId'),
         parse: {
+          ...PARSE_IDS,
           weekday: (text) => WEEKDAYS.find((day) => String(day) === text),
           startMinutes: (text) => (/^\d{1,4}$/.test(text) ? Number(text) : undefined),
         },

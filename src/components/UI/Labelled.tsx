@@ -1,7 +1,9 @@
 import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { announce } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Note } from './Badge';
+import { useShieldOnMountAndUnmount } from './doubleTap';
 import { useReveal } from './Scroller';
 import { Column } from './Stack';
 
@@ -14,7 +16,7 @@ function FieldError({ message }: { message: string }): ReactNode {
   const refusals = useContext(RefusalsContext);
   useEffect(() => reveal(view.current), [reveal, refusals]);
   // An alert's role alone isn't spoken on a phone.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => announce(message), [message]);
   return (
     <View ref={view} role="alert" collapsable={false}>
       <Note icon="alert-circle" ink="bad" testID="field-error">
@@ -39,6 +41,7 @@ export function Labelled({
   style,
   children,
 }: LabelledProps & { children: ReactNode }): ReactNode {
+  useShieldOnMountAndUnmount();
   return (
     <Column gap="xs" style={style}>
       <AppText kind="label" ink="muted">

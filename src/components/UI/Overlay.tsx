@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { announce } from '../../hooks/useAnnouncement';
 
 export interface OverlayProps {
   label: string;
@@ -14,7 +15,7 @@ export interface OverlayProps {
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(label);
+    announce(label);
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;

@@ -8,14 +8,15 @@ import { Note } from '../../components/UI/Badge';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { Card, Section } from '../../components/UI/Card';
 import { Icon } from '../../components/UI/Icon';
-import { Scroller } from '../../components/UI/Scroller';
+import { List } from '../../components/UI/List';
 import { Column, Row } from '../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../constants/categories';
 import { weekOrder } from '../../domain/calendar';
 import { byId } from '../../domain/history';
 import { markOf, markText, whyLeftOut } from '../../domain/outcome';
+import { inWeekOrder, lessonsOf, locationOf } from '../../domain/timetable';
 import { DAY_NAMES, rangeText } from '../../domain/timeText';
-import { inWeekOrder, lessonsOf } from '../../domain/timetable';
+import { displayName, displayText } from '../../domain/userText';
 import { useDoc } from '../../hooks/useDoc';
 import type { RouteProps } from '../../navigation/routes';
 import { useIs24Hour } from '../../state/clock';
@@ -29,7 +30,9 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
 
   const { id: courseId, semesterId } = course;
   const leftOut = whyLeftOut(course);
-  const lessons = lessonsOf(doc, semesterId);
+  const clashingIds = new Set(
+    lessonsOf(doc, semesterId).flatMap(({ id, clashes }) => (clashes ? [id] : [])),
+  );
   const own = doc.meetings.filter((meeting) => meeting.courseId === courseId).sort(inWeekOrder);
   const meetings = weekOrder(doc.settings.weekStart).flatMap((day) =>
     own.filter(({ weekday }) => weekday === day),
@@ -38,14 +41,14 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
     ['Grade', markText(markOf(course))],
     ['Credits', String(course.credits)],
     ['Category', CATEGORY_NAMES[course.category]],
-    ['Professor', course.professor],
-    ['Location', course.location],
+    ['Professor', displayText(course.professor)],
+    ['Location', displayText(course.location)],
   ].filter(([, value]) => value);
 
   return (
     <StackPage
-      title={course.code}
-      subtitle={byId(doc.semesters, semesterId)?.name}
+      title={displayName(course.code)}
+      subtitle={displayText(byId(doc.semesters, semesterId)?.name)}
       right={
         <IconButton
           icon="create-outline"
@@ -54,58 +57,70 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
         />
       }
     >
-      <Scroller>
-        <Card>
-          <Row gap="md">
-            <ColorBar color={course.color} />
-            <Column grow>
-              <AppText kind="figure">{course.title || course.code}</AppText>
-            </Column>
-          </Row>
-          <Row wrap gap="md" style={styles.facts}>
-            {facts.map(([label, value]) => (
-              <View key={label} accessible style={styles.fact}>
-                <AppText kind="tiny" ink="muted">
-                  {label}
-                </AppText>
-                <AppText>{value}</AppText>
-              </View>
-            ))}
-          </Row>
-          {leftOut && <Note icon="information-circle-outline">{leftOut}</Note>}
-        </Card>
-        <Section title="Class times" icon="time-outline">
-          {course.exclusion === 'withdrawn' && (
-            <Note icon="eye-off-outline">A withdrawn course is hidden from the timetable.</Note>
-          )}
-          {meetings.map(({ id, weekday, location, ...times }) => (
-            <Card
-              key={id}
-              accessibilityHint="Edits this class"
-              onPress={() => navigation.navigate('MeetingEditor', { semesterId, meetingId: id })}
-            >
-              <Row>
-                <Column grow gap="xs">
-                  <AppText kind="strong">{DAY_NAMES[weekday]}</AppText>
-                  <AppText kind="small" ink="muted">
-                    {[rangeText(times, use24Hour), location || course.location]
-                      .filter(Boolean)
-                      .join(' · ')}
+      <List
+        data={meetings}
+        ListHeaderComponent={
+          <Column gap="md">
+            <Card>
+              <Row gap="md">
+                <ColorBar color={course.color} />
+                <Column grow>
+                  <AppText kind="figure">
+                    {displayText(course.title) || displayName(course.code)}
                   </AppText>
-                  {byId(lessons, id)?.clashes && <OverlapNote />}
                 </Column>
-                <Icon name="chevron-forward" size={16} />
               </Row>
+              <Row wrap gap="md" style={styles.facts}>
+                {facts.map(([label, value]) => (
+                  <View key={label} accessible style={styles.fact}>
+                    <AppText kind="tiny" ink="muted">
+                      {label}
+                    </AppText>
+                    <AppText>{value}</AppText>
+                  </View>
+                ))}
+              </Row>
+              {leftOut && <Note icon="information-circle-outline">{leftOut}</Note>}
             </Card>
-          ))}
-          <Button
-            look="add"
-            label="Add class time"
-            onPress={() => navigation.navigate('MeetingEditor', { semesterId, courseId })}
-          />
-        </Section>
-        <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />
-      </Scroller>
+            <Section title="Class times" icon="time-outline">
+              {course.exclusion === 'withdrawn' && (
+                <Note icon="eye-off-outline">A withdrawn course is hidden from the timetable.</Note>
+              )}
+            </Section>
+          </Column>
+        }
+        renderItem={({ item: meeting }) => (
+          <Card
+            accessibilityHint="Edits this class"
+            onPress={() =>
+              navigation.navigate('MeetingEditor', { semesterId, meetingId: meeting.id })
+            }
+          >
+            <Row>
+              <Column grow gap="xs">
+                <AppText kind="strong">{DAY_NAMES[meeting.weekday]}</AppText>
+                <AppText kind="small" ink="muted">
+                  {[rangeText(meeting, use24Hour), locationOf(meeting, course)]
+                    .filter(Boolean)
+                    .join(' · ')}
+                </AppText>
+                {clashingIds.has(meeting.id) && <OverlapNote />}
+              </Column>
+              <Icon name="chevron-forward" size={16} />
+            </Row>
+          </Card>
+        )}
+        ListFooterComponent={
+          <Column gap="md">
+            <Button
+              look="add"
+              label="Add class time"
+              onPress={() => navigation.navigate('MeetingEditor', { semesterId, courseId })}
+            />
+            <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />
+          </Column>
+        }
+      />
     </StackPage>
   );
 }

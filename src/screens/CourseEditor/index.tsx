@@ -6,18 +6,19 @@ import { EditorPage, Gone } from '../../components/Pages';
 import { Button, DeleteButton } from '../../components/UI/Button';
 import { Chips } from '../../components/UI/Chips';
 import { Field } from '../../components/UI/Field';
-import { Later } from '../../components/UI/Later';
 import { Toggle } from '../../components/UI/Toggle';
 import { CATEGORY_NAMES } from '../../constants/categories';
 import { blankCourse, courseFrom, draftOfCourse } from '../../domain/courseDraft';
 import { byId } from '../../domain/history';
 import { isGraded, outcomeOf } from '../../domain/outcome';
+import { displayName } from '../../domain/userText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { deleteCourse, saveCourse } from '../../state/courses';
-import { currentDoc, newId } from '../../state/record';
+import { currentDoc, newId, useRecord } from '../../state/record';
 import { CATEGORIES, type Course, type Doc, type Semester } from '../../types/document';
 import { GpaEffect } from './components/GpaEffect';
 import { Swatches } from './components/Swatches';
@@ -44,6 +45,16 @@ function CourseForm({
   /** Nothing typed since "Save and add another": there is no course to save or to complain of. */
   const idle = entry.lastSaved !== '' && !form.changed;
 
+  const saveStatus = useRecord((state) => state.saveStatus);
+  const semesterName = displayName(semester.name);
+  const lastSaveText = {
+    saving: null,
+    nothingToSave: `${displayName(entry.lastSaved)} saved to ${semesterName}`,
+    failed: `${displayName(entry.lastSaved)} added, but not saved yet`,
+  }[saveStatus];
+  const news = entry.lastSaved ? lastSaveText : null;
+  useAnnouncement(news);
+
   function save(): void {
     finish(() => {
       const checked = idle ? null : form.submit();
@@ -65,7 +76,7 @@ function CourseForm({
   return (
     <EditorPage
       title={course ? 'Edit course' : 'New course'}
-      subtitle={entry.lastSaved ? `${entry.lastSaved} saved to ${semester.name}` : semester.name}
+      subtitle={news ?? semesterName}
       refusals={form.refusals}
       onSave={save}
       besideSave={
@@ -87,33 +98,32 @@ function CourseForm({
         onChoose={setter('mark')}
       />
       <GpaEffect doc={doc} draft={draft} />
-      <Later>
+
+      <Toggle
+        label="Pass/fail"
+        hint="Credit without GPA. Also for transfer and AP credit."
+        value={draft.passFail}
+        onChange={setter('passFail')}
+      />
+      {course && isGraded(outcomeOf(draft.mark, draft.passFail, false)) && (
         <Toggle
-          label="Pass/fail"
-          hint="Credit without GPA. Also for transfer and AP credit."
-          value={draft.passFail}
-          onChange={setter('passFail')}
+          label="Replaced by a retake"
+          hint="Stays in its term GPA, and leaves the cumulative GPA and credits earned."
+          value={draft.retaken}
+          onChange={setter('retaken')}
         />
-        {course && isGraded(outcomeOf(draft.mark, draft.passFail, false)) && (
-          <Toggle
-            label="Replaced by a retake"
-            hint="Stays in its term GPA, and leaves the cumulative GPA and credits earned."
-            value={draft.retaken}
-            onChange={setter('retaken')}
-          />
-        )}
-        <Field {...form.text('title')} label="Title" placeholder="Optional" />
-        <Chips
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          chosen={[draft.category]}
-          onPress={setter('category')}
-        />
-        <Swatches color={draft.color} onChoose={setter('color')} />
-        <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
-        <Field {...form.text('location')} label="Location" placeholder="Optional" />
-        {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
-      </Later>
+      )}
+      <Field {...form.text('title')} label="Title" placeholder="Optional" />
+      <Chips
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        chosen={[draft.category]}
+        onPress={setter('category')}
+      />
+      <Swatches color={draft.color} onChoose={setter('color')} />
+      <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
+      <Field {...form.text('location')} label="Location" placeholder="Optional" />
+      {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
     </EditorPage>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 import { GpaCard } from '../../components/GpaCard';
 import { TabPage } from '../../components/Pages';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
-import { bodyStyles } from '../../components/UI/Scroller';
+import { List } from '../../components/UI/List';
 import { Column } from '../../components/UI/Stack';
 import { termRecords, type TermRecord } from '../../domain/history';
 import { tally } from '../../domain/tally';
@@ -34,14 +34,11 @@ export function Grades(): ReactNode {
   );
   return (
     <TabPage title="Grades" subtitle={`${scale} scale`}>
-      <FlatList
+      <List
         data={terms}
         keyExtractor={({ semester }) => semester.id}
         renderItem={renderTerm}
-        initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        contentContainerStyle={bodyStyles.content}
+
         ListHeaderComponent={
           <Column gap="md">
             <GpaCard

@@ -17,8 +17,9 @@ import {
   NEW_COURSE,
   startMeetingDraft,
 } from '../../domain/meetingDraft';
-import { DAY_NAMES, rangeText, shortDayName } from '../../domain/timeText';
 import { attendedCourses } from '../../domain/timetable';
+import { DAY_NAMES, rangeText, shortDayName } from '../../domain/timeText';
+import { displayName, displayText } from '../../domain/userText';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -26,7 +27,12 @@ import type { RouteProps, StackRoutes } from '../../navigation/routes';
 import { useIs24Hour } from '../../state/clock';
 import { agrees } from '../../state/dialog';
 import { change, newId } from '../../state/record';
+import { changeWithUndo } from '../../state/undo';
 import { MINUTES_PER_DAY, type Doc, type Weekday } from '../../types/document';
+
+/** A course beyond these is reached by typing its code, and a clash beyond these is counted. */
+const MAX_COURSE_CHIPS = 30;
+const MAX_NAMED_CLASHES = 4;
 
 async function deleteMeeting(id: string): Promise<void> {
   const question = {
@@ -35,7 +41,7 @@ async function deleteMeeting(id: string): Promise<void> {
     confirm: 'Delete',
     destructive: true,
   };
-  if (await agrees(question)) change((doc) => removeMeeting(doc, id));
+  if (await agrees(question)) changeWithUndo((doc) => removeMeeting(doc, id), 'Class deleted');
 }
 
 function MeetingForm({
@@ -59,6 +65,9 @@ function MeetingForm({
   const asksForCourse = !meetingId && !params.courseId;
   const days = weekOrder(doc.settings.weekStart);
 
+  const clashes = clashesWith(doc, draft);
+  const courseLocation = displayText(course?.location);
+
   const toggleDay = (day: Weekday): void =>
     set({ weekdays: days.filter((other) => draft.weekdays.includes(other) !== (other === day)) });
 
@@ -71,7 +80,7 @@ function MeetingForm({
   return (
     <EditorPage
       title={meetingId ? 'Edit class' : 'New class'}
-      subtitle={asksForCourse ? byId(doc.semesters, semesterId)?.name : course?.code}
+      subtitle={displayText(asksForCourse ? byId(doc.semesters, semesterId)?.name : course?.code)}
       refusals={form.refusals}
       onSave={save}
     >
@@ -80,7 +89,9 @@ function MeetingForm({
           label="Course"
           error={errors.courseId}
           options={[
-            ...courses.map(({ id, code }) => ({ value: id, label: code })),
+            ...courses
+              .slice(0, MAX_COURSE_CHIPS)
+              .map(({ id, code }) => ({ value: id, label: displayName(code) })),
             { value: NEW_COURSE, label: '+ New course', spoken: 'New course' },
           ]}
           chosen={draft.courseId === null ? [] : [draft.courseId]}
@@ -116,17 +127,20 @@ function MeetingForm({
           onChange={(end) => set({ endMinutes: end === 0 ? MINUTES_PER_DAY : end })}
         />
       </View>
-      {clashesWith(doc, draft).map((lesson) => (
+      {clashes.slice(0, MAX_NAMED_CLASHES).map((lesson) => (
         <OverlapNote
           key={lesson.id}
-          other={`${lesson.course.code} on ${DAY_NAMES[lesson.weekday]}, ${rangeText(lesson, use24Hour)}`}
+          other={`${lesson.code} on ${DAY_NAMES[lesson.weekday]}, ${rangeText(lesson, use24Hour)}`}
         />
       ))}
+      {clashes.length > MAX_NAMED_CLASHES && (
+        <OverlapNote other={`${clashes.length - MAX_NAMED_CLASHES} more`} />
+      )}
       <Field
         {...form.text('location')}
         label="Room"
         placeholder="Optional"
-        hint={course?.location ? `Leave empty for ${course.location}.` : undefined}
+        hint={courseLocation ? `Leave empty for ${courseLocation}.` : undefined}
       />
       {meetingId && (
         <DeleteButton label="Delete class time" onPress={() => deleteMeeting(meetingId)} />

@@ -9,6 +9,7 @@ import { Scroller } from '../../components/UI/Scroller';
 import { space } from '../../constants/metrics';
 import { currentSemester } from '../../domain/history';
 import { lessonsOf } from '../../domain/timetable';
+import { displayName } from '../../domain/userText';
 import { useDoc } from '../../hooks/useDoc';
 import { WeekGrid } from './components/WeekGrid';
 
@@ -33,7 +34,7 @@ export function Schedule(): ReactNode {
   return (
     <TabPage
       title="Schedule"
-      subtitle={semester.name}
+      subtitle={displayName(semester.name)}
       action={
         <IconButton
           icon="add"

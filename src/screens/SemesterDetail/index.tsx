@@ -1,21 +1,20 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { GpaCard } from '../../components/GpaCard';
 import { Gone, StackPage } from '../../components/Pages';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
-import { Later } from '../../components/UI/Later';
-import { Scroller } from '../../components/UI/Scroller';
+import { List } from '../../components/UI/List';
+import { Column } from '../../components/UI/Stack';
 import { byId, coursesIn, termTally } from '../../domain/history';
 import { spanText } from '../../domain/timeText';
+import { displayName } from '../../domain/userText';
 import { useDoc } from '../../hooks/useDoc';
 import type { RouteProps } from '../../navigation/routes';
 import { deleteSemester } from '../../state/courses';
 import type { Course } from '../../types/document';
 import { CourseRow } from './components/CourseRow';
 
-const FIRST_SCREENFUL = 5;
-
-const courseRow = (course: Course): ReactNode => <CourseRow key={course.id} course={course} />;
+const renderCourse = ({ item }: { item: Course }): ReactElement => <CourseRow course={item} />;
 
 export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail'>): ReactNode {
   const { semesterId } = route.params;
@@ -27,7 +26,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
   const addCourse = (): void => navigation.navigate('CourseEditor', { semesterId });
   return (
     <StackPage
-      title={semester.name}
+      title={displayName(semester.name)}
       subtitle={spanText(semester)}
       right={
         <IconButton
@@ -37,19 +36,23 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
         />
       }
     >
-      <Scroller>
-        {courses.length > 0 ? (
-          <>
-            <GpaCard
-              label="Term GPA"
-              sum={termTally(doc, semesterId)}
-              gpaTestID="semester-gpa"
-              earnedTestID="semester-earned"
-            />
-            <Button look="add" label="Add course" onPress={addCourse} />
-            {courses.slice(0, FIRST_SCREENFUL).map(courseRow)}
-          </>
-        ) : (
+      <List
+        data={courses}
+        renderItem={renderCourse}
+        ListHeaderComponent={
+          courses.length > 0 ? (
+            <Column gap="md">
+              <GpaCard
+                label="Term GPA"
+                sum={termTally(doc, semesterId)}
+                gpaTestID="semester-gpa"
+                earnedTestID="semester-earned"
+              />
+              <Button look="add" label="Add course" onPress={addCourse} />
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={
           <EmptyState
             icon="book-outline"
             title="No courses yet"
@@ -57,12 +60,11 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
           >
             <Button label="Add course" onPress={addCourse} />
           </EmptyState>
-        )}
-        <Later>
-          {courses.slice(FIRST_SCREENFUL).map(courseRow)}
+        }
+        ListFooterComponent={
           <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />
-        </Later>
-      </Scroller>
+        }
+      />
     </StackPage>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EditorPage, Gone } from '../../components/Pages';
+import { AppText } from '../../components/UI/AppText';
 import { Note } from '../../components/UI/Badge';
 import { IconButton } from '../../components/UI/Button';
-import { AppText } from '../../components/UI/AppText';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { Column, Row } from '../../components/UI/Stack';
 import { Toggle } from '../../components/UI/Toggle';
@@ -13,6 +13,8 @@ import { putSemester } from '../../domain/edits';
 import { checkFields } from '../../domain/fields';
 import { byId, currentSemester } from '../../domain/history';
 import { startsAsCurrent, suggestTerm, termAt, type Term } from '../../domain/terms';
+import { cleanText, displayName } from '../../domain/userText';
+import { announce } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -44,7 +46,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
     checkFields(semesterSchema, {
       ...fresh,
       ...draft,
-      name: draft.name.trim(),
+      name: cleanText(draft.name),
       isCurrent: isCurrent(draft),
     }),
   );
@@ -57,6 +59,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   function step(by: number): void {
     setTerm(term + by);
     form.set(termAt(term + by));
+    announce(termAt(term + by).name);
   }
 
   function save(): void {
@@ -78,13 +81,13 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
     >
       {!existing && (
         <Row>
-          <IconButton icon="arrow-back" label="Previous term" onPress={() => step(-1)} />
+          <IconButton repeats icon="arrow-back" label="Previous term" onPress={() => step(-1)} />
           <Column grow>
             <AppText kind="figure" centered aria-live="polite">
               {termAt(term).name}
             </AppText>
           </Column>
-          <IconButton icon="arrow-forward" label="Next term" onPress={() => step(1)} />
+          <IconButton repeats icon="arrow-forward" label="Next term" onPress={() => step(1)} />
         </Row>
       )}
       <Field {...form.text('name')} label="Name" testID="semester-name" />
@@ -106,7 +109,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
         label="Current semester"
         hint={
           replaced && isCurrent(draft)
-            ? `Takes the place of ${replaced.name} in your timetable.`
+            ? `Takes the place of ${displayName(replaced.name)} in your timetable.`
             : 'Its classes fill Today, Schedule and the widget.'
         }
         value={isCurrent(draft)}

@@ -3,7 +3,6 @@ import { StackPage } from '../../components/Pages';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Card, Section } from '../../components/UI/Card';
 import { Chips } from '../../components/UI/Chips';
-import { Later } from '../../components/UI/Later';
 import { Scroller } from '../../components/UI/Scroller';
 import { changeSettings } from '../../domain/edits';
 import { useDoc } from '../../hooks/useDoc';
@@ -36,34 +35,33 @@ export function Settings(): ReactNode {
             <RequirementFields total={total} major={major} genEd={genEd} />
           </Card>
         </Section>
-        <Later>
-          <Section title="Timetable" icon="calendar-outline">
-            <Card>
-              <Chips
-                label="First day of week"
-                options={WEEK_STARTS}
-                chosen={[weekStart]}
-                onPress={(value) => change((doc) => changeSettings(doc, { weekStart: value }))}
-              />
-              <WidgetRow />
-            </Card>
-          </Section>
-          <Section title="Your data" icon="lock-closed-outline">
-            <Card>
-              <BackupRows />
-            </Card>
-            <Card style={styles.danger}>
-              <SettingsRow
-                icon="trash-outline"
-                tone="bad"
-                title="Erase all data"
-                detail="Removes everything from this device."
-                testID="erase-data"
-                onPress={eraseAll}
-              />
-            </Card>
-          </Section>
-        </Later>
+
+        <Section title="Timetable" icon="calendar-outline">
+          <Card>
+            <Chips
+              label="First day of week"
+              options={WEEK_STARTS}
+              chosen={[weekStart]}
+              onPress={(value) => change((doc) => changeSettings(doc, { weekStart: value }))}
+            />
+            <WidgetRow />
+          </Card>
+        </Section>
+        <Section title="Your data" icon="lock-closed-outline">
+          <Card>
+            <BackupRows />
+          </Card>
+          <Card style={styles.danger}>
+            <SettingsRow
+              icon="trash-outline"
+              tone="bad"
+              title="Erase all data"
+              detail="Removes everything from this device."
+              testID="erase-data"
+              onPress={eraseAll}
+            />
+          </Card>
+        </Section>
       </Scroller>
     </StackPage>
   );

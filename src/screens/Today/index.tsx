@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { TabPage } from '../../components/Pages';
 import { NoCurrentSemester } from '../../components/SemesterOffer';
 import { Note } from '../../components/UI/Badge';
-import { Scroller } from '../../components/UI/Scroller';
-import { agendaAt, nextClassText } from '../../domain/agenda';
-import { durationText, longDayText } from '../../domain/timeText';
+import { List } from '../../components/UI/List';
+import { agendaAt, nextClassText, type Phase } from '../../domain/agenda';
+import { durationText, longDayText, type Times } from '../../domain/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import { useClock } from '../../state/clock';
 import { ClassRow } from './components/ClassRow';
@@ -17,38 +17,42 @@ export function Today(): ReactNode {
   const next = nextClassText(agenda, now.date, now.use24Hour);
   const nextStart = today.find(({ phase }) => phase === 'ahead')?.lesson.startMinutes;
 
+  function statusOf({ startMinutes, endMinutes }: Times, phase: Phase): string | null {
+    if (phase === 'over') return 'Finished';
+    if (phase === 'on') return `Now · ${durationText(endMinutes - now.minutes)} left`;
+    return startMinutes === nextStart
+      ? `Starts in ${durationText(startMinutes - now.minutes)}`
+      : null;
+  }
+
   return (
     <TabPage title="Today" subtitle={longDayText(now.date)}>
-      <Scroller>
-        {!semester && <NoCurrentSemester />}
-        {semester && today.length === 0 && (
-          <FreeDay semester={semester} date={now.date} next={next} />
+      <List
+        data={today}
+        keyExtractor={({ lesson }) => lesson.id}
+        renderItem={({ item: { lesson, phase } }) => (
+          <ClassRow
+            lesson={lesson}
+            phase={phase}
+            status={statusOf(lesson, phase)}
+            use24Hour={now.use24Hour}
+          />
         )}
-        {today.map(({ lesson, phase }) => {
-          const statuses = {
-            over: 'Finished',
-            on: `Now · ${durationText(lesson.endMinutes - now.minutes)} left`,
-            ahead:
-              lesson.startMinutes === nextStart
-                ? `Starts in ${durationText(lesson.startMinutes - now.minutes)}`
-                : null,
-          };
-          return (
-            <ClassRow
-              key={lesson.id}
-              lesson={lesson}
-              phase={phase}
-              status={statuses[phase]}
-              use24Hour={now.use24Hour}
-            />
-          );
-        })}
-        {today.length > 0 && today.every(({ phase }) => phase === 'over') && (
-          <Note icon="checkmark-circle-outline">
-            {['No more classes today', next].filter(Boolean).join('. ')}
-          </Note>
-        )}
-      </Scroller>
+        ListEmptyComponent={
+          semester ? (
+            <FreeDay semester={semester} date={now.date} next={next} />
+          ) : (
+            <NoCurrentSemester />
+          )
+        }
+        ListFooterComponent={
+          today.length > 0 && today.every(({ phase }) => phase === 'over') ? (
+            <Note icon="checkmark-circle-outline">
+              {['No more classes today', next].filter(Boolean).join('. ')}
+            </Note>
+          ) : null
+        }
+      />
     </TabPage>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '../../../components/UI/Card';
 import { Icon } from '../../../components/UI/Icon';
 import { Column, Row } from '../../../components/UI/Stack';
 import { gpaText, workingText, type Tally } from '../../../domain/tally';
+import { displayName } from '../../../domain/userText';
 import type { Semester } from '../../../types/document';
 
 /** Takes the figures as separate numbers, so that only the cards they changed on are drawn again. */
@@ -23,7 +24,7 @@ export const SemesterCard = memo(function SemesterCard({
       <Column gap="xs">
         <Row>
           <Row grow wrap>
-            <AppText kind="strong">{semester.name}</AppText>
+            <AppText kind="strong">{displayName(semester.name)}</AppText>
             {semester.isCurrent && <Badge label="Current" tone="accent" />}
           </Row>
           <AppText kind="title" ink={sum.gradedHalves > 0 ? 'accent' : 'muted'} testID="term-gpa">

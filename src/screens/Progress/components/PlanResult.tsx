@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextProps } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { useReveal } from '../../../components/UI/Scroller';
 import { radius, space } from '../../../constants/metrics';
@@ -12,31 +12,39 @@ import { usePalette } from '../../../hooks/usePalette';
 
 const TONES = { needed: 'accent', secured: 'good', unreachable: 'caution' } as const;
 
-function wording(plan: Plan, credits: string): [ReactNode, ReactNode] {
+/** A sentence, of which one part can be a figure with a test ID of its own. */
+type Sentence = [before: string, figure?: string, after?: string];
+
+function wording(plan: Plan, credits: string): [headline: Sentence, detail: Sentence] {
   switch (plan.verdict) {
     case 'secured':
-      return ['Already secured', `Any grades in the next ${credits} keep you at or above it.`];
-    case 'unreachable':
-      return [
-        'Not reachable',
-        `Top grades in the next ${credits} would bring you to ${plan.justUnder ? 'just under ' : ''}${hundredthsText(plan.best)}.`,
-      ];
+      return [['Already secured'], [`Any grades in the next ${credits} keep you at or above it.`]];
+    case 'unreachable': {
+      const best = `${plan.justUnder ? 'just under ' : ''}${hundredthsText(plan.best)}`;
+      return [['Not reachable'], [`Top grades in the next ${credits} would bring you to ${best}.`]];
+    }
     case 'needed':
       return [
-        <>
-          Average {plan.justOver && 'just over '}
-          <Text testID="planner-points">{hundredthsText(plan.points)}</Text>
-        </>,
-        <>
-          Straight{' '}
-          <Text testID="planner-letter" style={styles.letter}>
-            {letterText(plan.letter)}
-          </Text>{' '}
-          grades in the next {credits} would do it.
-        </>,
+        [`Average ${plan.justOver ? 'just over ' : ''}`, hundredthsText(plan.points)],
+        ['Straight ', letterText(plan.letter), ` grades in the next ${credits} would do it.`],
       ];
   }
 }
+
+function withFigure([before, figure, after]: Sentence, props: TextProps): ReactNode {
+  return (
+    <>
+      {before}
+      {figure && <Text {...props}>{figure}</Text>}
+      {after}
+    </>
+  );
+}
+
+export const planText = (plan: Plan, credits: number): string =>
+  wording(plan, counted(credits, 'credit'))
+    .map((sentence) => sentence.join(''))
+    .join('. ');
 
 export function PlanResult({ plan, credits }: { plan: Plan; credits: number }): ReactNode {
   const palette = usePalette();
@@ -56,13 +64,15 @@ export function PlanResult({ plan, credits }: { plan: Plan; credits: number }): 
       ref={view}
       testID="planner-result"
       accessible
-      aria-live="polite"
+      role="status"
       style={[styles.box, { backgroundColor: palette[`${tone}Tint`] }]}
     >
       <AppText kind="title" ink={tone} maxFontSizeMultiplier={1.6}>
-        {headline}
+        {withFigure(headline, { testID: 'planner-points' })}
       </AppText>
-      <AppText kind="small">{detail}</AppText>
+      <AppText kind="small">
+        {withFigure(detail, { testID: 'planner-letter', style: styles.letter })}
+      </AppText>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
@@ -8,10 +9,11 @@ import { cumulative } from '../../../domain/history';
 import { readNumber } from '../../../domain/numbers';
 import { defaultPlannedCredits, planFor } from '../../../domain/planner';
 import { gpaText, workingText } from '../../../domain/tally';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';
 import { plannedCreditsSchema } from '../../../types/document';
-import { PlanResult } from './PlanResult';
+import { PlanResult, planText } from './PlanResult';
 
 export function Planner(): ReactNode {
   const input = useInputStyles();
@@ -24,6 +26,12 @@ export function Planner(): ReactNode {
   const plannedText = typed ?? String(defaultPlannedCredits(sum, requiredCredits) || '');
   const planned = checkFields(plannedCreditsSchema, readNumber(plannedText));
   const plannedError = plannedText.trim() === '' ? undefined : errorsOf(planned).value;
+
+  const answer =
+    targetGpa !== null && !target.error && planned.ok
+      ? { plan: planFor(sum, scale, targetGpa, planned.value), credits: planned.value }
+      : null;
+  useAnnouncement(useIsFocused() && answer ? planText(answer.plan, answer.credits) : null);
 
   return (
     <Section title="Target GPA planner" icon="flag-outline">
@@ -47,11 +55,8 @@ export function Planner(): ReactNode {
             style={styles.half}
           />
         </View>
-        {targetGpa !== null && !target.error && planned.ok ? (
-          <PlanResult
-            plan={planFor(sum, scale, targetGpa, planned.value)}
-            credits={planned.value}
-          />
+        {answer ? (
+          <PlanResult {...answer} />
         ) : (
           !target.error &&
           !plannedError && (

@@ -1,21 +1,11 @@
-import { Component, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
+import { ErrorBoundary } from '../../../components/UI/ErrorBoundary';
 import { termRecords } from '../../../domain/history';
 import { trendLines, trendPoints } from '../../../domain/trend';
 import { useDoc } from '../../../hooks/useDoc';
 import { TrendChart } from './TrendChart';
-
-/** Shows `instead` when Skia can't load or draw. */
-class Safeguard extends Component<{ instead: ReactNode; children: ReactNode }> {
-  state = { failed: false };
-
-  static getDerivedStateFromError = (): { failed: boolean } => ({ failed: true });
-
-  render(): ReactNode {
-    return this.state.failed ? this.props.instead : this.props.children;
-  }
-}
 
 export function Trend(): ReactNode {
   const { semesters, courses, settings } = useDoc();
@@ -28,9 +18,12 @@ export function Trend(): ReactNode {
   return (
     <Section title="GPA per semester" icon="trending-up-outline">
       <Card>
-        <Safeguard instead={<AppText testID="trend-text">{trendLines(points).join('\n')}</AppText>}>
+        {/* The figures stand as text when Skia can't load or draw. */}
+        <ErrorBoundary
+          fallback={() => <AppText testID="trend-text">{trendLines(points).join('\n')}</AppText>}
+        >
           <TrendChart points={points} scale={scale} />
-        </Safeguard>
+        </ErrorBoundary>
       </Card>
     </Section>
   );

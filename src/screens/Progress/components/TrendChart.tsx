@@ -1,13 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import {
-  lazy,
-  memo,
-  startTransition,
-  Suspense,
-  useCallback,
-  useState,
-  type ReactNode,
-} from 'react';
+import { lazy, memo, Suspense, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { hundredthsText } from '../../../domain/numbers';
@@ -18,13 +9,6 @@ import type { Scale } from '../../../types/document';
 import { loadCanvas } from './loadCanvas';
 
 const TrendCanvas = lazy(loadCanvas);
-
-/** The tab is mounted ahead of its first visit, and Skia must not load until that visit. */
-function OnceVisited({ children }: { children: ReactNode }): ReactNode {
-  const [visited, setVisited] = useState(false);
-  useFocusEffect(useCallback(() => startTransition(() => setVisited(true)), []));
-  return visited && <Suspense>{children}</Suspense>;
-}
 
 const AXIS_WIDTH = 22;
 const TOP = 22;
@@ -76,7 +60,7 @@ export const TrendChart = memo(function TrendChart({
         </View>
       ))}
       {width > 0 && (
-        <OnceVisited>
+        <Suspense>
           <TrendCanvas
             dots={dots}
             radius={Math.min(4, pitch / 3)}
@@ -84,7 +68,7 @@ export const TrendChart = memo(function TrendChart({
             width={width}
             height={BOTTOM + 6}
           />
-        </OnceVisited>
+        </Suspense>
       )}
       {labelled.map(({ id, x, y, gpa, name, below }) => (
         <View key={id} style={[styles.slot, { left: x - labelWidth / 2, width: labelWidth }]}>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { layOutDay } from '../../../domain/grid';
-import type { Times } from '../../../domain/timeText';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
+import { rememberTap } from '../../../components/UI/doubleTap';
+import type { Block } from '../../../domain/grid';
 import type { Lesson } from '../../../domain/timetable';
+import type { Times } from '../../../domain/timeText';
 import { paletteStyles } from '../../../hooks/usePalette';
 import type { Weekday } from '../../../types/document';
-import { heightOf, MIN_BLOCK_MINUTES } from './geometry';
+import { heightOf } from './geometry';
 import { LessonBlock } from './LessonBlock';
 
 const SLOT_MINUTES = 30;
@@ -15,7 +16,7 @@ interface Props {
   semesterId: string;
   weekday: Weekday;
   isToday: boolean;
-  lessons: readonly Lesson[];
+  blocks: readonly Block<Lesson>[];
   range: Times;
   width: number;
 }
@@ -24,7 +25,7 @@ export function DayColumn({
   semesterId,
   weekday,
   isToday,
-  lessons,
+  blocks,
   range,
   width,
 }: Props): ReactNode {
@@ -33,7 +34,8 @@ export function DayColumn({
   // Taken as the press begins: in a browser, the event that ends it has no location.
   const pressedY = useRef(0);
 
-  function addClass(): void {
+  function addClass(event: GestureResponderEvent): void {
+    rememberTap(event);
     const slot = Math.max(0, Math.floor(pressedY.current / heightOf(SLOT_MINUTES)));
     const startMinutes = Math.min(
       range.startMinutes + slot * SLOT_MINUTES,
@@ -54,7 +56,7 @@ export function DayColumn({
         style={({ pressed }) => [styles.free, isToday && styles.today, pressed && styles.pressed]}
       />
 
-      {layOutDay(lessons, MIN_BLOCK_MINUTES, range.endMinutes).map((block) => (
+      {blocks.map((block) => (
         <LessonBlock
           key={block.item.id}
           block={block}

@@ -3,14 +3,15 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { MAX_WIDTH, radius, space } from '../../../constants/metrics';
 import { weekdayOf } from '../../../domain/calendar';
-import { visibleDays, visibleHours } from '../../../domain/grid';
-import { hourText, shortDayName } from '../../../domain/timeText';
+import { layOutDay, visibleDays, visibleHours } from '../../../domain/grid';
+import { counted } from '../../../domain/numbers';
 import type { Lesson } from '../../../domain/timetable';
+import { hourText, shortDayName } from '../../../domain/timeText';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useIs24Hour, useToday } from '../../../state/clock';
 import type { Settings } from '../../../types/document';
 import { DayColumn } from './DayColumn';
-import { GUTTER, heightOf, RIGHT_MARGIN } from './geometry';
+import { GUTTER, heightOf, MIN_BLOCK_MINUTES, RIGHT_MARGIN } from './geometry';
 import { NowLine } from './NowLine';
 
 interface Props {
@@ -36,6 +37,12 @@ export const WeekGrid = memo(function WeekGrid({
     (_, n) => range.startMinutes + 60 * n,
   );
 
+  const columns = days.map((day) => {
+    const ofDay = lessons.filter(({ weekday }) => weekday === day);
+    return { day, blocks: layOutDay(ofDay, MIN_BLOCK_MINUTES, range.endMinutes) };
+  });
+  const undrawn = lessons.length - columns.reduce((sum, { blocks }) => sum + blocks.length, 0);
+
   const scroll = useRef<ScrollView>(null);
   const openedAt = useRef<number | null>(null);
   const firstHour =
@@ -49,6 +56,11 @@ export const WeekGrid = memo(function WeekGrid({
 
   return (
     <>
+      {undrawn > 0 && (
+        <AppText kind="small" ink="caution" centered>
+          {`No space for ${counted(undrawn, 'more class', 'more classes')}. Each is listed in its course.`}
+        </AppText>
+      )}
       <View testID="day-headings" style={styles.headings}>
         {days.map((day) => (
           <View key={day} style={[styles.heading, day === today && styles.today]}>
@@ -91,13 +103,13 @@ export const WeekGrid = memo(function WeekGrid({
             />
           ))}
           <NowLine range={range} />
-          {days.map((day) => (
+          {columns.map(({ day, blocks }) => (
             <DayColumn
               key={day}
               semesterId={semesterId}
               weekday={day}
               isToday={day === today}
-              lessons={lessons.filter(({ weekday }) => weekday === day)}
+              blocks={blocks}
               range={range}
               width={dayWidth}
             />

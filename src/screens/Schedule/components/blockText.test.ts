@@ -1,4 +1,4 @@
-import { course, meeting } from '../../../../test/support/builders';
+import { meeting } from '../../../../test/support/builders';
 import { blockText } from './blockText';
 import { heightOf } from './geometry';
 
@@ -6,7 +6,7 @@ const texts = (location, width, minutes) => {
   const lesson = {
     ...meeting('c', 1, '10:00', '10:50'),
     location,
-    course: course({ code: 'MATH 1010' }),
+    code: 'MATH 1010',
     clashes: false,
   };
   return blockText(lesson, width, heightOf(minutes), true).lines.map(({ text }) => text);

@@ -65,7 +65,7 @@ export function blockText(
   height: number,
   use24Hour: boolean,
 ): BlockText {
-  const { code } = lesson.course;
+  const { code } = lesson;
   const warning = lesson.clashes ? WARNING_SIZE + 1 : 0;
   if (width < NARROW) {
     const sideways = Math.max(1, height - 5 - warning);

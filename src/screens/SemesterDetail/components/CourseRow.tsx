@@ -8,15 +8,18 @@ import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { Tap } from '../../../components/UI/Tap';
 import { CATEGORY_NAMES } from '../../../constants/categories';
-import { space } from '../../../constants/metrics';
+import { space, TOUCH } from '../../../constants/metrics';
 import { counted } from '../../../domain/numbers';
 import { markOf, whyLeftOut } from '../../../domain/outcome';
+import { displayName, displayText } from '../../../domain/userText';
 import type { Course } from '../../../types/document';
 import { GradeBadge } from './GradeBadge';
 
 export const CourseRow = memo(function CourseRow({ course }: { course: Course }): ReactNode {
   const navigation = useNavigation();
   const leftOut = whyLeftOut(course);
+  const code = displayName(course.code);
+  const title = displayText(course.title);
   return (
     <Card style={styles.card}>
       <Tap
@@ -25,10 +28,10 @@ export const CourseRow = memo(function CourseRow({ course }: { course: Course })
       >
         <ColorBar color={course.color} />
         <Column grow gap="xs">
-          <AppText kind="strong">{course.title || course.code}</AppText>
+          <AppText kind="strong">{title || code}</AppText>
           <Row wrap style={styles.facts}>
             <AppText kind="small" ink="muted">
-              {course.title && `${course.code} · `}
+              {title && `${code} · `}
               {counted(course.credits, 'credit')}
             </AppText>
             <Badge label={CATEGORY_NAMES[course.category]} />
@@ -53,6 +56,13 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
   },
-  open: { flexGrow: 1, flexShrink: 1, flexBasis: 150, flexDirection: 'row', gap: space.md },
+  open: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    gap: space.md,
+  },
   facts: { rowGap: space.xs },
 });

@@ -4,10 +4,10 @@ import { AppText } from '../../../components/UI/AppText';
 import { Tap } from '../../../components/UI/Tap';
 import { radius, space, TOUCH } from '../../../constants/metrics';
 import type { Tone } from '../../../constants/palettes';
-import { byId } from '../../../domain/history';
-import { markOf, markText, outcomeOf, type Mark } from '../../../domain/outcome';
+import { markOf, markText } from '../../../domain/outcome';
+import { displayName } from '../../../domain/userText';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
-import { saveCourse } from '../../../state/courses';
+import { setMark } from '../../../state/courses';
 import { ask } from '../../../state/dialog';
 import { currentDoc } from '../../../state/record';
 import type { Course } from '../../../types/document';
@@ -22,15 +22,6 @@ const TONES: Partial<Record<string, Tone>> = {
   F: 'bad',
 };
 
-function setMark(courseId: string, mark: Mark): void {
-  const course = byId(currentDoc().courses, courseId);
-  if (course)
-    void saveCourse({
-      ...course,
-      ...outcomeOf(mark, course.passFail, course.exclusion === 'retaken'),
-    });
-}
-
 /** Shows the grade, and opens the grades directly. */
 export function GradeBadge({ course }: { course: Course }): ReactNode {
   const styles = useStyles();
@@ -40,7 +31,7 @@ export function GradeBadge({ course }: { course: Course }): ReactNode {
 
   function choose(): void {
     void ask({
-      title: course.code,
+      title: displayName(course.code),
       body: (close) => (
         <GradeChips
           scale={currentDoc().settings.scale}
@@ -48,7 +39,7 @@ export function GradeBadge({ course }: { course: Course }): ReactNode {
           passFail={course.passFail}
           onChoose={(chosen) => {
             close();
-            setMark(course.id, chosen);
+            void setMark(course.id, chosen);
           }}
         />
       ),
@@ -57,7 +48,7 @@ export function GradeBadge({ course }: { course: Course }): ReactNode {
 
   return (
     <Tap
-      aria-label={`Grade for ${course.code}: ${markText(mark)}`}
+      aria-label={`Grade for ${displayName(course.code)}: ${markText(mark)}`}
       onPress={choose}
       style={[
         styles.badge,

@@ -8,8 +8,9 @@ import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
 import type { Phase } from '../../../domain/agenda';
-import { rangeText } from '../../../domain/timeText';
 import type { Lesson } from '../../../domain/timetable';
+import { rangeText } from '../../../domain/timeText';
+import { displayText } from '../../../domain/userText';
 import { paletteStyles } from '../../../hooks/usePalette';
 
 const TONES = { over: 'muted', on: 'accent', ahead: 'good' } as const;
@@ -26,6 +27,8 @@ export function ClassRow({ lesson, phase, status, use24Hour }: Props): ReactNode
   const styles = useStyles();
   const navigation = useNavigation();
   const { course } = lesson;
+  const title = displayText(course.title);
+  const professor = displayText(course.professor);
   const ink = phase === 'over' ? 'muted' : 'text';
   return (
     <Card
@@ -37,20 +40,20 @@ export function ClassRow({ lesson, phase, status, use24Hour }: Props): ReactNode
       <Column grow gap="xs">
         <Row wrap spread>
           <AppText kind="figure" ink={ink}>
-            {course.code}
+            {lesson.code}
           </AppText>
           {status && <Badge label={status} tone={TONES[phase]} />}
         </Row>
-        {course.title ? (
+        {title ? (
           <AppText kind="small" ink="muted">
-            {course.title}
+            {title}
           </AppText>
         ) : null}
         <AppText kind="strong" ink={ink}>
           {rangeText(lesson, use24Hour)}
         </AppText>
         {lesson.location ? <Note icon="location-outline">{lesson.location}</Note> : null}
-        {course.professor ? <Note icon="person-outline">{course.professor}</Note> : null}
+        {professor ? <Note icon="person-outline">{professor}</Note> : null}
         {lesson.clashes && <OverlapNote />}
       </Column>
     </Card>
