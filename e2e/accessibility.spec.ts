@@ -49,6 +49,12 @@ const VIEWS = {
     (page) => tap(page, 'Choose an existing one'),
   ],
   'the scale dialog': [FULL, '/settings', (page) => tapId(page, 'scale-4.5')],
+  'the undo bar': [
+    FULL,
+    '/semester/s8',
+    (page) => tap(page, 'Grade for BIO 311: In progress').then(() => choose(page, 'B')),
+  ],
+  'the discard dialog': ['broken', '/', (page) => tap(page, 'Discard')],
   'the erase dialog': [FULL, '/settings', (page) => tapId(page, 'erase-data')],
   'a refused import': [
     FULL,

@@ -1,6 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
-import { launch, openSemester, read, tap, tapId, title, type, wait } from '../support/app';
+import {
+  announced,
+  launch,
+  openSemester,
+  read,
+  tap,
+  tapId,
+  title,
+  type,
+  wait,
+} from '../support/app';
 import { degrees, doc } from '../support/builders';
 
 const onAndroid = Platform.OS === 'android' ? test : () => undefined;
@@ -76,4 +86,51 @@ test("the keyboard scrolls the planner's answer into view only while Progress is
     await emit('keyboardDidHide', {});
   }
   expect(reveals).toEqual([false, true]);
+});
+
+test('a tap that opens or closes something is shielded for 400 ms, and no other tap is', async () => {
+  const shield = () => screen.queryByTestId('double-tap-shield', { includeHiddenElements: true });
+  async function touch(element) {
+    await act(
+      async () => void fireEvent.press(element, { nativeEvent: { pageX: 200, pageY: 500 } }),
+    );
+    await wait(350);
+    const box = shield()?.props.style;
+    await wait(100);
+    expect(shield()).toBeNull();
+    return box;
+  }
+  const around = { position: 'absolute', left: 160, top: 460, width: 80, height: 80 };
+  await openSemester(doc());
+  expect(await touch(screen.getByLabelText('Delete semester'))).toEqual(around);
+  expect(await touch(screen.getByTestId('dialog-cancel'))).toEqual(around);
+  expect(await touch(screen.getByLabelText('Back'))).toEqual(around);
+  expect(await touch(screen.getByTestId('tab-today'))).toEqual(around);
+  await tapId('tab-grades');
+  expect(await touch(screen.getByTestId('add-semester'))).toEqual(around);
+  expect(await touch(screen.getByLabelText('Next term'))).toBeUndefined();
+  expect(await touch(screen.getByLabelText('Current semester'))).toBeUndefined();
+});
+
+test('the view that a dialog hides from screen readers is never flattened', async () => {
+  await openSemester(doc());
+  await tap('Delete semester');
+  const hidden = screen.UNSAFE_getAllByProps({ role: 'main' })[0];
+  expect(hidden.props).toMatchObject({
+    importantForAccessibility: 'no-hide-descendants',
+    collapsable: false,
+  });
+});
+
+test("the stepped term and the planner's answer are spoken", async () => {
+  await launch(doc({ semesters: [] }));
+  await tapId('tab-progress');
+  await type('Target GPA', '3');
+  await tapId('tab-grades');
+  await tapId('add-semester');
+  await tap('Previous term');
+  expect(announced()).toEqual([
+    'Average 3.00. Straight B grades in the next 120 credits would do it.',
+    'Fall 2026',
+  ]);
 });

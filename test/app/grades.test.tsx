@@ -156,6 +156,34 @@ test('a repeat is offered as a replacement, and deleting it offers to count the 
   expect([title(), stored().courses]).toEqual(['Spring 2027', [first]]);
 });
 
+test('a retaken course leaves the headline, stays in its term, and stays retaken when edited', async () => {
+  const first = course({ semesterId: 'old', code: 'CS 1', grade: 'D', exclusion: 'retaken' });
+  const courses = [first, course({ code: 'CS 1', grade: 'A' })];
+  await openSemester(doc({ semesters: [semester(), pastSemester('old', 2026)], courses }), 'old');
+  expect(read('semester-gpa')).toBe('1.00');
+  await tap('CS 1');
+  await tap('Edit course');
+  await type('Title', 'Programming');
+  await tapId('save');
+  await tap('Back');
+  await tap('Back');
+  expect([read('cumulative-gpa'), read('term-gpa', 'semester-card-old')]).toEqual(['4.00', '1.00']);
+  expect(stored().courses[0]).toMatchObject({ title: 'Programming', exclusion: 'retaken' });
+});
+
+test('of semesters that start on one day, the one added last is listed first', async () => {
+  const semesters = [2, 1, 3].map((createdAt) =>
+    pastSemester(`s${createdAt}`, 2026, { createdAt }),
+  );
+  await launch(doc({ semesters }));
+  await tapId('tab-grades');
+  expect(screen.getAllByTestId(/^semester-card/).map((card) => card.props.testID.at(-1))).toEqual([
+    '3',
+    '2',
+    '1',
+  ]);
+});
+
 test('semesters are listed newest first, and deleting one asks and takes its courses and meetings', async () => {
   await openSemester(degrees(1), 's8');
   await tap('Delete semester');

@@ -1,7 +1,7 @@
 /** Drives the whole app through its screens, as a student would. */
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { App } from '../../App';
 import { useQuestions } from '../../src/state/dialog';
 import { record } from '../../src/state/record';
@@ -39,6 +39,18 @@ export const read = (id, parentId) =>
   textOf((parentId ? within(screen.getByTestId(parentId)) : screen).getByTestId(id));
 export const errors = () => screen.queryAllByTestId('field-error').map(textOf);
 export const title = () => textOf(screen.getAllByRole('heading')[0]);
+
+/** The title of the screen on show, or under the open question. */
+export const screenTitle = () =>
+  screen
+    .getAllByRole('heading', { includeHiddenElements: true })
+    .filter(({ props }) => props['aria-level'] === 1)
+    .map(textOf)
+    .at(-1);
+
+/** What the screen reader has been asked to say. */
+export const announced = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
 
 /** Picks "YYYY-MM-DD" or "HH:mm" through the platform's own picker. */
 export async function pick(label, value) {

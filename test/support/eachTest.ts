@@ -1,5 +1,5 @@
+import { AccessibilityInfo, AppState, Linking, PixelRatio } from 'react-native';
 import { __resetMockFileSystem } from '../../node_modules/expo-file-system/mocks/FileSystem';
-import { AppState, Linking, PixelRatio } from 'react-native';
 import { phone, resetPhone } from './phone';
 
 const listen = (listeners) => (_event, listener) => {
@@ -15,6 +15,7 @@ beforeEach(() => {
   });
   resetPhone();
   __resetMockFileSystem();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   AppState.addEventListener.mockImplementation(listen('appStateListeners'));
   Linking.addEventListener.mockImplementation(listen('linkListeners'));
   Linking.getInitialURL.mockImplementation(async () => phone.initialUrl);

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+// This comes first, to see the entry file register the widget's task.
 import { wake, widgetTexts } from '../support/widget';
-import { launch, openSettings, read, setAppState, tap, tapId, wait } from '../support/app';
+import { screen } from '@testing-library/react-native';
 import { syncWidget } from '../../src/state/widgetSync';
+import { launch, openSettings, read, setAppState, tap, tapId, type, wait } from '../support/app';
 import { course, doc, meeting } from '../support/builders';
 import { busyWeek, CLASSES } from '../support/busyWeek';
 import { failAll, phone, store } from '../support/phone';
@@ -25,6 +26,16 @@ test('acceptance check 9: the widget lists the class, and none once its course i
   expect(widgetTexts()).toEqual(LISTED);
   await deleteCourse();
   expect(widgetTexts()).toEqual(['Wednesday, January 6', 'No classes today']);
+});
+
+test("an edit to a meeting alone redraws it, with the meeting's own location over the course's", async () => {
+  await launch(ONE_CLASS);
+  await wake();
+  await tapId('today-row-m');
+  await tap('Wednesday');
+  await type('Room', 'Lab 2');
+  await tapId('save');
+  expect(widgetTexts().at(-1)).toBe('10:00–11:15 · Lab 2');
 });
 
 test('it shows only what was saved: not a failed change, nor the empty start after a failed read', async () => {
