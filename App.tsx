@@ -5,7 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Frame } from './src/components/Frame';
+import { AppShell } from './src/components/AppShell';
 import { ErrorBoundary } from './src/components/UI/ErrorBoundary';
 import { ICON_FONT } from './src/components/UI/Icon';
 import { DISPLAY_FONT } from './src/constants/metrics';
@@ -14,8 +14,8 @@ import { PaletteContext } from './src/hooks/usePalette';
 import { AppRoutes } from './src/navigation/AppRoutes';
 import { enableKeyboardAccess } from './src/navigation/keyboardAccess';
 import { Crash } from './src/screens/Crash';
+import { useDocState } from './src/state/document';
 import { launch } from './src/state/launch';
-import { useRecord } from './src/state/record';
 
 void preventAutoHideAsync();
 enableKeyboardAccess();
@@ -25,14 +25,14 @@ export function App(): ReactNode {
   const palette = dark ? palettes.dark : palettes.light;
   const [fontsLoaded, fontError] = useFonts({ ...ICON_FONT, [DISPLAY_FONT]: Fredoka_500Medium });
   const ready =
-    useRecord(({ stored }) => stored.status !== 'opening') && (fontsLoaded || fontError !== null);
+    useDocState(({ stored }) => stored.status !== 'opening') && (fontsLoaded || fontError !== null);
   const [hasCrashed, setHasCrashed] = useState(false);
 
   function showCrash(retry: () => void): ReactNode {
     return (
-      <Frame>
+      <AppShell>
         <Crash onRetry={retry} />
-      </Frame>
+      </AppShell>
     );
   }
 
@@ -48,9 +48,9 @@ export function App(): ReactNode {
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
         {ready && (
           <ErrorBoundary fallback={showCrash} onError={() => setHasCrashed(true)}>
-            <Frame>
+            <AppShell>
               <AppRoutes ignoresOpeningLink={hasCrashed} />
-            </Frame>
+            </AppShell>
           </ErrorBoundary>
         )}
       </PaletteContext>

@@ -4,6 +4,25 @@ const globals = require('globals');
 
 const tests = ['**/*.test.*', 'test/**'];
 
+/** Each folder may import only from those before it. */
+const LAYERS = [
+  'domain',
+  'constants',
+  'utils',
+  'storage',
+  'widget',
+  'state',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
+
+const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: LAYERS.slice(index + 1).map((above) => `src/${above}`),
+}));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'android', 'ios', '.expo'] },
   expo,
@@ -17,10 +36,42 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: 'src/types', from: 'src', except: ['types', 'domain'] },
+            {
+              target: 'src/components/UI',
+              from: 'src/state',
+              message: 'Primitives read no store.',
+            },
+          ],
+        },
+      ],
     },
   },
   {
-    files: ['src/domain/**', 'src/types/**'],
+    files: ['App.tsx', 'src/{hooks,components,screens,navigation}/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/state/*'],
+              importNames: ['docStore', 'commitEdit', 'commitEditWithUndo'],
+              message: 'A change to the document is an action in src/state.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': [
         'error',

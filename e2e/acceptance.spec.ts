@@ -144,7 +144,7 @@ for (const order of [
 ]) {
   test(`acceptance check 12: time validation, with ${order[0]} set first`, async ({ page }) => {
     await open(page, doc({ courses: [course({ id: 'c' })] }), '/course/c');
-    await tap(page, 'Add class time');
+    await tap(page, 'Add class');
     await control(page, 'checkbox', 'Monday').click();
     for (const label of order) await fill(page, label, label === 'Start' ? '10:00' : '09:00');
     await tapId(page, 'save');

@@ -115,11 +115,11 @@ function layoutFaults() {
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-for (const [name, [record, path, act]] of Object.entries(VIEWS)) {
+for (const [name, [storedDoc, path, act]] of Object.entries(VIEWS)) {
   test(`${name}: no axe violations in either theme, and nothing clipped at 100% or 200%`, async ({
     page,
   }) => {
-    await open(page, record, path);
+    await open(page, storedDoc, path);
     await act?.(page);
     for (const [colorScheme, ground] of [
       ['dark', 'rgb(15, 17, 23)'],

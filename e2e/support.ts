@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 /** Every test also fails on a page error, and on a request that would leave this machine. */
 export const test = base.extend({
@@ -28,8 +28,8 @@ export async function open(page, doc, path = '/', time = '2027-01-06T08:00:00-05
   await page.getByRole('heading').first().waitFor();
 }
 
-export async function seed(page, doc) {
-  await page.goto('/metadata.json');
+export async function seed(page, doc, origin = '') {
+  await page.goto(`${origin}/metadata.json`);
   const text = doc && (typeof doc === 'string' ? doc : JSON.stringify(doc));
   await page.evaluate(
     (value) => (value ? localStorage.setItem('gpa.v1', value) : localStorage.clear()),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '../constants/metrics';
-import { gpaText, workingText, type Tally } from '../domain/tally';
+import { gpaText, workingText, type Totals } from '../domain/grades/totals';
 import { paletteStyles } from '../hooks/usePalette';
 import { AppText } from './UI/AppText';
 import { Card } from './UI/Card';
@@ -9,18 +9,18 @@ import { Row } from './UI/Stack';
 
 interface Props {
   label: string;
-  sum: Tally;
+  totals: Totals;
   gpaTestID: string;
   earnedTestID: string;
 }
 
 /** The lead card: a GPA, its working, and the credits behind it. */
-export function GpaCard({ label, sum, gpaTestID, earnedTestID }: Props): ReactNode {
+export function GpaCard({ label, totals, gpaTestID, earnedTestID }: Props): ReactNode {
   const styles = useStyles();
   const figures = [
-    { name: 'Earned', credits: sum.earned, testID: earnedTestID },
-    { name: 'Attempted', credits: sum.attempted },
-    { name: 'In progress', credits: sum.inProgress },
+    { name: 'Earned', credits: totals.earned, testID: earnedTestID },
+    { name: 'Attempted', credits: totals.attempted },
+    { name: 'In progress', credits: totals.inProgress },
   ];
   return (
     <Card style={styles.lead}>
@@ -29,10 +29,10 @@ export function GpaCard({ label, sum, gpaTestID, earnedTestID }: Props): ReactNo
           {label}
         </AppText>
         <AppText kind="hero" ink="accent" centered testID={gpaTestID}>
-          {gpaText(sum)}
+          {gpaText(totals)}
         </AppText>
         <AppText kind="small" ink="muted" centered>
-          {workingText(sum)}
+          {workingText(totals)}
         </AppText>
       </View>
       <Row wrap style={styles.figures}>

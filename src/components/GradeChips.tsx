@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { FAIL, markText, PASS, WITHDRAWN, type Mark } from '../domain/outcome';
-import { STEPS } from '../domain/scales';
+import { FAIL, markText, PASS, WITHDRAWN, type Mark } from '../domain/grades/outcome';
+import { GRADES } from '../domain/grades/scales';
 import type { Scale } from '../types/document';
 import { Chips } from './UI/Chips';
 
@@ -13,7 +13,7 @@ interface Props {
 
 export function GradeChips({ scale, mark, passFail, onChoose }: Props): ReactNode {
   const marks = [
-    ...(passFail ? [PASS, FAIL] : STEPS[scale].map(({ letter }) => letter)),
+    ...(passFail ? [PASS, FAIL] : GRADES[scale].map(({ letter }) => letter)),
     WITHDRAWN,
     null,
   ];

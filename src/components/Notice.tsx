@@ -2,19 +2,19 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { FREE_SPACE_ADVICE } from '../constants/messages';
 import { radius, space, TOUCH } from '../constants/metrics';
-import { needsNewerApp } from '../domain/docText';
-import { announce } from '../hooks/useAnnouncement';
+import { needsNewerApp } from '../domain/document/storedText';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { paletteStyles } from '../hooks/usePalette';
 import { exportBackup } from '../state/backup';
 import { hasFailedRead, unreadableTexts, type DocState } from '../state/docState';
-import { useRecord } from '../state/record';
+import { useDocState } from '../state/document';
 import {
   discardUnreadable,
   exportUnreadable,
   hasOffScreenData,
   retryStorage,
 } from '../state/recovery';
+import { announce } from '../utils/announce';
 import { AppText } from './UI/AppText';
 import { Column, Row } from './UI/Stack';
 import { Tap } from './UI/Tap';
@@ -37,14 +37,14 @@ function readProblem(state: DocState): { title: string; detail: string } {
 
 /** The lasting banner for a failed read or save. */
 export function Notice(): ReactNode {
-  const isNeeded = useRecord((state) => state.saveStatus === 'failed' || hasOffScreenData(state));
+  const isNeeded = useDocState((state) => state.saveStatus === 'failed' || hasOffScreenData(state));
   return isNeeded && <Banner />;
 }
 
 /** It shrinks to its title while the keyboard is up. */
 function Banner(): ReactNode {
   const styles = useStyles();
-  const state = useRecord((whole) => whole);
+  const state = useDocState((whole) => whole);
   const typing = useKeyboardShown();
   const saveFailed = state.saveStatus === 'failed';
   const unreadable = hasOffScreenData(state);

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { putSemester } from '../domain/edits';
-import { oldestFirst } from '../domain/history';
-import { displayName } from '../domain/userText';
+import { oldestFirst } from '../domain/document/lookups';
+import { displayName } from '../domain/document/userText';
 import { useDoc } from '../hooks/useDoc';
 import { ask } from '../state/dialog';
-import { change } from '../state/record';
+import { makeCurrent } from '../state/semesters';
 import type { Semester } from '../types/document';
 import { Button } from './UI/Button';
 import { EmptyState } from './UI/EmptyState';
@@ -27,7 +26,7 @@ function chooseCurrent(semesters: readonly Semester[]): void {
             label={displayName(semester.name)}
             onPress={() => {
               close();
-              change((doc) => putSemester(doc, { ...semester, isCurrent: true }));
+              makeCurrent(semester.id);
             }}
           />
         )),

@@ -1,7 +1,8 @@
 /** The fields that Onboarding and Settings share. */
 import type { ReactNode } from 'react';
+import { SCALES } from '../domain/document/schema';
 import type { TextBinding } from '../hooks/useForm';
-import { SCALES, type Scale } from '../types/document';
+import type { Scale } from '../types/document';
 import { Chips } from './UI/Chips';
 import { Field } from './UI/Field';
 

@@ -1,4 +1,4 @@
-import { useRecord } from '../state/record';
+import { useDocState } from '../state/document';
 import type { Doc } from '../types/document';
 
-export const useDoc = (): Doc => useRecord(({ doc }) => doc);
+export const useDoc = (): Doc => useDocState(({ doc }) => doc);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { errorsOf } from '../domain/fields';
+import { errorsOf } from '../domain/document/fields';
 import type { FieldErrors, Result } from '../types/result';
 
 export interface TextBinding {
@@ -25,7 +25,7 @@ interface Form<Draft, Value> {
   /** The checked value, or null once the errors are showing. */
   submit: () => Value | null;
   /** Rises with each refused save, so that the screen can bring the first error into view. */
-  refusals: number;
+  failedSubmits: number;
   reset: () => void;
 }
 
@@ -38,7 +38,7 @@ export function useForm<Draft extends object, Value>(
   check: (draft: Draft) => Result<Value, FieldErrors>,
 ): Form<Draft, Value> {
   const [changes, setChanges] = useState<Partial<Draft>>({});
-  const [refusals, setRefusals] = useState(0);
+  const [failedSubmits, setFailedSubmits] = useState(0);
   const [setters] = useState(() => new Map<keyof Draft, (value: unknown) => void>());
   const set = (more: Partial<Draft>): void => setChanges((old) => ({ ...old, ...more }));
   const setter = (key: keyof Draft): ((value: unknown) => void) => {
@@ -47,23 +47,23 @@ export function useForm<Draft extends object, Value>(
     return known;
   };
   const draft = { ...base, ...changes };
-  const errors = refusals > 0 ? errorsOf(check(draft)) : {};
+  const errors = failedSubmits > 0 ? errorsOf(check(draft)) : {};
   return {
     draft,
     errors,
-    refusals,
+    failedSubmits,
     set,
     setter,
     changed: JSON.stringify(draft) !== JSON.stringify(base),
     text: (key) => ({ value: String(draft[key]), onChangeText: setter(key), error: errors[key] }),
     submit() {
       const result = check(draft);
-      if (!result.ok) setRefusals(refusals + 1);
+      if (!result.ok) setFailedSubmits(failedSubmits + 1);
       return result.ok ? result.value : null;
     },
     reset() {
       setChanges({});
-      setRefusals(0);
+      setFailedSubmits(0);
     },
   };
 }

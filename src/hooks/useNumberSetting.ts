@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { changeSettings } from '../domain/edits';
-import { checkFields, errorsOf } from '../domain/fields';
-import { numberText, readNumber } from '../domain/numbers';
-import { change } from '../state/record';
-import { settingsSchema } from '../types/document';
+import { checkFields, errorsOf } from '../domain/document/fields';
+import { numberText, readNumber } from '../domain/document/numbers';
+import { settingsSchema } from '../domain/document/schema';
+import { saveSettings } from '../state/settings';
 import { useDoc } from './useDoc';
 import type { TextBinding } from './useForm';
 
@@ -37,7 +36,7 @@ export function useNumberSetting(key: NumberKey): TextBinding & { onBlur: () => 
       const before = typing ? typing.before : settings[key];
       const stored = errorIn(text) ? before : readNumber(text);
       setTyping({ text, before, stored });
-      if (stored !== settings[key]) change((doc) => changeSettings(doc, { [key]: stored }));
+      if (stored !== settings[key]) saveSettings({ [key]: stored });
     },
   };
 }

@@ -16,10 +16,10 @@ import { SemesterDetail } from '../screens/SemesterDetail';
 import { SemesterEditor } from '../screens/SemesterEditor';
 import { Settings } from '../screens/Settings';
 import { Today } from '../screens/Today';
-import { useRecord } from '../state/record';
-import { Cover, PRESENTATION } from './Cover';
+import { useDocState } from '../state/document';
+import type { StackRoutes, TabRoutes } from '../types/routes';
+import { HiddenWhenUnfocused, PRESENTATION } from './HiddenWhenUnfocused';
 import { linking } from './linking';
-import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -31,13 +31,19 @@ const ON_TODAY = { routes: [{ name: 'Tabs' }] };
 
 const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
-const inCover = ({ children }: { children: ReactNode }): ReactElement => <Cover>{children}</Cover>;
+const hideWhenUnfocused = ({ children }: { children: ReactNode }): ReactElement => (
+  <HiddenWhenUnfocused>{children}</HiddenWhenUnfocused>
+);
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
 function Tabs(): ReactNode {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenLayout={inCover} screenOptions={TAB_OPTIONS}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={hideWhenUnfocused}
+      screenOptions={TAB_OPTIONS}
+    >
       <Tab.Screen name="Today" component={Today} />
       <Tab.Screen name="Schedule" component={Schedule} />
       <Tab.Screen name="Grades" component={Grades} />
@@ -51,7 +57,7 @@ function Tabs(): ReactNode {
  * After a crash the opening link is ignored, since in a browser it names the screen that crashed.
  */
 export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean }): ReactNode {
-  const onboarded = useRecord(({ doc }) => doc.settings.onboarded);
+  const onboarded = useDocState(({ doc }) => doc.settings.onboarded);
   const [sawOnboarding, setSawOnboarding] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   const { ground } = usePalette();
@@ -73,7 +79,7 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
       documentTitle={{ formatter: () => expo.name }}
     >
       <Stack.Navigator
-        screenLayout={inCover}
+        screenLayout={hideWhenUnfocused}
         screenOptions={{
           headerShown: false,
           animation,

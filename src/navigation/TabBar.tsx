@@ -8,7 +8,7 @@ import { Tap } from '../components/UI/Tap';
 import { radius, space } from '../constants/metrics';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { paletteStyles } from '../hooks/usePalette';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../types/routes';
 
 const ICONS = {
   Today: 'sunny',

@@ -1,7 +1,7 @@
 import { getActionFromState, StackActions, type LinkingOptions } from '@react-navigation/native';
 import { expo } from '../../app.json';
-import { WEEKDAYS } from '../types/document';
-import type { StackRoutes } from './routes';
+import { WEEKDAYS } from '../domain/document/schema';
+import type { StackRoutes } from '../types/routes';
 
 /** An ID is any string, and a URL can't hold half a surrogate pair. JSON's escapes can. */
 const escapeId = (id?: string): string => JSON.stringify(id ?? '').slice(1, -1);

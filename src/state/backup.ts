@@ -1,25 +1,26 @@
 /** Export, import and erase, with the questions that go with them. */
 import { FREE_SPACE_ADVICE } from '../constants/messages';
-import { contentsText, cumulative } from '../domain/history';
-import { gpaText } from '../domain/tally';
+import { contentsText } from '../domain/document/contentsText';
+import { cumulativeTotals, gpaText } from '../domain/grades/totals';
 import { clearCachedFiles } from '../storage/files';
 import type { Doc } from '../types/document';
+import type { Question } from '../types/question';
 import { askThenAct, offScreenDataText, UNANSWERED_DATA } from './consent';
-import { agrees, tell, type Question } from './dialog';
+import { agrees, tell } from './dialog';
 import { hasFailedRead, type DocState } from './docState';
 import type { Consent, Ending } from './docStore';
-import { currentDoc, record } from './record';
+import { currentDoc, docStore } from './document';
 import { exportDoc, pickBackup } from './transfer';
 import { dismissUndo, offerUndo } from './undo';
 
 /** Exports what is on screen, saved or not. */
 export async function exportBackup(): Promise<void> {
   // Without a failed read there is nothing to wait for, not even a save that hangs.
-  if (hasFailedRead(record.store.getState())) await record.readAgain();
+  if (hasFailedRead(docStore.store.getState())) await docStore.readAgain();
   await exportDoc(currentDoc());
 }
 
-const summary = (doc: Doc): string => `${contentsText(doc)}\nGPA ${gpaText(cumulative(doc))}`;
+const summary = (doc: Doc): string => `${contentsText(doc)}\nGPA ${gpaText(cumulativeTotals(doc))}`;
 
 function replacementQuestion(incoming: string, { doc, stored }: DocState): Question {
   const replaced = [];
@@ -43,13 +44,13 @@ function replacementQuestion(incoming: string, { doc, stored }: DocState): Quest
 /** `recoveredText` is the kept text that the document came from, if it isn't from a file. */
 export async function offerReplacement(doc: Doc, recoveredText?: string): Promise<void> {
   const incoming = `${recoveredText ? 'The recovered data' : 'The backup'} holds\n${summary(doc)}`;
-  let replaced = record.store.getState();
+  let replaced = docStore.store.getState();
   const ending = await askThenAct({
     questionFor(state) {
       replaced = state;
       return replacementQuestion(incoming, state);
     },
-    act: (consent) => record.replace(doc, consent, recoveredText),
+    act: (consent) => docStore.replace(doc, consent, recoveredText),
   });
   if (ending === 'refused') {
     await tell(
@@ -86,7 +87,7 @@ function eraseQuestion(state: DocState): Question {
 }
 
 async function eraseWithCachedFiles(consent: Consent): Promise<Ending> {
-  const ending = await record.erase(consent);
+  const ending = await docStore.erase(consent);
   if (ending === 'refused' || ending === 'questionOutdated') return ending;
   dismissUndo();
   try {

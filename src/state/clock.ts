@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { ClockReading } from '../domain/snapshot';
-import { readClock } from '../storage/deviceClock';
+import type { ClockReading } from '../domain/timetable/snapshot';
+import { readClock } from '../utils/deviceClock';
 
 const MINUTE_MS = 60_000;
 

@@ -1,12 +1,13 @@
 /** Questions about losing stored data, which have to be true at the moment that it goes. */
-import { needsNewerApp, parseDoc } from '../domain/docText';
-import { contentsText } from '../domain/history';
-import { ask, type Question } from './dialog';
+import { contentsText } from '../domain/document/contentsText';
+import { needsNewerApp, parseDoc } from '../domain/document/storedText';
+import type { Question } from '../types/question';
+import { ask } from './dialog';
 import type { DocState } from './docState';
 import type { Consent, Ending } from './docStore';
-import { record } from './record';
+import { docStore } from './document';
 
-interface Step {
+interface RiskyAction {
   /** Null when there turns out to be nothing to ask. */
   questionFor: (state: DocState) => Question | null;
   act: (consent: Consent) => Promise<Ending>;
@@ -16,10 +17,13 @@ interface Step {
  * Reads again, asks, and acts. If storage then holds something that the question didn't name, it
  * asks again with what is really there.
  */
-export async function askThenAct({ questionFor, act }: Step): Promise<Ending | 'cancel' | 'other'> {
-  await record.readAgain();
+export async function askThenAct({
+  questionFor,
+  act,
+}: RiskyAction): Promise<Ending | 'cancel' | 'other'> {
+  await docStore.readAgain();
   for (;;) {
-    const question = questionFor(record.store.getState());
+    const question = questionFor(docStore.store.getState());
     const answer = question ? await ask(question) : 'cancel';
     if (answer !== 'confirm') return answer;
     const ending = await act((state) => questionFor(state)?.message === question?.message);

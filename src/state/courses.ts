@@ -1,14 +1,13 @@
-/** Changes to the grade record, with the questions that go with them. */
-import { putCourse, removeCourses, removeSemester, type Edit } from '../domain/edits';
-import { byId, coursesIn, cumulative } from '../domain/history';
-import { counted } from '../domain/numbers';
-import { markOf, markText, outcomeOf, type Mark } from '../domain/outcome';
-import { orphanedRetakes, repeatOf, setRetaken } from '../domain/retakes';
-import { gpaText } from '../domain/tally';
-import { displayName, displayText } from '../domain/userText';
-import type { Course, Doc, Semester } from '../types/document';
-import { agrees } from './dialog';
-import { change, currentDoc } from './record';
+/** Changes to courses, with the questions that go with them. */
+import { putCourse, removeCourses, type Edit } from '../domain/document/edits';
+import { byId } from '../domain/document/lookups';
+import { displayName, displayText } from '../domain/document/userText';
+import { markOf, markText, outcomeOf, type Mark } from '../domain/grades/outcome';
+import { orphanedRetakes, repeatOf, setRetaken } from '../domain/grades/retakes';
+import { cumulativeTotals, gpaText } from '../domain/grades/totals';
+import type { Course, Doc } from '../types/document';
+import { agrees, agreesToDelete } from './dialog';
+import { commitEdit, currentDoc } from './document';
 import { offerUndo } from './undo';
 
 const attemptsText = (doc: Doc, attempts: readonly Course[]): string =>
@@ -21,7 +20,7 @@ const attemptsText = (doc: Doc, attempts: readonly Course[]): string =>
 
 function effectText(edit: Edit): string {
   const doc = currentDoc();
-  return `Cumulative GPA would go from ${gpaText(cumulative(doc))} to ${gpaText(cumulative(edit(doc)))}.`;
+  return `Cumulative GPA would go from ${gpaText(cumulativeTotals(doc))} to ${gpaText(cumulativeTotals(edit(doc)))}.`;
 }
 
 async function askAboutRetakes(before: Doc, after: Doc, savedId?: string): Promise<void> {
@@ -34,7 +33,7 @@ async function askAboutRetakes(before: Doc, after: Doc, savedId?: string): Promi
       confirm: 'Count it again',
       cancel: 'Leave it out',
     });
-    if (agreed) change(restore);
+    if (agreed) commitEdit(restore);
   }
   const repeat = savedId ? repeatOf(before, after, savedId) : null;
   if (repeat) {
@@ -45,25 +44,27 @@ async function askAboutRetakes(before: Doc, after: Doc, savedId?: string): Promi
       confirm: 'Replace',
       cancel: 'Count both',
     });
-    if (agreed) change(replace);
+    if (agreed) commitEdit(replace);
   }
 }
 
-/** Null when the edit is refused; otherwise it is made, and the promise ends with its questions. */
-function changeGrades(edit: Edit, savedId?: string): Promise<void> | null {
+/** The questions that follow a save are asked after this returns. */
+export function saveCourse(course: Course): boolean {
   const before = currentDoc();
-  return change(edit) ? askAboutRetakes(before, currentDoc(), savedId) : null;
+  const isSaved = commitEdit((doc) => putCourse(doc, course));
+  if (isSaved) void askAboutRetakes(before, currentDoc(), course.id);
+  return isSaved;
 }
 
-export const saveCourse = (course: Course): Promise<void> | null =>
-  changeGrades((doc) => putCourse(doc, course), course.id);
-
 /** Undo takes back the edit together with whatever its questions changed. */
-async function changeGradesWithUndo(edit: Edit, message: string, savedId?: string): Promise<void> {
+export async function editGradesWithUndo(
+  edit: Edit,
+  message: string,
+  savedId?: string,
+): Promise<void> {
   const before = currentDoc();
-  const questions = changeGrades(edit, savedId);
-  if (!questions) return;
-  await questions;
+  if (!commitEdit(edit)) return;
+  await askAboutRetakes(before, currentDoc(), savedId);
   offerUndo({ message, before });
 }
 
@@ -71,30 +72,15 @@ export async function setMark(courseId: string, mark: Mark): Promise<void> {
   const course = byId(currentDoc().courses, courseId);
   if (!course || markOf(course) === mark) return;
   const outcome = outcomeOf(mark, course.passFail, course.exclusion === 'retaken');
-  await changeGradesWithUndo(
+  await editGradesWithUndo(
     (doc) => putCourse(doc, { ...course, ...outcome }),
     `${displayName(course.code)} set to ${markText(mark)}`,
     courseId,
   );
 }
 
-async function deleteIfAgreed(name: string, message: string, edit: Edit): Promise<void> {
-  const title = `Delete ${displayName(name)}?`;
-  if (await agrees({ title, message, confirm: 'Delete', destructive: true })) {
-    await changeGradesWithUndo(edit, `${displayName(name)} deleted`);
+export async function deleteCourse({ id, code }: Course): Promise<void> {
+  if (await agreesToDelete(displayName(code), 'Its grade and its classes go with it.')) {
+    await editGradesWithUndo((doc) => removeCourses(doc, [id]), `${displayName(code)} deleted`);
   }
-}
-
-export const deleteCourse = ({ id, code }: Pick<Course, 'id' | 'code'>): Promise<void> =>
-  deleteIfAgreed(code, 'Its grade and its class times go with it.', (doc) =>
-    removeCourses(doc, [id]),
-  );
-
-export function deleteSemester({ id, name }: Semester): Promise<void> {
-  const count = coursesIn(currentDoc().courses, id).length;
-  const message =
-    count === 0
-      ? 'It has no courses.'
-      : `This also deletes its ${counted(count, 'course')}, with all grades and class times.`;
-  return deleteIfAgreed(name, message, (doc) => removeSemester(doc, id));
 }

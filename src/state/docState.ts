@@ -1,6 +1,7 @@
 /** The states that the document store can be in. */
+import { EMPTY_DOC } from '../domain/document/schema';
 import type { KeptText } from '../storage/keptTexts';
-import { EMPTY_DOC, type Doc } from '../types/document';
+import type { Doc } from '../types/document';
 
 /** What is known of the value under the document's key. */
 type StoredValue =

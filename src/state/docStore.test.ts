@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { degrees, doc } from '../../test/support/builders';
 import { failAll, heal, phone, resetPhone, store, stored } from '../../test/support/phone';
-import { changeSettings } from '../domain/edits';
-import { EMPTY_DOC } from '../types/document';
+import { changeSettings } from '../domain/document/edits';
+import { EMPTY_DOC } from '../domain/document/schema';
 import { createDocStore } from './docStore';
 
 const OLD = degrees(1);
@@ -13,12 +13,12 @@ const pass = (ms = 60_000) => jest.advanceTimersByTimeAsync(ms);
 async function opened(content) {
   if (content) store(content);
   const adopted = jest.fn();
-  const record = createDocStore(adopted);
-  void record.open();
+  const docStore = createDocStore(adopted);
+  void docStore.open();
   await pass(5001);
   const edit = (requiredCredits) =>
-    record.commit((d) => changeSettings(d, { requiredCredits, onboarded: true }));
-  return { ...record, adopted, edit, state: record.store.getState };
+    docStore.commit((d) => changeSettings(d, { requiredCredits, onboarded: true }));
+  return { ...docStore, adopted, edit, state: docStore.store.getState };
 }
 
 async function outcome(promise) {
@@ -73,13 +73,13 @@ test.each([
   ['an erase', (r) => r.erase(agreed), null],
 ])('a slow or late write never outlasts %s', async (_what, act, expected) => {
   for (const delay of [3000, 9000]) {
-    const record = await opened(OLD);
+    const docStore = await opened(OLD);
     failOnce(delay);
-    record.edit(1);
+    docStore.edit(1);
     await pass(10);
-    void act(record);
+    void act(docStore);
     await pass();
-    expect([stored(), record.state().saveStatus]).toEqual([expected, 'nothingToSave']);
+    expect([stored(), docStore.state().saveStatus]).toEqual([expected, 'nothingToSave']);
   }
 });
 
@@ -154,9 +154,12 @@ describe.each(['reject', 'hang'])('when reads always %s', (how) => {
   ])('%s still works', async (_what, act, keys) => {
     phone.disk.set('gpa.v1.unreadable.2', 'older');
     failAll('read', how);
-    const record = await opened('broken');
-    expect(await outcome(act(record))).toBe('done');
-    expect([[...phone.disk.keys()], record.state().stored.status]).toEqual([keys, 'accountedFor']);
+    const docStore = await opened('broken');
+    expect(await outcome(act(docStore))).toBe('done');
+    expect([[...phone.disk.keys()], docStore.state().stored.status]).toEqual([
+      keys,
+      'accountedFor',
+    ]);
   });
 });
 
@@ -171,11 +174,11 @@ describe.each(['reject', 'hang', 9000])('a failure (%s) at any write', (how) => 
       for (let step = 0, reached = true; reached; step++) {
         resetPhone();
         phone.disk.set('gpa.v1.unreadable', 'older').set('gpa.widget', '{}');
-        const record = await opened(OLD);
+        const docStore = await opened(OLD);
         let writes = 0;
         phone.fault = ({ kind }) => (kind === 'write' && writes++ === step ? how : undefined);
-        await outcome(act(record));
-        expect(record.state().doc).toEqual(stored() ?? EMPTY_DOC);
+        await outcome(act(docStore));
+        expect(docStore.state().doc).toEqual(stored() ?? EMPTY_DOC);
         results.push(stored());
         reached = writes > step;
       }

@@ -3,12 +3,13 @@
  * can't land on an import or an erase, and what couldn't be read is never written over unasked.
  */
 import { createStore, type StoreApi } from 'zustand';
-import { checkStorable, storedText } from '../domain/docText';
-import type { Edit } from '../domain/edits';
+import type { Edit } from '../domain/document/edits';
+import { EMPTY_DOC } from '../domain/document/schema';
+import { checkStorable, storedText } from '../domain/document/storedText';
 import { SNAPSHOT_KEY, StorageTimeout, writeKey } from '../storage/keyValue';
 import { createQueue } from '../storage/queue';
 import { readStored, writeStored } from '../storage/storedDoc';
-import { EMPTY_DOC, type Doc } from '../types/document';
+import type { Doc } from '../types/document';
 import type { Result } from '../types/result';
 import { hasFailedRead, mayHaveKeptTexts, OPENING_STATE, type DocState } from './docState';
 import { createTextKeeper } from './textKeeper';

@@ -1,12 +1,13 @@
 /** What the notice about a failed read or save offers. */
 import { FREE_SPACE_ADVICE } from '../constants/messages';
-import { readBackupText } from '../domain/backup';
+import { readBackupText } from '../domain/document/backup';
+import type { Question } from '../types/question';
 import { offerReplacement } from './backup';
 import { useClock } from './clock';
 import { askThenAct, offScreenDataText } from './consent';
-import { tell, type Question } from './dialog';
+import { tell } from './dialog';
 import { hasFailedRead, mayHaveKeptTexts, unreadableTexts, type DocState } from './docState';
-import { record } from './record';
+import { docStore } from './document';
 import { exportFiles } from './transfer';
 
 const STILL_UNREADABLE = "Still can't read it";
@@ -30,10 +31,10 @@ async function recoverOrExplain(state: DocState): Promise<void> {
 }
 
 export async function retryStorage(): Promise<void> {
-  const hadFailedSave = record.store.getState().saveStatus === 'failed';
-  await record.readAgain();
-  if (hadFailedSave) await record.save();
-  const state = record.store.getState();
+  const hadFailedSave = docStore.store.getState().saveStatus === 'failed';
+  await docStore.readAgain();
+  if (hadFailedSave) await docStore.save();
+  const state = docStore.store.getState();
   if (state.saveStatus === 'failed' && state.stored.status !== 'unanswered') {
     return tell("Still can't save", `${FREE_SPACE_ADVICE} Until then, export a backup.`);
   }
@@ -43,8 +44,8 @@ export async function retryStorage(): Promise<void> {
 
 /** The notice stays, because a cancelled share looks like a finished one. */
 export async function exportUnreadable(): Promise<void> {
-  await record.readAgain();
-  const state = record.store.getState();
+  await docStore.readAgain();
+  const state = docStore.store.getState();
   const { date } = useClock.getState();
   const files = unreadableTexts(state).map((text, index) => ({
     name: `gpa-unreadable-${date}-${index + 1}.json`,
@@ -65,7 +66,10 @@ function discardQuestion(state: DocState): Question | null {
 }
 
 export async function discardUnreadable(): Promise<void> {
-  const ending = await askThenAct({ questionFor: discardQuestion, act: record.discardUnreadable });
+  const ending = await askThenAct({
+    questionFor: discardQuestion,
+    act: docStore.discardUnreadable,
+  });
   if (ending === 'refused') {
     await tell("Couldn't discard it", "Storage didn't confirm that it is gone. Try again later.");
   }

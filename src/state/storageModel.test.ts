@@ -2,10 +2,10 @@
 import * as fc from 'fast-check';
 import { course, doc, semester } from '../../test/support/builders';
 import { heal, phone, resetPhone, stored } from '../../test/support/phone';
-import { changeSettings, putSemester } from '../domain/edits';
+import { changeSettings, putSemester } from '../domain/document/edits';
 import { eraseAll, exportBackup, offerReplacement } from './backup';
 import { useQuestions } from './dialog';
-import { change, record } from './record';
+import { commitEdit, docStore } from './document';
 import { discardUnreadable, exportUnreadable, retryStorage } from './recovery';
 import { undo } from './undo';
 
@@ -29,14 +29,14 @@ const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 
 async function relaunch() {
   useQuestions.setState({ waiting: [] });
-  record.store.setState(record.store.getInitialState());
-  void record.open();
+  docStore.store.setState(docStore.store.getInitialState());
+  void docStore.open();
   await pass(5001);
 }
 
 const ACTIONS = {
   edit: () =>
-    change((d) =>
+    commitEdit((d) =>
       changeSettings(putSemester(d, semester({ id: `n${(serial += 1)}` })), { onboarded: true }),
     ),
   import: () => offerReplacement(withCourses(2)),
@@ -117,7 +117,7 @@ test('what was stored is lost only after a question that described it truly', as
         }
         heal();
         await passChecking(150_000, false);
-        const { doc: shown, saved, saveStatus } = record.store.getState();
+        const { doc: shown, saved, saveStatus } = docStore.store.getState();
         if (saved && saveStatus === 'nothingToSave' && shown.settings.onboarded) {
           expect(stored()).toEqual(shown);
         }

@@ -1,6 +1,6 @@
 /** Files leaving and entering the app. */
 import { create } from 'zustand';
-import { backupFile, readBackup, type TextFile } from '../domain/backup';
+import { backupFile, readBackup, type TextFile } from '../domain/document/backup';
 import { shareFiles, withPickedFile } from '../storage/files';
 import type { Doc } from '../types/document';
 import { useClock } from './clock';
@@ -9,7 +9,10 @@ import { tell } from './dialog';
 /** Android throws on a second picker or share sheet while one is open. */
 export const useTransfer = create(() => ({ busy: false }));
 
-async function alone<Value>(task: () => Promise<Value>, failure: string): Promise<Value | null> {
+async function runOneTransferAtATime<Value>(
+  task: () => Promise<Value>,
+  failure: string,
+): Promise<Value | null> {
   if (useTransfer.getState().busy) return null;
   useTransfer.setState({ busy: true });
   try {
@@ -26,7 +29,7 @@ async function alone<Value>(task: () => Promise<Value>, failure: string): Promis
 }
 
 export async function exportFiles(files: readonly TextFile[]): Promise<void> {
-  await alone(() => shareFiles(files), "Couldn't export");
+  await runOneTransferAtATime(() => shareFiles(files), "Couldn't export");
 }
 
 export const exportDoc = (doc: Doc): Promise<void> =>
@@ -34,7 +37,10 @@ export const exportDoc = (doc: Doc): Promise<void> =>
 
 /** Null when the student cancels, or has been told what is wrong with the file. */
 export async function pickBackup(): Promise<Doc | null> {
-  const read = await alone(() => withPickedFile(readBackup), "Couldn't open that file");
+  const read = await runOneTransferAtATime(
+    () => withPickedFile(readBackup),
+    "Couldn't open that file",
+  );
   if (read?.ok === false) void tell("This file isn't a valid backup", read.problem);
   return read?.ok ? read.value : null;
 }

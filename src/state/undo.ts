@@ -1,11 +1,11 @@
 /** One level of undo, held in memory until the next change. */
 import { create } from 'zustand';
 import { FREE_SPACE_ADVICE } from '../constants/messages';
-import type { Edit } from '../domain/edits';
-import { announce } from '../hooks/useAnnouncement';
+import type { Edit } from '../domain/document/edits';
 import type { Doc } from '../types/document';
+import { announce } from '../utils/announce';
 import { tell } from './dialog';
-import { change, currentDoc, record } from './record';
+import { commitEdit, currentDoc, docStore } from './document';
 
 interface UndoOffer {
   /** What happened, as the bar says it. */
@@ -21,14 +21,14 @@ export const offerUndo = (offer: UndoOffer): void => useUndoOffer.setState({ off
 
 export const dismissUndo = (): void => useUndoOffer.setState({ offer: null });
 
-record.store.subscribe(({ doc }, previous) => {
+docStore.store.subscribe(({ doc }, previous) => {
   if (doc !== previous.doc) dismissUndo();
 });
 
 /** Commits an edit, as `change` does, and offers to take it back. */
-export function changeWithUndo(edit: Edit, message: string): boolean {
+export function commitEditWithUndo(edit: Edit, message: string): boolean {
   const before = currentDoc();
-  const changed = change(edit);
+  const changed = commitEdit(edit);
   if (changed) offerUndo({ message, before });
   return changed;
 }
@@ -38,11 +38,11 @@ export async function undo(): Promise<void> {
   if (!offer) return;
   if (offer.recoveredText) {
     try {
-      await record.keepAgain(offer.recoveredText);
+      await docStore.keepAgain(offer.recoveredText);
     } catch {
       return tell("Couldn't undo", `Nothing has changed. ${FREE_SPACE_ADVICE}`);
     }
     if (useUndoOffer.getState().offer !== offer) return;
   }
-  if (change(() => offer.before)) announce('Undone');
+  if (commitEdit(() => offer.before)) announce('Undone');
 }

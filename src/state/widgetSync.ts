@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
-import { readClock } from '../storage/deviceClock';
 import type { Doc } from '../types/document';
+import { readClock } from '../utils/deviceClock';
 import { publish, type SnapshotWriter } from '../widget/publish';
 import { useClock } from './clock';
-import { record } from './record';
+import { docStore } from './document';
 
 const sameSchedule = (a: Doc, b: Doc | null): boolean =>
   a.semesters === b?.semesters && a.courses === b.courses && a.meetings === b.meetings;
@@ -11,13 +11,13 @@ const sameSchedule = (a: Doc, b: Doc | null): boolean =>
 /** Keeps the widget in step with the saved document: never with unsaved or unread data. */
 export function syncWidget(writer: SnapshotWriter): () => void {
   const refresh = (): void => {
-    const { saved } = record.store.getState();
+    const { saved } = docStore.store.getState();
     if (saved) void publish(writer, saved, readClock());
   };
   const appState = AppState.addEventListener('change', refresh);
   const stops = [
     () => appState.remove(),
-    record.store.subscribe(
+    docStore.store.subscribe(
       ({ saved }, old) => saved && !sameSchedule(saved, old.saved) && refresh(),
     ),
     useClock.subscribe(({ date }, old) => date !== old.date && refresh()),

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { PickedFile, TextFile } from '../domain/backup';
+import type { PickedFile, TextFile } from '../domain/document/backup';
 
 const EXPORTS = 'exports';
 /** Where expo-document-picker leaves its copy of a picked file on iOS. */

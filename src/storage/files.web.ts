@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile, TextFile } from '../domain/backup';
+import type { PickedFile, TextFile } from '../domain/document/backup';
 
 let exportedUrls: string[] = [];
 

@@ -1,9 +1,10 @@
-import { parseDoc, storedText } from '../domain/docText';
-import { EMPTY_DOC, type Doc } from '../types/document';
+import { EMPTY_DOC } from '../domain/document/schema';
+import { parseDoc, storedText } from '../domain/document/storedText';
+import type { Doc } from '../types/document';
 import { DOC_KEY, readKey, writeKey } from './keyValue';
 
 /** What the document's key holds. With nothing stored, that is `EMPTY_DOC` itself. */
-export type Stored = { doc: Doc } | { doc: null; text: string };
+type Stored = { doc: Doc } | { doc: null; text: string };
 
 export async function readStored(): Promise<Stored> {
   const text = await readKey(DOC_KEY);

@@ -1,7 +1,7 @@
 /** What the widget keeps beside the document: its last snapshot, and its wake times. */
 import { File, Paths } from 'expo-file-system';
 import * as v from 'valibot';
-import { snapshotSchema, type WidgetSnapshot } from '../types/snapshot';
+import { snapshotSchema, type WidgetSnapshot } from '../domain/timetable/snapshotSchema';
 import { readKey, SNAPSHOT_KEY, writeKey } from './keyValue';
 import { createQueue } from './queue';
 

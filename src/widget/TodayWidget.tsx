@@ -10,16 +10,16 @@ import {
 } from 'react-native-android-widget';
 import { expo } from '../../app.json';
 import { palettes, type Palette } from '../constants/palettes';
-import { dateText } from '../domain/calendar';
+import { dateText } from '../domain/timetable/dates';
 import {
-  faceAt,
   REFRESH_MESSAGE,
+  widgetContentAt,
   type ClockReading,
-  type Face,
-  type FaceRow,
-} from '../domain/snapshot';
-import { longDayText, rangeText, timeText } from '../domain/timeText';
-import type { WidgetSnapshot } from '../types/snapshot';
+  type WidgetContent,
+  type WidgetMeeting,
+} from '../domain/timetable/snapshot';
+import type { WidgetSnapshot } from '../domain/timetable/snapshotSchema';
+import { longDayText, rangeText, timeText } from '../domain/timetable/timeText';
 import { fitRows, PADDING, ROW_GAP, type Fit, type Size } from './fit';
 
 type Part = JSX.Element | false;
@@ -37,7 +37,7 @@ const rest = (...parts: Part[]): JSX.Element => (
   <FlexWidget style={{ flex: 1, width: 0 }}>{parts}</FlexWidget>
 );
 
-function classText(row: FaceRow, { palette, wide, compact, fontScale, now }: Look): Part[] {
+function classText(row: WidgetMeeting, { palette, wide, compact, fontScale, now }: Look): Part[] {
   const code = line(row.code, { ...BOLD, color: palette.text });
   const small = { fontSize: 11, color: row.isOn ? palette.accent : palette.muted };
   const start = timeText(row.startMinutes, now.use24Hour);
@@ -57,7 +57,7 @@ function classText(row: FaceRow, { palette, wide, compact, fontScale, now }: Loo
   return [rest(code, line(detail, small)), wide && mark];
 }
 
-function classRow(row: FaceRow, look: Look): JSX.Element {
+function classRow(row: WidgetMeeting, look: Look): JSX.Element {
   const { palette, rowHeight: height } = look;
   const backgroundColor = row.isOn ? palette.accentTint : palette.card;
   const bar = (
@@ -72,9 +72,9 @@ function classRow(row: FaceRow, look: Look): JSX.Element {
   );
 }
 
-function content(face: Face, look: Look): Part[] {
+function body(content: WidgetContent, look: Look): Part[] {
   const { palette, wide, now } = look;
-  const hidden = 'rows' in face ? face.rows.length - look.rows + face.more : 0;
+  const hidden = 'rows' in content ? content.rows.length - look.rows + content.more : 0;
   const more = hidden > 0 && line(`+${hidden} more`, { fontSize: 11, color: palette.muted });
   const date = wide ? longDayText(now.date) : dateText(now.date, 'EEE, MMM d');
   const heading = (
@@ -82,31 +82,35 @@ function content(face: Face, look: Look): Part[] {
       {[rest(line(date, { ...BOLD, color: palette.accent })), wide && more]}
     </FlexWidget>
   );
-  if ('rows' in face)
+  if ('rows' in content)
     return [
       heading,
-      ...face.rows.slice(0, look.rows).map((row) => classRow(row, look)),
+      ...content.rows.slice(0, look.rows).map((row) => classRow(row, look)),
       !wide && more,
     ];
   const message = (
     <FlexWidget style={{ flex: 1, height: 0, width: 'match_parent', justifyContent: 'center' }}>
-      {line(face.message, { ...BOLD, fontSize: wide ? 16 : 13, color: palette.text }, wide ? 1 : 2)}
-      {face.note !== null &&
-        line(face.note, { fontSize: wide ? 12 : 11, color: palette.muted }, look.noteLines)}
+      {line(
+        content.message,
+        { ...BOLD, fontSize: wide ? 16 : 13, color: palette.text },
+        wide ? 1 : 2,
+      )}
+      {content.note !== null &&
+        line(content.note, { fontSize: wide ? 12 : 11, color: palette.muted }, look.noteLines)}
     </FlexWidget>
   );
   return [heading, message];
 }
 
-function spoken(face: Face, now: ClockReading): string {
-  const say = (row: FaceRow): string =>
+function spoken(content: WidgetContent, now: ClockReading): string {
+  const say = (row: WidgetMeeting): string =>
     [row.isOn && 'Now', row.code, rangeText(row, now.use24Hour), row.location]
       .filter(Boolean)
       .join(', ');
   const parts =
-    'rows' in face
-      ? [...face.rows.map(say), face.more > 0 && `${face.more} more`]
-      : [face.message, face.note];
+    'rows' in content
+      ? [...content.rows.map(say), content.more > 0 && `${content.more} more`]
+      : [content.message, content.note];
   return [longDayText(now.date), ...parts].filter(Boolean).join('. ');
 }
 
@@ -137,10 +141,10 @@ export function drawWidget(
   now: ClockReading,
   size: Size,
 ): WidgetRepresentation {
-  const face = faceAt(snapshot, now);
-  const [count, more] = 'rows' in face ? [face.rows.length, face.more] : [0, 0];
+  const content = widgetContentAt(snapshot, now);
+  const [count, more] = 'rows' in content ? [content.rows.length, content.more] : [0, 0];
   const fit = fitRows(size, PixelRatio.getFontScale(), count, more);
-  return framed(spoken(face, now), (palette) => content(face, { ...fit, palette, now }));
+  return framed(spoken(content, now), (palette) => body(content, { ...fit, palette, now }));
 }
 
 /** For when even the clock can't be read. */

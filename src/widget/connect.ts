@@ -1,5 +1,5 @@
 import { registerWidgetTaskHandler, requestPinWidget } from 'react-native-android-widget';
-import { readClock } from '../storage/deviceClock';
+import { readClock } from '../utils/deviceClock';
 import { deviceWriter } from './deviceWriter';
 import { drawAll, widgetName } from './drawAll';
 import { handleWidgetTask } from './handler';

@@ -1,5 +1,5 @@
+import type { WidgetSnapshot } from '../domain/timetable/snapshotSchema';
 import { keepSnapshot, writeWakeTimes } from '../storage/widgetData';
-import type { WidgetSnapshot } from '../types/snapshot';
 import type { SnapshotWriter } from './publish';
 
 /** The open app and a wake store the same things, and differ only in when they read the clock. */

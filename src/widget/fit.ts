@@ -30,11 +30,11 @@ export function fitRows(size: Size, fontScale: number, count: number, more: numb
   const { width, height } = size.width > 0 && size.height > 0 ? size : ASSUMED;
   const [bold, small] = [BOLD * fontScale, SMALL * fontScale];
   const wide = width >= WIDE * fontScale;
-  const room = height - 2 * PADDING - bold;
-  const allFit = count * (bold + small + ROW_GAP) <= room;
+  const freeHeight = height - 2 * PADDING - bold;
+  const allFit = count * (bold + small + ROW_GAP) <= freeHeight;
   const compact = wide && !allFit;
   // A wide widget counts the rest beside the date; a narrow one needs a line for it.
-  const forRows = room - (wide || (allFit && more === 0) ? 0 : small);
+  const forRows = freeHeight - (wide || (allFit && more === 0) ? 0 : small);
   const least = compact ? bold : bold + small;
   const rows = Math.max(1, Math.min(count, Math.floor(forRows / (least + ROW_GAP))));
   return {
@@ -43,7 +43,7 @@ export function fitRows(size: Size, fontScale: number, count: number, more: numb
     rows,
     // Spare height goes to the rows, up to a point.
     rowHeight: Math.floor(Math.max(least, Math.min(least + 10, forRows / rows - ROW_GAP))),
-    noteLines: Math.max(1, Math.floor((room - (wide ? 1.2 : 2) * bold) / small)),
+    noteLines: Math.max(1, Math.floor((freeHeight - (wide ? 1.2 : 2) * bold) / small)),
     fontScale,
   };
 }

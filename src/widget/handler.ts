@@ -1,8 +1,8 @@
 /** Runs on each of Android's wakes, usually with the app closed. It never writes the document. */
-import { readClock } from '../storage/deviceClock';
+import type { WidgetSnapshot } from '../domain/timetable/snapshotSchema';
 import { readStored } from '../storage/storedDoc';
 import { readSnapshot } from '../storage/widgetData';
-import type { WidgetSnapshot } from '../types/snapshot';
+import { readClock } from '../utils/deviceClock';
 import { deviceWriter } from './deviceWriter';
 import { drawAll } from './drawAll';
 import { publish } from './publish';

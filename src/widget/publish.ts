@@ -1,6 +1,6 @@
-import { buildSnapshot, wakeTimes, type ClockReading } from '../domain/snapshot';
+import { buildSnapshot, wakeTimes, type ClockReading } from '../domain/timetable/snapshot';
+import type { WidgetSnapshot } from '../domain/timetable/snapshotSchema';
 import type { Doc } from '../types/document';
-import type { WidgetSnapshot } from '../types/snapshot';
 
 export interface SnapshotWriter {
   /** Draws the snapshot, and keeps it for a wake that can't read the document. */

@@ -47,7 +47,7 @@ test('an import shows both sides and waits for a yes; cancelling either step cha
   phone.fileToPick = `\ufeff${JSON.stringify(DEGREE)}`;
   await tapId('import-backup');
   expect(read('dialog')).toMatch(
-    /8 semesters, 40 courses, 88 weekly classes.*1 semester, 1 course, 0 weekly classes\nGPA 4\.00/s,
+    /8 semesters, 40 courses, 88 class meetings.*1 semester, 1 course, 0 class meetings\nGPA 4\.00/s,
   );
   await tapId('dialog-cancel');
   expect(stored()).toEqual(SMALL);

@@ -1,4 +1,4 @@
-import * as progress from '../../src/domain/progress';
+import * as progress from '../../src/domain/grades/progress';
 import { launch, tap, tapId, title } from '../support/app';
 import { degrees } from '../support/builders';
 import { phone, stored } from '../support/phone';

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { readBackup } from '../../src/domain/backup';
+import { readBackup } from '../../src/domain/document/backup';
 import { clearCachedFiles, withPickedFile } from '../../src/storage/files';
 import { doc } from '../support/builders';
 import { phone } from '../support/phone';

@@ -12,8 +12,8 @@ jest.mock('@shopify/react-native-skia', () => ({
 
 const THREE_POINT_O = doc({ courses: graded('B:12 B:12 B:6') });
 
-async function openProgress(record) {
-  await launch(record);
+async function openProgress(storedDoc) {
+  await launch(storedDoc);
   await tapId('tab-progress');
 }
 

@@ -1,7 +1,7 @@
 /** Every question that the app asks, and what taking an answer back does. */
 import { screen } from '@testing-library/react-native';
-import { parseDoc } from '../../src/domain/docText';
-import { currentDoc } from '../../src/state/record';
+import { parseDoc } from '../../src/domain/document/storedText';
+import { currentDoc } from '../../src/state/document';
 import {
   announced,
   launch,
@@ -58,7 +58,7 @@ const QUESTIONS = [
     async () => {
       await openCourse();
       await tap('Monday');
-      await tap('Delete class time');
+      await tap('Delete class');
     },
   ],
   [

@@ -31,8 +31,8 @@ const WEDNESDAY = doc({
   meetings: [meeting('c', 3, '10:00', '11:15', { id: 'm' })],
 });
 
-async function newClass(record = WEDNESDAY) {
-  await launch(record);
+async function newClass(storedDoc = WEDNESDAY) {
+  await launch(storedDoc);
   await tapId('tab-schedule');
   await tap('Add class');
 }
@@ -101,7 +101,7 @@ test('a first-year gets from no semester to a first block', async () => {
   await wait();
   await type('Code', 'BIO 1');
   await tap('Thursday');
-  await type('Room', 'Lab 2');
+  await type('Location', 'Lab 2');
   await tapId('save');
   expect(
     screen.getAllByTestId(/^meeting-block/).map((block) => block.props.accessibilityLabel),
@@ -128,7 +128,7 @@ test('a meeting can be edited to end at midnight, and deleted', async () => {
   await tapId('save');
   expect(stored().meetings).toMatchObject([{ id: 'm', startMinutes: 600, endMinutes: 1440 }]);
   await tap('Wednesday');
-  await tap('Delete class time');
+  await tap('Delete class');
   await tapId('dialog-confirm');
   expect([title(), stored().meetings]).toEqual(['CS 101', []]);
 });

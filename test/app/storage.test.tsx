@@ -1,6 +1,6 @@
 /** What the student is told, and what is kept, when storage fails. */
 import { screen } from '@testing-library/react-native';
-import { currentDoc } from '../../src/state/record';
+import { currentDoc } from '../../src/state/document';
 import {
   announced,
   launch,

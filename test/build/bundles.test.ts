@@ -1,6 +1,5 @@
 /** Loads the real release bundles, which is where a library that only the web accepts shows itself. */
 import { readdirSync, readFileSync } from 'node:fs';
-
 import path from 'node:path';
 import vm from 'node:vm';
 import { expo, ROOT } from '../support/expo';

@@ -4,7 +4,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { App } from '../../App';
 import { useQuestions } from '../../src/state/dialog';
-import { record } from '../../src/state/record';
+import { docStore } from '../../src/state/document';
 import { phone, store } from './phone';
 
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -13,7 +13,7 @@ export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 export async function launch(doc) {
   if (doc) store(doc);
   if (screen.isDetached !== true) screen.unmount();
-  record.store.setState(record.store.getInitialState());
+  docStore.store.setState(docStore.store.getInitialState());
   useQuestions.setState({ waiting: [] });
   render(<App />);
   await wait();

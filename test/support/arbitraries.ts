@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { FAIL, outcomeOf, PASS, WITHDRAWN } from '../../src/domain/outcome';
-import { STEPS } from '../../src/domain/scales';
-import { CATEGORIES, SCALES } from '../../src/types/document';
+import { CATEGORIES, SCALES } from '../../src/domain/document/schema';
+import { FAIL, outcomeOf, PASS, WITHDRAWN } from '../../src/domain/grades/outcome';
+import { GRADES } from '../../src/domain/grades/scales';
 import { course, doc } from './builders';
 
 const AWKWARD = [
@@ -29,7 +29,7 @@ export const anyScale = fc.constantFrom(...SCALES);
 const anyOutcome = (scale) =>
   fc
     .tuple(
-      fc.constantFrom(...STEPS[scale].map((s) => s.letter), PASS, FAIL, WITHDRAWN, null),
+      fc.constantFrom(...GRADES[scale].map((s) => s.letter), PASS, FAIL, WITHDRAWN, null),
       fc.nat(5),
     )
     .map(([mark, dice]) => {

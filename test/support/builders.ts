@@ -1,7 +1,7 @@
-import { SWATCHES } from '../../src/domain/color';
-import { outcomeOf } from '../../src/domain/outcome';
-import { clockMinutes } from '../../src/domain/timeText';
-import { EMPTY_DOC } from '../../src/types/document';
+import { EMPTY_DOC } from '../../src/domain/document/schema';
+import { SWATCHES } from '../../src/domain/document/swatches';
+import { outcomeOf } from '../../src/domain/grades/outcome';
+import { clockMinutes } from '../../src/domain/timetable/timeText';
 
 let serial = 0;
 

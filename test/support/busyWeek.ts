@@ -1,4 +1,4 @@
-import { SWATCHES } from '../../src/domain/color';
+import { SWATCHES } from '../../src/domain/document/swatches';
 import { course, doc, meeting, semester } from './builders';
 
 export const CLASSES = [

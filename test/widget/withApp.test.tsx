@@ -33,7 +33,7 @@ test("an edit to a meeting alone redraws it, with the meeting's own location ove
   await wake();
   await tapId('today-row-m');
   await tap('Wednesday');
-  await type('Room', 'Lab 2');
+  await type('Location', 'Lab 2');
   await tapId('save');
   expect(widgetTexts().at(-1)).toBe('10:00–11:15 · Lab 2');
 });

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/metrics';
 import { paletteStyles } from '../../hooks/usePalette';
-import type { OpenQuestion } from '../../state/dialog';
+import type { OpenQuestion } from '../../types/question';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';

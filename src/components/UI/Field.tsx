@@ -65,6 +65,6 @@ export const useInputStyles = paletteStyles((palette) => ({
   picker: { borderStyle: 'dashed', justifyContent: 'center' },
   focused: { borderColor: palette.accent, outlineColor: palette.accent },
   invalid: { borderColor: palette.bad, outlineColor: palette.bad },
-  /** For two fields that share a row where there is room. */
+  /** For two fields that share a row where they fit. */
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 }));

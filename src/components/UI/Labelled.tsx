@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { announce } from '../../hooks/useAnnouncement';
+import { announce } from '../../utils/announce';
 import { AppText } from './AppText';
 import { Note } from './Badge';
 import { useShieldOnMountAndUnmount } from './doubleTap';
@@ -8,13 +8,13 @@ import { useReveal } from './Scroller';
 import { Column } from './Stack';
 
 /** A form's count of refused saves. Each one brings its first error into view again. */
-export const RefusalsContext = createContext(0);
+export const FailedSubmitsContext = createContext(0);
 
 function FieldError({ message }: { message: string }): ReactNode {
   const view = useRef<View>(null);
   const reveal = useReveal();
-  const refusals = useContext(RefusalsContext);
-  useEffect(() => reveal(view.current), [reveal, refusals]);
+  const failedSubmits = useContext(FailedSubmitsContext);
+  useEffect(() => reveal(view.current), [reveal, failedSubmits]);
   // An alert's role alone isn't spoken on a phone.
   useEffect(() => announce(message), [message]);
   return (

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { announce } from '../../hooks/useAnnouncement';
+import { announce } from '../../utils/announce';
 
 export interface OverlayProps {
   label: string;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ColorBar } from '../../components/ColorBar';
 import { OverlapNote } from '../../components/OverlapNote';
-import { Gone, StackPage } from '../../components/Pages';
+import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { AppText } from '../../components/UI/AppText';
 import { Note } from '../../components/UI/Badge';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
@@ -11,27 +11,27 @@ import { Icon } from '../../components/UI/Icon';
 import { List } from '../../components/UI/List';
 import { Column, Row } from '../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../constants/categories';
-import { weekOrder } from '../../domain/calendar';
-import { byId } from '../../domain/history';
-import { markOf, markText, whyLeftOut } from '../../domain/outcome';
-import { inWeekOrder, lessonsOf, locationOf } from '../../domain/timetable';
-import { DAY_NAMES, rangeText } from '../../domain/timeText';
-import { displayName, displayText } from '../../domain/userText';
+import { byId } from '../../domain/document/lookups';
+import { displayName, displayText } from '../../domain/document/userText';
+import { markOf, markText, whyLeftOut } from '../../domain/grades/outcome';
+import { weekOrder } from '../../domain/timetable/dates';
+import { inWeekOrder, locationOf, timetableMeetings } from '../../domain/timetable/meetings';
+import { DAY_NAMES, rangeText } from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
-import type { RouteProps } from '../../navigation/routes';
 import { useIs24Hour } from '../../state/clock';
 import { deleteCourse } from '../../state/courses';
+import type { RouteProps } from '../../types/routes';
 
 export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>): ReactNode {
   const doc = useDoc();
   const use24Hour = useIs24Hour();
   const course = byId(doc.courses, route.params.courseId);
-  if (!course) return <Gone />;
+  if (!course) return <MissingRecord />;
 
   const { id: courseId, semesterId } = course;
   const leftOut = whyLeftOut(course);
   const clashingIds = new Set(
-    lessonsOf(doc, semesterId).flatMap(({ id, clashes }) => (clashes ? [id] : [])),
+    timetableMeetings(doc, semesterId).flatMap(({ id, clashes }) => (clashes ? [id] : [])),
   );
   const own = doc.meetings.filter((meeting) => meeting.courseId === courseId).sort(inWeekOrder);
   const meetings = weekOrder(doc.settings.weekStart).flatMap((day) =>
@@ -46,7 +46,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
   ].filter(([, value]) => value);
 
   return (
-    <StackPage
+    <DetailScreen
       title={displayName(course.code)}
       subtitle={displayText(byId(doc.semesters, semesterId)?.name)}
       right={
@@ -82,7 +82,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
               </Row>
               {leftOut && <Note icon="information-circle-outline">{leftOut}</Note>}
             </Card>
-            <Section title="Class times" icon="time-outline">
+            <Section title="Classes" icon="time-outline">
               {course.exclusion === 'withdrawn' && (
                 <Note icon="eye-off-outline">A withdrawn course is hidden from the timetable.</Note>
               )}
@@ -114,14 +114,14 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
           <Column gap="md">
             <Button
               look="add"
-              label="Add class time"
+              label="Add class"
               onPress={() => navigation.navigate('MeetingEditor', { semesterId, courseId })}
             />
             <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />
           </Column>
         }
       />
-    </StackPage>
+    </DetailScreen>
   );
 }
 

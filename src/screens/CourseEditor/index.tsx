@@ -2,24 +2,26 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { CodeAndCredits } from '../../components/CodeAndCredits';
 import { GradeChips } from '../../components/GradeChips';
-import { EditorPage, Gone } from '../../components/Pages';
+import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
 import { Button, DeleteButton } from '../../components/UI/Button';
 import { Chips } from '../../components/UI/Chips';
 import { Field } from '../../components/UI/Field';
 import { Toggle } from '../../components/UI/Toggle';
 import { CATEGORY_NAMES } from '../../constants/categories';
-import { blankCourse, courseFrom, draftOfCourse } from '../../domain/courseDraft';
-import { byId } from '../../domain/history';
-import { isGraded, outcomeOf } from '../../domain/outcome';
-import { displayName } from '../../domain/userText';
+import { byId } from '../../domain/document/lookups';
+import { CATEGORIES } from '../../domain/document/schema';
+import { displayName } from '../../domain/document/userText';
+import { blankCourse, courseFrom, draftOfCourse } from '../../domain/grades/courseDraft';
+import { isGraded, outcomeOf } from '../../domain/grades/outcome';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import type { RouteProps } from '../../navigation/routes';
 import { deleteCourse, saveCourse } from '../../state/courses';
-import { currentDoc, newId, useRecord } from '../../state/record';
-import { CATEGORIES, type Course, type Doc, type Semester } from '../../types/document';
+import { currentDoc, useDocState } from '../../state/document';
+import type { Course, Doc, Semester } from '../../types/document';
+import type { RouteProps } from '../../types/routes';
+import { newId } from '../../utils/newId';
 import { GpaEffect } from './components/GpaEffect';
 import { Swatches } from './components/Swatches';
 
@@ -45,7 +47,7 @@ function CourseForm({
   /** Nothing typed since "Save and add another": there is no course to save or to complain of. */
   const idle = entry.lastSaved !== '' && !form.changed;
 
-  const saveStatus = useRecord((state) => state.saveStatus);
+  const saveStatus = useDocState((state) => state.saveStatus);
   const semesterName = displayName(semester.name);
   const lastSaveText = {
     saving: null,
@@ -58,26 +60,25 @@ function CourseForm({
   function save(): void {
     finish(() => {
       const checked = idle ? null : form.submit();
-      return checked ? saveCourse(checked) !== null : idle;
+      return checked ? saveCourse(checked) : idle;
     });
   }
 
-  async function saveAndAddAnother(): Promise<void> {
+  function saveAndAddAnother(): void {
     if (idle || byId(currentDoc().courses, entry.id)) return codeInput.current?.focus();
     const checked = form.submit();
-    const questions = checked && saveCourse(checked);
-    if (!checked || !questions) return;
+    if (!checked || !saveCourse(checked)) return;
     form.reset();
     setEntry({ id: newId(), lastSaved: checked.code });
-    await questions;
+
     codeInput.current?.focus();
   }
 
   return (
-    <EditorPage
+    <EditorScreen
       title={course ? 'Edit course' : 'New course'}
       subtitle={news ?? semesterName}
-      refusals={form.refusals}
+      failedSubmits={form.failedSubmits}
       onSave={save}
       besideSave={
         !course && (
@@ -124,7 +125,7 @@ function CourseForm({
       <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
       <Field {...form.text('location')} label="Location" placeholder="Optional" />
       {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
-    </EditorPage>
+    </EditorScreen>
   );
 }
 
@@ -135,6 +136,6 @@ export function CourseEditor({ route: { params } }: RouteProps<'CourseEditor'>):
   return semester && (course || !params.courseId) ? (
     <CourseForm doc={doc} semester={semester} course={course} />
   ) : (
-    <Gone />
+    <MissingRecord />
   );
 }

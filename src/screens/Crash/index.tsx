@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
-import { Screen } from '../../components/UI/Screen';
+import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { Scroller } from '../../components/UI/Scroller';
 import { exportBackup } from '../../state/backup';
 
 /** Stands in for the whole navigator after a render error. The document is untouched by one. */
 export function Crash({ onRetry }: { onRetry: () => void }): ReactNode {
   return (
-    <Screen title="Something went wrong">
+    <ScreenLayout title="Something went wrong">
       <Scroller>
         <EmptyState
           icon="bandage-outline"
@@ -19,6 +19,6 @@ export function Crash({ onRetry }: { onRetry: () => void }): ReactNode {
           <Button look="plain" icon="share-outline" label="Export backup" onPress={exportBackup} />
         </EmptyState>
       </Scroller>
-    </Screen>
+    </ScreenLayout>
   );
 }

@@ -2,52 +2,51 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import type { ListRenderItem } from 'react-native';
 import { GpaCard } from '../../components/GpaCard';
-import { TabPage } from '../../components/Pages';
+import { TabScreen } from '../../components/ScreenKinds';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
 import { Column } from '../../components/UI/Stack';
-import { termRecords, type TermRecord } from '../../domain/history';
-import { tally } from '../../domain/tally';
+import {
+  cumulativeTotals,
+  semestersWithTotals,
+  type SemesterWithTotals,
+} from '../../domain/grades/totals';
 import { useDoc } from '../../hooks/useDoc';
 import { SemesterCard } from './components/SemesterCard';
 
-const renderTerm: ListRenderItem<TermRecord> = ({ item }) => (
-  <SemesterCard semester={item.semester} {...item.sum} />
+const renderSemester: ListRenderItem<SemesterWithTotals> = ({ item }) => (
+  <SemesterCard semester={item.semester} {...item.totals} />
 );
 
 export function Grades(): ReactNode {
   const navigation = useNavigation();
-  const { semesters, courses, settings } = useDoc();
-  const { scale } = settings;
-  const terms = useMemo(
-    () => termRecords(semesters, courses, scale).reverse(),
-    [semesters, courses, scale],
-  );
+  const doc = useDoc();
+  const semesters = useMemo(() => semestersWithTotals(doc).reverse(), [doc]);
   const add = (
     <Button
-      look={terms.length > 0 ? 'add' : 'main'}
+      look={semesters.length > 0 ? 'add' : 'main'}
       label="Add semester"
       testID="add-semester"
       onPress={() => navigation.navigate('SemesterEditor')}
     />
   );
   return (
-    <TabPage title="Grades" subtitle={`${scale} scale`}>
+    <TabScreen title="Grades" subtitle={`${doc.settings.scale} scale`}>
       <List
-        data={terms}
+        data={semesters}
         keyExtractor={({ semester }) => semester.id}
-        renderItem={renderTerm}
+        renderItem={renderSemester}
 
         ListHeaderComponent={
           <Column gap="md">
             <GpaCard
               label="Cumulative GPA"
-              sum={tally(courses, scale, 'cumulative')}
+              totals={cumulativeTotals(doc)}
               gpaTestID="cumulative-gpa"
               earnedTestID="earned-credits"
             />
-            {terms.length > 0 && add}
+            {semesters.length > 0 && add}
           </Column>
         }
         ListEmptyComponent={
@@ -60,6 +59,6 @@ export function Grades(): ReactNode {
           </EmptyState>
         }
       />
-    </TabPage>
+    </TabScreen>
   );
 }

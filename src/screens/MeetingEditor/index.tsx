@@ -1,48 +1,37 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CodeAndCredits } from '../../components/CodeAndCredits';
+import { TimeField } from '../../components/DateTimeFields';
 import { OverlapNote } from '../../components/OverlapNote';
-import { EditorPage, Gone } from '../../components/Pages';
+import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
 import { DeleteButton } from '../../components/UI/Button';
 import { Chips } from '../../components/UI/Chips';
 import { Field, useInputStyles } from '../../components/UI/Field';
-import { TimeField } from '../../components/UI/WhenFields';
-import { weekOrder } from '../../domain/calendar';
-import { removeMeeting } from '../../domain/edits';
-import { byId } from '../../domain/history';
+import { byId } from '../../domain/document/lookups';
+import { MINUTES_PER_DAY } from '../../domain/document/schema';
+import { displayName, displayText } from '../../domain/document/userText';
+import { weekOrder } from '../../domain/timetable/dates';
 import {
   clashesWith,
   endOf,
   meetingEdit,
   NEW_COURSE,
   startMeetingDraft,
-} from '../../domain/meetingDraft';
-import { attendedCourses } from '../../domain/timetable';
-import { DAY_NAMES, rangeText, shortDayName } from '../../domain/timeText';
-import { displayName, displayText } from '../../domain/userText';
+} from '../../domain/timetable/meetingDraft';
+import { attendedCourses } from '../../domain/timetable/meetings';
+import { DAY_NAMES, rangeText, shortDayName } from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import type { RouteProps, StackRoutes } from '../../navigation/routes';
+import { deleteClass, saveClass } from '../../state/classes';
 import { useIs24Hour } from '../../state/clock';
-import { agrees } from '../../state/dialog';
-import { change, newId } from '../../state/record';
-import { changeWithUndo } from '../../state/undo';
-import { MINUTES_PER_DAY, type Doc, type Weekday } from '../../types/document';
+import type { Doc, Weekday } from '../../types/document';
+import type { RouteProps, StackRoutes } from '../../types/routes';
+import { newId } from '../../utils/newId';
 
 /** A course beyond these is reached by typing its code, and a clash beyond these is counted. */
 const MAX_COURSE_CHIPS = 30;
 const MAX_NAMED_CLASHES = 4;
-
-async function deleteMeeting(id: string): Promise<void> {
-  const question = {
-    title: 'Delete this class time?',
-    message: 'The course and its other times stay.',
-    confirm: 'Delete',
-    destructive: true,
-  };
-  if (await agrees(question)) changeWithUndo((doc) => removeMeeting(doc, id), 'Class deleted');
-}
 
 function MeetingForm({
   doc,
@@ -69,19 +58,23 @@ function MeetingForm({
   const courseLocation = displayText(course?.location);
 
   const toggleDay = (day: Weekday): void =>
-    set({ weekdays: days.filter((other) => draft.weekdays.includes(other) !== (other === day)) });
+    set({
+      weekdays: draft.weekdays.includes(day)
+        ? draft.weekdays.filter((other) => other !== day)
+        : days.filter((other) => other === day || draft.weekdays.includes(other)),
+    });
 
   const save = (): void =>
     finish(() => {
       const edit = form.submit();
-      return edit !== null && change(edit);
+      return edit !== null && saveClass(edit);
     });
 
   return (
-    <EditorPage
+    <EditorScreen
       title={meetingId ? 'Edit class' : 'New class'}
       subtitle={displayText(asksForCourse ? byId(doc.semesters, semesterId)?.name : course?.code)}
-      refusals={form.refusals}
+      failedSubmits={form.failedSubmits}
       onSave={save}
     >
       {asksForCourse && courses.length > 0 && (
@@ -127,10 +120,10 @@ function MeetingForm({
           onChange={(end) => set({ endMinutes: end === 0 ? MINUTES_PER_DAY : end })}
         />
       </View>
-      {clashes.slice(0, MAX_NAMED_CLASHES).map((lesson) => (
+      {clashes.slice(0, MAX_NAMED_CLASHES).map((meeting) => (
         <OverlapNote
-          key={lesson.id}
-          other={`${lesson.code} on ${DAY_NAMES[lesson.weekday]}, ${rangeText(lesson, use24Hour)}`}
+          key={meeting.id}
+          other={`${meeting.code} on ${DAY_NAMES[meeting.weekday]}, ${rangeText(meeting, use24Hour)}`}
         />
       ))}
       {clashes.length > MAX_NAMED_CLASHES && (
@@ -138,14 +131,12 @@ function MeetingForm({
       )}
       <Field
         {...form.text('location')}
-        label="Room"
+        label="Location"
         placeholder="Optional"
         hint={courseLocation ? `Leave empty for ${courseLocation}.` : undefined}
       />
-      {meetingId && (
-        <DeleteButton label="Delete class time" onPress={() => deleteMeeting(meetingId)} />
-      )}
-    </EditorPage>
+      {meetingId && <DeleteButton label="Delete class" onPress={() => deleteClass(meetingId)} />}
+    </EditorScreen>
   );
 }
 
@@ -155,5 +146,5 @@ export function MeetingEditor({ route: { params } }: RouteProps<'MeetingEditor'>
     byId(doc.semesters, params.semesterId) &&
     (!params.courseId || byId(doc.courses, params.courseId)) &&
     (!params.meetingId || byId(doc.meetings, params.meetingId));
-  return exists ? <MeetingForm doc={doc} params={params} /> : <Gone />;
+  return exists ? <MeetingForm doc={doc} params={params} /> : <MissingRecord />;
 }

@@ -2,21 +2,20 @@ import type { ReactNode } from 'react';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Button } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
-import { RefusalsContext } from '../../components/UI/Labelled';
-import { Screen } from '../../components/UI/Screen';
+import { FailedSubmitsContext } from '../../components/UI/Labelled';
+import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { Scroller } from '../../components/UI/Scroller';
-import { changeSettings } from '../../domain/edits';
-import { checkFields } from '../../domain/fields';
-import { numberText, readNumber } from '../../domain/numbers';
-import { changeScale } from '../../domain/scaleChange';
+import { checkFields } from '../../domain/document/fields';
+import { numberText, readNumber } from '../../domain/document/numbers';
+import { settingsSchema } from '../../domain/document/schema';
+import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { importBackup } from '../../state/backup';
-import { change, useRecord } from '../../state/record';
+import { finishOnboarding } from '../../state/settings';
 import { useTransfer } from '../../state/transfer';
-import { settingsSchema } from '../../types/document';
 
 export function Onboarding(): ReactNode {
-  const settings = useRecord(({ doc }) => doc.settings);
+  const { settings } = useDoc();
   const { busy } = useTransfer();
   const form = useForm(
     {
@@ -38,16 +37,16 @@ export function Onboarding(): ReactNode {
 
   function save(): void {
     const chosen = form.submit();
-    if (chosen) change((doc) => changeSettings(changeScale(doc, chosen.scale), chosen));
+    if (chosen) finishOnboarding(chosen);
   }
 
   return (
-    <Screen
+    <ScreenLayout
       title="Welcome"
       subtitle="No account. Your grades stay on this device."
       footer={<Button inRow label="Get started" testID="onboarding-save" onPress={save} />}
     >
-      <RefusalsContext value={form.refusals}>
+      <FailedSubmitsContext value={form.failedSubmits}>
         <Scroller>
           <Card>
             <ScaleChips scale={form.draft.scale} onChoose={form.setter('scale')} />
@@ -67,7 +66,7 @@ export function Onboarding(): ReactNode {
             onPress={importBackup}
           />
         </Scroller>
-      </RefusalsContext>
-    </Screen>
+      </FailedSubmitsContext>
+    </ScreenLayout>
   );
 }

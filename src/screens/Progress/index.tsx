@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { TabPage } from '../../components/Pages';
+import { TabScreen } from '../../components/ScreenKinds';
 import { Scroller } from '../../components/UI/Scroller';
-import { creditProgress } from '../../domain/progress';
+import { creditProgress } from '../../domain/grades/progress';
 import { useDoc } from '../../hooks/useDoc';
 import { CreditsCard } from './components/CreditsCard';
 import { Planner } from './components/Planner';
@@ -9,12 +9,12 @@ import { Trend } from './components/Trend';
 
 export function Progress(): ReactNode {
   return (
-    <TabPage title="Progress" subtitle="Toward graduation">
+    <TabScreen title="Progress" subtitle="Toward graduation">
       <Scroller>
         <CreditsCard {...creditProgress(useDoc())} />
         <Planner />
         <Trend />
       </Scroller>
-    </TabPage>
+    </TabScreen>
   );
 }

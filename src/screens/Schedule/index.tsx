@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TabPage } from '../../components/Pages';
+import { TabScreen } from '../../components/ScreenKinds';
 import { NoCurrentSemester } from '../../components/SemesterOffer';
 import { AppText } from '../../components/UI/AppText';
 import { IconButton } from '../../components/UI/Button';
 import { Scroller } from '../../components/UI/Scroller';
 import { space } from '../../constants/metrics';
-import { currentSemester } from '../../domain/history';
-import { lessonsOf } from '../../domain/timetable';
-import { displayName } from '../../domain/userText';
+import { currentSemester } from '../../domain/document/lookups';
+import { displayName } from '../../domain/document/userText';
+import { timetableMeetings } from '../../domain/timetable/meetings';
 import { useDoc } from '../../hooks/useDoc';
 import { WeekGrid } from './components/WeekGrid';
 
@@ -17,22 +17,22 @@ export function Schedule(): ReactNode {
   const navigation = useNavigation();
   const { semesters, courses, meetings, settings } = useDoc();
   const semester = currentSemester(semesters);
-  const lessons = useMemo(
-    () => (semester ? lessonsOf({ courses, meetings }, semester.id) : []),
+  const timetable = useMemo(
+    () => (semester ? timetableMeetings({ courses, meetings }, semester.id) : []),
     [courses, meetings, semester],
   );
 
   if (!semester) {
     return (
-      <TabPage title="Schedule" subtitle="Your week at a glance">
+      <TabScreen title="Schedule" subtitle="Your week at a glance">
         <Scroller>
           <NoCurrentSemester />
         </Scroller>
-      </TabPage>
+      </TabScreen>
     );
   }
   return (
-    <TabPage
+    <TabScreen
       title="Schedule"
       subtitle={displayName(semester.name)}
       action={
@@ -43,7 +43,7 @@ export function Schedule(): ReactNode {
         />
       }
     >
-      {lessons.length === 0 && (
+      {timetable.length === 0 && (
         <AppText kind="small" ink="accent" centered style={styles.hint}>
           Tap a free slot to add a class.
         </AppText>
@@ -51,10 +51,10 @@ export function Schedule(): ReactNode {
       <WeekGrid
         key={semester.id}
         semesterId={semester.id}
-        lessons={lessons}
+        meetings={timetable}
         weekStart={settings.weekStart}
       />
-    </TabPage>
+    </TabScreen>
   );
 }
 

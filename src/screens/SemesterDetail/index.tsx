@@ -1,17 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GpaCard } from '../../components/GpaCard';
-import { Gone, StackPage } from '../../components/Pages';
+import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
 import { Column } from '../../components/UI/Stack';
-import { byId, coursesIn, termTally } from '../../domain/history';
-import { spanText } from '../../domain/timeText';
-import { displayName } from '../../domain/userText';
+import { byId, coursesIn } from '../../domain/document/lookups';
+import { displayName } from '../../domain/document/userText';
+import { semesterTotals } from '../../domain/grades/totals';
+import { spanText } from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
-import type { RouteProps } from '../../navigation/routes';
-import { deleteSemester } from '../../state/courses';
+import { deleteSemester } from '../../state/semesters';
 import type { Course } from '../../types/document';
+import type { RouteProps } from '../../types/routes';
 import { CourseRow } from './components/CourseRow';
 
 const renderCourse = ({ item }: { item: Course }): ReactElement => <CourseRow course={item} />;
@@ -21,11 +22,11 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
   const doc = useDoc();
   const semester = byId(doc.semesters, semesterId);
   const courses = coursesIn(doc.courses, semesterId);
-  if (!semester) return <Gone />;
+  if (!semester) return <MissingRecord />;
 
   const addCourse = (): void => navigation.navigate('CourseEditor', { semesterId });
   return (
-    <StackPage
+    <DetailScreen
       title={displayName(semester.name)}
       subtitle={spanText(semester)}
       right={
@@ -44,7 +45,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
             <Column gap="md">
               <GpaCard
                 label="Term GPA"
-                sum={termTally(doc, semesterId)}
+                totals={semesterTotals(doc, semesterId)}
                 gpaTestID="semester-gpa"
                 earnedTestID="semester-earned"
               />
@@ -65,6 +66,6 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
           <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />
         }
       />
-    </StackPage>
+    </DetailScreen>
   );
 }

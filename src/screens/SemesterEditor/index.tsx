@@ -1,30 +1,30 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { EditorPage, Gone } from '../../components/Pages';
+import { DateField } from '../../components/DateTimeFields';
+import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
 import { AppText } from '../../components/UI/AppText';
 import { Note } from '../../components/UI/Badge';
 import { IconButton } from '../../components/UI/Button';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { Column, Row } from '../../components/UI/Stack';
 import { Toggle } from '../../components/UI/Toggle';
-import { DateField } from '../../components/UI/WhenFields';
-import { includesDate } from '../../domain/calendar';
-import { putSemester } from '../../domain/edits';
-import { checkFields } from '../../domain/fields';
-import { byId, currentSemester } from '../../domain/history';
-import { startsAsCurrent, suggestTerm, termAt, type Term } from '../../domain/terms';
-import { cleanText, displayName } from '../../domain/userText';
-import { announce } from '../../hooks/useAnnouncement';
+import { byId, currentSemester } from '../../domain/document/lookups';
+import { displayName } from '../../domain/document/userText';
+import { includesDate } from '../../domain/timetable/dates';
+import {
+  draftOfSemester,
+  semesterFrom,
+  type SemesterDraft,
+} from '../../domain/timetable/semesterDraft';
+import { startsAsCurrent, suggestTerm, termAt } from '../../domain/timetable/terms';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import type { RouteProps } from '../../navigation/routes';
 import { useToday } from '../../state/clock';
-import { change, newId } from '../../state/record';
-import { semesterSchema } from '../../types/document';
-
-/** `isCurrent` is null until the switch is touched, and follows the dates meanwhile. */
-type Draft = Term & { isCurrent: boolean | null };
+import { saveSemester } from '../../state/semesters';
+import type { RouteProps } from '../../types/routes';
+import { announce } from '../../utils/announce';
+import { newId } from '../../utils/newId';
 
 export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor'>): ReactNode {
   const { semesterId, forTimetable = false } = route.params ?? {};
@@ -39,19 +39,20 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   }));
   const [term, setTerm] = useState(fresh.term);
 
-  const isCurrent = (draft: Draft): boolean =>
+  const isCurrent = (draft: SemesterDraft): boolean =>
     draft.isCurrent ?? startsAsCurrent(draft, semesters, today);
-  const base: Draft = existing ?? { ...termAt(fresh.term), isCurrent: forTimetable || null };
-  const form = useForm(base, (draft) =>
-    checkFields(semesterSchema, {
-      ...fresh,
-      ...draft,
-      name: cleanText(draft.name),
-      isCurrent: isCurrent(draft),
-    }),
-  );
+  const blank = {
+    id: fresh.id,
+    createdAt: fresh.createdAt,
+    ...termAt(fresh.term),
+    isCurrent: false,
+  };
+  const base = existing
+    ? draftOfSemester(existing)
+    : { ...draftOfSemester(blank), isCurrent: forTimetable || null };
+  const form = useForm(base, (draft) => semesterFrom(draft, isCurrent(draft)));
   const finish = useLeaveGuard(form.changed && !(semesterId && !existing));
-  if (semesterId && !existing) return <Gone />;
+  if (semesterId && !existing) return <MissingRecord />;
 
   const { draft, errors } = form;
   const replaced = currentSemester(semesters.filter(({ id }) => id !== semesterId));
@@ -65,18 +66,15 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   function save(): void {
     const semester = form.submit();
     if (!semester) return;
-    // A semester added to the record is opened, since its courses come next.
+    // A semester added from Grades is opened, since its courses come next.
     const open = (): void => navigation.replace('SemesterDetail', { semesterId: semester.id });
-    finish(
-      () => change((doc) => putSemester(doc, semester)),
-      existing || forTimetable ? undefined : open,
-    );
+    finish(() => saveSemester(semester), existing || forTimetable ? undefined : open);
   }
 
   return (
-    <EditorPage
+    <EditorScreen
       title={existing ? 'Edit semester' : 'New semester'}
-      refusals={form.refusals}
+      failedSubmits={form.failedSubmits}
       onSave={save}
     >
       {!existing && (
@@ -120,6 +118,6 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
           These dates leave out today, so Today and the widget will show no classes.
         </Note>
       )}
-    </EditorPage>
+    </EditorScreen>
   );
 }

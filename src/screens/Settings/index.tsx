@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { StackPage } from '../../components/Pages';
+import { DetailScreen } from '../../components/ScreenKinds';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Card, Section } from '../../components/UI/Card';
 import { Chips } from '../../components/UI/Chips';
 import { Scroller } from '../../components/UI/Scroller';
-import { changeSettings } from '../../domain/edits';
 import { useDoc } from '../../hooks/useDoc';
 import { useNumberSetting } from '../../hooks/useNumberSetting';
 import { paletteStyles } from '../../hooks/usePalette';
 import { eraseAll } from '../../state/backup';
-import { change } from '../../state/record';
-import { switchScale } from '../../state/scale';
+import { saveSettings, switchScale } from '../../state/settings';
 import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';
 import { WidgetRow } from './components/WidgetRow';
@@ -27,7 +25,7 @@ export function Settings(): ReactNode {
   const major = useNumberSetting('requiredMajorCredits');
   const genEd = useNumberSetting('requiredGenEdCredits');
   return (
-    <StackPage title="Settings" subtitle="Changes save as you make them">
+    <DetailScreen title="Settings" subtitle="Changes save as you make them">
       <Scroller>
         <Section title="Your degree" icon="school-outline">
           <Card>
@@ -42,7 +40,7 @@ export function Settings(): ReactNode {
               label="First day of week"
               options={WEEK_STARTS}
               chosen={[weekStart]}
-              onPress={(value) => change((doc) => changeSettings(doc, { weekStart: value }))}
+              onPress={(value) => saveSettings({ weekStart: value })}
             />
             <WidgetRow />
           </Card>
@@ -63,7 +61,7 @@ export function Settings(): ReactNode {
           </Card>
         </Section>
       </Scroller>
-    </StackPage>
+    </DetailScreen>
   );
 }
 

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { TabPage } from '../../components/Pages';
+import { TabScreen } from '../../components/ScreenKinds';
 import { NoCurrentSemester } from '../../components/SemesterOffer';
 import { Note } from '../../components/UI/Badge';
 import { List } from '../../components/UI/List';
-import { agendaAt, nextClassText, type Phase } from '../../domain/agenda';
-import { durationText, longDayText, type Times } from '../../domain/timeText';
+import { agendaAt, nextClassText, type Phase } from '../../domain/timetable/agenda';
+import { durationText, longDayText, type Times } from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import { useClock } from '../../state/clock';
-import { ClassRow } from './components/ClassRow';
 import { FreeDay } from './components/FreeDay';
+import { MeetingRow } from './components/MeetingRow';
 
 export function Today(): ReactNode {
   const now = useClock();
   const agenda = agendaAt(useDoc(), now);
   const { semester, today } = agenda;
   const next = nextClassText(agenda, now.date, now.use24Hour);
-  const nextStart = today.find(({ phase }) => phase === 'ahead')?.lesson.startMinutes;
+  const nextStart = today.find(({ phase }) => phase === 'ahead')?.meeting.startMinutes;
 
   function statusOf({ startMinutes, endMinutes }: Times, phase: Phase): string | null {
     if (phase === 'over') return 'Finished';
@@ -26,15 +26,15 @@ export function Today(): ReactNode {
   }
 
   return (
-    <TabPage title="Today" subtitle={longDayText(now.date)}>
+    <TabScreen title="Today" subtitle={longDayText(now.date)}>
       <List
         data={today}
-        keyExtractor={({ lesson }) => lesson.id}
-        renderItem={({ item: { lesson, phase } }) => (
-          <ClassRow
-            lesson={lesson}
+        keyExtractor={({ meeting }) => meeting.id}
+        renderItem={({ item: { meeting, phase } }) => (
+          <MeetingRow
+            meeting={meeting}
             phase={phase}
-            status={statusOf(lesson, phase)}
+            status={statusOf(meeting, phase)}
             use24Hour={now.use24Hour}
           />
         )}
@@ -53,6 +53,6 @@ export function Today(): ReactNode {
           ) : null
         }
       />
-    </TabPage>
+    </TabScreen>
   );
 }

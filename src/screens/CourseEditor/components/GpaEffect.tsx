@@ -4,9 +4,14 @@ import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
-import { whatIf, type CourseDraft } from '../../../domain/courseDraft';
-import { cumulative, termTally } from '../../../domain/history';
-import { gpaText, workingText, type Tally } from '../../../domain/tally';
+import { previewSave, type CourseDraft } from '../../../domain/grades/courseDraft';
+import {
+  cumulativeTotals,
+  gpaText,
+  semesterTotals,
+  workingText,
+  type Totals,
+} from '../../../domain/grades/totals';
 import type { Doc } from '../../../types/document';
 
 function Shift({
@@ -16,8 +21,8 @@ function Shift({
   testID,
 }: {
   label: string;
-  before: Tally;
-  after: Tally;
+  before: Totals;
+  after: Totals;
   testID: string;
 }): ReactNode {
   const [from, to] = [gpaText(before), gpaText(after)];
@@ -43,9 +48,9 @@ function Shift({
 
 /** What saving would do to both GPAs, which makes the editor a what-if as well. */
 export function GpaEffect({ doc, draft }: { doc: Doc; draft: CourseDraft }): ReactNode {
-  const after = whatIf(doc, draft);
-  const term = termTally(doc, draft.semesterId);
-  const overall = cumulative(doc);
+  const after = previewSave(doc, draft);
+  const term = semesterTotals(doc, draft.original.semesterId);
+  const overall = cumulativeTotals(doc);
   return (
     <Card style={styles.snug}>
       <Shift label="Term GPA" before={term} after={after?.term ?? term} testID="what-if-term" />

@@ -5,7 +5,7 @@ import { Labelled } from '../../../components/UI/Labelled';
 import { Row } from '../../../components/UI/Stack';
 import { Tap } from '../../../components/UI/Tap';
 import { radius, space, TOUCH } from '../../../constants/metrics';
-import { inkOn, SWATCHES } from '../../../domain/color';
+import { inkOn, SWATCHES } from '../../../domain/document/swatches';
 import { paletteStyles } from '../../../hooks/usePalette';
 import type { Color } from '../../../types/document';
 

@@ -6,15 +6,15 @@ import { Badge } from '../../../components/UI/Badge';
 import { Card } from '../../../components/UI/Card';
 import { Icon } from '../../../components/UI/Icon';
 import { Column, Row } from '../../../components/UI/Stack';
-import { gpaText, workingText, type Tally } from '../../../domain/tally';
-import { displayName } from '../../../domain/userText';
+import { displayName } from '../../../domain/document/userText';
+import { gpaText, workingText, type Totals } from '../../../domain/grades/totals';
 import type { Semester } from '../../../types/document';
 
 /** Takes the figures as separate numbers, so that only the cards they changed on are drawn again. */
 export const SemesterCard = memo(function SemesterCard({
   semester,
-  ...sum
-}: { semester: Semester } & Tally): ReactNode {
+  ...totals
+}: { semester: Semester } & Totals): ReactNode {
   const navigation = useNavigation();
   return (
     <Card
@@ -27,18 +27,22 @@ export const SemesterCard = memo(function SemesterCard({
             <AppText kind="strong">{displayName(semester.name)}</AppText>
             {semester.isCurrent && <Badge label="Current" tone="accent" />}
           </Row>
-          <AppText kind="title" ink={sum.gradedHalves > 0 ? 'accent' : 'muted'} testID="term-gpa">
-            {gpaText(sum)}
+          <AppText
+            kind="title"
+            ink={totals.gradedHalves > 0 ? 'accent' : 'muted'}
+            testID="term-gpa"
+          >
+            {gpaText(totals)}
           </AppText>
           <Icon name="chevron-forward" size={16} />
         </Row>
         <AppText kind="small">
-          <Text testID="term-earned">{sum.earned}</Text> earned ·{' '}
-          <Text testID="term-attempted">{sum.attempted}</Text> attempted
-          {sum.inProgress > 0 && ` · ${sum.inProgress} in progress`}
+          <Text testID="term-earned">{totals.earned}</Text> earned ·{' '}
+          <Text testID="term-attempted">{totals.attempted}</Text> attempted
+          {totals.inProgress > 0 && ` · ${totals.inProgress} in progress`}
         </AppText>
         <AppText kind="tiny" ink="muted">
-          {workingText(sum)}
+          {workingText(totals)}
         </AppText>
       </Column>
     </Card>

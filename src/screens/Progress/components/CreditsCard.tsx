@@ -6,8 +6,8 @@ import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../../constants/categories';
 import { radius } from '../../../constants/metrics';
-import { counted } from '../../../domain/numbers';
-import { percentOf, type CreditProgress } from '../../../domain/progress';
+import { counted } from '../../../domain/document/numbers';
+import { percentOf, type CreditProgress } from '../../../domain/grades/progress';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 
 interface BarProps {

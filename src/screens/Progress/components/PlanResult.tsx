@@ -4,9 +4,9 @@ import { StyleSheet, Text, View, type TextProps } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { useReveal } from '../../../components/UI/Scroller';
 import { radius, space } from '../../../constants/metrics';
-import { counted, hundredthsText } from '../../../domain/numbers';
-import type { Plan } from '../../../domain/planner';
-import { letterText } from '../../../domain/scales';
+import { counted, hundredthsText } from '../../../domain/document/numbers';
+import type { Plan } from '../../../domain/grades/planner';
+import { letterText } from '../../../domain/grades/scales';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { usePalette } from '../../../hooks/usePalette';
 

@@ -4,32 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
 import { Field, useInputStyles } from '../../../components/UI/Field';
-import { checkFields, errorsOf } from '../../../domain/fields';
-import { cumulative } from '../../../domain/history';
-import { readNumber } from '../../../domain/numbers';
-import { defaultPlannedCredits, planFor } from '../../../domain/planner';
-import { gpaText, workingText } from '../../../domain/tally';
+import { checkFields, errorsOf } from '../../../domain/document/fields';
+import { readNumber } from '../../../domain/document/numbers';
+import { plannedCreditsSchema } from '../../../domain/document/schema';
+import { defaultPlannedCredits, planFor } from '../../../domain/grades/planner';
+import { cumulativeTotals, gpaText, workingText } from '../../../domain/grades/totals';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';
-import { plannedCreditsSchema } from '../../../types/document';
 import { PlanResult, planText } from './PlanResult';
 
 export function Planner(): ReactNode {
   const input = useInputStyles();
   const doc = useDoc();
   const { scale, targetGpa, requiredCredits } = doc.settings;
-  const sum = cumulative(doc);
+  const totals = cumulativeTotals(doc);
   const target = useNumberSetting('targetGpa');
-  // Null while the default applies, so that it follows the record.
+  // Null while the default applies, so that it follows the document.
   const [typed, setTyped] = useState<string | null>(null);
-  const plannedText = typed ?? String(defaultPlannedCredits(sum, requiredCredits) || '');
+  const plannedText = typed ?? String(defaultPlannedCredits(totals, requiredCredits) || '');
   const planned = checkFields(plannedCreditsSchema, readNumber(plannedText));
   const plannedError = plannedText.trim() === '' ? undefined : errorsOf(planned).value;
 
   const answer =
     targetGpa !== null && !target.error && planned.ok
-      ? { plan: planFor(sum, scale, targetGpa, planned.value), credits: planned.value }
+      ? { plan: planFor(totals, scale, targetGpa, planned.value), credits: planned.value }
       : null;
   useAnnouncement(useIsFocused() && answer ? planText(answer.plan, answer.credits) : null);
 
@@ -67,9 +66,9 @@ export function Planner(): ReactNode {
             </AppText>
           )
         )}
-        {sum.gradedHalves > 0 && (
+        {totals.gradedHalves > 0 && (
           <AppText kind="tiny" ink="muted">
-            Now {gpaText(sum)}, from {workingText(sum)}
+            Now {gpaText(totals)}, from {workingText(totals)}
           </AppText>
         )}
       </Card>

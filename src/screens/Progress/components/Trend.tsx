@@ -2,18 +2,15 @@ import { useMemo, type ReactNode } from 'react';
 import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
 import { ErrorBoundary } from '../../../components/UI/ErrorBoundary';
-import { termRecords } from '../../../domain/history';
-import { trendLines, trendPoints } from '../../../domain/trend';
+import { semestersWithTotals } from '../../../domain/grades/totals';
+import { trendLines, trendPoints } from '../../../domain/grades/trend';
 import { useDoc } from '../../../hooks/useDoc';
 import { TrendChart } from './TrendChart';
 
 export function Trend(): ReactNode {
-  const { semesters, courses, settings } = useDoc();
-  const { scale } = settings;
-  const points = useMemo(
-    () => trendPoints(termRecords(semesters, courses, scale)),
-    [semesters, courses, scale],
-  );
+  const doc = useDoc();
+  const { scale } = doc.settings;
+  const points = useMemo(() => trendPoints(semestersWithTotals(doc)), [doc]);
   if (points.length < 2) return null;
   return (
     <Section title="GPA per semester" icon="trending-up-outline">

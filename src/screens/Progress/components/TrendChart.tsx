@@ -1,9 +1,14 @@
 import { lazy, memo, Suspense, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
-import { hundredthsText } from '../../../domain/numbers';
-import { pointsText } from '../../../domain/scales';
-import { shortTermName, trendAxis, trendLines, type TrendPoint } from '../../../domain/trend';
+import { hundredthsText } from '../../../domain/document/numbers';
+import { pointsText } from '../../../domain/grades/scales';
+import {
+  shortSemesterName,
+  trendAxis,
+  trendLines,
+  type TrendPoint,
+} from '../../../domain/grades/trend';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 import type { Scale } from '../../../types/document';
 import { loadCanvas } from './loadCanvas';
@@ -84,7 +89,7 @@ export const TrendChart = memo(function TrendChart({
             numberOfLines={2}
             style={[styles.label, styles.name]}
           >
-            {shortTermName(name)}
+            {shortSemesterName(name)}
           </AppText>
         </View>
       ))}

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { rememberTap } from '../../../components/UI/doubleTap';
-import type { Block } from '../../../domain/grid';
-import type { Lesson } from '../../../domain/timetable';
-import type { Times } from '../../../domain/timeText';
+import type { Block } from '../../../domain/timetable/grid';
+import type { TimetableMeeting } from '../../../domain/timetable/meetings';
+import type { Times } from '../../../domain/timetable/timeText';
 import { paletteStyles } from '../../../hooks/usePalette';
 import type { Weekday } from '../../../types/document';
 import { heightOf } from './geometry';
-import { LessonBlock } from './LessonBlock';
+import { MeetingBlock } from './MeetingBlock';
 
 const SLOT_MINUTES = 30;
 
@@ -16,7 +16,7 @@ interface Props {
   semesterId: string;
   weekday: Weekday;
   isToday: boolean;
-  blocks: readonly Block<Lesson>[];
+  blocks: readonly Block<TimetableMeeting>[];
   range: Times;
   width: number;
 }
@@ -57,7 +57,7 @@ export function DayColumn({
       />
 
       {blocks.map((block) => (
-        <LessonBlock
+        <MeetingBlock
           key={block.item.id}
           block={block}
           gridStart={range.startMinutes}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Times } from '../../../domain/timeText';
+import type { Times } from '../../../domain/timetable/timeText';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useClock } from '../../../state/clock';
 import { GUTTER, heightOf } from './geometry';

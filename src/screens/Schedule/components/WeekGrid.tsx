@@ -2,11 +2,11 @@ import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { MAX_WIDTH, radius, space } from '../../../constants/metrics';
-import { weekdayOf } from '../../../domain/calendar';
-import { layOutDay, visibleDays, visibleHours } from '../../../domain/grid';
-import { counted } from '../../../domain/numbers';
-import type { Lesson } from '../../../domain/timetable';
-import { hourText, shortDayName } from '../../../domain/timeText';
+import { counted } from '../../../domain/document/numbers';
+import { weekdayOf } from '../../../domain/timetable/dates';
+import { layOutDay, visibleDays, visibleHours } from '../../../domain/timetable/grid';
+import type { TimetableMeeting } from '../../../domain/timetable/meetings';
+import { hourText, shortDayName } from '../../../domain/timetable/timeText';
 import { paletteStyles } from '../../../hooks/usePalette';
 import { useIs24Hour, useToday } from '../../../state/clock';
 import type { Settings } from '../../../types/document';
@@ -16,20 +16,20 @@ import { NowLine } from './NowLine';
 
 interface Props {
   semesterId: string;
-  lessons: readonly Lesson[];
+  meetings: readonly TimetableMeeting[];
   weekStart: Settings['weekStart'];
 }
 
 export const WeekGrid = memo(function WeekGrid({
   semesterId,
-  lessons,
+  meetings,
   weekStart,
 }: Props): ReactNode {
   const styles = useStyles();
   const use24Hour = useIs24Hour();
   const today = weekdayOf(useToday());
-  const days = visibleDays(lessons, weekStart);
-  const range = visibleHours(lessons);
+  const days = visibleDays(meetings, weekStart);
+  const range = visibleHours(meetings);
   const dayWidth =
     (Math.min(useWindowDimensions().width, MAX_WIDTH) - GUTTER - RIGHT_MARGIN) / days.length;
   const hours = Array.from(
@@ -38,15 +38,15 @@ export const WeekGrid = memo(function WeekGrid({
   );
 
   const columns = days.map((day) => {
-    const ofDay = lessons.filter(({ weekday }) => weekday === day);
+    const ofDay = meetings.filter(({ weekday }) => weekday === day);
     return { day, blocks: layOutDay(ofDay, MIN_BLOCK_MINUTES, range.endMinutes) };
   });
-  const undrawn = lessons.length - columns.reduce((sum, { blocks }) => sum + blocks.length, 0);
+  const undrawn = meetings.length - columns.reduce((sum, { blocks }) => sum + blocks.length, 0);
 
   const scroll = useRef<ScrollView>(null);
   const openedAt = useRef<number | null>(null);
   const firstHour =
-    lessons.length > 0 ? Math.floor(Math.min(...lessons.map((l) => l.startMinutes)) / 60) : 8;
+    meetings.length > 0 ? Math.floor(Math.min(...meetings.map((l) => l.startMinutes)) / 60) : 8;
   /** Opens on the hour of the first class, and goes there again only when that hour changes. */
   function showFirstClass(): void {
     if (openedAt.current === firstHour) return;

@@ -1,6 +1,6 @@
 /** Chooses as much of code, room and time as a block can hold, in that order of importance. */
-import { rangeText, timeText } from '../../../domain/timeText';
-import type { Lesson } from '../../../domain/timetable';
+import type { TimetableMeeting } from '../../../domain/timetable/meetings';
+import { rangeText, timeText } from '../../../domain/timetable/timeText';
 
 export const WARNING_SIZE = 10;
 
@@ -60,13 +60,13 @@ function shorten(room: string, fits: (text: string) => boolean): string {
 }
 
 export function blockText(
-  lesson: Lesson,
+  meeting: TimetableMeeting,
   width: number,
   height: number,
   use24Hour: boolean,
 ): BlockText {
-  const { code } = lesson;
-  const warning = lesson.clashes ? WARNING_SIZE + 1 : 0;
+  const { code } = meeting;
+  const warning = meeting.clashes ? WARNING_SIZE + 1 : 0;
   if (width < NARROW) {
     const sideways = Math.max(1, height - 5 - warning);
     const fontSize = widthOf(code, 10) <= sideways ? 10 : SMALLEST;
@@ -80,18 +80,18 @@ export function blockText(
   const room = Math.floor((height - INSET - warning + 1) / lineHeightOf(size));
   const total = Math.max(1, room);
 
-  const codeLines = Math.max(1, Math.min(lesson.location ? total - 1 : total, needs(code)));
+  const codeLines = Math.max(1, Math.min(meeting.location ? total - 1 : total, needs(code)));
   const codeSize = [size, size - 1].find((n) => needs(code, n) <= codeLines) ?? SMALLEST;
   const lines: Line[] = [{ text: code, count: codeLines, fontSize: codeSize }];
   let left = total - codeLines;
-  if (lesson.location && left > 0) {
+  if (meeting.location && left > 0) {
     const most = Math.min(left, 4);
-    const text = shorten(lesson.location, (form) => needs(form) <= most);
+    const text = shorten(meeting.location, (form) => needs(form) <= most);
     lines.push({ text, count: most, fontSize: size });
     left -= Math.min(most, needs(text));
   }
-  const range = rangeText(lesson, use24Hour);
-  const time = needs(range) === 1 ? range : timeText(lesson.startMinutes, use24Hour);
+  const range = rangeText(meeting, use24Hour);
+  const time = needs(range) === 1 ? range : timeText(meeting.startMinutes, use24Hour);
   if (needs(time) <= left) lines.push({ text: time, count: left, fontSize: size });
-  return { lines, sideways: 0, warningBeside: lesson.clashes && room < 1 };
+  return { lines, sideways: 0, warningBeside: meeting.clashes && room < 1 };
 }

@@ -9,9 +9,9 @@ import { Column, Row } from '../../../components/UI/Stack';
 import { Tap } from '../../../components/UI/Tap';
 import { CATEGORY_NAMES } from '../../../constants/categories';
 import { space, TOUCH } from '../../../constants/metrics';
-import { counted } from '../../../domain/numbers';
-import { markOf, whyLeftOut } from '../../../domain/outcome';
-import { displayName, displayText } from '../../../domain/userText';
+import { counted } from '../../../domain/document/numbers';
+import { displayName, displayText } from '../../../domain/document/userText';
+import { markOf, whyLeftOut } from '../../../domain/grades/outcome';
 import type { Course } from '../../../types/document';
 import { GradeBadge } from './GradeBadge';
 

@@ -4,12 +4,12 @@ import { AppText } from '../../../components/UI/AppText';
 import { Tap } from '../../../components/UI/Tap';
 import { radius, space, TOUCH } from '../../../constants/metrics';
 import type { Tone } from '../../../constants/palettes';
-import { markOf, markText } from '../../../domain/outcome';
-import { displayName } from '../../../domain/userText';
+import { displayName } from '../../../domain/document/userText';
+import { markOf, markText } from '../../../domain/grades/outcome';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 import { setMark } from '../../../state/courses';
 import { ask } from '../../../state/dialog';
-import { currentDoc } from '../../../state/record';
+import { currentDoc } from '../../../state/document';
 import type { Course } from '../../../types/document';
 
 /** By a mark's first letter, which also covers Pass and Fail. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SemesterOffer } from '../../../components/SemesterOffer';
 import { Button } from '../../../components/UI/Button';
 import { EmptyState } from '../../../components/UI/EmptyState';
-import { outOfTermText } from '../../../domain/agenda';
+import { outOfTermText } from '../../../domain/timetable/agenda';
 import type { Semester } from '../../../types/document';
 
 interface Props {

@@ -1,0 +1,170 @@
+import * as fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import { anyDoc } from '../../../test/support/arbitraries';
+import { course, degrees, doc, meeting, semester } from '../../../test/support/builders';
+import { cumulativeTotals, gpaText } from '../grades/totals';
+import { backupFile, readBackup } from './backup';
+import { checkDoc } from './checks';
+
+const read = (content) => {
+  const bytes = Buffer.from(content);
+  return readBackup({ size: bytes.length, read: async () => bytes });
+};
+
+const CLEAN = doc({
+  courses: [
+    course({ id: 'c1', code: 'FREN 101', title: 'Français', grade: 'A-' }),
+    course({ id: 'c2', code: 'ART 2', grade: 'B' }),
+  ],
+  meetings: [meeting('c1', 1, '10:00', '11:15', { id: 'm1' })],
+});
+const TEXT = backupFile(CLEAN, '2027-01-06').text;
+const altered = (alter) => {
+  const copy = JSON.parse(TEXT);
+  alter(copy);
+  return JSON.stringify(copy);
+};
+const rekeyed = (rekey) =>
+  JSON.stringify(CLEAN, (_key, value) =>
+    value?.constructor === Object ? Object.fromEntries(rekey(Object.entries(value))) : value,
+  );
+
+test('the version 1 fixture opens whole', async () => {
+  const bytes = readFileSync(require.resolve('../../../test/fixtures/backup-v1.json'));
+  const { value } = await read(bytes);
+  expect(value).toEqual(JSON.parse(bytes));
+  // A+ 4.3×4, B− 2.7×1.5, F 0×3 and B 3.0×4: 33.25 ÷ 12.5.
+  expect(gpaText(cumulativeTotals(value))).toBe('2.66');
+});
+
+test('the example in the manual opens', async () => {
+  const manual = readFileSync(require.resolve('../../../docs/backup.md'), 'utf8');
+  const { value } = await read(/```json(.*?)```/s.exec(manual)[1]);
+  expect(gpaText(cumulativeTotals(value))).toBe('3.70');
+});
+
+test.each([
+  ['a byte-order mark and CRLF', `\ufeff${TEXT.replaceAll('\n', '\r\n')}`],
+  ['tabs and CR', TEXT.replaceAll('  ', '\t').replaceAll('\n', '\r')],
+  ['keys in another order', rekeyed((entries) => entries.reverse())],
+  ['unknown keys', rekeyed((entries) => [...entries, ['notes', 'x']])],
+  ['nullable fields left out', rekeyed((entries) => entries.filter(([, value]) => value !== null))],
+  ['typed grades', TEXT.replace('"A-"', '"a−"').replace('"B"', '" B "')],
+  ['an en dash', TEXT.replace('"A-"', '"A–"')],
+  ['typed words', TEXT.replace('"major"', '" Major"').replace('"mon"', '"MON"')],
+  ['a null exclusion', altered((d) => (d.courses[0].exclusion = null))],
+  ['onboarded: false', altered((d) => (d.settings.onboarded = false))],
+])('a file with %s reads as the clean one', async (_what, content) => {
+  expect(JSON.stringify(await read(content))).toBe(JSON.stringify({ ok: true, value: CLEAN }));
+});
+
+test.each(
+  [
+    ['', 'It is empty.'],
+    [Buffer.from(`\ufeff${TEXT}`, 'utf16le'), "isn't UTF-8"],
+    [Buffer.from(TEXT, 'latin1'), "isn't UTF-8"],
+    [TEXT.slice(0, 700), 'cut short'],
+    [TEXT.replace('"mon",', '"mon",,'), `position ${TEXT.indexOf('"mon",') + 6}`],
+    [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), "It isn't a file this app exported."],
+    [
+      'Code,Grade\nCS 1,A',
+      "It isn't a file this app exported. It isn't JSON, or it was cut short.\nA backup",
+    ],
+    ['[]', 'no format version'],
+    ['null', 'no format version'],
+    [altered((d) => (d.schemaVersion = 2)), 'needs a newer version of this app'],
+    [altered((d) => delete d.meetings), 'list of meetings is missing'],
+    [altered((d) => delete d.courses[1].credits), 'Course 2 ("ART 2"): "credits" is missing.'],
+    [altered((d) => (d.courses[0] = null)), 'Course 1: the record is missing'],
+    [
+      altered((d) => (d.courses[0].credits = 12.5)),
+      'Credits must be from 0 to 12, in steps of 0.5. Found 12.5.',
+    ],
+    [altered((d) => (d.courses[0].credits = '3')), 'Found text in quotes, "3".'],
+    [altered((d) => (d.meetings[0].weekday = '1')), 'Found text in quotes, "1".'],
+    [altered((d) => (d.semesters[0].isCurrent = 'true')), 'Found text in quotes, "true".'],
+    [altered((d) => (d.schemaVersion = '1')), 'version is text in quotes, "1"'],
+    [altered((d) => (d.settings.scale = '5.0')), 'or "4.5". Found "5.0".'],
+    [altered((d) => (d.courses[0].category = 'minor')), 'or "elective". Found "minor".'],
+    [altered((d) => (d.semesters[0].startDate = '1/4/2027')), 'written as YYYY-MM-DD'],
+    [altered((d) => (d.courses[0].code = 'X'.repeat(21))), 'Code can be up to 20'],
+    [altered((d) => (d.courses[0].color = 'red')), '#RRGGBB'],
+    [
+      altered((d) => (d.courses[0].grade = 'A+')),
+      'Course 1 ("FREN 101"): The 4.0 scale has no grade "A+".',
+    ],
+    [altered((d) => (d.courses[0].passFail = true)), "can't have a letter"],
+    [altered((d) => (d.courses[0].passed = true)), 'Only a pass/fail course'],
+    [altered((d) => (d.courses[0].exclusion = 'withdrawn')), "withdrawn course can't"],
+    [
+      altered((d) => Object.assign(d.courses[0], { grade: null, exclusion: 'retaken' })),
+      'must have a grade',
+    ],
+    [altered((d) => (d.courses[1].id = 'c1')), '"c1" is used twice'],
+    [altered((d) => (d.courses[1].semesterId = 'gone')), 'Its semester, "gone", is missing.'],
+    [
+      altered((d) => (d.meetings[0].courseId = 'gone')),
+      'Meeting 1 ("m1"): Its course, "gone", is missing.',
+    ],
+    [altered((d) => (d.meetings[0].weekday = 9)), 'Weekday must be'],
+    [
+      altered((d) => Object.assign(d.meetings[0], { startMinutes: 1410, endMinutes: 20 })),
+      'End must be after',
+    ],
+    [altered((d) => d.semesters.push(semester({ id: 's2' }))), 'Only one semester can be current'],
+    [altered((d) => (d.semesters[0].startDate = '2027-02-29')), 'a date that exists'],
+    [altered((d) => (d.semesters[0].endDate = '2027-01-03')), "can't be before"],
+    [altered((d) => (d.settings.targetGpa = 4.01)), 'Target must be from 0 to 4.0'],
+    [altered((d) => (d.settings.targetGpa = 3.456)), 'two decimals'],
+    [JSON.stringify(degrees(60)), 'limit is 900 KB'],
+  ].map(([content, cause]) => [cause, content]),
+)('a refusal names its cause: %s', async (cause, content) => {
+  expect(await read(content)).toEqual({ ok: false, problem: expect.stringContaining(cause) });
+});
+
+test('a file over 5 MB is refused without being read', async () => {
+  const readBytes = jest.fn();
+  expect((await readBackup({ size: 5_000_001, read: readBytes })).problem).toMatch('over 5 MB');
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('the 900 KB limit counts bytes, not characters', async () => {
+  const courses = Array.from({ length: 1500 }, () =>
+    course({ title: '한'.repeat(80), location: '글'.repeat(120) }),
+  );
+  const text = JSON.stringify(doc({ courses }));
+  expect(text.length).toBeLessThan(900_000);
+  expect((await read(text)).problem).toMatch('900 KB');
+});
+
+test('any valid document survives export and import unchanged', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyDoc, async (original) => {
+      expect(await read(backupFile(original, '2027-01-06').text)).toEqual({
+        ok: true,
+        value: original,
+      });
+    }),
+  );
+});
+
+test('10,000 corruptions each give a valid document or a refusal', async () => {
+  const bytes = Buffer.from(TEXT);
+  const spliced = fc
+    .tuple(fc.nat(bytes.length), fc.nat(12), fc.uint8Array({ maxLength: 3 }))
+    .map(([at, cut, insert]) =>
+      Buffer.concat([bytes.subarray(0, at), insert, bytes.subarray(at + cut)]),
+    );
+  const swapped = fc.tuple(fc.nat(55), fc.jsonValue({ maxDepth: 2 })).map(([position, junk]) => {
+    let seen = 0;
+    return JSON.stringify(CLEAN, (_key, value) => (seen++ === position ? junk : value));
+  });
+  const verdicts = new Set();
+  for (const content of fc.sample(fc.oneof(spliced, swapped), 10_000)) {
+    const result = await read(content);
+    verdicts.add(
+      result.ok ? checkDoc(JSON.parse(JSON.stringify(result.value))).ok : typeof result.problem,
+    );
+  }
+  expect(verdicts).toEqual(new Set([true, 'string']));
+});

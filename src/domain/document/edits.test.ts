@@ -1,0 +1,121 @@
+import * as fc from 'fast-check';
+import { anyDoc, anyScale, anyTimes } from '../../../test/support/arbitraries';
+import { degrees, semester } from '../../../test/support/builders';
+import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
+import { isGraded } from '../grades/outcome';
+import { setRetaken } from '../grades/retakes';
+import { changeScale } from '../grades/scaleChange';
+import { meetingEdit, NEW_COURSE, startMeetingDraft } from '../timetable/meetingDraft';
+import { draftOfSemester, semesterFrom } from '../timetable/semesterDraft';
+import { backupFile, readBackupText } from './backup';
+import { putCourse, putSemester, removeCourses, removeMeeting, removeSemester } from './edits';
+import { byId } from './lookups';
+import { checkStorable } from './storedText';
+
+test('a new current semester clears the old one', () => {
+  const after = putSemester(degrees(1), semester({ id: 'new' }));
+  expect(after.semesters.filter((s) => s.isCurrent).map((s) => s.id)).toEqual(['new']);
+});
+
+test('deleting a semester deletes its courses and their meetings, and nothing else', () => {
+  const after = removeSemester(degrees(1), 's3');
+  expect([after.semesters.length, after.courses.length, after.meetings.length]).toEqual([
+    7, 35, 77,
+  ]);
+});
+
+test('checking an edit keeps the identity of whatever it left alone', () => {
+  const before = checkStorable(degrees(1)).value;
+  const after = checkStorable(putCourse(before, { ...before.courses[0], title: 'New' })).value;
+  expect(after.meetings).toBe(before.meetings);
+  expect(after.courses[1]).toBe(before.courses[1]);
+});
+
+test('a record that one schema passed is not taken for another kind', () => {
+  const checked = checkStorable(degrees(1)).value;
+  expect(checkStorable({ ...checked, settings: checked.courses[0] }).ok).toBe(false);
+  expect(checkStorable({ ...checked, meetings: checked.courses }).ok).toBe(false);
+});
+
+test('opening any record in its editor and saving it unchanged leaves the document equal', () => {
+  fc.assert(
+    fc.property(anyDoc, (before) => {
+      const results = [
+        ...before.semesters.map((s) =>
+          putSemester(before, semesterFrom(draftOfSemester(s), s.isCurrent).value),
+        ),
+        ...before.courses.map((c) => putCourse(before, courseFrom(draftOfCourse(c)).value)),
+        ...before.meetings.map(({ id, courseId }) => {
+          const draft = startMeetingDraft(before, byId(before.courses, courseId).semesterId, {
+            meetingId: id,
+          });
+          return meetingEdit(before, draft, () => 'new').value(before);
+        }),
+      ];
+      for (const after of results) expect(after).toEqual(before);
+    }),
+  );
+});
+
+test('any sequence of edits leaves a document that the reader accepts', () => {
+  let serial = 0;
+  const newId = () => `n${(serial += 1)}`;
+  const pick = (items, n) => items[n % items.length];
+  const ifAny = (list, make) => (d, n, extra) =>
+    d[list].length ? make(d, pick(d[list], n), extra) : d;
+  const EDITS = [
+    (d, _n, { flag }) => putSemester(d, semester({ id: newId(), isCurrent: flag })),
+    (d, _n, { scale }) => changeScale(d, scale),
+    (d, _n, { flag }) => setRetaken(d, d.courses.filter(isGraded), flag),
+    ifAny('semesters', (d, s) => putSemester(d, { ...s, isCurrent: true })),
+    ifAny('semesters', (d, s) => removeSemester(d, s.id)),
+    ifAny('courses', (d, c) => removeCourses(d, [c.id])),
+    ifAny('meetings', (d, m) => removeMeeting(d, m.id)),
+    ifAny('semesters', (d, s, { mark, flag, other }) =>
+      putCourse(
+        d,
+        courseFrom({
+          ...blankCourse(d, s.id, newId()),
+          code: 'X',
+          mark,
+          passFail: flag,
+          retaken: other,
+        }).value,
+      ),
+    ),
+    ifAny('semesters', (d, s, { times }) => {
+      const draft = {
+        ...startMeetingDraft(d, s.id, {}),
+        ...times,
+        courseId: NEW_COURSE,
+        code: 'X',
+        weekdays: [2, 7],
+      };
+      return meetingEdit(d, draft, newId).value(d);
+    }),
+  ];
+  const mark = fc.constantFrom('A', 'F', 'W', 'Pass', 'Fail', null);
+  const extras = fc.record({
+    flag: fc.boolean(),
+    other: fc.boolean(),
+    scale: anyScale,
+    times: anyTimes,
+    mark,
+  });
+  fc.assert(
+    fc.property(
+      anyDoc,
+      fc.array(fc.tuple(fc.nat(EDITS.length - 1), fc.nat(), extras), {
+        maxLength: 25,
+        size: 'max',
+      }),
+      (start, steps) => {
+        const end = steps.reduce((d, [kind, n, extra]) => EDITS[kind](d, n, extra), start);
+        expect(readBackupText(backupFile(end, '2027-01-06').text)).toEqual({
+          ok: true,
+          value: end,
+        });
+      },
+    ),
+  );
+});

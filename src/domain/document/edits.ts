@@ -1,0 +1,55 @@
+/** Pure edits. Each returns a new document and shares whatever it didn't change. */
+import type { Course, Doc, Meeting, Semester, Settings } from '../../types/document';
+import { coursesIn } from './lookups';
+
+export type Edit = (doc: Doc) => Doc;
+
+function upsert<Item extends { id: string }>(items: readonly Item[], item: Item): Item[] {
+  return items.some(({ id }) => id === item.id)
+    ? items.map((old) => (old.id === item.id ? item : old))
+    : [...items, item];
+}
+
+export const changeSettings = (doc: Doc, changes: Partial<Settings>): Doc => ({
+  ...doc,
+  settings: { ...doc.settings, ...changes },
+});
+
+export function putSemester(doc: Doc, semester: Semester): Doc {
+  const others = doc.semesters.map((old) =>
+    semester.isCurrent && old.isCurrent ? { ...old, isCurrent: false } : old,
+  );
+  return { ...doc, semesters: upsert(others, semester) };
+}
+
+export const putCourse = (doc: Doc, course: Course): Doc => ({
+  ...doc,
+  courses: upsert(doc.courses, course),
+});
+
+export const putMeetings = (doc: Doc, meetings: readonly Meeting[]): Doc => ({
+  ...doc,
+  meetings: meetings.reduce<readonly Meeting[]>(upsert, doc.meetings),
+});
+
+export const removeMeeting = (doc: Doc, id: string): Doc => ({
+  ...doc,
+  meetings: doc.meetings.filter((meeting) => meeting.id !== id),
+});
+
+export function removeCourses(doc: Doc, ids: readonly string[]): Doc {
+  const gone = new Set(ids);
+  return {
+    ...doc,
+    courses: doc.courses.filter(({ id }) => !gone.has(id)),
+    meetings: doc.meetings.filter(({ courseId }) => !gone.has(courseId)),
+  };
+}
+
+export const removeSemester = (doc: Doc, id: string): Doc => ({
+  ...removeCourses(
+    doc,
+    coursesIn(doc.courses, id).map((course) => course.id),
+  ),
+  semesters: doc.semesters.filter((semester) => semester.id !== id),
+});

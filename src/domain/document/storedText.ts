@@ -1,0 +1,45 @@
+/** The document as the text that storage holds. */
+import type { Doc } from '../../types/document';
+import { refuse, type Result } from '../../types/result';
+import { checkDoc, isNewerVersion } from './checks';
+
+/** Android saves a larger value without complaint, and may then fail to read it. */
+const MAX_STORED_BYTES = 900_000;
+
+const texts = new WeakMap<Doc, string>();
+
+export function storedText(doc: Doc): string {
+  const text = texts.get(doc) ?? JSON.stringify(doc);
+  texts.set(doc, text);
+  return text;
+}
+
+export function parseDoc(text: string): Result<Doc> {
+  if (text.trim() === '') return refuse('It is empty.');
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch (error) {
+    // The engine's own words say where, which someone who edited the file needs.
+    return refuse(`It isn't JSON, or it was cut short.\n${(error as Error).message}`);
+  }
+  return checkDoc(json);
+}
+
+/** Such text is never called damaged: a later release of the app reads it. */
+export function needsNewerApp(text: string): boolean {
+  try {
+    return isNewerVersion(JSON.parse(text).schemaVersion);
+  } catch {
+    return false;
+  }
+}
+
+/** The gate before every write: the document is valid, and small enough to be read back. */
+export function checkStorable(input: Doc): Result<Doc> {
+  const checked = checkDoc(input);
+  return checked.ok &&
+    new TextEncoder().encode(storedText(checked.value)).length >= MAX_STORED_BYTES
+    ? refuse('That is more data than the app can store: the limit is 900 KB.')
+    : checked;
+}

@@ -1,0 +1,40 @@
+import type { Color, Course } from '../../types/document';
+
+/** In the order they are handed out, so that neighbours differ most. */
+export const SWATCHES = [
+  { name: 'Blue', color: '#2f5fd0' },
+  { name: 'Orange', color: '#f59a4a' },
+  { name: 'Green', color: '#0b7350' },
+  { name: 'Berry', color: '#be185d' },
+  { name: 'Lavender', color: '#b09cf0' },
+  { name: 'Yellow', color: '#ecc94b' },
+  { name: 'Teal', color: '#0e7490' },
+  { name: 'Red', color: '#c53a32' },
+  { name: 'Lime', color: '#93c95a' },
+  { name: 'Purple', color: '#7a45c2' },
+  { name: 'Sky', color: '#74c3ee' },
+  { name: 'Slate', color: '#64708a' },
+] as const;
+
+/** The first swatch that these courses use least. */
+export function nextColor(courses: readonly Course[]): Color {
+  const uses = (color: Color): number =>
+    courses.filter((c) => c.color.toLowerCase() === color).length;
+  return SWATCHES.reduce((best, swatch) => (uses(swatch.color) < uses(best.color) ? swatch : best))
+    .color;
+}
+
+/** The WCAG contrast ratio. */
+export function contrast(a: Color, b: Color): number {
+  const brightness = (color: Color): number =>
+    [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
+      const value = parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+      return sum + weight * (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
+    }, 0.05);
+  const ratio = brightness(a) / brightness(b);
+  return Math.max(ratio, 1 / ratio);
+}
+
+/** White or black: one of the two reaches 4.5:1 on any colour. */
+export const inkOn = (color: Color): Color =>
+  contrast(color, '#ffffff') >= 4.5 ? '#ffffff' : '#000000';

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { colorSchema } from '../document/schema';
+
+const clock = v.pipe(v.string(), v.regex(/^\d\d:\d\d$/));
+
+/** What the widget shows. It is derived from the document, and holds no grades. */
+export const snapshotSchema = v.object({
+  date: v.string(),
+  /** Up to four classes that had not ended at `generatedAt`. */
+  items: v.array(
+    v.object({
+      code: v.string(),
+      color: colorSchema,
+      start: clock,
+      end: clock,
+      location: v.nullable(v.string()),
+    }),
+  ),
+  /** How many classes follow those in `items`. */
+  more: v.number(),
+  hasClasses: v.boolean(),
+  /** The line under "No classes today": the next class, or why there is none. */
+  note: v.nullable(v.string()),
+  generatedAt: v.number(),
+});
+
+export type WidgetSnapshot = v.InferOutput<typeof snapshotSchema>;
+export type SnapshotItem = WidgetSnapshot['items'][number];

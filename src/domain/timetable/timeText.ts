@@ -1,0 +1,61 @@
+import type { Semester, Weekday } from '../../types/document';
+import { dateText } from './dates';
+
+export const DAY_NAMES: Record<Weekday, string> = {
+  1: 'Monday',
+  2: 'Tuesday',
+  3: 'Wednesday',
+  4: 'Thursday',
+  5: 'Friday',
+  6: 'Saturday',
+  7: 'Sunday',
+};
+
+export const shortDayName = (weekday: Weekday): string => DAY_NAMES[weekday].slice(0, 3);
+
+export const dayText = (date: string): string => dateText(date, 'MMM d, yyyy');
+
+export const longDayText = (date: string): string => dateText(date, 'EEEE, MMMM d');
+
+export function spanText({ startDate, endDate }: Semester): string {
+  const sameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${sameYear ? dateText(startDate, 'MMM d') : dayText(startDate)} – ${dayText(endDate)}`;
+}
+
+const two = (n: number): string => String(n).padStart(2, '0');
+
+/** "HH:mm". The end of the day is "24:00". */
+export const clockText = (minutes: number): string =>
+  `${two(Math.floor(minutes / 60))}:${two(minutes % 60)}`;
+
+export const clockMinutes = (clock: string): number =>
+  Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
+
+const halfDay = (minutes: number): number => Math.floor(minutes / 720);
+const meridiem = (minutes: number): string => (halfDay(minutes) === 1 ? 'PM' : 'AM');
+const dialHour = (minutes: number): number => Math.floor(minutes / 60) % 12 || 12;
+const dialText = (minutes: number): string => `${dialHour(minutes)}:${two(minutes % 60)}`;
+
+export const timeText = (minutes: number, use24Hour: boolean): string =>
+  use24Hour ? clockText(minutes) : `${dialText(minutes)} ${meridiem(minutes)}`;
+
+export const hourText = (minutes: number, use24Hour: boolean): string =>
+  use24Hour ? clockText(minutes) : `${dialHour(minutes)} ${meridiem(minutes)}`;
+
+export interface Times {
+  startMinutes: number;
+  endMinutes: number;
+}
+
+export function rangeText({ startMinutes, endMinutes }: Times, use24Hour: boolean): string {
+  const sharesMeridiem = !use24Hour && halfDay(startMinutes) === halfDay(endMinutes);
+  const start = sharesMeridiem ? dialText(startMinutes) : timeText(startMinutes, use24Hour);
+  return `${start}–${timeText(endMinutes, use24Hour)}`;
+}
+
+export function durationText(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,9 +1,0 @@
-import { getCalendars } from 'expo-localization';
-import { momentAt } from '../domain/calendar';
-import type { ClockReading } from '../domain/snapshot';
-
-export function readClock(): ClockReading {
-  const [{ timeZone, uses24hourClock }] = getCalendars();
-  const time = Date.now();
-  return { ...momentAt(time, timeZone), time, use24Hour: uses24hourClock ?? false };
-}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Weekday } from './document';
+
+/** What the meeting editor opens with: a meeting to edit, or what is known of a new one. */
+export interface MeetingStart {
+  meetingId?: string;
+  courseId?: string;
+  weekday?: Weekday;
+  startMinutes?: number;
+}
+
+export type TabRoutes = {
+  Today: undefined;
+  Schedule: undefined;
+  Grades: undefined;
+  Progress: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Settings: undefined;
+  SemesterDetail: { semesterId: string };
+  /** `forTimetable` starts a semester that is to be the current one. */
+  SemesterEditor: { semesterId?: string; forTimetable?: boolean } | undefined;
+  CourseDetail: { courseId: string };
+  CourseEditor: { semesterId: string; courseId?: string };
+  MeetingEditor: { semesterId: string } & MeetingStart;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
