@@ -9,7 +9,7 @@ const FILL = { position: 'absolute', inset: 0, display: 'flex', contain: 'strict
 
 /**
  * Takes a hidden screen out of sight and out of the Tab key's reach, and keeps its layout. Laying
- * it out again would slow every return, and Skia leaks a graphics context at each layout.
+ * it out again would slow every return.
  */
 export function HiddenWhenUnfocused({ children }: HiddenWhenUnfocusedProps): ReactNode {
   return (

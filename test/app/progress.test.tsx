@@ -6,8 +6,13 @@ import { stored } from '../support/phone';
 // Skia draws in C++, so here it only records what it is asked to draw.
 jest.mock('@shopify/react-native-skia', () => ({
   Canvas: 'Canvas',
-  Circle: 'Circle',
-  Points: 'Points',
+  Picture: 'Picture',
+  Skia: { Color: String, Paint: () => new Proxy({}, { get: () => () => undefined }) },
+  createPicture(paint) {
+    const dots = [];
+    paint({ drawLine: () => undefined, drawCircle: (x, y) => dots.push({ x, y }) });
+    return dots;
+  },
 }));
 
 const THREE_POINT_O = doc({ courses: graded('B:12 B:12 B:6') });
@@ -81,6 +86,6 @@ test('the chart starts at two graded semesters, oldest first', async () => {
   const chart = screen.getByLabelText('GPA per semester. Fall 2025: 2.00, Spring 2027: 4.00');
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
   await wait();
-  const [first, second] = screen.UNSAFE_getByType('Points').props.points;
+  const [first, second] = screen.UNSAFE_getByType('Picture').props.picture;
   expect([first.x < second.x, first.y > second.y]).toEqual([true, true]);
 });

@@ -18,6 +18,8 @@ export const byId = <Item extends { id: string }>(
   id: string | undefined,
 ): Item | undefined => items.find((item) => item.id === id);
 
+export const idOf = ({ id }: { id: string }): string => id;
+
 export function groupBy<Item, Key>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,

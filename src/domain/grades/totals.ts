@@ -1,4 +1,4 @@
-import type { Course, Doc, Scale, Semester } from '../../types/document';
+import type { Course, Doc, Scale, Semester, Settings } from '../../types/document';
 import { coursesIn, groupBy, oldestFirst } from '../document/lookups';
 import { counted, hundredthsText, roundHalfUp } from '../document/numbers';
 import { isGraded, type Outcome } from './outcome';
@@ -59,7 +59,13 @@ export interface SemesterWithTotals {
 }
 
 /** Every semester with its figures, oldest first. */
-export function semestersWithTotals({ semesters, courses, settings }: Doc): SemesterWithTotals[] {
+export function semestersWithTotals({
+  semesters,
+  courses,
+  settings,
+}: Pick<Doc, 'semesters' | 'courses'> & {
+  settings: Pick<Settings, 'scale'>;
+}): SemesterWithTotals[] {
   const groups = groupBy(courses, ({ semesterId }) => semesterId);
   return oldestFirst(semesters).map((semester) => ({
     semester,

@@ -11,7 +11,7 @@ import { Icon } from '../../components/UI/Icon';
 import { List } from '../../components/UI/List';
 import { Column, Row } from '../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../constants/categories';
-import { byId } from '../../domain/document/lookups';
+import { byId, idOf } from '../../domain/document/lookups';
 import { displayName, displayText } from '../../domain/document/userText';
 import { markOf, markText, whyLeftOut } from '../../domain/grades/outcome';
 import { weekOrder } from '../../domain/timetable/dates';
@@ -58,9 +58,10 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
       }
     >
       <List
-        data={meetings}
-        ListHeaderComponent={
-          <Column gap="md">
+        items={meetings}
+        keyOf={idOf}
+        header={
+          <>
             <Card>
               <Row gap="md">
                 <ColorBar color={course.color} />
@@ -87,9 +88,9 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
                 <Note icon="eye-off-outline">A withdrawn course is hidden from the timetable.</Note>
               )}
             </Section>
-          </Column>
+          </>
         }
-        renderItem={({ item: meeting }) => (
+        renderRow={(meeting) => (
           <Card
             accessibilityHint="Edits this class"
             onPress={() =>
@@ -110,15 +111,15 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
             </Row>
           </Card>
         )}
-        ListFooterComponent={
-          <Column gap="md">
+        footer={
+          <>
             <Button
               look="add"
               label="Add class"
               onPress={() => navigation.navigate('MeetingEditor', { semesterId, courseId })}
             />
             <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />
-          </Column>
+          </>
         }
       />
     </DetailScreen>

@@ -1,23 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import type { ListRenderItem } from 'react-native';
 import { GpaCard } from '../../components/GpaCard';
 import { TabScreen } from '../../components/ScreenKinds';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
-import { Column } from '../../components/UI/Stack';
-import {
-  cumulativeTotals,
-  semestersWithTotals,
-  type SemesterWithTotals,
-} from '../../domain/grades/totals';
+import { cumulativeTotals, semestersWithTotals } from '../../domain/grades/totals';
 import { useDoc } from '../../hooks/useDoc';
 import { SemesterCard } from './components/SemesterCard';
-
-const renderSemester: ListRenderItem<SemesterWithTotals> = ({ item }) => (
-  <SemesterCard semester={item.semester} {...item.totals} />
-);
 
 export function Grades(): ReactNode {
   const navigation = useNavigation();
@@ -34,29 +24,29 @@ export function Grades(): ReactNode {
   return (
     <TabScreen title="Grades" subtitle={`${doc.settings.scale} scale`}>
       <List
-        data={semesters}
-        keyExtractor={({ semester }) => semester.id}
-        renderItem={renderSemester}
-
-        ListHeaderComponent={
-          <Column gap="md">
+        items={semesters}
+        keyOf={({ semester }) => semester.id}
+        renderRow={({ semester, totals }) => <SemesterCard semester={semester} {...totals} />}
+        header={
+          <>
             <GpaCard
               label="Cumulative GPA"
               totals={cumulativeTotals(doc)}
               gpaTestID="cumulative-gpa"
               earnedTestID="earned-credits"
             />
-            {semesters.length > 0 && add}
-          </Column>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="school-outline"
-            title="Add your first semester"
-            message="Past or present, in any order."
-          >
-            {add}
-          </EmptyState>
+            {semesters.length > 0 ? (
+              add
+            ) : (
+              <EmptyState
+                icon="school-outline"
+                title="Add your first semester"
+                message="Past or present, in any order."
+              >
+                {add}
+              </EmptyState>
+            )}
+          </>
         }
       />
     </TabScreen>

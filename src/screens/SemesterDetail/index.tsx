@@ -1,21 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { GpaCard } from '../../components/GpaCard';
 import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
-import { Column } from '../../components/UI/Stack';
-import { byId, coursesIn } from '../../domain/document/lookups';
+import { byId, coursesIn, idOf } from '../../domain/document/lookups';
 import { displayName } from '../../domain/document/userText';
 import { semesterTotals } from '../../domain/grades/totals';
 import { spanText } from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import { deleteSemester } from '../../state/semesters';
-import type { Course } from '../../types/document';
 import type { RouteProps } from '../../types/routes';
 import { CourseRow } from './components/CourseRow';
-
-const renderCourse = ({ item }: { item: Course }): ReactElement => <CourseRow course={item} />;
 
 export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail'>): ReactNode {
   const { semesterId } = route.params;
@@ -38,11 +34,12 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
       }
     >
       <List
-        data={courses}
-        renderItem={renderCourse}
-        ListHeaderComponent={
+        items={courses}
+        keyOf={idOf}
+        renderRow={(course) => <CourseRow course={course} />}
+        header={
           courses.length > 0 ? (
-            <Column gap="md">
+            <>
               <GpaCard
                 label="Term GPA"
                 totals={semesterTotals(doc, semesterId)}
@@ -50,21 +47,18 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
                 earnedTestID="semester-earned"
               />
               <Button look="add" label="Add course" onPress={addCourse} />
-            </Column>
-          ) : null
+            </>
+          ) : (
+            <EmptyState
+              icon="book-outline"
+              title="No courses yet"
+              message="A code and a grade are enough."
+            >
+              <Button label="Add course" onPress={addCourse} />
+            </EmptyState>
+          )
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="book-outline"
-            title="No courses yet"
-            message="A code and a grade are enough."
-          >
-            <Button label="Add course" onPress={addCourse} />
-          </EmptyState>
-        }
-        ListFooterComponent={
-          <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />
-        }
+        footer={<DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />}
       />
     </DetailScreen>
   );

@@ -28,9 +28,9 @@ export function Today(): ReactNode {
   return (
     <TabScreen title="Today" subtitle={longDayText(now.date)}>
       <List
-        data={today}
-        keyExtractor={({ meeting }) => meeting.id}
-        renderItem={({ item: { meeting, phase } }) => (
+        items={today}
+        keyOf={({ meeting }) => meeting.id}
+        renderRow={({ meeting, phase }) => (
           <MeetingRow
             meeting={meeting}
             phase={phase}
@@ -38,14 +38,14 @@ export function Today(): ReactNode {
             use24Hour={now.use24Hour}
           />
         )}
-        ListEmptyComponent={
-          semester ? (
+        header={
+          today.length > 0 ? null : semester ? (
             <FreeDay semester={semester} date={now.date} next={next} />
           ) : (
             <NoCurrentSemester />
           )
         }
-        ListFooterComponent={
+        footer={
           today.length > 0 && today.every(({ phase }) => phase === 'over') ? (
             <Note icon="checkmark-circle-outline">
               {['No more classes today', next].filter(Boolean).join('. ')}

@@ -8,9 +8,13 @@ import { useDoc } from '../../../hooks/useDoc';
 import { TrendChart } from './TrendChart';
 
 export function Trend(): ReactNode {
-  const doc = useDoc();
-  const { scale } = doc.settings;
-  const points = useMemo(() => trendPoints(semestersWithTotals(doc)), [doc]);
+  const { semesters, courses, settings } = useDoc();
+  const { scale } = settings;
+  // Typing a target changes the settings, and must not draw the chart again.
+  const points = useMemo(
+    () => trendPoints(semestersWithTotals({ semesters, courses, settings: { scale } })),
+    [semesters, courses, scale],
+  );
   if (points.length < 2) return null;
   return (
     <Section title="GPA per semester" icon="trending-up-outline">

@@ -19,7 +19,7 @@ const AXIS_WIDTH = 22;
 const TOP = 22;
 const PLOT_HEIGHT = 130;
 const BOTTOM = TOP + PLOT_HEIGHT;
-/** With many semesters, only as many are labelled as have this much room. */
+/** With many semesters, only as many are labelled as have this much space. */
 const LABEL_WIDTH = 26;
 
 /** Skia draws the line. The labels are ordinary text, so no font has to be loaded into it. */
@@ -67,9 +67,7 @@ export const TrendChart = memo(function TrendChart({
       {width > 0 && (
         <Suspense>
           <TrendCanvas
-            dots={dots}
-            radius={Math.min(4, pitch / 3)}
-            color={palette.accent}
+            lines={[{ points: dots, color: palette.accent, dotRadius: Math.min(4, pitch / 3) }]}
             width={width}
             height={BOTTOM + 6}
           />

@@ -1,8 +1,6 @@
-/** In a browser, Skia needs WebGL and CanvasKit, which is served with the app and fetched on demand. */
-export async function loadCanvas(): Promise<typeof import('./TrendCanvas')> {
-  const gl = document.createElement('canvas').getContext('webgl2');
-  if (!gl) throw new Error('WebGL is not available');
-  gl.getExtension('WEBGL_lose_context')?.loseContext();
-  await (await import('./canvasKit.web')).loadCanvasKit();
-  return import('./TrendCanvas');
+/** In a browser, Skia needs CanvasKit, which is served with the app and fetched on demand. */
+export async function loadCanvas(): Promise<typeof import('./TrendCanvas.web')> {
+  const canvasModule = await import('./TrendCanvas.web');
+  await canvasModule.loadCanvasKit();
+  return canvasModule;
 }
