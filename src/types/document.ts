@@ -1,18 +1,22 @@
 /** The data model. Its types are inferred from the schema, so that a field is declared once. */
 import type { InferOutput } from 'valibot';
 import type {
-  courseSchema,
+  courseSchemaFor,
+  dayOffSchema,
   meetingSchema,
   SCHEMA_VERSION,
   semesterSchema,
-  settingsSchema,
 } from '../domain/document/schema';
+import type { settingsSchema } from '../domain/document/settingsSchema';
 
 export type Settings = Readonly<InferOutput<typeof settingsSchema>>;
 export type Semester = Readonly<InferOutput<typeof semesterSchema>>;
-export type Course = Readonly<InferOutput<typeof courseSchema>>;
+export type Course = Readonly<InferOutput<ReturnType<typeof courseSchemaFor>>>;
 export type Meeting = Readonly<InferOutput<typeof meetingSchema>>;
-export type Scale = '4.0' | '4.3' | '4.5';
+export type DayOff = Readonly<InferOutput<typeof dayOffSchema>>;
+export type Scale = Settings['scale'];
+export type OwnScale = NonNullable<Settings['ownScale']>;
+export type EarlierCredits = NonNullable<Settings['earlier']>;
 export type Category = Course['category'];
 export type Color = Course['color'];
 export type Weekday = Meeting['weekday'];

@@ -19,7 +19,11 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Onboarding: undefined;
   Settings: undefined;
+  /** `startsFromCurrent` extends the scale in use, even if a school's table is kept from before. */
+  ScaleEditor: { startsFromCurrent?: boolean } | undefined;
+  EarlierEditor: undefined;
   SemesterDetail: { semesterId: string };
   /** `forTimetable` starts a semester that is to be the current one. */
   SemesterEditor: { semesterId?: string; forTimetable?: boolean } | undefined;

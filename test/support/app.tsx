@@ -63,6 +63,24 @@ export async function pick(label, value) {
   await wait();
 }
 
+/** Takes the steps of one of the students in students.ts. */
+export async function follow(steps) {
+  for (const step of steps) {
+    if (typeof step === 'string') {
+      await (step.startsWith('#') ? tapId(step.slice(1)) : tap(step));
+    } else if (Array.isArray(step)) {
+      await (/^(\d{4}-\d\d-|\d\d:)\d\d$/.test(step[1]) ? pick(...step) : type(...step));
+    } else {
+      for (const [id, text] of Object.entries(step)) {
+        const matchers = [text]
+          .flat()
+          .map((item) => (item instanceof RegExp ? expect.stringMatching(item) : item));
+        expect(screen.queryAllByTestId(id).map(textOf)).toEqual(matchers);
+      }
+    }
+  }
+}
+
 export async function addCourse(code, credits, ...choices) {
   await tap('Add course');
   await type('Code', code);

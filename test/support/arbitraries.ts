@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
-import { CATEGORIES, SCALES } from '../../src/domain/document/schema';
-import { FAIL, outcomeOf, PASS, WITHDRAWN } from '../../src/domain/grades/outcome';
-import { GRADES } from '../../src/domain/grades/scales';
+import { CATEGORIES } from '../../src/domain/document/schema';
+import { STANDARD_SCALES } from '../../src/domain/document/settingsSchema';
+import { rulesOf } from '../../src/domain/grades/rules';
+import { shiftDate } from '../../src/domain/timetable/dates';
 import { course, doc } from './builders';
 
 const AWKWARD = [
@@ -24,35 +25,79 @@ const day = fc
   .integer({ min: 0, max: 30_000 })
   .map((n) => new Date(n * 86_400_000).toISOString().slice(0, 10));
 
-export const anyScale = fc.constantFrom(...SCALES);
+const orUnset = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const hundredths = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
 
-const anyOutcome = (scale) =>
-  fc
-    .tuple(
-      fc.constantFrom(...GRADES[scale].map((s) => s.letter), PASS, FAIL, WITHDRAWN, null),
-      fc.nat(5),
-    )
-    .map(([mark, dice]) => {
-      const { exclusion, ...rest } = outcomeOf(
-        mark,
-        mark === PASS || mark === FAIL || (dice === 1 && !mark),
-        dice === 0,
-      );
-      return { ...rest, ...(exclusion && { exclusion }) };
-    });
+const LETTERS = ['A+', 'A', 'A0', 'B-', 'O', 'P', 'Pass', 'Fail', 'Ab', 'HD', '3.7', '수', 'F'];
 
-/** A scale and a transcript on it. */
-export const anyTranscript = anyScale.chain((scale) =>
-  fc.tuple(
-    fc.constant(scale),
-    fc.array(
-      fc
-        .tuple(anyOutcome(scale), halves(0, 12))
-        .map(([outcome, credits]) => course({ ...outcome, credits })),
-      { maxLength: 45, size: 'max' },
-    ),
+const anyOwnScale = fc.record({
+  grades: fc.uniqueArray(
+    fc.record({
+      letter: fc.constantFrom(...LETTERS),
+      points: fc.oneof(
+        fc.nat(20_000).map((n) => n / 1000),
+        fc.nat(4),
+      ),
+      earnsCredit: fc.boolean(),
+    }),
+    { minLength: 2, selector: ({ letter }) => letter },
   ),
+  decimals: fc.constantFrom(1, 2, 3),
+  rounding: fc.constantFrom('nearest', 'down'),
+  replacedStaysInTerm: fc.boolean(),
+});
+
+export const anyScaleChoice = fc.oneof(
+  fc.constantFrom(...STANDARD_SCALES).map((scale) => ({ scale })),
+  anyOwnScale.map((ownScale) => ({ scale: 'own', ownScale })),
 );
+
+const anyOutcome = (letters) =>
+  fc.oneof(
+    { weight: 6, arbitrary: fc.constantFrom(...letters).map((grade) => ({ grade })) },
+    {
+      weight: 2,
+      arbitrary: orUnset(fc.constantFrom(...letters)).map((expected) => ({ expected })),
+    },
+    {
+      weight: 1,
+      arbitrary: fc.constantFrom(true, false, null).map((passed) => ({ passFail: true, passed })),
+    },
+    {
+      weight: 1,
+      arbitrary: fc.boolean().map((passFail) => ({ passFail, exclusion: 'withdrawn' })),
+    },
+  );
+
+/** Marks some courses as retaken. A link goes to a higher rank, so that none forms a circle. */
+const withRetakes = (courses, dice) =>
+  courses.map((attempt, n) => {
+    const [roll, rank] = dice[n];
+    if (roll % 4 > 0 || (attempt.grade ?? attempt.passed) === null) return attempt;
+    const higher = courses.filter((_, other) => dice[other][1] > rank);
+    return {
+      ...attempt,
+      exclusion: 'retaken',
+      replacedBy: higher[(roll / 4) % (higher.length + 1)]?.id,
+    };
+  });
+
+const anyEarlier = (maxPoints) =>
+  fc.oneof(
+    fc.record({ gradedCredits: fc.constant(0), earnedCredits: hundredths(0, 200) }),
+    fc.record({
+      gradedCredits: hundredths(1, 200),
+      gpa: fc.nat(maxPoints).map((n) => n / 1000),
+      earnedCredits: hundredths(20, 200),
+      majorCredits: orUnset(hundredths(0, 10)),
+      genEdCredits: orUnset(hundredths(0, 10)),
+    }),
+    fc.record({
+      gradedCredits: hundredths(10, 200),
+      qualityPoints: fc.nat(maxPoints * 10).map((n) => n / 1000),
+      earnedCredits: hundredths(0, 200),
+    }),
+  );
 
 export const anyTimes = fc
   .tuple(
@@ -69,62 +114,129 @@ export const anyTimes = fc
 
 export const anyColor = fc.nat(0xffffff).map((n) => `#${n.toString(16).padStart(6, '0')}`);
 
-export const anyDoc = anyScale.chain((scale) =>
+/** The dates of a meeting, drawn from `anyDate`: weekly, every two weeks, or once. */
+export const anyRepeat = (anyDate) =>
   fc
-    .record({
-      settings: fc.record({
-        scale: fc.constant(scale),
-        requiredCredits: halves(0.5, 999),
-        requiredMajorCredits: fc.option(halves(0.5, 999)),
-        requiredGenEdCredits: fc.option(halves(0.5, 999)),
-        targetGpa: fc.option(fc.nat(Math.round(scale * 100)).map((n) => n / 100)),
-        weekStart: fc.constantFrom('mon', 'sun'),
-      }),
-      current: fc.nat(4),
-      semesters: fc.array(fc.tuple(filled(120), day, day, fc.nat()), {
-        minLength: 1,
-        maxLength: 4,
-      }),
-      courses: fc.array(
-        fc.tuple(
-          fc.nat(),
-          anyOutcome(scale),
-          fc.record({
-            code: filled(20),
-            title: text(80),
-            credits: halves(0, 12),
-            category: fc.constantFrom(...CATEGORIES),
-            color: anyColor,
-            professor: fc.option(text(120)),
-            location: fc.option(text(120)),
-          }),
-        ),
-        { minLength: 1, maxLength: 6 },
-      ),
-      meetings: fc.array(
-        fc.tuple(fc.nat(), fc.integer({ min: 1, max: 7 }), anyTimes, fc.option(text(120))),
-      ),
-    })
-    .map(({ settings, current, semesters, courses, meetings }) =>
-      doc({
-        settings,
-        semesters: semesters.map(([name, a, b, createdAt], n) => {
-          const [startDate, endDate] = [a, b].sort();
-          return { id: `s${n}`, name, startDate, endDate, isCurrent: n === current, createdAt };
-        }),
-        courses: courses.map(([parent, outcome, fields], n) => ({
-          id: `c${n}`,
-          semesterId: `s${parent % semesters.length}`,
-          ...fields,
-          ...outcome,
+    .tuple(fc.nat(5), anyDate, anyDate, orUnset(fc.array(anyDate, { minLength: 1, maxLength: 4 })))
+    .map(([kind, a, b, skipped]) => {
+      const [from, until] = [a, b].sort();
+      const dates = [
+        {},
+        { from },
+        { until },
+        { from, until },
+        { from, everyWeeks: 2 },
+        { from, until: from },
+      ];
+      return { ...dates[kind], skipped };
+    });
+
+export const anyDaysOff = (anyDate) =>
+  orUnset(
+    fc.array(
+      fc
+        .tuple(text(20), anyDate, fc.nat(9))
+        .map(([name, startDate, days]) => ({
+          name,
+          startDate,
+          endDate: shiftDate(startDate, days),
         })),
-        meetings: meetings.map(([parent, weekday, times, location], n) => ({
-          id: `m${n}`,
-          courseId: `c${parent % courses.length}`,
-          weekday,
-          ...times,
-          location,
-        })),
-      }),
+      { minLength: 1, maxLength: 3 },
     ),
-);
+  );
+
+const anyDocWith = (maxCourses) =>
+  anyScaleChoice.chain((choice) => {
+    const { grades, maxPoints, decimals } = rulesOf(choice);
+    const credits = choice.scale === 'own' ? hundredths : halves;
+    const targetSteps = decimals === 3 ? 1000 : 100;
+    return fc
+      .record({
+        settings: fc.record({
+          requiredCredits: credits(1, 999),
+          requiredMajorCredits: fc.option(credits(1, 999)),
+          requiredGenEdCredits: fc.option(credits(1, 999)),
+          targetGpa: fc.option(
+            fc.nat(Math.floor((maxPoints * targetSteps) / 1000)).map((n) => n / targetSteps),
+          ),
+          weekStart: fc.constantFrom('mon', 'sun'),
+          earlier: orUnset(anyEarlier(maxPoints)),
+        }),
+        current: fc.nat(4),
+        semesters: fc.array(
+          fc.tuple(filled(120), day, day, fc.nat(), anyDaysOff(day), orUnset(fc.constant(true))),
+          { minLength: 1, maxLength: 4 },
+        ),
+        courses: fc.array(
+          fc.tuple(
+            fc.nat(),
+            anyOutcome(grades.map(({ letter }) => letter)),
+            fc.record({
+              code: filled(20),
+              title: text(80),
+              credits: credits(0, choice.scale === 'own' ? 120 : 12),
+              category: fc.constantFrom(...CATEGORIES),
+              color: anyColor,
+              professor: fc.option(text(120)),
+              location: fc.option(text(120)),
+            }),
+            fc.tuple(fc.nat(200), fc.nat(50)),
+          ),
+          { minLength: 1, maxLength: maxCourses, size: 'max' },
+        ),
+        meetings: fc.array(
+          fc.tuple(
+            fc.nat(),
+            fc.integer({ min: 1, max: 7 }),
+            anyTimes,
+            fc.option(text(120)),
+            orUnset(text(20)),
+            anyRepeat(day),
+          ),
+          { maxLength: 6 },
+        ),
+      })
+      .map(({ settings, current, semesters, courses, meetings }) =>
+        doc({
+          settings: { ...choice, ...settings },
+          semesters: semesters.map(([name, a, b, createdAt, daysOff, datesAreGuessed], n) => {
+            const [startDate, endDate] = [a, b].sort();
+            return {
+              id: `s${n}`,
+              name,
+              startDate,
+              endDate,
+              isCurrent: n === current,
+              createdAt,
+              daysOff,
+              datesAreGuessed,
+            };
+          }),
+          courses: withRetakes(
+            courses.map(([parent, outcome, fields], n) =>
+              course({
+                id: `c${n}`,
+                semesterId: `s${parent % semesters.length}`,
+                ...fields,
+                ...outcome,
+              }),
+            ),
+            courses.map((parts) => parts[3]),
+          ),
+          meetings: meetings.map(([parent, weekday, times, location, label, repeat], n) => ({
+            id: `m${n}`,
+            courseId: `c${parent % courses.length}`,
+            weekday,
+            ...times,
+            location,
+            label,
+            ...repeat,
+          })),
+        }),
+      );
+  });
+
+/** Any valid document, with every field that the format has. */
+export const anyDoc = anyDocWith(6);
+
+export const anyLongDoc = anyDocWith(30);

@@ -1,6 +1,5 @@
 import { EMPTY_DOC } from '../../src/domain/document/schema';
 import { SWATCHES } from '../../src/domain/document/swatches';
-import { outcomeOf } from '../../src/domain/grades/outcome';
 import { clockMinutes } from '../../src/domain/timetable/timeText';
 
 let serial = 0;
@@ -41,20 +40,25 @@ export const course = (fields = {}) => ({
   ...fields,
 });
 
-/** Courses from marks and credits: "A:3 Pass:2 W:3", with "?" for in progress and "D*" for retaken. */
+const WORDED_OUTCOMES = {
+  '?': {},
+  W: { exclusion: 'withdrawn' },
+  Pass: { passFail: true, passed: true },
+  Fail: { passFail: true, passed: false },
+};
+
+/**
+ * Courses from marks and credits: "A:3 Pass:2 W:3". "?" is in progress, "D*:3" is left out by
+ * choice, and "D:3>c2" is replaced by the course c2.
+ */
 export const graded = (text, fields = {}) =>
   (text.match(/\S+/g) ?? []).map((item) => {
-    const [mark, credits] = item.split(':');
-    const bare = mark === '?' ? null : mark.replace('*', '');
-    const { exclusion, ...outcome } = outcomeOf(
-      bare,
-      bare === 'Pass' || bare === 'Fail',
-      mark.endsWith('*'),
-    );
+    const [, mark, leftOut, credits, replacedBy] = /^(.+?)(\*)?:([\d.]+)(?:>(.+))?$/.exec(item);
     return course({
       credits: Number(credits),
-      ...outcome,
-      ...(exclusion && { exclusion }),
+      ...(WORDED_OUTCOMES[mark] ?? { grade: mark }),
+      ...((leftOut || replacedBy) && { exclusion: 'retaken' }),
+      ...(replacedBy && { replacedBy }),
       ...fields,
     });
   });

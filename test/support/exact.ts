@@ -4,7 +4,7 @@
 const COMMON = { A: '4.0', 'A-': '3.7', 'B+': '3.3', B: '3.0', 'B-': '2.7', 'C+': '2.3', C: '2.0', 'C-': '1.7', 'D+': '1.3', D: '1.0', F: '0' };
 
 // prettier-ignore
-export const POINTS = {
+const POINTS = {
   '4.0': COMMON,
   '4.3': { 'A+': '4.3', ...COMMON },
   '4.5': { 'A+': '4.5', A: '4.0', 'B+': '3.5', B: '3.0', 'C+': '2.5', C: '2.0', 'D+': '1.5', D: '1.0', F: '0' },
@@ -19,20 +19,48 @@ export const times = ([a, b], [c, d]) => [a * c, b * d];
 export const over = (x, [c, d]) => times(x, [d, c]);
 export const atLeast = ([a, b], [c, d]) => a * d >= c * b;
 
-/** Two decimals by long division; a third digit of 5 or more rounds up. */
-export function twoPlaces([a, b]) {
-  const digits = String(((a * 1000n) / b + 5n) / 10n).padStart(3, '0');
-  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
+/** Each letter's points and whether it earns credit. */
+export const exactTable = ({ scale, ownScale }) =>
+  scale === 'own'
+    ? ownScale.grades
+    : Object.entries(POINTS[scale]).map(([letter, points]) => ({
+        letter,
+        points: Number(points),
+        earnsCredit: letter !== 'F',
+      }));
+
+/** As the school prints it, by long division. When rounding, a next digit of 5 or more goes up. */
+export function printed([a, b], { scale, ownScale }) {
+  const { decimals, rounding } = scale === 'own' ? ownScale : { decimals: 2, rounding: 'nearest' };
+  const oneMore = (a * 10n ** BigInt(decimals + 1)) / b;
+  const digits = String((oneMore + (rounding === 'nearest' ? 5n : 0n)) / 10n).padStart(
+    decimals + 1,
+    '0',
+  );
+  return `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
 }
 
-export function exactSums(courses, scale) {
-  return courses
-    .filter((c) => c.grade !== null)
-    .reduce(
-      ({ credits, quality }, c) => ({
-        credits: plus(credits, fraction(c.credits)),
-        quality: plus(quality, times(fraction(c.credits), fraction(POINTS[scale][c.grade]))),
-      }),
-      { credits: fraction(0), quality: fraction(0) },
-    );
+export function isOutOfCumulative({ courses }, { exclusion, replacedBy }) {
+  if (exclusion !== 'retaken') return false;
+  const repeat = courses.find(({ id }) => id === replacedBy);
+  return !repeat || repeat.grade !== null || repeat.passed !== null;
+}
+
+export function exactSums(courses, settings, earlier) {
+  let credits = fraction(earlier?.gradedCredits ?? 0);
+  let quality =
+    earlier?.gpa === undefined
+      ? fraction(earlier?.qualityPoints ?? 0)
+      : times(fraction(earlier.gpa), credits);
+  for (const c of courses.filter(({ grade }) => grade !== null)) {
+    const { points } = exactTable(settings).find(({ letter }) => letter === c.grade);
+    credits = plus(credits, fraction(c.credits));
+    quality = plus(quality, times(fraction(c.credits), fraction(points)));
+  }
+  return { credits, quality };
+}
+
+export function exactGpa(courses, settings, earlier) {
+  const { credits, quality } = exactSums(courses, settings, earlier);
+  return credits[0] === 0n ? '—' : printed(over(quality, credits), settings);
 }

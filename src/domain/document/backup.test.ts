@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { anyDoc } from '../../../test/support/arbitraries';
-import { course, degrees, doc, meeting, semester } from '../../../test/support/builders';
-import { cumulativeTotals, gpaText } from '../grades/totals';
+import { course, degrees, doc, graded, meeting, semester } from '../../../test/support/builders';
+import { FIRST_YEAR } from '../../../test/support/firstYear';
+import { scaleTable } from '../grades/rules';
+import { cumulativeTotals } from '../grades/totals';
 import { backupFile, readBackup } from './backup';
 import { checkDoc } from './checks';
 
@@ -32,15 +34,41 @@ const rekeyed = (rekey) =>
 test('the version 1 fixture opens whole', async () => {
   const bytes = readFileSync(require.resolve('../../../test/fixtures/backup-v1.json'));
   const { value } = await read(bytes);
-  expect(value).toEqual(JSON.parse(bytes));
+  // The migration adds the version and the retake's link, and nothing else.
+  const courses = value.courses.map((c) => ({ ...c, replacedBy: undefined }));
+  expect({ ...value, schemaVersion: 1, courses }).toEqual(JSON.parse(bytes));
   // A+ 4.3×4, B− 2.7×1.5, F 0×3 and B 3.0×4: 33.25 ÷ 12.5.
-  expect(gpaText(cumulativeTotals(value))).toBe('2.66');
+  expect(cumulativeTotals(value).gpaText).toBe('2.66');
+});
+
+test('the version 2 fixture opens whole', async () => {
+  const bytes = readFileSync(require.resolve('../../../test/fixtures/backup-v2.json'));
+  const { value } = await read(bytes);
+  expect(value).toEqual(JSON.parse(bytes));
+  expect(cumulativeTotals(value).gpaText).toBe('3.097');
+});
+
+test('in a version 1 file, the fields of version 2 are unknown keys', async () => {
+  const content = altered((d) => {
+    d.schemaVersion = 1;
+    d.settings.earlier = 'a note';
+    d.meetings[0].from = 'Hall 4';
+  });
+  expect((await read(content)).value).toEqual(CLEAN);
+});
+
+test("a letter takes the spelling of the school's table", async () => {
+  const settings = { scale: 'own', ownScale: scaleTable('O 10, Ab 0') };
+  const { value } = await read(
+    JSON.stringify(doc({ settings, courses: [...graded('AB:3'), course({ expected: 'o' })] })),
+  );
+  expect(value.courses).toMatchObject([{ grade: 'Ab' }, { expected: 'O' }]);
 });
 
 test('the example in the manual opens', async () => {
   const manual = readFileSync(require.resolve('../../../docs/backup.md'), 'utf8');
   const { value } = await read(/```json(.*?)```/s.exec(manual)[1]);
-  expect(gpaText(cumulativeTotals(value))).toBe('3.70');
+  expect(cumulativeTotals(value).gpaText).toBe('3.70');
 });
 
 test.each([
@@ -72,7 +100,7 @@ test.each(
     ],
     ['[]', 'no format version'],
     ['null', 'no format version'],
-    [altered((d) => (d.schemaVersion = 2)), 'needs a newer version of this app'],
+    [altered((d) => (d.schemaVersion = 3)), 'needs a newer version of this app'],
     [altered((d) => delete d.meetings), 'list of meetings is missing'],
     [altered((d) => delete d.courses[1].credits), 'Course 2 ("ART 2"): "credits" is missing.'],
     [altered((d) => (d.courses[0] = null)), 'Course 1: the record is missing'],
@@ -116,6 +144,35 @@ test.each(
     [altered((d) => (d.semesters[0].endDate = '2027-01-03')), "can't be before"],
     [altered((d) => (d.settings.targetGpa = 4.01)), 'Target must be from 0 to 4.0'],
     [altered((d) => (d.settings.targetGpa = 3.456)), 'two decimals'],
+    [altered((d) => (d.settings.scale = 'own')), '"ownScale" is missing'],
+    [altered((d) => (d.settings.ownScale = scaleTable('A 4, a 3'))), 'a is listed twice.'],
+    [
+      altered((d) => (d.settings.earlier = { gradedCredits: 3, gpa: 4.5, earnedCredits: 3 })),
+      "can't be above 4.0",
+    ],
+    [altered((d) => (d.courses[0].replacedBy = 'c2')), 'Only a retaken course'],
+    [altered((d) => (d.courses[0].expected = 'A')), 'waiting for a letter'],
+    [
+      altered((d) => Object.assign(d.courses[0], { exclusion: 'retaken', replacedBy: 'gone' })),
+      '"gone", is missing',
+    ],
+    [
+      altered((d) =>
+        d.courses.forEach((c, n) =>
+          Object.assign(c, { exclusion: 'retaken', replacedBy: `c${2 - n}` }),
+        ),
+      ),
+      'in a circle',
+    ],
+    [altered((d) => (d.meetings[0].everyWeeks = 2)), 'needs a first date'],
+    [
+      altered((d) => (d.meetings[0].skipped = ['2027-02-30'])),
+      'a date that exists. Found "2027-02-30".',
+    ],
+    [
+      altered((d) => (d.semesters[0].daysOff = [{ startDate: '2027-01-05' }])),
+      '"endDate" is missing',
+    ],
     [JSON.stringify(degrees(60)), 'limit is 900 KB'],
   ].map(([content, cause]) => [cause, content]),
 )('a refusal names its cause: %s', async (cause, content) => {
@@ -149,15 +206,15 @@ test('any valid document survives export and import unchanged', async () => {
 });
 
 test('10,000 corruptions each give a valid document or a refusal', async () => {
-  const bytes = Buffer.from(TEXT);
+  const bytes = Buffer.from(JSON.stringify(FIRST_YEAR));
   const spliced = fc
     .tuple(fc.nat(bytes.length), fc.nat(12), fc.uint8Array({ maxLength: 3 }))
     .map(([at, cut, insert]) =>
       Buffer.concat([bytes.subarray(0, at), insert, bytes.subarray(at + cut)]),
     );
-  const swapped = fc.tuple(fc.nat(55), fc.jsonValue({ maxDepth: 2 })).map(([position, junk]) => {
+  const swapped = fc.tuple(fc.nat(280), fc.jsonValue({ maxDepth: 2 })).map(([position, junk]) => {
     let seen = 0;
-    return JSON.stringify(CLEAN, (_key, value) => (seen++ === position ? junk : value));
+    return JSON.stringify(FIRST_YEAR, (_key, value) => (seen++ === position ? junk : value));
   });
   const verdicts = new Set();
   for (const content of fc.sample(fc.oneof(spliced, swapped), 10_000)) {

@@ -1,21 +1,18 @@
 /** Checks a whole document: every record against the schema, then the rules between records. */
 import * as v from 'valibot';
-import type { Doc } from '../../types/document';
+import type { Course, Doc } from '../../types/document';
 import { ok, refuse, type Result } from '../../types/result';
-import { findGrade } from '../grades/scales';
-import {
-  courseSchema,
-  meetingSchema,
-  SCHEMA_VERSION,
-  semesterSchema,
-  settingsSchema,
-} from './schema';
+import { withLetters } from '../grades/outcome';
+import { findGrade, rulesOf, type GradingRules } from '../grades/rules';
+import { idOf } from './lookups';
+import { courseSchemaFor, meetingSchema, SCHEMA_VERSION, semesterSchema } from './schema';
+import { settingsSchema } from './settingsSchema';
 
 class Fault extends Error {}
 
-type Fields = Record<string, unknown>;
+export type Fields = Record<string, unknown>;
 
-const isFields = (value: unknown): value is Fields =>
+export const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 function quote(value: unknown): string {
@@ -25,7 +22,7 @@ function quote(value: unknown): string {
 }
 
 /** A number in quotes looks right, so where text doesn't belong it is called text. */
-const describeValue = (value: unknown, expected: string | null): string =>
+export const describeValue = (value: unknown, expected: string | null): string =>
   typeof value === 'string' && /^(number|boolean|\(\d)/.test(expected ?? '')
     ? `text in quotes, ${quote(value)}`
     : quote(value);
@@ -56,10 +53,10 @@ function checkRecord<Item extends object>(
   const [{ path, message, expected }] = result.issues;
   if (!path) throw new Fault(`${name()}: ${message}`);
   const { key, value } = path[path.length - 1] ?? path[0];
+  if (value === undefined) throw new Fault(`${name()}: "${String(key)}" is missing.`);
+  const isGroup = typeof value === 'object' && value !== null;
   throw new Fault(
-    value === undefined
-      ? `${name()}: "${String(key)}" is missing.`
-      : `${name()}: ${message} Found ${describeValue(value, expected)}.`,
+    `${name()}: ${message}${isGroup ? '' : ` Found ${describeValue(value, expected)}.`}`,
   );
 }
 
@@ -94,7 +91,45 @@ function throwAtFirstFault<Item>(
   });
 }
 
-function checkLinks({ settings: { scale }, semesters, courses, meetings }: Doc): void {
+/** Spells each letter as the scale does, since a file may have it in either case. */
+function withScaleSpelling(courses: readonly Course[], rules: GradingRules): readonly Course[] {
+  const isMisspelt = (letter?: string | null): letter is string =>
+    typeof letter === 'string' && !rules.byLetter.has(letter);
+  if (!courses.some(({ grade, expected }) => isMisspelt(grade) || isMisspelt(expected)))
+    return courses;
+  return courses.map((course, index) =>
+    withLetters(course, (letter) => {
+      const grade = findGrade(rules, letter);
+      if (grade) return grade.letter;
+      throw new Fault(
+        `${describeRecord('Course', index, course)}: The ${rules.name} has no grade ${quote(letter)}.`,
+      );
+    }),
+  );
+}
+
+function checkRetakeLinks(courses: readonly Course[]): void {
+  const replacements = new Map(courses.map(({ id, replacedBy }) => [id, replacedBy]));
+  const leadsToAnEnd = new Set<string>();
+  throwAtFirstFault(courses, 'Course', ({ id, replacedBy }) => {
+    if (!replacedBy) return false;
+    if (!replacements.has(replacedBy))
+      return `The course that replaces it, ${quote(replacedBy)}, is missing.`;
+    const chain = new Set<string>();
+    for (
+      let link: string | undefined = id;
+      link && !leadsToAnEnd.has(link);
+      link = replacements.get(link)
+    ) {
+      if (chain.has(link)) return "Retaken courses can't replace each other in a circle.";
+      chain.add(link);
+    }
+    chain.forEach((link) => leadsToAnEnd.add(link));
+    return false;
+  });
+}
+
+function checkLinks({ semesters, courses, meetings }: Doc): void {
   const firstCurrent = semesters.find(({ isCurrent }) => isCurrent);
   throwAtFirstFault(
     semesters,
@@ -102,16 +137,15 @@ function checkLinks({ settings: { scale }, semesters, courses, meetings }: Doc):
     (semester) =>
       semester.isCurrent && semester !== firstCurrent && 'Only one semester can be current.',
   );
-  const semesterIds = new Set(semesters.map(({ id }) => id));
-  throwAtFirstFault(courses, 'Course', ({ semesterId, grade }) => {
-    if (!semesterIds.has(semesterId)) return `Its semester, ${quote(semesterId)}, is missing.`;
-    return (
-      grade !== null &&
-      !findGrade(scale, grade) &&
-      `The ${scale} scale has no grade ${quote(grade)}.`
-    );
-  });
-  const courseIds = new Set(courses.map(({ id }) => id));
+  const semesterIds = new Set(semesters.map(idOf));
+  throwAtFirstFault(
+    courses,
+    'Course',
+    ({ semesterId }) =>
+      !semesterIds.has(semesterId) && `Its semester, ${quote(semesterId)}, is missing.`,
+  );
+  checkRetakeLinks(courses);
+  const courseIds = new Set(courses.map(idOf));
   throwAtFirstFault(
     meetings,
     'Meeting',
@@ -119,31 +153,16 @@ function checkLinks({ settings: { scale }, semesters, courses, meetings }: Doc):
   );
 }
 
-export const isNewerVersion = (version: unknown): boolean =>
-  typeof version === 'number' && Number.isInteger(version) && version > SCHEMA_VERSION;
-
-/** The clean form of a document, or its first fault with the record that has it. */
-export function checkDoc(input: unknown): Result<Doc> {
-  if (!isFields(input) || input.schemaVersion === undefined) {
-    return refuse('It has no format version.');
-  }
-  if (isNewerVersion(input.schemaVersion)) {
-    return refuse(
-      `It needs a newer version of this app. Its format version is ${input.schemaVersion}, and this app reads up to ${SCHEMA_VERSION}.`,
-    );
-  }
-  if (input.schemaVersion !== SCHEMA_VERSION) {
-    const version = describeValue(input.schemaVersion, 'number');
-    return refuse(
-      `Its format version is ${version}, and this app reads version ${SCHEMA_VERSION}.`,
-    );
-  }
+/** The clean form of a document of the current version, or its first fault with the record that has it. */
+export function checkDoc(input: Fields | Doc): Result<Doc> {
   try {
+    const settings = checkRecord(settingsSchema, input.settings, () => 'Settings');
+    const rules = rulesOf(settings);
     const doc: Doc = {
       schemaVersion: SCHEMA_VERSION,
-      settings: checkRecord(settingsSchema, input.settings, () => 'Settings'),
+      settings,
       semesters: checkList(semesterSchema, input.semesters, 'Semester'),
-      courses: checkList(courseSchema, input.courses, 'Course'),
+      courses: withScaleSpelling(checkList(courseSchemaFor(rules), input.courses, 'Course'), rules),
       meetings: checkList(meetingSchema, input.meetings, 'Meeting'),
     };
     checkLinks(doc);

@@ -1,14 +1,25 @@
 import * as fc from 'fast-check';
-import { anyDoc, anyScale, anyTimes } from '../../../test/support/arbitraries';
+import { anyDoc, anyScaleChoice, anyTimes } from '../../../test/support/arbitraries';
 import { degrees, semester } from '../../../test/support/builders';
+import { exactGpa, isOutOfCumulative } from '../../../test/support/exact';
 import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
-import { isGraded } from '../grades/outcome';
-import { setRetaken } from '../grades/retakes';
-import { changeScale } from '../grades/scaleChange';
+import { draftOfEarlier, earlierFrom } from '../grades/earlierDraft';
+import { applyRetakeChoice } from '../grades/retakeChoice';
+import { rulesOf } from '../grades/rules';
+import { changeScale, scaleChangeObstacle } from '../grades/scaleChange';
+import { draftOfScale, scaleFrom } from '../grades/scaleDraft';
+import { cumulativeTotals } from '../grades/totals';
 import { meetingEdit, NEW_COURSE, startMeetingDraft } from '../timetable/meetingDraft';
-import { draftOfSemester, semesterFrom } from '../timetable/semesterDraft';
+import { semesterFrom, UNTOUCHED_SEMESTER } from '../timetable/semesterDraft';
 import { backupFile, readBackupText } from './backup';
-import { putCourse, putSemester, removeCourses, removeMeeting, removeSemester } from './edits';
+import {
+  changeSettings,
+  putCourse,
+  putSemester,
+  removeCourses,
+  removeMeeting,
+  removeSemester,
+} from './edits';
 import { byId } from './lookups';
 import { checkStorable } from './storedText';
 
@@ -40,11 +51,25 @@ test('a record that one schema passed is not taken for another kind', () => {
 test('opening any record in its editor and saving it unchanged leaves the document equal', () => {
   fc.assert(
     fc.property(anyDoc, (before) => {
+      const { settings } = before;
       const results = [
         ...before.semesters.map((s) =>
-          putSemester(before, semesterFrom(draftOfSemester(s), s.isCurrent).value),
+          putSemester(
+            before,
+            semesterFrom(UNTOUCHED_SEMESTER, { original: s, others: [], today: '2027-01-06' })
+              .value,
+          ),
         ),
-        ...before.courses.map((c) => putCourse(before, courseFrom(draftOfCourse(c)).value)),
+        ...before.courses.map((c) =>
+          putCourse(before, courseFrom(draftOfCourse(c), rulesOf(settings)).value),
+        ),
+        changeSettings(before, {
+          earlier:
+            settings.earlier && earlierFrom(settings, draftOfEarlier(settings.earlier)).value,
+        }),
+        changeSettings(before, {
+          ownScale: settings.ownScale && scaleFrom(draftOfScale(settings.ownScale)).value,
+        }),
         ...before.meetings.map(({ id, courseId }) => {
           const draft = startMeetingDraft(before, byId(before.courses, courseId).semesterId, {
             meetingId: id,
@@ -57,7 +82,7 @@ test('opening any record in its editor and saving it unchanged leaves the docume
   );
 });
 
-test('any sequence of edits leaves a document that the reader accepts', () => {
+test('any sequence of edits leaves a document that the reader accepts, with the figures of one typed afresh', () => {
   let serial = 0;
   const newId = () => `n${(serial += 1)}`;
   const pick = (items, n) => items[n % items.length];
@@ -65,24 +90,33 @@ test('any sequence of edits leaves a document that the reader accepts', () => {
     d[list].length ? make(d, pick(d[list], n), extra) : d;
   const EDITS = [
     (d, _n, { flag }) => putSemester(d, semester({ id: newId(), isCurrent: flag })),
-    (d, _n, { scale }) => changeScale(d, scale),
-    (d, _n, { flag }) => setRetaken(d, d.courses.filter(isGraded), flag),
+    (d, _n, { scale }) => (scaleChangeObstacle(d, scale) ? d : changeScale(d, scale)),
+    ifAny('courses', (d, c, { other, kind }) => {
+      const choice = kind.endsWith(':') ? `${kind}${pick(d.courses, other).id}` : kind;
+      return applyRetakeChoice(d, c.id, choice);
+    }),
+    ifAny('courses', (d, c, { mark, flag, other }) => {
+      const draft = {
+        ...draftOfCourse(c),
+        mark,
+        passFail: flag,
+        semesterId: pick(d.semesters, other).id,
+      };
+      return putCourse(d, courseFrom(draft, rulesOf(d.settings)).value);
+    }),
     ifAny('semesters', (d, s) => putSemester(d, { ...s, isCurrent: true })),
     ifAny('semesters', (d, s) => removeSemester(d, s.id)),
     ifAny('courses', (d, c) => removeCourses(d, [c.id])),
     ifAny('meetings', (d, m) => removeMeeting(d, m.id)),
-    ifAny('semesters', (d, s, { mark, flag, other }) =>
-      putCourse(
-        d,
-        courseFrom({
-          ...blankCourse(d, s.id, newId()),
-          code: 'X',
-          mark,
-          passFail: flag,
-          retaken: other,
-        }).value,
-      ),
-    ),
+    ifAny('semesters', (d, s, { mark, flag }) => {
+      const draft = {
+        ...draftOfCourse(blankCourse(d, s.id, newId())),
+        code: 'X',
+        mark,
+        passFail: flag,
+      };
+      return putCourse(d, courseFrom(draft, rulesOf(d.settings)).value);
+    }),
     ifAny('semesters', (d, s, { times }) => {
       const draft = {
         ...startMeetingDraft(d, s.id, {}),
@@ -94,11 +128,12 @@ test('any sequence of edits leaves a document that the reader accepts', () => {
       return meetingEdit(d, draft, newId).value(d);
     }),
   ];
-  const mark = fc.constantFrom('A', 'F', 'W', 'Pass', 'Fail', null);
+  const mark = fc.constantFrom('grade:A', 'grade:F', 'withdrawn', 'pass', 'fail', 'inProgress');
   const extras = fc.record({
     flag: fc.boolean(),
-    other: fc.boolean(),
-    scale: anyScale,
+    other: fc.nat(),
+    kind: fc.constantFrom('counts', 'leftOut', 'replaces:', 'replacedBy:'),
+    scale: anyScaleChoice,
     times: anyTimes,
     mark,
   });
@@ -115,6 +150,10 @@ test('any sequence of edits leaves a document that the reader accepts', () => {
           ok: true,
           value: end,
         });
+        const counting = end.courses.filter((c) => !isOutOfCumulative(end, c));
+        expect(cumulativeTotals(end).gpaText).toBe(
+          exactGpa(counting, end.settings, end.settings.earlier),
+        );
       },
     ),
   );

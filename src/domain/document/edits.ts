@@ -1,5 +1,6 @@
 /** Pure edits. Each returns a new document and shares whatever it didn't change. */
 import type { Course, Doc, Meeting, Semester, Settings } from '../../types/document';
+import { withoutCourses } from '../grades/retakes';
 import { coursesIn } from './lookups';
 
 export type Edit = (doc: Doc) => Doc;
@@ -41,7 +42,7 @@ export function removeCourses(doc: Doc, ids: readonly string[]): Doc {
   const gone = new Set(ids);
   return {
     ...doc,
-    courses: doc.courses.filter(({ id }) => !gone.has(id)),
+    courses: withoutCourses(doc.courses, gone),
     meetings: doc.meetings.filter(({ courseId }) => !gone.has(courseId)),
   };
 }

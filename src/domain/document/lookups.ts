@@ -7,6 +7,15 @@ export function oldestFirst(semesters: readonly Semester[]): Semester[] {
   });
 }
 
+/** Gives each course its semester's place in time, for comparing attempts. */
+export function semesterRanker(semesters: readonly Semester[]): (course: Course) => number {
+  const ranks = new Map(oldestFirst(semesters).map(({ id }, rank) => [id, rank]));
+  return ({ semesterId }) => ranks.get(semesterId) ?? 0;
+}
+
+/** "cs101", "CS 101" and "CS-101" name one course. */
+export const codeKey = (code: string): string => code.toUpperCase().replace(/[\s-]/g, '');
+
 export const coursesIn = (courses: readonly Course[], semesterId: string): Course[] =>
   courses.filter((course) => course.semesterId === semesterId);
 

@@ -2,8 +2,14 @@
 export const roundHalfUp = (numerator: number, denominator: number): number =>
   Math.floor((2 * numerator + denominator) / (2 * denominator));
 
-export const hundredthsText = (hundredths: number): string =>
-  `${Math.floor(hundredths / 100)}.${String(hundredths % 100).padStart(2, '0')}`;
+/** Sums of credits are kept in hundredths and of points in thousandths, so that they stay exact. */
+export const toHundredths = (credits: number): number => Math.round(credits * 100);
+
+export const toThousandths = (points: number): number => Math.round(points * 1000);
+
+/** How many credits are still missing, or 0. */
+export const creditsShort = (required: number, earned: number): number =>
+  Math.max(0, toHundredths(required) - toHundredths(earned)) / 100;
 
 /**
  * Reads a typed number, with a point or a comma. Blank is null and anything else is NaN, which the
@@ -15,7 +21,21 @@ export function readNumber(typed: string): number | null {
   return /^\d*(\.\d*|,\d{0,2})?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
-export const numberText = (value: number | null): string => (value === null ? '' : String(value));
+/** Grade points never reach a thousand, so here a comma is always the decimal mark. */
+export const readPoints = (typed: string): number | null => readNumber(typed.replace(',', '.'));
+
+export const numberText = (value: number | null | undefined): string => String(value ?? '');
 
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
   `${count} ${count === 1 ? noun : plural}`;
+
+const MAX_LISTED = 4;
+
+/** "A, B and C". A long list ends with a count of the rest. */
+export function listText(items: readonly string[]): string {
+  const shown =
+    items.length > MAX_LISTED
+      ? [...items.slice(0, MAX_LISTED - 1), `${items.length - MAX_LISTED + 1} more`]
+      : items;
+  return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : shown.join('');
+}

@@ -1,7 +1,8 @@
 /** The document as the text that storage holds. */
 import type { Doc } from '../../types/document';
 import { refuse, type Result } from '../../types/result';
-import { checkDoc, isNewerVersion } from './checks';
+import { checkDoc } from './checks';
+import { isNewerVersion, migrateAndCheck } from './migrations';
 
 /** Android saves a larger value without complaint, and may then fail to read it. */
 const MAX_STORED_BYTES = 900_000;
@@ -23,7 +24,7 @@ export function parseDoc(text: string): Result<Doc> {
     // The engine's own words say where, which someone who edited the file needs.
     return refuse(`It isn't JSON, or it was cut short.\n${(error as Error).message}`);
   }
-  return checkDoc(json);
+  return migrateAndCheck(json);
 }
 
 /** Such text is never called damaged: a later release of the app reads it. */

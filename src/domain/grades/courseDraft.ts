@@ -3,18 +3,18 @@ import type { Category, Color, Course, Doc } from '../../types/document';
 import type { FieldErrors, Result } from '../../types/result';
 import { putCourse } from '../document/edits';
 import { checkFields, editedText, editedTextOrNull } from '../document/fields';
-import { coursesIn } from '../document/lookups';
+import { codeKey, coursesIn } from '../document/lookups';
 import { numberText, readNumber } from '../document/numbers';
-import { courseSchema } from '../document/schema';
+import { courseSchemaFor } from '../document/schema';
 import { nextColor } from '../document/swatches';
-import { markOf, outcomeOf, type Mark } from './outcome';
-import { repeatOf, setRetaken } from './retakes';
-import { findGrade } from './scales';
-import { cumulativeTotals, semesterTotals, type Totals } from './totals';
+import { letterOf, markOf, withMark, type Mark } from './outcome';
+import { applyRetakeChoice, type RetakeChoice } from './retakeChoice';
+import { rulesOf, type GradingRules } from './rules';
 
 export interface CourseDraft {
   /** What the editor started from. Whatever it doesn't edit is saved as it is here. */
   original: Course;
+  semesterId: string;
   code: string;
   title: string;
   credits: string;
@@ -24,11 +24,13 @@ export interface CourseDraft {
   location: string;
   mark: Mark;
   passFail: boolean;
-  retaken: boolean;
+  /** Null until the student changes how the course stands to its other attempts. */
+  retake: RetakeChoice | null;
 }
 
 export const draftOfCourse = (course: Course): CourseDraft => ({
   original: course,
+  semesterId: course.semesterId,
   code: course.code,
   title: course.title,
   credits: numberText(course.credits),
@@ -38,32 +40,48 @@ export const draftOfCourse = (course: Course): CourseDraft => ({
   location: course.location ?? '',
   mark: markOf(course),
   passFail: course.passFail,
-  retaken: course.exclusion === 'retaken',
+  retake: null,
 });
 
-/** A new course repeats the credits and category of the one last added. */
-export function blankCourse({ courses }: Doc, semesterId: string, id: string): CourseDraft {
+/**
+ * A new course repeats the credits and category of the one last added. The first is an elective,
+ * which claims nothing toward a minimum.
+ */
+export function blankCourse({ courses }: Doc, semesterId: string, id: string): Course {
   const last = courses.at(-1);
-  return draftOfCourse({
+  return {
     id,
     semesterId,
     code: '',
     title: '',
     credits: last?.credits ?? 3,
-    category: last?.category ?? 'major',
+    category: last?.category ?? 'elective',
     color: nextColor(coursesIn(courses, semesterId)),
     professor: null,
     location: null,
     grade: null,
     passFail: false,
     passed: null,
-  });
+  };
 }
 
-export const courseFrom = ({ original, ...draft }: CourseDraft): Result<Course, FieldErrors> =>
-  checkFields(courseSchema, {
-    ...original,
-    ...outcomeOf(draft.mark, draft.passFail, draft.retaken),
+/** The mark that would be saved. A letter becomes a pass or a fail while the course is pass/fail. */
+export function effectiveMark({ mark, passFail }: CourseDraft, rules: GradingRules): Mark {
+  const letter = letterOf(mark);
+  if (letter === null)
+    return !passFail && (mark === 'pass' || mark === 'fail') ? 'inProgress' : mark;
+  // The scale can change under an open editor.
+  const grade = rules.byLetter.get(letter);
+  if (!grade) return 'inProgress';
+  if (!passFail) return mark;
+  return grade.earnsCredit ? 'pass' : 'fail';
+}
+
+export function courseFrom(draft: CourseDraft, rules: GradingRules): Result<Course, FieldErrors> {
+  const { original } = draft;
+  return checkFields(courseSchemaFor(rules), {
+    ...withMark(original, effectiveMark(draft, rules), draft.passFail),
+    semesterId: draft.semesterId,
     code: editedText(draft.code, original.code),
     title: editedText(draft.title, original.title),
     credits: readNumber(draft.credits),
@@ -72,26 +90,28 @@ export const courseFrom = ({ original, ...draft }: CourseDraft): Result<Course, 
     professor: editedTextOrNull(draft.professor, original.professor),
     location: editedTextOrNull(draft.location, original.location),
   });
-
-interface SavePreview {
-  term: Totals;
-  overall: Totals;
-  /** The cumulative figures if the course turns out to replace an earlier attempt. */
-  ifReplacing: Totals | null;
 }
 
-/** The figures after saving. Only the credits have to be valid, so it answers before the rest is typed. */
-export function previewSave(doc: Doc, draft: CourseDraft): SavePreview | null {
-  const checked = courseFrom({ ...draft, code: '?', title: '', professor: '', location: '' });
-  if (!checked.ok) return null;
-  const course = { ...checked.value, code: draft.code };
-  // Another browser tab can change the scale under an open editor.
-  if (course.grade !== null && !findGrade(doc.settings.scale, course.grade)) return null;
-  const after = putCourse(doc, course);
-  const repeat = repeatOf(doc, after, course.id);
-  return {
-    term: semesterTotals(after, course.semesterId),
-    overall: cumulativeTotals(after),
-    ifReplacing: repeat && cumulativeTotals(setRetaken(after, repeat.earlier, true)),
-  };
+export function putCourseWithRetake(doc: Doc, course: Course, retake: RetakeChoice | null): Doc {
+  const saved = putCourse(doc, course);
+  return retake ? applyRetakeChoice(saved, course.id, retake) : saved;
+}
+
+/** The document after saving. Only the credits have to be valid, so it answers before the rest is typed. */
+export function previewSave(doc: Doc, draft: CourseDraft): Doc {
+  const checked = courseFrom(
+    { ...draft, code: '?', title: '', professor: '', location: '' },
+    rulesOf(doc.settings),
+  );
+  return checked.ok ? putCourseWithRetake(doc, checked.value, draft.retake) : doc;
+}
+
+export function hasTwinInSemester(
+  { courses }: Doc,
+  { original, semesterId, code }: CourseDraft,
+): boolean {
+  const key = codeKey(code);
+  return coursesIn(courses, semesterId).some(
+    (other) => other.id !== original.id && codeKey(other.code) === key,
+  );
 }

@@ -1,46 +1,64 @@
 import type { Course } from '../../types/document';
-import { letterText } from './scales';
+import { letterText } from './rules';
 
-/** What a transcript prints for a course: a letter, "Pass", "Fail", "W", or null while in progress. */
-export type Mark = string | null;
-
-export const PASS = 'Pass';
-export const FAIL = 'Fail';
-export const WITHDRAWN = 'W';
+/** What a course ended with. A letter has a prefix, since a school's own may be "P" or "Pass". */
+export type Mark = 'inProgress' | 'withdrawn' | 'pass' | 'fail' | `grade:${string}`;
 
 export type Outcome = Pick<Course, 'grade' | 'passFail' | 'passed' | 'exclusion'>;
 
+export const gradeMark = (letter: string): Mark => `grade:${letter}`;
+
+export const letterOf = (mark: Mark): string | null =>
+  mark.startsWith('grade:') ? mark.slice('grade:'.length) : null;
+
 export function markOf({ grade, passed, exclusion }: Outcome): Mark {
-  if (exclusion === 'withdrawn') return WITHDRAWN;
-  if (passed !== null) return passed ? PASS : FAIL;
-  return grade;
+  if (exclusion === 'withdrawn') return 'withdrawn';
+  if (passed !== null) return passed ? 'pass' : 'fail';
+  return grade === null ? 'inProgress' : gradeMark(grade);
 }
 
-/** The stored fields for a mark. Whatever doesn't apply to it is cleared. */
-export function outcomeOf(mark: Mark, passFail: boolean, retaken: boolean): Outcome {
-  if (mark === WITHDRAWN) return { grade: null, passFail, passed: null, exclusion: 'withdrawn' };
-  const isPassOrFail = mark === PASS || mark === FAIL;
-  const result = {
-    grade: passFail || isPassOrFail ? null : mark,
-    passed: passFail && isPassOrFail ? mark === PASS : null,
-  };
-  return { ...result, passFail, exclusion: retaken && isGraded(result) ? 'retaken' : undefined };
-}
-
-export const isGraded = ({ grade, passed }: Pick<Outcome, 'grade' | 'passed'>): boolean =>
+/** The course has a letter, a pass or a fail. */
+export const hasResult = ({ grade, passed }: Pick<Outcome, 'grade' | 'passed'>): boolean =>
   grade !== null || passed !== null;
 
-export const markText = (mark: Mark): string => (mark === null ? 'In progress' : letterText(mark));
+export const isInProgress = (course: Outcome): boolean => markOf(course) === 'inProgress';
 
-/** Why a course is missing from a GPA, or null when it counts in full. */
-export function whyLeftOut(course: Outcome & Pick<Course, 'credits'>): string | null {
-  if (course.exclusion === 'withdrawn') return 'Withdrawn: not in GPA';
-  if (course.passFail) {
-    return course.exclusion
-      ? 'Pass/fail, retaken: not in GPA or credits earned'
-      : 'Pass/fail: not in GPA';
-  }
-  if (course.grade === null) return 'No grade yet: not in GPA';
-  if (course.credits === 0) return 'No credits: not in GPA';
-  return course.exclusion ? 'Retaken: in term GPA, not in cumulative' : null;
+/** In progress, and not pass/fail. */
+export const awaitsLetter = (course: Outcome): boolean => isInProgress(course) && !course.passFail;
+
+/** The course with a new mark. Whatever no longer applies to it is cleared. */
+export function withMark(course: Course, mark: Mark, passFail = course.passFail): Course {
+  const result = {
+    grade: passFail ? null : letterOf(mark),
+    passed: passFail && (mark === 'pass' || mark === 'fail') ? mark === 'pass' : null,
+  };
+  const staysRetaken = course.exclusion === 'retaken' && hasResult(result);
+  const retaken = staysRetaken ? 'retaken' : undefined;
+  const marked: Course = {
+    ...course,
+    ...result,
+    passFail,
+    exclusion: mark === 'withdrawn' ? mark : retaken,
+    replacedBy: staysRetaken ? course.replacedBy : undefined,
+  };
+  return awaitsLetter(marked) ? marked : { ...marked, expected: undefined };
 }
+
+/** Rewrites a course's real and expected letters, and returns the same course if neither changes. */
+export function withLetters(course: Course, rewrite: (letter: string) => string): Course {
+  const grade = course.grade === null ? null : rewrite(course.grade);
+  const expected = course.expected === undefined ? undefined : rewrite(course.expected);
+  return grade === course.grade && expected === course.expected
+    ? course
+    : { ...course, grade, expected };
+}
+
+const MARK_WORDS: Partial<Record<Mark, string>> = {
+  inProgress: 'In progress',
+  withdrawn: 'W',
+  pass: 'Pass',
+  fail: 'Fail',
+};
+
+export const markText = (mark: Mark): string =>
+  MARK_WORDS[mark] ?? letterText(letterOf(mark) ?? '');

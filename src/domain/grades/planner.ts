@@ -1,43 +1,44 @@
-import type { Scale } from '../../types/document';
-import { roundHalfUp } from '../document/numbers';
-import { gradeOf, GRADES, maxTenths } from './scales';
+import type { Course, Doc } from '../../types/document';
+import { creditsShort, toHundredths, toThousandths } from '../document/numbers';
+import { standingFinder } from './retakes';
+import { gpaText, gradeLadder, roundGpa, type GradingRules } from './rules';
 import type { Totals } from './totals';
 
-/** Figures are rounded hundredths; verdicts and letters come from the exact values. */
+/** Figures are rounded like any GPA; verdicts and letters come from the exact values. */
 export type Plan =
   | { verdict: 'secured' }
-  | { verdict: 'unreachable'; best: number; justUnder: boolean }
-  | { verdict: 'needed'; points: number; letter: string; justOver: boolean };
+  | { verdict: 'unreachable'; best: string; justUnder: boolean }
+  | { verdict: 'needed'; points: string; letter: string; justOver: boolean };
 
 export function planFor(
   totals: Totals,
-  scale: Scale,
+  rules: GradingRules,
   targetGpa: number,
   plannedCredits: number,
 ): Plan {
-  const target = Math.round(targetGpa * 100);
-  const plannedHalves = plannedCredits * 2;
-  const allHalves = totals.gradedHalves + plannedHalves;
-  // Amounts here are in hundredths of a point times half credits.
-  const held = totals.qualityUnits * 10;
-  const missing = target * allHalves - held;
-  const gainAt = (tenths: number): number => tenths * 10 * plannedHalves;
+  const target = toThousandths(targetGpa);
+  const planned = toHundredths(plannedCredits);
+  const allCredits = totals.gradedHundredths + planned;
+  const missingUnits = target * allCredits - totals.qualityUnits;
+  if (missingUnits <= 0) return { verdict: 'secured' };
 
-  if (missing <= 0) return { verdict: 'secured' };
-  const mostGain = gainAt(maxTenths(scale));
-  if (missing > mostGain) {
-    const best = roundHalfUp(held + mostGain, allHalves);
-    return { verdict: 'unreachable', best, justUnder: best === target };
+  const ladder = gradeLadder(rules);
+  const enough = ladder.find(({ points }) => points * planned >= missingUnits);
+  if (!enough) {
+    const best = roundGpa(totals.qualityUnits + rules.maxPoints * planned, allCredits, rules);
+    return { verdict: 'unreachable', best: gpaText(best, rules), justUnder: best >= target };
   }
-  const { letter } = GRADES[scale].reduce((lowest, grade) =>
-    gainAt(grade.tenths) >= missing ? grade : lowest,
-  );
-  const points = roundHalfUp(missing, plannedHalves);
+  const needed = roundGpa(missingUnits, planned, rules);
   const justOver =
-    points < gradeOf(scale, letter).tenths * 10 &&
-    GRADES[scale].some((grade) => grade.tenths * 10 === points);
-  return { verdict: 'needed', points, letter, justOver };
+    needed < enough.points &&
+    ladder.some(({ points }) => points === needed && points * planned < missingUnits);
+  return { verdict: 'needed', points: gpaText(needed, rules), letter: enough.letter, justOver };
 }
 
 export const defaultPlannedCredits = (totals: Totals, requiredCredits: number): number =>
-  Math.max(requiredCredits - totals.earned, totals.inProgress);
+  Math.max(creditsShort(requiredCredits, totals.earned), totals.inProgress);
+
+export function coursesAwaitingRepeat({ courses }: Doc): Course[] {
+  const standingOf = standingFinder(courses);
+  return courses.filter((course) => course.grade !== null && standingOf(course) === 'awaitsRepeat');
+}

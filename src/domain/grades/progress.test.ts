@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { anyDoc } from '../../../test/support/arbitraries';
-import { creditProgress, percentOf } from './progress';
+import { changeSettings } from '../document/edits';
+import { creditProgress, minimumsWarning, percentOf } from './progress';
+import { categoryTotals } from './totals';
 
 test.each([
   [0, 120, 0],
@@ -14,12 +16,21 @@ test.each([
 
 test('major, general education and elective credits make up the total', () => {
   fc.assert(
-    fc.property(anyDoc, (doc) => {
+    fc.property(anyDoc, (any) => {
+      const doc = changeSettings(any, { earlier: undefined });
       const { earned, majorEarned, genEdEarned } = creditProgress(doc);
-      const courses = doc.courses.filter(({ category }) => category === 'elective');
-      const electives = creditProgress({ ...doc, courses });
-      expect([electives.majorEarned, electives.genEdEarned]).toEqual([0, 0]);
-      expect(majorEarned + genEdEarned + electives.earned).toBe(earned);
+      expect(majorEarned + genEdEarned + categoryTotals(doc, 'elective').earned).toBeCloseTo(
+        earned,
+      );
     }),
   );
+});
+
+test.each([
+  ['120', '80', '40', null],
+  ['120', '', '', null],
+  ['', '80', '', null],
+  ['120', '80', '40.5', 'The minimums add up to 120.5, which is more than the total.'],
+])('a total of %p with minimums of %p and %p warns %p', (total, major, genEd, warning) => {
+  expect(minimumsWarning(total, major, genEd)).toBe(warning);
 });

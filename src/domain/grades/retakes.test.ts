@@ -1,43 +1,117 @@
 import { course, doc, pastSemester } from '../../../test/support/builders';
-import { putCourse, removeCourses, removeSemester } from '../document/edits';
-import { orphanedRetakes, repeatOf } from './retakes';
+import { checkDoc } from '../document/checks';
+import { putCourse, putSemester, removeCourses, removeSemester } from '../document/edits';
+import { byId, idOf } from '../document/lookups';
+import { migrateAndCheck } from '../document/migrations';
+import { withMark } from './outcome';
+import { applyRetakeChoice, retakeChoiceOf } from './retakeChoice';
+import { attemptsToAskAbout, replaceAttempts } from './retakes';
+import { cumulativeTotals } from './totals';
 
 const semesters = [2024, 2025, 2026].map((year, n) => pastSemester(`s${n + 1}`, year));
 const attempt = (n, fields = {}) =>
   course({ id: `a${n}`, semesterId: `s${n}`, code: 'CS 101', grade: 'D', ...fields });
 const withAttempts = (...courses) => doc({ semesters, courses });
-const offer = (before, saved) => {
-  const repeat = repeatOf(before, putCourse(before, saved), saved.id);
-  return repeat && [repeat.latest.id, ...repeat.earlier.map((c) => c.id)];
-};
-const RETAKEN = { exclusion: 'retaken' };
+const asked = (before, saved) =>
+  attemptsToAskAbout(before, putCourse(before, saved), saved.id).map(idOf);
+const replacedBy = (id) => ({ exclusion: 'retaken', replacedBy: id });
+const links = ({ courses }) => courses.map((c) => c.replacedBy ?? c.exclusion ?? null);
+const PASSED = { grade: null, passFail: true, passed: true };
 
-test('the later attempt replaces the earlier, whichever is typed first and however its code is spelt', () => {
-  expect(offer(withAttempts(attempt(1)), attempt(2, { code: 'cs101' }))).toEqual(['a2', 'a1']);
-  expect(offer(withAttempts(attempt(2)), attempt(1, { code: 'CS-101' }))).toEqual(['a2', 'a1']);
-  expect(offer(withAttempts(attempt(1, RETAKEN), attempt(2)), attempt(3))).toEqual(['a3', 'a2']);
-});
-
-test('nothing is offered without two grades in different semesters, or when neither grade nor code changed', () => {
-  expect(offer(withAttempts(attempt(1)), attempt(2, { grade: null }))).toBeNull();
+test('a repeat is asked about whichever is typed first, however its code is spelt, graded or not', () => {
+  expect(asked(withAttempts(attempt(1)), attempt(2, { code: 'cs101', grade: null }))).toEqual([
+    'a1',
+    'a2',
+  ]);
+  expect(asked(withAttempts(attempt(2)), attempt(1, { code: 'CS-101' }))).toEqual(['a1', 'a2']);
+  expect(asked(withAttempts(attempt(1, replacedBy('a2')), attempt(2)), attempt(3))).toEqual([
+    'a2',
+    'a3',
+  ]);
+  expect(asked(withAttempts(attempt(1), attempt(2, { code: 'CS 10' })), attempt(2))).toEqual([
+    'a1',
+    'a2',
+  ]);
   expect(
-    offer(withAttempts(attempt(1, { grade: null, exclusion: 'withdrawn' })), attempt(2)),
-  ).toBeNull();
-  expect(offer(withAttempts(attempt(1)), attempt(1, { id: 'lab' }))).toBeNull();
-  expect(offer(withAttempts(attempt(1), attempt(2)), attempt(2, { title: 'Renamed' }))).toBeNull();
+    asked(withAttempts(attempt(1, { grade: null }), attempt(2, { grade: null })), attempt(1)),
+  ).toEqual(['a1', 'a2']);
 });
 
 test.each([
-  ['deleting it', (d) => removeCourses(d, ['a3'])],
-  ['deleting its semester', (d) => removeSemester(d, 's3')],
-  ['clearing its grade', (d) => putCourse(d, attempt(3, { grade: null }))],
-  ['changing its code', (d) => putCourse(d, attempt(3, { code: 'CS 102' }))],
-])('losing the last attempt by %s frees only the one before it', (_how, edit) => {
-  const before = withAttempts(attempt(1, RETAKEN), attempt(2, RETAKEN), attempt(3));
-  expect(orphanedRetakes(before, edit(before)).map((c) => c.id)).toEqual(['a2']);
+  ['a corrected grade', [attempt(1), attempt(2)], attempt(2, { grade: 'A' })],
+  ["a repeat's first grade", [attempt(1), attempt(2, { grade: null })], attempt(2)],
+  ['a withdrawn first attempt', [attempt(1, { grade: null, exclusion: 'withdrawn' })], attempt(2)],
+  ['a twin in one semester', [attempt(1)], attempt(1, { id: 'lab' })],
+  ['two rows of transfer credit', [attempt(1, PASSED)], attempt(2, PASSED)],
+  ['two attempts with no result', [attempt(1, { grade: null })], attempt(2, { grade: null })],
+])('nothing is asked about %s', (_what, courses, saved) => {
+  expect(asked(withAttempts(...courses), saved)).toEqual([]);
 });
 
-test('a course marked by hand, with no later attempt under its code, is left alone', () => {
-  const before = withAttempts(attempt(1, RETAKEN), attempt(2, { code: 'CS 105' }));
-  expect(orphanedRetakes(before, removeCourses(before, ['a2']))).toEqual([]);
+test.each([
+  ['graded', (d) => d, '4.00'],
+  ['renamed', (d) => putCourse(d, { ...d.courses[1], code: 'CS 105' }), '4.00'],
+  ['moved before the first', (d) => putSemester(d, pastSemester('s2', 2020)), '4.00'],
+  ['in progress', (d) => putCourse(d, withMark(d.courses[1], 'inProgress')), '2.00'],
+  ['withdrawn', (d) => putCourse(d, withMark(d.courses[1], 'withdrawn')), '2.00'],
+  ['deleted', (d) => removeCourses(d, ['a2']), '2.00'],
+  ['deleted with its semester', (d) => removeSemester(d, 's2'), '2.00'],
+])('beside an A, an F whose repeat is %s gives %s', (_how, edit, gpa) => {
+  const before = withAttempts(
+    attempt(1, { grade: 'F', ...replacedBy('a2') }),
+    attempt(2, { grade: 'A' }),
+    attempt(3, { code: 'ART 1', grade: 'A' }),
+  );
+  expect(cumulativeTotals(checkDoc(edit(before)).value).gpaText).toBe(gpa);
+});
+
+const CHAIN = withAttempts(attempt(1, replacedBy('a2')), attempt(2, replacedBy('a3')), attempt(3));
+
+test("a deleted attempt's mark passes to whatever replaced it", () => {
+  expect(links(removeCourses(CHAIN, ['a2']))).toEqual(['a3', null]);
+  expect(links(removeCourses(CHAIN, ['a3']))).toEqual(['a2', null]);
+  expect(links(removeCourses(CHAIN, ['a2', 'a3']))).toEqual([null]);
+});
+
+test.each([
+  ['a3', 'replacedBy:a1', [null, 'a3', 'a1']],
+  ['a1', 'replaces:a3', [null, 'a3', 'a1']],
+  ['a2', 'counts', [null, null, null]],
+  ['a2', 'leftOut', ['a2', 'retaken', null]],
+])('choosing for %s that it is "%s" forms no circle', (id, choice, expected) => {
+  const after = checkDoc(applyRetakeChoice(CHAIN, id, choice)).value;
+  expect(links(after)).toEqual(expected);
+  expect(retakeChoiceOf(after.courses, byId(after.courses, id))).toBe(choice);
+});
+
+test('version 1 marks are linked to the latest later attempt with a result, and no figure changes', () => {
+  const marked = { exclusion: 'retaken' };
+  const old = withAttempts(
+    attempt(1, marked),
+    attempt(2, { code: 'cs101' }),
+    attempt(3, { grade: null }),
+    attempt(3, { id: 'last', ...marked, code: 'ART 1' }),
+    attempt(1, { id: 'first', code: 'ART 1' }),
+  );
+  const { value } = migrateAndCheck({ ...old, schemaVersion: 1 });
+  expect(links(value)).toEqual(['a2', null, null, 'retaken', null]);
+  expect(cumulativeTotals(value)).toEqual(cumulativeTotals(old));
+});
+
+test('among 4,000 courses of one code, each is looked at a few times only', () => {
+  let looks = 0;
+  const courses = Array.from(
+    { length: 4000 },
+    (_, n) =>
+      new Proxy(attempt(1 + (n % 2), { id: `n${n}` }), {
+        get(target, key) {
+          looks += 1;
+          return target[key];
+        },
+      }),
+  );
+  const [before, after] = [withAttempts(...courses), withAttempts(...courses, attempt(3))];
+  const attempts = attemptsToAskAbout(before, after, 'a3');
+  expect(cumulativeTotals(replaceAttempts(after, 'a3', attempts.map(idOf))).earned).toBe(3);
+  expect(looks).toBeLessThan(4000 * 100);
 });

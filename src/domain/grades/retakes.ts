@@ -1,63 +1,101 @@
+/**
+ * A retaken course names the attempt that replaces it. The mark holds only while that attempt has a
+ * result, and is worked out each time, so no edit can leave a figure stale.
+ */
 import type { Course, Doc } from '../../types/document';
-import { byId, groupBy, oldestFirst } from '../document/lookups';
-import { isGraded, markOf, outcomeOf } from './outcome';
+import { byId, codeKey, semesterRanker } from '../document/lookups';
+import { hasResult, isInProgress } from './outcome';
+import type { GradingRules } from './rules';
 
-/** "cs101", "CS 101" and "CS-101" name one course. */
-export const codeKey = (code: string): string => code.toUpperCase().replace(/[\s-]/g, '');
+export type Standing =
+  | 'counts'
+  /** It counts for now, and its repeat is in progress. */
+  | 'awaitsRepeat'
+  | 'replaced'
+  /** The student's own choice, with no attempt in its place. */
+  | 'leftOut';
 
-/** Looks up the graded attempts at a course that lie in earlier and in later semesters. */
-function attemptFinder(doc: Doc): (course: Course) => { earlier: Course[]; later: Course[] } {
-  const ranks = new Map(oldestFirst(doc.semesters).map(({ id }, rank) => [id, rank]));
-  const rankOf = (course: Course): number => ranks.get(course.semesterId) ?? 0;
-  const attempts = groupBy(doc.courses.filter(isGraded), ({ code }) => codeKey(code));
-  return (course) => {
-    const all = [...(attempts.get(codeKey(course.code)) ?? [])].sort(
-      (a, b) => rankOf(a) - rankOf(b),
-    );
-    return {
-      earlier: all.filter((other) => rankOf(other) < rankOf(course)),
-      later: all.filter((other) => rankOf(other) > rankOf(course)),
-    };
+export function standingFinder(courses: readonly Course[]): (course: Course) => Standing {
+  let coursesById: Map<string, Course> | undefined;
+  return ({ exclusion, replacedBy }) => {
+    if (exclusion !== 'retaken') return 'counts';
+    if (!replacedBy) return 'leftOut';
+    coursesById ??= new Map(courses.map((course) => [course.id, course]));
+    const repeat = coursesById.get(replacedBy);
+    if (repeat && hasResult(repeat)) return 'replaced';
+    return repeat && isInProgress(repeat) ? 'awaitsRepeat' : 'counts';
   };
 }
 
-interface Repeat {
-  latest: Course;
-  /** Attempts before the latest that still count. */
-  earlier: Course[];
+export const withoutRetakeMark = (course: Course): Course =>
+  course.exclusion === 'retaken'
+    ? { ...course, exclusion: undefined, replacedBy: undefined }
+    : course;
+
+/** With no `replacedBy`, the course is left out by choice. Only a course with a result can be marked. */
+export const withRetakeMark = (course: Course, replacedBy?: string): Course =>
+  hasResult(course) ? { ...course, exclusion: 'retaken', replacedBy } : course;
+
+/** Removes courses. A mark that named one of them passes to whatever replaced that one, or goes. */
+export function withoutCourses(courses: readonly Course[], goneIds: ReadonlySet<string>): Course[] {
+  const heirs = new Map(
+    courses.filter(({ id }) => goneIds.has(id)).map(({ id, replacedBy }) => [id, replacedBy]),
+  );
+  return courses
+    .filter(({ id }) => !goneIds.has(id))
+    .map((course) => {
+      let heir = course.replacedBy;
+      while (heir && heirs.has(heir)) heir = heirs.get(heir);
+      if (heir === course.replacedBy) return course;
+      return heir ? withRetakeMark(course, heir) : withoutRetakeMark(course);
+    });
 }
 
-/** The replacement worth offering for a course that is new, or whose code or grade has changed. */
-export function repeatOf(before: Doc, after: Doc, courseId: string): Repeat | null {
-  const course = byId(after.courses, courseId);
-  if (!course || !isGraded(course) || course.exclusion) return null;
-  const old = byId(before.courses, courseId);
-  if (old && markOf(old) === markOf(course) && codeKey(old.code) === codeKey(course.code)) {
-    return null;
-  }
-  const find = attemptFinder(after);
-  const latest = find(course).later.at(-1) ?? course;
-  const earlier = find(latest).earlier.filter((attempt) => !attempt.exclusion);
-  return earlier.length > 0 ? { latest, earlier } : null;
-}
-
-/** Retaken courses that an edit has left without the later attempt that replaced them. */
-export function orphanedRetakes(before: Doc, after: Doc): Course[] {
-  const retaken = after.courses.filter((course) => course.exclusion === 'retaken');
-  if (retaken.length === 0) return [];
-  const findBefore = attemptFinder(before);
-  const findAfter = attemptFinder(after);
-  return retaken.filter((course) => {
-    const old = byId(before.courses, course.id);
-    return old && findBefore(old).later.length > 0 && findAfter(course).later.length === 0;
+/** Makes one attempt count in place of others. It loses any mark of its own, so no circle can form. */
+export function replaceAttempts(doc: Doc, countingId: string, replacedIds: readonly string[]): Doc {
+  const replaced = new Set(replacedIds);
+  const courses = doc.courses.map((course) => {
+    if (course.id === countingId) return withoutRetakeMark(course);
+    return replaced.has(course.id) ? withRetakeMark(course, countingId) : course;
   });
+  return { ...doc, courses };
 }
 
-export const setRetaken = (doc: Doc, courses: readonly Course[], retaken: boolean): Doc => ({
-  ...doc,
-  courses: doc.courses.map((course) =>
-    byId(courses, course.id)
-      ? { ...course, ...outcomeOf(markOf(course), course.passFail, retaken) }
-      : course,
-  ),
-});
+const isPassedWithoutLetter = ({ passed }: Course): boolean => passed === true;
+
+/**
+ * The attempts to ask about after a course is saved, oldest first, or none. The question comes once:
+ * when the course is new or has a new code, or when it is the first of its attempts to get a result.
+ */
+export function attemptsToAskAbout(before: Doc, after: Doc, courseId: string): Course[] {
+  const course = byId(after.courses, courseId);
+  if (!course || course.exclusion) return [];
+  const key = codeKey(course.code);
+  const rivals = after.courses.filter(
+    (other) =>
+      !other.exclusion && other.semesterId !== course.semesterId && codeKey(other.code) === key,
+  );
+  const old = byId(before.courses, courseId);
+  const isNewRepeat = !old || codeKey(old.code) !== key;
+  const isFirstResult = old !== undefined && !hasResult(old) && !rivals.some(hasResult);
+  const attempts = [...rivals, course];
+  // Passes that share a code are transfer credit or a seminar, and nobody repeats a pass.
+  const isWorthAsking =
+    rivals.length > 0 && attempts.some(hasResult) && !attempts.every(isPassedWithoutLetter);
+  if (!isWorthAsking || !(isNewRepeat || isFirstResult)) return [];
+  const rankOf = semesterRanker(after.semesters);
+  return attempts.sort((a, b) => rankOf(a) - rankOf(b));
+}
+
+/** Why a course is missing from a GPA, or null when it counts in full or has no result yet. */
+export function whyLeftOut(course: Course, standing: Standing, rules: GradingRules): string | null {
+  if (course.exclusion === 'withdrawn') return 'Withdrawn: not in GPA';
+  if (standing === 'replaced' || standing === 'leftOut') {
+    const cause = standing === 'replaced' ? 'Retaken' : 'Left out by you';
+    const isInTerm = rules.replacedStaysInTerm && !course.passFail;
+    return `${cause}: ${isInTerm ? 'in term GPA, not in cumulative' : 'not in GPA or credits earned'}`;
+  }
+  if (standing === 'awaitsRepeat') return 'Counts until its repeat has a grade';
+  if (course.passFail) return 'Pass/fail: not in GPA';
+  return course.grade !== null && course.credits === 0 ? 'No credits: not in GPA' : null;
+}

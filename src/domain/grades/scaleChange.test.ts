@@ -1,9 +1,22 @@
 import * as fc from 'fast-check';
-import { anyDoc, anyScale } from '../../../test/support/arbitraries';
+import { anyDoc, anyScaleChoice } from '../../../test/support/arbitraries';
 import { doc, graded } from '../../../test/support/builders';
-import { POINTS } from '../../../test/support/exact';
+import { exactTable } from '../../../test/support/exact';
+import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { checkDoc } from '../document/checks';
-import { changeScale, gradeChanges } from './scaleChange';
+import { tableOf } from './rules';
+import { altersGrade, changeScale, gradeConversions, scaleChangeObstacle } from './scaleChange';
+import { scaleChangeText } from './scaleChangeText';
+import { TEMPLATES } from './templates';
+
+const own = (name) => ({
+  scale: 'own',
+  ownScale: { ...tableOf({ scale: '4.0' }), grades: TEMPLATES.find((t) => t.name === name).grades },
+});
+const lettersAfter = (from, to, marks, replacements) =>
+  changeScale(doc({ settings: from, courses: graded(marks) }), to, replacements).courses.map(
+    (c) => c.grade,
+  );
 
 test.each([
   ['4.3', '4.0', 'A+:3 A-:3', ['A', 'A-']],
@@ -11,26 +24,59 @@ test.each([
   ['4.5', '4.3', 'A+:3 D+:3', ['A+', 'D+']],
   ['4.3', '4.5', 'A+:3 A-:3 B-:3 C-:3 B+:3 F:3 W:3', ['A+', 'B+', 'C+', 'D+', 'B+', 'F', null]],
 ])('%s to %s turns %s into %p', (from, to, marks, letters) => {
-  const after = changeScale(doc({ settings: { scale: from }, courses: graded(marks) }), to);
-  expect(after.courses.map((c) => c.grade)).toEqual(letters);
+  expect(lettersAfter({ scale: from }, { scale: to }, marks)).toEqual(letters);
+});
+
+test("with a school's scale, a letter that goes takes the nearest share that keeps a pass or a fail, or the student's pick", () => {
+  expect(lettersAfter(own('4.0 with A+ and D−'), { scale: '4.0' }, 'A+:3 D-:3')).toEqual([
+    'A',
+    'D',
+  ]);
+  expect(lettersAfter(own('7-point'), { scale: '4.0' }, 'HD:3 P:3 N:3')).toEqual(['A', 'C+', 'F']);
+  expect(lettersAfter({ scale: '4.0' }, own('10-point'), 'A-:3 D:3')).toEqual(['A+', 'P']);
+  expect(lettersAfter({ scale: '4.0' }, own('10-point'), 'A-:3', new Map([['A-', 'A']]))).toEqual([
+    'A',
+  ]);
 });
 
 test('a target above the new maximum drops to it', () => {
   const before = doc({ settings: { scale: '4.5', targetGpa: 4.4 } });
-  expect(changeScale(before, '4.3').settings.targetGpa).toBe(4.3);
+  expect(changeScale(before, { scale: '4.3' }).settings.targetGpa).toBe(4.3);
 });
 
-test('the result is valid, and the preview counts exactly the grades whose letter or points change', () => {
+test.each([
+  [{ scale: '4.3' }, 3.41, 'stays as you typed it'],
+  [{ scale: '4.3' }, 4.2, 'becomes 4.'],
+  [own('10-point'), 8.2, 'becomes 3.28.'],
+])('from %j, the preview says what becomes of an earlier GPA of %d', (from, gpa, words) => {
+  const before = doc({
+    settings: { ...from, earlier: { gpa, gradedCredits: 60, earnedCredits: 60 } },
+  });
+  expect(scaleChangeText(before, { scale: '4.0' }).join()).toMatch(words);
+});
+
+test('a standard scale is refused while a course has credits that it does not allow', () => {
+  expect(scaleChangeObstacle(FIRST_YEAR, { scale: '4.0' })).toMatch(/^MUS 110 .* has 0.25 credits/);
+  expect(scaleChangeObstacle(FIRST_YEAR, own('7-point'))).toBeNull();
+});
+
+test('the result is valid, and the preview counts exactly the grades that change', () => {
   fc.assert(
-    fc.property(anyDoc, anyScale, (before, scale) => {
-      const after = changeScale(before, scale);
-      const worth = (d, n) =>
-        `${d.courses[n].grade} ${POINTS[d.settings.scale][d.courses[n].grade]}`;
+    fc.property(anyDoc, anyScaleChoice, (before, choice) => {
+      const after = changeScale(before, choice);
+      const worth = ({ settings, courses }, n) =>
+        JSON.stringify(
+          exactTable(settings).find(
+            ({ letter }) => letter === (courses[n].grade ?? courses[n].expected),
+          ),
+        );
       const changed = before.courses.filter((_, n) => worth(before, n) !== worth(after, n));
-      expect(checkDoc(after).ok).toBe(true);
-      expect(gradeChanges(before, scale).reduce((n, { count }) => n + count, 0)).toBe(
-        changed.length,
-      );
+      expect(checkDoc(after).ok).toBe(scaleChangeObstacle(before, choice) === null);
+      expect(
+        gradeConversions(before, choice)
+          .filter(altersGrade)
+          .reduce((n, { count }) => n + count, 0),
+      ).toBe(changed.length);
     }),
   );
 });

@@ -1,9 +1,13 @@
 import * as fc from 'fast-check';
-import { anyTranscript } from '../../../test/support/arbitraries';
-import { graded } from '../../../test/support/builders';
-import { exactSums, over, twoPlaces } from '../../../test/support/exact';
-import { whyLeftOut } from './outcome';
-import { addUp, gpaText, workingText } from './totals';
+import { anyLongDoc } from '../../../test/support/arbitraries';
+import { doc, graded } from '../../../test/support/builders';
+import { exactGpa, exactTable, isOutOfCumulative } from '../../../test/support/exact';
+import { isInProgress } from './outcome';
+import { standingFinder, whyLeftOut } from './retakes';
+import { rulesOf } from './rules';
+import { cumulativeTotals, semestersWithTotals, semesterTotals, workingText } from './totals';
+
+const withMarks = (marks, scale = '4.0') => doc({ settings: { scale }, courses: graded(marks) });
 
 // Mary Washington prints 1.77 because it truncates; the others agree at their own precision.
 // prettier-ignore
@@ -25,8 +29,8 @@ const PUBLISHED = [
 test.each(PUBLISHED)(
   'the worked example at %s',
   (_source, scale, marks, gpa, earned, attempted) => {
-    const totals = addUp(graded(marks), scale, 'cumulative');
-    expect([gpaText(totals), totals.earned, totals.attempted]).toEqual([gpa, earned, attempted]);
+    const totals = cumulativeTotals(withMarks(marks, scale));
+    expect([totals.gpaText, totals.earned, totals.attempted]).toEqual([gpa, earned, attempted]);
   },
 );
 
@@ -43,43 +47,64 @@ test.each([
   ['withdrawn', '4.0', 'A:3 W:3', '4.00', '4.00', 3, 6],
   ['retaken', '4.0', 'D*:3 B:3', '2.00', '3.00', 3, 6],
 ])('%s on %s: %s', (_what, scale, marks, term, overall, earned, attempted) => {
-  const totals = addUp(graded(marks), scale, 'cumulative');
-  expect(gpaText(addUp(graded(marks), scale, 'term'))).toBe(term);
-  expect([gpaText(totals), totals.earned, totals.attempted]).toEqual([overall, earned, attempted]);
+  const totals = cumulativeTotals(withMarks(marks, scale));
+  expect(semesterTotals(withMarks(marks, scale), 's1').gpaText).toBe(term);
+  expect([totals.gpaText, totals.earned, totals.attempted]).toEqual([overall, earned, attempted]);
 });
 
 test('the working shows exact quality points', () => {
-  const working = (marks) => workingText(addUp(graded(marks), '4.0', 'term'));
+  const working = (marks) => workingText(cumulativeTotals(withMarks(marks)));
   expect(working('A-:1.5 B+:3')).toBe('15.45 quality points ÷ 4.5 graded credits');
   expect(working('D:1')).toBe('1 quality point ÷ 1 graded credit');
   expect(working('Pass:3')).toBe('No graded credits yet');
 });
 
-test('both GPAs equal the exact fraction, rounded once, in any order of entry', () => {
+test('under any rules, both GPAs equal the exact fraction, rounded once, in any order of entry', () => {
   fc.assert(
-    fc.property(anyTranscript, ([scale, courses]) => {
-      for (const span of ['term', 'cumulative']) {
-        const { credits, quality } = exactSums(
-          courses.filter((c) => span === 'term' || !c.exclusion),
-          scale,
+    fc.property(anyLongDoc, (any) => {
+      const { settings, courses } = any;
+      const counting = courses.filter((c) => !isOutOfCumulative(any, c));
+      expect(cumulativeTotals(any).gpaText).toBe(exactGpa(counting, settings, settings.earlier));
+      const inTerms = settings.ownScale?.replacedStaysInTerm === false ? counting : courses;
+      for (const { semester, totals } of semestersWithTotals(any)) {
+        expect(totals.gpaText).toBe(
+          exactGpa(
+            inTerms.filter((c) => c.semesterId === semester.id),
+            settings,
+          ),
         );
-        const expected = credits[0] === 0n ? '—' : twoPlaces(over(quality, credits));
-        expect(gpaText(addUp(courses, scale, span))).toBe(expected);
-        expect(addUp([...courses].reverse(), scale, span)).toEqual(addUp(courses, scale, span));
+        expect(semesterTotals(any, semester.id)).toEqual(totals);
       }
+      expect(cumulativeTotals({ ...any, courses: [...courses].reverse() })).toEqual(
+        cumulativeTotals(any),
+      );
     }),
   );
 });
 
-test('every credit is attempted or in progress, and a course left out says why', () => {
+test('every credit is attempted or in progress, a pass earns it, and a course left out says why', () => {
   fc.assert(
-    fc.property(anyTranscript, ([scale, courses]) => {
-      const totals = addUp(courses, scale, 'cumulative');
-      expect(totals.attempted + totals.inProgress).toBe(courses.reduce((n, c) => n + c.credits, 0));
-      expect(totals.earned).toBeLessThanOrEqual(totals.attempted);
-      for (const course of courses) {
-        expect(whyLeftOut(course) === null).toBe(
-          addUp([course], scale, 'cumulative').gradedHalves > 0,
+    fc.property(anyLongDoc, (any) => {
+      const { settings, courses } = any;
+      const { earnedCredits = 0, gradedCredits = 0 } = settings.earlier ?? {};
+      const sumOf = (list, start) => list.reduce((n, c) => n + c.credits, start);
+      const passes = (c) =>
+        c.passed ?? exactTable(settings).find(({ letter }) => letter === c.grade)?.earnsCredit;
+      const totals = cumulativeTotals(any);
+      expect(totals.attempted + totals.inProgress).toBeCloseTo(
+        sumOf(courses, Math.max(earnedCredits, gradedCredits)),
+      );
+      expect(totals.earned).toBeCloseTo(
+        sumOf(
+          courses.filter((c) => passes(c) && !isOutOfCumulative(any, c)),
+          earnedCredits,
+        ),
+      );
+      for (const c of courses.filter((attempt) => !isInProgress(attempt))) {
+        const standing = standingFinder(courses)(c);
+        const isInGpa = c.grade !== null && c.credits > 0 && !isOutOfCumulative(any, c);
+        expect(whyLeftOut(c, standing, rulesOf(settings)) === null).toBe(
+          isInGpa && standing === 'counts',
         );
       }
     }),

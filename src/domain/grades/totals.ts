@@ -1,57 +1,118 @@
-import type { Course, Doc, Scale, Semester, Settings } from '../../types/document';
+import type { Category, Course, Doc, EarlierCredits, Semester } from '../../types/document';
 import { coursesIn, groupBy, oldestFirst } from '../document/lookups';
-import { counted, hundredthsText, roundHalfUp } from '../document/numbers';
-import { isGraded, type Outcome } from './outcome';
-import { gradeOf } from './scales';
+import { counted, toHundredths, toThousandths } from '../document/numbers';
+import { isInProgress } from './outcome';
+import { standingFinder, type Standing } from './retakes';
+import { gpaText, gradeOf, roundGpa, rulesOf, type GradingRules } from './rules';
 
 export interface Totals {
-  /** Credits in the GPA, in halves. */
-  gradedHalves: number;
-  /** Quality points in twentieths: tenths of a point times half credits. */
+  /** The credits in the GPA, in hundredths. */
+  gradedHundredths: number;
+  /** Quality points, as thousandths of a point times hundredths of a credit. */
   qualityUnits: number;
-  // Plain credits, which are exact because a half is a binary fraction.
+  /** The GPA as the school prints it, in thousandths, or null with no graded credits. */
+  gpa: number | null;
+  gpaText: string;
   attempted: number;
   earned: number;
   inProgress: number;
 }
 
-type Attempt = Outcome & Pick<Course, 'credits'>;
+const UNITS_PER_QUALITY_POINT = 100_000;
 
-/** A retaken course stays in its own term's GPA and leaves the cumulative one. */
-export function addUp(
-  courses: readonly Attempt[],
-  scale: Scale,
-  span: 'term' | 'cumulative',
-): Totals {
-  const totals: Totals = {
-    gradedHalves: 0,
-    qualityUnits: 0,
-    attempted: 0,
-    earned: 0,
-    inProgress: 0,
-  };
-  for (const course of courses) {
-    const { credits, grade, passed, exclusion } = course;
-    if (!isGraded(course) && !exclusion) {
-      totals.inProgress += credits;
-      continue;
-    }
-    totals.attempted += credits;
-    const tenths = grade === null ? null : gradeOf(scale, grade).tenths;
-    if (!exclusion && (tenths === null ? passed : tenths > 0)) totals.earned += credits;
-    if (tenths !== null && (!exclusion || span === 'term')) {
-      totals.gradedHalves += credits * 2;
-      totals.qualityUnits += tenths * credits * 2;
-    }
-  }
-  return totals;
+export function earlierQualityUnits({
+  gpa,
+  qualityPoints,
+  gradedCredits,
+}: {
+  gpa?: number;
+  qualityPoints?: number;
+  gradedCredits: number;
+}): number {
+  return gpa === undefined
+    ? Math.round((qualityPoints ?? 0) * UNITS_PER_QUALITY_POINT)
+    : toThousandths(gpa) * toHundredths(gradedCredits);
 }
 
-export const cumulativeTotals = (doc: Doc): Totals =>
-  addUp(doc.courses, doc.settings.scale, 'cumulative');
+interface Sum {
+  courses: readonly Course[];
+  rules: GradingRules;
+  standingOf: (course: Course) => Standing;
+  /** Whether a course that is replaced or left out stays in this GPA. It never earns credit. */
+  keepsReplaced?: boolean;
+  earlier?: EarlierCredits;
+}
+
+function addUp({ courses, rules, standingOf, keepsReplaced, earlier }: Sum): Totals {
+  let gradedHundredths = toHundredths(earlier?.gradedCredits ?? 0);
+  let qualityUnits = earlier ? earlierQualityUnits(earlier) : 0;
+  let earned = toHundredths(earlier?.earnedCredits ?? 0);
+  let attempted = Math.max(gradedHundredths, earned);
+  let inProgress = 0;
+  for (const course of courses) {
+    const credits = toHundredths(course.credits);
+    if (isInProgress(course)) {
+      inProgress += credits;
+      continue;
+    }
+    attempted += credits;
+    const standing = standingOf(course);
+    const counts = standing === 'counts' || standing === 'awaitsRepeat';
+    const grade = course.grade === null ? null : gradeOf(rules, course.grade);
+    if (counts && (grade ? grade.earnsCredit : course.passed)) earned += credits;
+    if (grade && (counts || keepsReplaced)) {
+      gradedHundredths += credits;
+      qualityUnits += grade.points * credits;
+    }
+  }
+  const gpa = gradedHundredths === 0 ? null : roundGpa(qualityUnits, gradedHundredths, rules);
+  return {
+    gradedHundredths,
+    qualityUnits,
+    gpa,
+    gpaText: gpa === null ? '—' : gpaText(gpa, rules),
+    attempted: attempted / 100,
+    earned: earned / 100,
+    inProgress: inProgress / 100,
+  };
+}
+
+/** The whole record, with earlier credits and without replaced attempts. */
+const cumulativeSum = ({ courses, settings }: Doc): Sum => ({
+  courses,
+  rules: rulesOf(settings),
+  standingOf: standingFinder(courses),
+  earlier: settings.earlier,
+});
+
+const termSum = (whole: Sum, courses: readonly Course[]): Sum => ({
+  ...whole,
+  courses,
+  keepsReplaced: whole.rules.replacedStaysInTerm,
+  earlier: undefined,
+});
+
+export const cumulativeTotals = (doc: Doc): Totals => addUp(cumulativeSum(doc));
 
 export const semesterTotals = (doc: Doc, semesterId: string): Totals =>
-  addUp(coursesIn(doc.courses, semesterId), doc.settings.scale, 'term');
+  addUp(termSum(cumulativeSum(doc), coursesIn(doc.courses, semesterId)));
+
+/** Typed courses only: earlier credits have no GPA by category. */
+export const categoryTotals = (doc: Doc, category: Category): Totals =>
+  addUp({
+    ...cumulativeSum(doc),
+    courses: doc.courses.filter((course) => course.category === category),
+    earlier: undefined,
+  });
+
+/** What a plan builds on: a course whose repeat is in progress is already taken as replaced. */
+export function planningTotals(doc: Doc): Totals {
+  const whole = cumulativeSum(doc);
+  return addUp({
+    ...whole,
+    standingOf: (course) => (whole.standingOf(course) === 'counts' ? 'counts' : 'replaced'),
+  });
+}
 
 export interface SemesterWithTotals {
   semester: Semester;
@@ -59,30 +120,16 @@ export interface SemesterWithTotals {
 }
 
 /** Every semester with its figures, oldest first. */
-export function semestersWithTotals({
-  semesters,
-  courses,
-  settings,
-}: Pick<Doc, 'semesters' | 'courses'> & {
-  settings: Pick<Settings, 'scale'>;
-}): SemesterWithTotals[] {
-  const groups = groupBy(courses, ({ semesterId }) => semesterId);
-  return oldestFirst(semesters).map((semester) => ({
+export function semestersWithTotals(doc: Doc): SemesterWithTotals[] {
+  const whole = cumulativeSum(doc);
+  const groups = groupBy(doc.courses, ({ semesterId }) => semesterId);
+  return oldestFirst(doc.semesters).map((semester) => ({
     semester,
-    totals: addUp(groups.get(semester.id) ?? [], settings.scale, 'term'),
+    totals: addUp(termSum(whole, groups.get(semester.id) ?? [])),
   }));
 }
 
-/** The GPA as displayed, in hundredths, or null with no graded credits. */
-export const gpaHundredths = ({ qualityUnits, gradedHalves }: Totals): number | null =>
-  gradedHalves === 0 ? null : roundHalfUp(qualityUnits * 10, gradedHalves);
-
-export function gpaText(totals: Totals): string {
-  const gpa = gpaHundredths(totals);
-  return gpa === null ? '—' : hundredthsText(gpa);
-}
-
-export const workingText = ({ qualityUnits, gradedHalves }: Totals): string =>
-  gradedHalves === 0
+export const workingText = ({ qualityUnits, gradedHundredths }: Totals): string =>
+  gradedHundredths === 0
     ? 'No graded credits yet'
-    : `${counted(qualityUnits / 20, 'quality point')} ÷ ${counted(gradedHalves / 2, 'graded credit')}`;
+    : `${counted(qualityUnits / UNITS_PER_QUALITY_POINT, 'quality point')} ÷ ${counted(gradedHundredths / 100, 'graded credit')}`;

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { anyScale } from '../../../test/support/arbitraries';
+import { anyScaleChoice } from '../../../test/support/arbitraries';
+import { rulesOf } from './rules';
 import { shortSemesterName, trendAxis } from './trend';
 
 test.each([
@@ -12,13 +13,12 @@ test.each([
 
 test('the axis has height and holds every point and tick', () => {
   fc.assert(
-    fc.property(anyScale, fc.array(fc.nat(450), { minLength: 2 }), (scale, values) => {
-      const gpas = values.map((value) => Math.min(value, Math.round(scale * 100)));
-      const { low, high, ticks } = trendAxis(
-        gpas.map((gpa) => ({ gpa })),
-        scale,
-      );
-      expect(high - low).toBeGreaterThanOrEqual(100);
+    fc.property(anyScaleChoice, fc.array(fc.nat(20_000), { minLength: 2 }), (choice, values) => {
+      const rules = rulesOf(choice);
+      const gpas = values.map((value) => Math.min(value, rules.maxPoints));
+      const { low, high, ticks } = trendAxis(gpas, rules);
+      expect(ticks.length).toBeLessThanOrEqual(6);
+      expect(high - low).toBeGreaterThanOrEqual(1000);
       expect([...gpas, ...ticks].filter((value) => value < low || value > high)).toEqual([]);
     }),
   );

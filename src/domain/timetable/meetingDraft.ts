@@ -1,13 +1,15 @@
 /** One or more weekly meetings as their editor holds them. */
-import type { Course, Doc, Meeting, Weekday } from '../../types/document';
+import type { Category, Course, Doc, Meeting, Weekday } from '../../types/document';
 import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
 import type { MeetingStart } from '../../types/routes';
 import { putCourse, putMeetings, type Edit } from '../document/edits';
 import { checkFields, editedTextOrNull, errorsOf } from '../document/fields';
-import { byId } from '../document/lookups';
-import { meetingSchema, MINUTES_PER_DAY } from '../document/schema';
-import { blankCourse, courseFrom } from '../grades/courseDraft';
-import { codeKey } from '../grades/retakes';
+import { byId, codeKey } from '../document/lookups';
+import { numberText } from '../document/numbers';
+import { meetingSchema } from '../document/schema';
+import { MINUTES_PER_DAY } from '../document/valueSchemas';
+import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
+import { rulesOf } from '../grades/rules';
 import {
   attendedCourses,
   timesOverlap,
@@ -27,6 +29,7 @@ interface MeetingDraft {
   courseId: string | null;
   code: string;
   credits: string;
+  category: Category;
   weekdays: readonly Weekday[];
   startMinutes: number;
   /** Null until the student sets it, and following the start meanwhile. */
@@ -45,7 +48,8 @@ export function startMeetingDraft(doc: Doc, semesterId: string, start: MeetingSt
     semesterId,
     courseId: courseId ?? (attendedCourses(doc, semesterId).length > 0 ? null : NEW_COURSE),
     code: '',
-    credits: blankCourse(doc, semesterId, '').credits,
+    credits: numberText(blankCourse(doc, semesterId, '').credits),
+    category: 'elective',
     weekdays: weekday ? [weekday] : [],
     startMinutes: startMinutes ?? 9 * 60,
     endMinutes: meeting?.endMinutes ?? null,
@@ -66,12 +70,11 @@ function courseFor(
   const known = attendedCourses(doc, semesterId).find((c) => codeKey(c.code) === codeKey(code));
   if (known) return ok(known);
   // A course made here has no location yet, so the first one typed becomes its own.
-  return courseFrom({
-    ...blankCourse(doc, semesterId, newId()),
-    code,
-    credits,
-    location: draft.location,
-  });
+  const blank = draftOfCourse(blankCourse(doc, semesterId, newId()));
+  return courseFrom(
+    { ...blank, code, credits, category: draft.category, location: draft.location },
+    rulesOf(doc.settings),
+  );
 }
 
 /** The edit that saves a draft: one meeting a weekday, and the course too if it is new. */

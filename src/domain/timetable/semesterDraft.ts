@@ -1,33 +1,86 @@
-/** A semester as its editor holds it. */
+/** A semester as its editor holds it. A field that is null is untouched, and follows the others. */
 import type { Semester } from '../../types/document';
 import type { FieldErrors, Result } from '../../types/result';
 import { checkFields, editedText } from '../document/fields';
 import { semesterSchema } from '../document/schema';
-import type { Term } from './terms';
+import { cleanText } from '../document/userText';
+import { termInName } from './termNames';
+import { hasGuessedDates, startsAsCurrent, termCalendar } from './terms';
 
-export interface SemesterDraft extends Term {
-  /** What the editor started from. Whatever it doesn't edit is saved as it is here. */
-  original: Semester;
-  /** Null for a new semester until the switch is touched, and following the dates meanwhile. */
+export interface SemesterDraft {
+  /** The term that the stepper is on, for a new semester. */
+  term: number | null;
+  name: string | null;
+  startDate: string | null;
+  endDate: string | null;
   isCurrent: boolean | null;
 }
 
-export const draftOfSemester = (semester: Semester): SemesterDraft => ({
-  original: semester,
-  name: semester.name,
-  startDate: semester.startDate,
-  endDate: semester.endDate,
-  isCurrent: semester.isCurrent,
-});
+export const UNTOUCHED_SEMESTER: SemesterDraft = {
+  term: null,
+  name: null,
+  startDate: null,
+  endDate: null,
+  isCurrent: null,
+};
 
-export const semesterFrom = (
-  { original, name, startDate, endDate }: SemesterDraft,
-  isCurrent: boolean,
-): Result<Semester, FieldErrors> =>
-  checkFields(semesterSchema, {
+interface SemesterContext {
+  /** What the editor started from. Whatever it doesn't edit is saved as it is here. */
+  original: Semester;
+  /** Every other semester. */
+  others: readonly Semester[];
+  today: string;
+}
+
+/** The term that the name says, or else the one that the stepper is on. */
+export const termOfDraft = ({ name, term }: SemesterDraft, today: string): number | null =>
+  termInName(name ?? '', today) ?? term;
+
+/** What the editor shows, before it is checked. Guessed dates follow the name and the stepper. */
+export function shownSemester(
+  draft: SemesterDraft,
+  { original, others, today }: SemesterContext,
+): Semester {
+  const term = termOfDraft(draft, today);
+  const isNew = draft.term !== null;
+  const followsTerm =
+    term !== null &&
+    hasGuessedDates(original) &&
+    (isNew || term !== termInName(original.name, today));
+  const suggested = followsTerm ? termCalendar(others, today).termAt(term) : original;
+  const isTouched = draft.startDate !== null || draft.endDate !== null;
+  const shown = {
     ...original,
-    name: editedText(name, original.name),
-    startDate,
-    endDate,
-    isCurrent,
+    name: draft.name ?? suggested.name,
+    startDate: draft.startDate ?? suggested.startDate,
+    endDate: draft.endDate ?? suggested.endDate,
+    datesAreGuessed: isTouched ? undefined : followsTerm || original.datesAreGuessed,
+  };
+  return {
+    ...shown,
+    isCurrent:
+      draft.isCurrent ?? (isNew ? startsAsCurrent(shown, others, today) : original.isCurrent),
+  };
+}
+
+/** Moves the name and the dates by a term. A name that the student made up stays. */
+export function steppedDraft(draft: SemesterDraft, by: number, today: string): SemesterDraft {
+  const isMadeUp =
+    draft.name !== null && draft.name.trim() !== '' && termInName(draft.name, today) === null;
+  const term = (termOfDraft(draft, today) ?? 0) + by;
+  return { ...draft, term, name: isMadeUp ? draft.name : null, startDate: null, endDate: null };
+}
+
+export function semesterFrom(
+  draft: SemesterDraft,
+  context: SemesterContext,
+): Result<Semester, FieldErrors> {
+  const shown = shownSemester(draft, context);
+  return checkFields(semesterSchema, {
+    ...shown,
+    name: editedText(shown.name, context.original.name),
   });
+}
+
+export const hasNamesake = (name: string, others: readonly Semester[]): boolean =>
+  others.some((other) => cleanText(other.name).toLowerCase() === cleanText(name).toLowerCase());

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { colorSchema } from '../document/schema';
+import { colorSchema } from '../document/valueSchemas';
 
 const clock = v.pipe(v.string(), v.regex(/^\d\d:\d\d$/));
 

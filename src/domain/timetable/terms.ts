@@ -1,56 +1,150 @@
-/** Suggested names and dates for new semesters. Terms are numbered, three to a year. */
+/** Suggested names and dates for new semesters, learnt from the student's own where there are any. */
 import type { Semester } from '../../types/document';
-import { currentSemester } from '../document/lookups';
+import { currentSemester, groupBy } from '../document/lookups';
 import { daysBetween, includesDate, shiftDate } from './dates';
+import {
+  isLikelyYear,
+  seasonOfTerm,
+  SEASONS,
+  termInName,
+  termName,
+  termNumber,
+  yearOf,
+  yearOfTerm,
+  type Season,
+} from './termNames';
 
 export type Term = Pick<Semester, 'name' | 'startDate' | 'endDate'>;
 
-/** Generous on purpose: together they cover the year, so that no class day is missed. */
-const SEASONS = [
-  { name: 'Spring', from: '01-01', to: '05-31' },
-  { name: 'Summer', from: '06-01', to: '08-14' },
-  { name: 'Fall', from: '08-15', to: '12-31' },
-] as const;
+const USUAL_DATES: Record<Season, [string, string]> = {
+  Winter: ['01-04', '03-19'],
+  Spring: ['01-11', '05-07'],
+  Summer: ['06-01', '08-06'],
+  Fall: ['08-24', '12-11'],
+};
+/** At a school that has a Winter term. */
+const SPRING_AFTER_WINTER: [string, string] = ['03-29', '06-11'];
+
+/** Release 1.0.0 suggested dates that tile the whole year, and stored no sign that they were a guess. */
+const WHOLE_YEAR_GUESSES = ['01-01 05-31', '06-01 08-14', '08-15 12-31'];
 
 /** A term further off than this is less likely to be wanted than a past one. */
 const LOOK_AHEAD_DAYS = 90;
+const DAYS_IN_52_WEEKS = 364;
 
-export function termAt(number: number): Term {
-  const year = Math.floor(number / 3);
-  const { name, from, to } = SEASONS[number % 3] ?? SEASONS[0];
-  const digits = String(year).padStart(4, '0');
-  return { name: `${name} ${year}`, startDate: `${digits}-${from}`, endDate: `${digits}-${to}` };
+export const hasGuessedDates = ({ datesAreGuessed, startDate, endDate }: Semester): boolean =>
+  datesAreGuessed ?? WHOLE_YEAR_GUESSES.includes(`${startDate.slice(5)} ${endDate.slice(5)}`);
+
+/** The term that a semester's name says, or else the one that holds its middle day. */
+function termOf({ name, startDate, endDate }: Term, today: string): number {
+  const middle = shiftDate(startDate, Math.floor(daysBetween(startDate, endDate) / 2));
+  const monthAndDay = middle.slice(5);
+  const laterSeason = monthAndDay < '08-15' ? 'Summer' : 'Fall';
+  return (
+    termInName(name, today) ??
+    termNumber(monthAndDay < '06-01' ? 'Spring' : laterSeason, yearOf(middle))
+  );
 }
 
-const numberOn = (date: string): number =>
-  Number(date.slice(0, 4)) * 3 + SEASONS.findIndex(({ to }) => date.slice(5) <= to);
+interface TermCalendar {
+  /** The likely name and dates of a term. The present term's dates are stretched to include today. */
+  termAt: (term: number) => Term;
+  /**
+   * The free term next to the semester last added, so that a transcript can be typed in either
+   * direction; or, for a timetable, the first free one from today.
+   */
+  suggest: (forTimetable: boolean) => number;
+}
 
-/** A semester belongs to the term that holds its middle day. */
-const numberOf = ({ startDate, endDate }: Term): number =>
-  numberOn(shiftDate(startDate, Math.floor(daysBetween(startDate, endDate) / 2)));
+export function termCalendar(semesters: readonly Semester[], today: string): TermCalendar {
+  const known = semesters
+    .filter(({ startDate, endDate }) =>
+      [startDate, endDate].every((date) => isLikelyYear(yearOf(date), today)),
+    )
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .map((semester) => ({ semester, term: termOf(semester, today) }));
+  const bySeason = groupBy(known, ({ term }) => seasonOfTerm(term));
+  const hasWinter = bySeason.has('Winter');
 
-/**
- * The number of the term to offer. It is the free one next to the semester last added, so that a
- * transcript can be typed in either direction; or, for a timetable, the first free one from today.
- */
-export function suggestTerm(
-  semesters: readonly Semester[],
-  today: string,
-  forTimetable: boolean,
-): number {
-  const taken = new Set(semesters.map(numberOf));
-  const present = numberOn(today);
+  function likelyTerm(term: number): Term {
+    const [season, year] = [seasonOfTerm(term), yearOfTerm(term)];
+    const nearestFirst = [...(bySeason.get(season) ?? [])].sort(
+      (a, b) => Math.abs(a.term - term) - Math.abs(b.term - term),
+    );
+    const yearsFrom = (model: { term: number }): number => year - yearOfTerm(model.term);
+
+    const named = nearestFirst.find(({ semester }) => termInName(semester.name, today) !== null);
+    const renamed = named?.semester.name.replace(/\d{4}|\d\d\b/g, (digits) =>
+      String(Number(digits) + yearsFrom(named)),
+    );
+    const name = renamed && termInName(renamed, today) === term ? renamed : termName(term);
+
+    const dated = nearestFirst.find(
+      (model) =>
+        !hasGuessedDates(model.semester) &&
+        Math.abs(yearOf(model.semester.endDate) - yearOfTerm(model.term)) <=
+          Number(season === 'Fall'),
+    );
+    if (dated) {
+      const days = DAYS_IN_52_WEEKS * yearsFrom(dated);
+      return {
+        name,
+        startDate: shiftDate(dated.semester.startDate, days),
+        endDate: shiftDate(dated.semester.endDate, days),
+      };
+    }
+    const [from, to] = season === 'Spring' && hasWinter ? SPRING_AFTER_WINTER : USUAL_DATES[season];
+    return { name, startDate: `${year}-${from}`, endDate: `${year}-${to}` };
+  }
+
+  /** Where Winter runs into April, as in Canada, the next term for most students is Fall. */
+  const hasLongWinter =
+    hasWinter && likelyTerm(termNumber('Winter', yearOf(today))).endDate.slice(5) > '04-07';
+  const usualSeasons: Season[] = hasLongWinter ? ['Fall'] : ['Fall', 'Spring'];
+  const isTaught = (term: number): boolean =>
+    bySeason.has(seasonOfTerm(term)) || usualSeasons.includes(seasonOfTerm(term));
+
+  // In the last days of the year no term is on, and stretching one would list classes in the holidays.
+  const isYearEnd = today.slice(5) > '12-20';
+  const daysAway = (term: number): number => {
+    const { startDate, endDate } = likelyTerm(term);
+    return Math.max(0, daysBetween(today, startDate), daysBetween(endDate, today));
+  };
+  const present = SEASONS.map((season) => termNumber(season, yearOf(today) + Number(isYearEnd)))
+    .filter((term) => isTaught(term) || seasonOfTerm(term) === 'Summer')
+    .reduce((nearest, term) => (daysAway(term) < daysAway(nearest) ? term : nearest));
+
   // Most students skip summer, so it is offered only while it is on.
-  const step = (from: number, by: number): number =>
-    (from + by) % 3 === 1 && from + by !== present ? from + 2 * by : from + by;
-  const firstFree = (from: number, by: number): number =>
-    taken.has(from) ? firstFree(step(from, by), by) : from;
+  const isOffered = (term: number): boolean =>
+    term === present || (isTaught(term) && seasonOfTerm(term) !== 'Summer');
+  const taken = new Set(known.map(({ term }) => term));
 
-  const [last] = [...semesters].sort((a, b) => b.createdAt - a.createdAt);
-  if (!last || forTimetable) return firstFree(present, 1);
-  const following = step(numberOf(last), 1);
-  const isNear = daysBetween(today, termAt(following).startDate) <= LOOK_AHEAD_DAYS;
-  return isNear && !taken.has(following) ? following : firstFree(numberOf(last), -1);
+  function firstTerm(from: number, by: number, isWanted: (term: number) => boolean): number {
+    let term = from;
+    while (!isWanted(term)) term += by;
+    return term;
+  }
+  const isFree = (term: number): boolean => isOffered(term) && !taken.has(term);
+
+  return {
+    termAt(term) {
+      const likely = likelyTerm(term);
+      if (term !== present || isYearEnd) return likely;
+      return {
+        ...likely,
+        startDate: today < likely.startDate ? today : likely.startDate,
+        endDate: today > likely.endDate ? today : likely.endDate,
+      };
+    },
+
+    suggest(forTimetable) {
+      const last = known.at(-1);
+      if (!last || forTimetable) return firstTerm(present, 1, isFree);
+      const following = firstTerm(last.term + 1, 1, isOffered);
+      const isNear = daysBetween(today, likelyTerm(following).startDate) <= LOOK_AHEAD_DAYS;
+      return isNear && isFree(following) ? following : firstTerm(last.term, -1, isFree);
+    },
+  };
 }
 
 export function startsAsCurrent(

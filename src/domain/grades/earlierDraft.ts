@@ -1,0 +1,58 @@
+/** Earlier credits as their editor holds them. */
+import type { EarlierCredits, Settings } from '../../types/document';
+import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
+import { checkFields } from '../document/fields';
+import { numberText, readNumber, readPoints } from '../document/numbers';
+import { settingsSchema } from '../document/settingsSchema';
+
+export interface EarlierDraft {
+  /** Which of the two the student knows. The typed number is in `figure`. */
+  figureKind: 'gpa' | 'qualityPoints';
+  figure: string;
+  gradedCredits: string;
+  earnedCredits: string;
+  majorCredits: string;
+  genEdCredits: string;
+}
+
+export const draftOfEarlier = (earlier?: EarlierCredits): EarlierDraft => ({
+  figureKind: earlier?.qualityPoints === undefined ? 'gpa' : 'qualityPoints',
+  figure: numberText(earlier?.gpa ?? earlier?.qualityPoints),
+  gradedCredits: numberText(earlier?.gradedCredits),
+  earnedCredits: numberText(earlier?.earnedCredits),
+  majorCredits: numberText(earlier?.majorCredits),
+  genEdCredits: numberText(earlier?.genEdCredits),
+});
+
+/** Blank graded credits make a block of transfer credit, and blank credits earned equal the graded. */
+export function earlierFrom(
+  settings: Settings,
+  draft: EarlierDraft,
+): Result<EarlierCredits | undefined, FieldErrors> {
+  const gradedCredits = readNumber(draft.gradedCredits);
+  const earnedCredits = readNumber(draft.earnedCredits) ?? gradedCredits;
+  if (earnedCredits === null)
+    return refuse({ gradedCredits: 'Enter your graded credits, or the credits earned alone.' });
+  const earlier = {
+    ...settings.earlier,
+    gradedCredits: gradedCredits ?? 0,
+    gpa: draft.figureKind === 'gpa' ? readPoints(draft.figure) : null,
+    qualityPoints: draft.figureKind === 'qualityPoints' ? readNumber(draft.figure) : null,
+    earnedCredits,
+    majorCredits: readNumber(draft.majorCredits),
+    genEdCredits: readNumber(draft.genEdCredits),
+  };
+  const checked = checkFields(settingsSchema, { ...settings, earlier });
+  if (checked.ok) return ok(checked.value.earlier);
+  const errors = checked.problem;
+  return refuse({
+    figure: errors['earlier.gpa'] ?? errors['earlier.qualityPoints'] ?? errors.earlier,
+    gradedCredits: errors['earlier.gradedCredits'],
+    earnedCredits:
+      draft.earnedCredits.trim() === '' && errors['earlier.gradedCredits']
+        ? undefined
+        : errors['earlier.earnedCredits'],
+    majorCredits: errors['earlier.majorCredits'],
+    genEdCredits: errors['earlier.genEdCredits'],
+  });
+}

@@ -1,0 +1,141 @@
+/** How a school grades, as the one value that every calculation takes. */
+import { roundHalfUp, toThousandths } from '../document/numbers';
+import { displayText } from '../document/userText';
+import { OWN_CREDITS, STANDARD_CREDITS, type CreditLimits } from '../document/valueSchemas';
+
+export interface Grade {
+  letter: string;
+  /** In thousandths. */
+  points: number;
+  earnsCredit: boolean;
+}
+
+/** A scale as it is stored and edited, with its points as plain numbers. */
+export interface ScaleTable {
+  grades: Grade[];
+  decimals: 1 | 2 | 3;
+  rounding: 'nearest' | 'down';
+  replacedStaysInTerm: boolean;
+}
+
+export interface GradingRules extends Omit<ScaleTable, 'grades'> {
+  /** As it follows "the": "4.0 scale" or "school's scale". */
+  name: string;
+  grades: readonly Grade[];
+  byLetter: ReadonlyMap<string, Grade>;
+  /** In thousandths. */
+  maxPoints: number;
+  credits: CreditLimits;
+}
+
+/** The part of the settings that decides the rules. */
+export interface ScaleChoice {
+  scale: '4.0' | '4.3' | '4.5' | 'own';
+  ownScale?: ScaleTable;
+}
+
+/** Reads "A 4, B 3, F 0". A grade earns credit if it has points, unless it is among `fails`. */
+export function scaleTable(text: string, fails: readonly string[] = []): ScaleTable {
+  const grades = text.split(', ').map((pair) => {
+    const [letter = '', points] = pair.split(' ');
+    return {
+      letter,
+      points: Number(points),
+      earnsCredit: Number(points) > 0 && !fails.includes(letter),
+    };
+  });
+  return { grades, decimals: 2, rounding: 'nearest', replacedStaysInTerm: true };
+}
+
+function rulesFrom(table: ScaleTable, name: string, credits: CreditLimits): GradingRules {
+  const grades = table.grades.map((grade) => ({ ...grade, points: toThousandths(grade.points) }));
+  return {
+    ...table,
+    name,
+    grades,
+    byLetter: new Map(grades.map((grade) => [grade.letter, grade])),
+    maxPoints: Math.max(...grades.map(({ points }) => points)),
+    credits,
+  };
+}
+
+const A_TO_D = 'A 4, A- 3.7, B+ 3.3, B 3, B- 2.7, C+ 2.3, C 2, C- 1.7, D+ 1.3, D 1';
+
+const STANDARD_TABLES = {
+  '4.0': scaleTable(`${A_TO_D}, F 0`),
+  '4.3': scaleTable(`A+ 4.3, ${A_TO_D}, F 0`),
+  '4.5': scaleTable('A+ 4.5, A 4, B+ 3.5, B 3, C+ 2.5, C 2, D+ 1.5, D 1, F 0'),
+};
+
+export const tableOf = ({ scale, ownScale }: ScaleChoice): ScaleTable =>
+  scale === 'own' ? (ownScale ?? STANDARD_TABLES['4.0']) : STANDARD_TABLES[scale];
+
+const standardRules = new WeakMap<ScaleTable, GradingRules>();
+const ownRules = new WeakMap<ScaleTable, GradingRules>();
+
+/** The same value for the same table, so that screens can tell when the rules have changed. */
+export function rulesOf(choice: ScaleChoice): GradingRules {
+  const table = tableOf(choice);
+  const isOwn = choice.scale === 'own';
+  const known = isOwn ? ownRules : standardRules;
+  const rules =
+    known.get(table) ??
+    (isOwn
+      ? rulesFrom(table, "school's scale", OWN_CREDITS)
+      : rulesFrom(table, `${choice.scale} scale`, STANDARD_CREDITS));
+  known.set(table, rules);
+  return rules;
+}
+
+export const letterKey = (letter: string): string => letter.toUpperCase();
+
+/** Finds a grade by its letter in either case. */
+export const findGrade = (rules: GradingRules, letter: string): Grade | undefined =>
+  rules.byLetter.get(letter) ??
+  rules.grades.find((grade) => letterKey(grade.letter) === letterKey(letter));
+
+/** For letters of a checked document, which are always in its scale. */
+export function gradeOf(rules: GradingRules, letter: string): Grade {
+  const grade = rules.byLetter.get(letter);
+  if (!grade) throw new Error(`The ${rules.name} has no ${letter}`);
+  return grade;
+}
+
+/** One grade for each number of points, lowest first. Of two alike, the later in the table stands. */
+export const gradeLadder = ({ grades }: GradingRules): Grade[] =>
+  [...new Map(grades.map((grade) => [grade.points, grade])).values()].sort(
+    (a, b) => a.points - b.points,
+  );
+
+/** From 0 to 1. */
+export const shareOfMaximum = ({ points }: Grade, { maxPoints }: GradingRules): number =>
+  points / (maxPoints || 1);
+
+/** A target has two decimals, or three where the school prints three. */
+export const targetStepsOf = ({ decimals }: GradingRules): number => (decimals === 3 ? 1000 : 100);
+
+export const letterText = (letter: string): string => displayText(letter.replace(/-/g, '−'));
+
+/** Thousandths with as many decimals as they need, and at least one: "4.0", "3.67". */
+export const pointsText = (points: number): string =>
+  points % 1000 === 0 ? `${points / 1000}.0` : String(points / 1000);
+
+/** Divides to thousandths of a point, rounded or cut off at the decimal that the school prints. */
+export function roundGpa(
+  qualityUnits: number,
+  creditHundredths: number,
+  rules: GradingRules,
+): number {
+  const lastDigit = 10 ** (3 - rules.decimals);
+  const divisor = creditHundredths * lastDigit;
+  return (
+    lastDigit *
+    (rules.rounding === 'down'
+      ? Math.floor(qualityUnits / divisor)
+      : roundHalfUp(qualityUnits, divisor))
+  );
+}
+
+/** For a GPA that `roundGpa` gave. */
+export const gpaText = (gpa: number, { decimals }: GradingRules): string =>
+  (gpa / 1000).toFixed(decimals);

@@ -1,0 +1,82 @@
+/** The school's own scale as its editor holds it. */
+import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
+import { checkFields } from '../document/fields';
+import { numberText, readPoints } from '../document/numbers';
+import { ownScaleSchema } from '../document/settingsSchema';
+import { plainLetter } from '../document/valueSchemas';
+import type { Grade, ScaleTable } from './rules';
+import { bestFirst, usualPoints } from './templates';
+
+export interface GradeRow {
+  /** Tells rows apart while their letters are being typed. */
+  key: number;
+  letter: string;
+  points: string;
+  earnsCredit: boolean;
+}
+
+export interface ScaleDraft extends Omit<ScaleTable, 'grades'> {
+  original: ScaleTable;
+  rows: readonly GradeRow[];
+}
+
+export const rowsOf = (grades: readonly Grade[]): GradeRow[] =>
+  grades.map((grade, key) => ({ ...grade, key, points: numberText(grade.points) }));
+
+export function draftOfScale(table: ScaleTable): ScaleDraft {
+  const { grades, ...options } = table;
+  return { ...options, original: table, rows: rowsOf(grades) };
+}
+
+/** The rows as grades, with points that can't be read as NaN. */
+export const gradesOfRows = (rows: readonly GradeRow[]): Grade[] =>
+  rows.map(({ letter, points, earnsCredit }) => ({
+    letter: plainLetter(letter),
+    points: readPoints(points) ?? NaN,
+    earnsCredit,
+  }));
+
+export const withBlankRow = (rows: readonly GradeRow[]): GradeRow[] => [
+  ...rows,
+  {
+    key: Math.max(-1, ...rows.map(({ key }) => key)) + 1,
+    letter: '',
+    points: '',
+    earnsCredit: true,
+  },
+];
+
+/** A letter typed into a row that has no points yet brings its usual points with it. */
+export function withRowChanged(
+  rows: readonly GradeRow[],
+  key: number,
+  changes: Partial<GradeRow>,
+): GradeRow[] {
+  const others = gradesOfRows(rows).filter(({ points }) => !Number.isNaN(points));
+  return rows.map((row) => {
+    if (row.key !== key) return row;
+    const usual =
+      changes.letter && row.points === ''
+        ? usualPoints(plainLetter(changes.letter), others)
+        : undefined;
+    return { ...row, ...changes, ...(usual === undefined ? {} : { points: numberText(usual) }) };
+  });
+}
+
+export function scaleFrom({
+  original,
+  rows,
+  ...options
+}: ScaleDraft): Result<ScaleTable, FieldErrors> {
+  const checked = checkFields(ownScaleSchema, {
+    ...original,
+    ...options,
+    grades: gradesOfRows(rows),
+  });
+  if (!checked.ok) return checked;
+  const { grades } = checked.value;
+  if (JSON.stringify(rowsOf(grades)) === JSON.stringify(rowsOf(original.grades))) return checked;
+  if (grades.every(({ points }) => points === 0))
+    return refuse({ grades: 'At least one grade must have points.' });
+  return ok({ ...checked.value, grades: bestFirst(grades) });
+}
