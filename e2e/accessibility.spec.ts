@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { degrees, doc, meeting, pastSemester } from '../test/support/builders';
-import { choose, expect, open, stored, tap, tapId, test, upload } from './support';
+import { FIRST_YEAR } from '../test/support/firstYear';
+import { choose, expect, follow, open, stored, tap, tapId, test, upload } from './support';
 
 const FULL = degrees(1);
 FULL.meetings.push(meeting('c37', 3, '09:30', '10:00'));
@@ -49,6 +50,28 @@ const VIEWS = {
     (page) => tap(page, 'Choose an existing one'),
   ],
   'the scale dialog': [FULL, '/settings', (page) => tapId(page, 'scale-4.5')],
+  "the school's rules": [FULL, '/edit-scale', (page) => follow(page, ['Add a grade', '#save'])],
+  "the rules' preview": [
+    FULL,
+    '/edit-scale',
+    (page) => follow(page, ['10-point', '#save', 'A− becomes: A+']),
+  ],
+  'earlier credits': [FIRST_YEAR, '/edit-earlier', (page) => tap(page, 'By category: Set')],
+  'grades with earlier credits': [FIRST_YEAR, '/grades'],
+  'a retake and a move': [
+    FIRST_YEAR,
+    '/edit-course/s1?courseId=c1',
+    (page) =>
+      follow(page, [
+        'Semester: Fall 2026',
+        'Retake: Replaced by MATH 151 (in progress, Spring 2027)',
+      ]),
+  ],
+  'the retake dialog': [
+    FULL,
+    '/semester/s8',
+    (page) => follow(page, ['Add course', ['Code', 'MATH 101'], 'A', '#save']),
+  ],
   'the undo bar': [
     FULL,
     '/semester/s8',
@@ -67,8 +90,8 @@ const VIEWS = {
 function doubleText() {
   const LIMITS = [
     ['[data-testid=week-grid] *, [data-testid=trend-chart] *, [aria-hidden=true]', 1],
-    ['[role=tablist] *, [role=img] *, [data-testid=day-headings] *', 1.25],
-    ['h1, h1 + *', 1.4],
+    ['[role=tablist] *, [role=img] *, [data-testid$=-headings] *', 1.25],
+    ['h1, h1 + *, [data-testid=term-gpa], [data-testid=earlier-gpa]', 1.4],
     ['*', 2],
   ];
   [...document.querySelectorAll('[dir], input')]

@@ -50,6 +50,24 @@ export const choose = (page, name) => control(page, 'radio', name).click();
 export const fill = (page, label, text) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 
+/** Takes the steps of one of the students in test/support/students.ts. */
+export async function follow(page, steps) {
+  const withTestId = (id) => page.getByTestId(id).filter({ visible: true });
+  const labelled = (label, selector) =>
+    page.getByLabel(label, { exact: true }).and(page.locator(selector)).filter({ visible: true });
+  for (const step of steps) {
+    if (typeof step === 'string') {
+      await (
+        step.startsWith('#') ? withTestId(step.slice(1)) : labelled(step, '[tabindex="0"]')
+      ).click();
+    } else if (Array.isArray(step)) {
+      await labelled(step[0], 'input, textarea').fill(step[1]);
+    } else {
+      for (const [id, text] of Object.entries(step)) await expect(withTestId(id)).toHaveText(text);
+    }
+  }
+}
+
 export async function upload(page, id, content) {
   const chooser = page.waitForEvent('filechooser');
   await tapId(page, id);

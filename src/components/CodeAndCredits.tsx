@@ -1,6 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { readNumber } from '../domain/document/numbers';
+import { fitsCreditLimits, OWN_CREDITS } from '../domain/document/valueSchemas';
 import type { TextBinding } from '../hooks/useForm';
+import { Button } from './UI/Button';
 import { Field, useInputStyles } from './UI/Field';
 
 interface Props {
@@ -15,19 +19,31 @@ export function CodeAndCredits({ code, credits, autoFocus, codeRef }: Props): Re
   // With large text, the two fields take a row each.
   const { fontScale } = useWindowDimensions();
   const codeStyle = useMemo(() => ({ flexGrow: 2, flexBasis: 140 * fontScale }), [fontScale]);
+  const navigation = useNavigation();
+  const needsOwnScale =
+    credits.error !== undefined && fitsCreditLimits(readNumber(credits.value) ?? NaN, OWN_CREDITS);
   return (
-    <View style={input.pair}>
-      <Field
-        {...code}
-        ref={codeRef}
-        label="Code"
-        placeholder="e.g. CS 101"
-        autoCapitalize="characters"
-        autoFocus={autoFocus}
-        style={codeStyle}
-      />
-      <Field {...credits} label="Credits" numeric style={styles.credits} />
-    </View>
+    <>
+      <View style={input.pair}>
+        <Field
+          {...code}
+          ref={codeRef}
+          label="Code"
+          placeholder="e.g. CS 101"
+          autoCapitalize="characters"
+          autoFocus={autoFocus}
+          style={codeStyle}
+        />
+        <Field {...credits} label="Credits" numeric style={styles.credits} />
+      </View>
+      {needsOwnScale && (
+        <Button
+          look="plain"
+          label="Use my school's own rules"
+          onPress={() => navigation.navigate('ScaleEditor', { startsFromCurrent: true })}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dateExists, MINUTES_PER_DAY } from '../domain/document/schema';
+import { dateExists, MINUTES_PER_DAY } from '../domain/document/valueSchemas';
 import { clockMinutes, clockText, dayText, timeText } from '../domain/timetable/timeText';
 import { useIs24Hour } from '../state/clock';
 import { Labelled } from './UI/Labelled';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '../constants/metrics';
-import { gpaText, workingText, type Totals } from '../domain/grades/totals';
+import { workingText, type Totals } from '../domain/grades/totals';
 import { paletteStyles } from '../hooks/usePalette';
 import { AppText } from './UI/AppText';
 import { Card } from './UI/Card';
@@ -12,10 +12,12 @@ interface Props {
   totals: Totals;
   gpaTestID: string;
   earnedTestID: string;
+  /** A line under the working. */
+  aside?: string;
 }
 
 /** The lead card: a GPA, its working, and the credits behind it. */
-export function GpaCard({ label, totals, gpaTestID, earnedTestID }: Props): ReactNode {
+export function GpaCard({ label, totals, gpaTestID, earnedTestID, aside }: Props): ReactNode {
   const styles = useStyles();
   const figures = [
     { name: 'Earned', credits: totals.earned, testID: earnedTestID },
@@ -29,11 +31,16 @@ export function GpaCard({ label, totals, gpaTestID, earnedTestID }: Props): Reac
           {label}
         </AppText>
         <AppText kind="hero" ink="accent" centered testID={gpaTestID}>
-          {gpaText(totals)}
+          {totals.gpaText}
         </AppText>
         <AppText kind="small" ink="muted" centered>
           {workingText(totals)}
         </AppText>
+        {aside && (
+          <AppText kind="label" centered style={styles.aside}>
+            {aside}
+          </AppText>
+        )}
       </View>
       <Row wrap style={styles.figures}>
         {figures.map(({ name, credits, testID }) => (
@@ -53,6 +60,7 @@ export function GpaCard({ label, totals, gpaTestID, earnedTestID }: Props): Reac
 
 const useStyles = paletteStyles((palette) => ({
   lead: { borderRadius: radius.lead, paddingTop: space.gutter },
+  aside: { marginTop: space.xs },
   figures: { paddingTop: space.md, borderTopWidth: 1, borderColor: palette.line },
   figure: { flexGrow: 1, minWidth: '30%' },
 }));

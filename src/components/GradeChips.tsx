@@ -1,33 +1,30 @@
 import type { ReactNode } from 'react';
-import { FAIL, markText, PASS, WITHDRAWN, type Mark } from '../domain/grades/outcome';
-import { GRADES } from '../domain/grades/scales';
-import type { Scale } from '../types/document';
-import { Chips } from './UI/Chips';
+import { gradeMark, markText, type Mark } from '../domain/grades/outcome';
+import type { GradingRules } from '../domain/grades/rules';
+import { ActionChip, Chips } from './UI/Chips';
 
 interface Props {
-  scale: Scale;
+  rules: GradingRules;
   mark: Mark;
   passFail: boolean;
+  hint?: string;
   onChoose: (mark: Mark) => void;
+  /** Opens the way to a grade that the scale lacks. */
+  onOther: () => void;
 }
 
-export function GradeChips({ scale, mark, passFail, onChoose }: Props): ReactNode {
-  const marks = [
-    ...(passFail ? [PASS, FAIL] : GRADES[scale].map(({ letter }) => letter)),
-    WITHDRAWN,
-    null,
-  ];
-  const options = marks.map((value) => ({
+export function GradeChips({ rules, mark, passFail, hint, onChoose, onOther }: Props): ReactNode {
+  const results: Mark[] = passFail
+    ? ['pass', 'fail']
+    : rules.grades.map(({ letter }) => gradeMark(letter));
+  const options = [...results, 'withdrawn' as const, 'inProgress' as const].map((value) => ({
     value,
     label: markText(value),
-    spoken: value === WITHDRAWN ? 'W, withdrawn' : undefined,
+    spoken: value === 'withdrawn' ? 'W, withdrawn' : undefined,
   }));
   return (
-    <Chips
-      label="Grade"
-      options={options}
-      chosen={[marks.includes(mark) ? mark : null]}
-      onPress={onChoose}
-    />
+    <Chips label="Grade" hint={hint} options={options} chosen={[mark]} onPress={onChoose}>
+      {!passFail && <ActionChip label="Other…" onPress={onOther} />}
+    </Chips>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { checkFields, errorsOf } from '../domain/document/fields';
-import { numberText, readNumber } from '../domain/document/numbers';
-import { settingsSchema } from '../domain/document/schema';
+import { numberText, readNumber, readPoints } from '../domain/document/numbers';
+import { settingsSchema } from '../domain/document/settingsSchema';
 import { saveSettings } from '../state/settings';
 import { useDoc } from './useDoc';
 import type { TextBinding } from './useForm';
@@ -24,8 +24,9 @@ export function useNumberSetting(key: NumberKey): TextBinding & { onBlur: () => 
   const [lastTyping, setTyping] = useState<Typing | null>(null);
   // A change from elsewhere, such as an import, takes the place of the typed text.
   const typing = lastTyping?.stored === settings[key] ? lastTyping : null;
+  const read = key === 'targetGpa' ? readPoints : readNumber;
   const errorIn = (text: string): string | undefined =>
-    errorsOf(checkFields(settingsSchema, { ...settings, [key]: readNumber(text) }))[key];
+    errorsOf(checkFields(settingsSchema, { ...settings, [key]: read(text) }))[key];
   const value = typing?.text ?? numberText(settings[key]);
 
   return {
@@ -34,7 +35,7 @@ export function useNumberSetting(key: NumberKey): TextBinding & { onBlur: () => 
     onBlur: () => setTyping(typing && { ...typing, before: typing.stored }),
     onChangeText(text) {
       const before = typing ? typing.before : settings[key];
-      const stored = errorIn(text) ? before : readNumber(text);
+      const stored = errorIn(text) ? before : read(text);
       setTyping({ text, before, stored });
       if (stored !== settings[key]) saveSettings({ [key]: stored });
     },

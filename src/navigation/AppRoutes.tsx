@@ -7,10 +7,12 @@ import { usePalette } from '../hooks/usePalette';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { CourseDetail } from '../screens/CourseDetail';
 import { CourseEditor } from '../screens/CourseEditor';
+import { EarlierEditor } from '../screens/EarlierEditor';
 import { Grades } from '../screens/Grades';
 import { MeetingEditor } from '../screens/MeetingEditor';
 import { Onboarding } from '../screens/Onboarding';
 import { Progress } from '../screens/Progress';
+import { ScaleEditor } from '../screens/ScaleEditor';
 import { Schedule } from '../screens/Schedule';
 import { SemesterDetail } from '../screens/SemesterDetail';
 import { SemesterEditor } from '../screens/SemesterEditor';
@@ -53,7 +55,7 @@ function Tabs(): ReactNode {
 }
 
 /**
- * Onboarding stands outside the navigator, so no link can get past it, and it leads to Grades.
+ * Onboarding has a navigator of its own, so no link can get past it, and it leads to Grades.
  * After a crash the opening link is ignored, since in a browser it names the screen that crashed.
  */
 export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean }): ReactNode {
@@ -66,29 +68,37 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
     [ground],
   );
 
+  const common = { theme, documentTitle: { formatter: () => expo.name } };
+  const screenOptions = {
+    headerShown: false,
+    animation,
+    presentation: PRESENTATION,
+    freezeOnBlur: true,
+  } as const;
+
   if (!onboarded) {
     if (!sawOnboarding) setSawOnboarding(true);
-    return <Onboarding />;
+    return (
+      <NavigationContainer key="onboarding" {...common}>
+        <Stack.Navigator screenLayout={hideWhenUnfocused} screenOptions={screenOptions}>
+          <Stack.Screen name="Onboarding" component={Onboarding} />
+          <Stack.Screen name="ScaleEditor" component={ScaleEditor} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    );
   }
   const stateWithoutLink = ignoresOpeningLink ? ON_TODAY : undefined;
   return (
     <NavigationContainer
       linking={linking}
-      theme={theme}
+      {...common}
       initialState={sawOnboarding ? ON_GRADES : stateWithoutLink}
-      documentTitle={{ formatter: () => expo.name }}
     >
-      <Stack.Navigator
-        screenLayout={hideWhenUnfocused}
-        screenOptions={{
-          headerShown: false,
-          animation,
-          presentation: PRESENTATION,
-          freezeOnBlur: true,
-        }}
-      >
+      <Stack.Navigator screenLayout={hideWhenUnfocused} screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="ScaleEditor" component={ScaleEditor} />
+        <Stack.Screen name="EarlierEditor" component={EarlierEditor} />
         <Stack.Screen name="SemesterDetail" component={SemesterDetail} />
         <Stack.Screen name="SemesterEditor" component={SemesterEditor} />
         <Stack.Screen name="CourseDetail" component={CourseDetail} />

@@ -31,6 +31,8 @@ export const linking: LinkingOptions<StackRoutes> = {
         screens: { Today: 'today', Schedule: 'schedule', Grades: 'grades', Progress: 'progress' },
       },
       Settings: 'settings',
+      ScaleEditor: 'edit-scale',
+      EarlierEditor: 'edit-earlier',
       SemesterDetail: pathWithIds('semester/:semesterId'),
       SemesterEditor: pathWithIds('edit-semester'),
       CourseDetail: pathWithIds('course/:courseId'),

@@ -1,7 +1,7 @@
 /** Export, import and erase, with the questions that go with them. */
 import { FREE_SPACE_ADVICE } from '../constants/messages';
-import { contentsText } from '../domain/document/contentsText';
-import { cumulativeTotals, gpaText } from '../domain/grades/totals';
+import { contentsText, hasContents } from '../domain/document/contentsText';
+import { cumulativeTotals } from '../domain/grades/totals';
 import { clearCachedFiles } from '../storage/files';
 import type { Doc } from '../types/document';
 import type { Question } from '../types/question';
@@ -20,11 +20,11 @@ export async function exportBackup(): Promise<void> {
   await exportDoc(currentDoc());
 }
 
-const summary = (doc: Doc): string => `${contentsText(doc)}\nGPA ${gpaText(cumulativeTotals(doc))}`;
+const summary = (doc: Doc): string => `${contentsText(doc)}\nGPA ${cumulativeTotals(doc).gpaText}`;
 
 function replacementQuestion(incoming: string, { doc, stored }: DocState): Question {
   const replaced = [];
-  if (doc.semesters.length > 0) replaced.push(summary(doc));
+  if (hasContents(doc)) replaced.push(summary(doc));
   if (stored.status === 'unanswered') replaced.push(`${UNANSWERED_DATA}. That can't be undone.`);
   const kept = stored.status === 'unreadable' ? "\n\nThe text that couldn't be read is kept." : '';
   return replaced.length > 0

@@ -1,86 +1,79 @@
 /** Changes to courses, with the questions that go with them. */
 import { putCourse, removeCourses, type Edit } from '../domain/document/edits';
-import { byId } from '../domain/document/lookups';
-import { displayName, displayText } from '../domain/document/userText';
-import { markOf, markText, outcomeOf, type Mark } from '../domain/grades/outcome';
-import { orphanedRetakes, repeatOf, setRetaken } from '../domain/grades/retakes';
-import { cumulativeTotals, gpaText } from '../domain/grades/totals';
+import { byId, idOf } from '../domain/document/lookups';
+import { counted } from '../domain/document/numbers';
+import { displayName } from '../domain/document/userText';
+import { putCourseWithRetake } from '../domain/grades/courseDraft';
+import { hasResult, markOf, markText, withMark, type Mark } from '../domain/grades/outcome';
+import { attemptText, type RetakeChoice } from '../domain/grades/retakeChoice';
+import { attemptsToAskAbout, replaceAttempts } from '../domain/grades/retakes';
+import { cumulativeTotals } from '../domain/grades/totals';
 import type { Course, Doc } from '../types/document';
-import { agrees, agreesToDelete } from './dialog';
+import { agreesToDelete, ask } from './dialog';
 import { commitEdit, currentDoc } from './document';
-import { offerUndo } from './undo';
+import { commitEditWithUndo, offerUndo } from './undo';
 
-const attemptsText = (doc: Doc, attempts: readonly Course[]): string =>
-  attempts
-    .map(
-      (c) =>
-        `the ${markText(markOf(c))} in ${displayName(c.code)} (${displayText(byId(doc.semesters, c.semesterId)?.name)})`,
-    )
-    .join(' and ');
-
-function effectText(edit: Edit): string {
+/** Asks which attempt at a repeated course counts, with the figures that each answer gives. */
+async function askAboutRepeat(before: Doc, courseId: string): Promise<void> {
   const doc = currentDoc();
-  return `Cumulative GPA would go from ${gpaText(cumulativeTotals(doc))} to ${gpaText(cumulativeTotals(edit(doc)))}.`;
+  const attempts = attemptsToAskAbout(before, doc, courseId);
+  const [earlier, latest] = attempts.slice(-2);
+  if (!earlier || !latest) return;
+  const onlyCounts =
+    ({ id }: Course): Edit =>
+    (current) =>
+      replaceAttempts(current, id, attempts.map(idOf));
+  const figures = (version: Doc): string => {
+    const totals = cumulativeTotals(version);
+    return `GPA ${totals.gpaText}, ${counted(totals.earned, 'credit')} earned`;
+  };
+  const optionText = (name: string, attempt: Course): string =>
+    `${name}: ${attemptText(doc, attempt)}\n${figures(onlyCounts(attempt)(doc))}${hasResult(attempt) ? '' : ', until it has a grade'}`;
+  // An attempt can be replaced only once it has a result.
+  const [canKeepLatest, canKeepEarlier] = [hasResult(earlier), hasResult(latest)];
+  const all = attempts.length > 2 ? 'All' : 'Both';
+
+  const answer = await ask({
+    title: 'Which attempt counts?',
+    message: [
+      canKeepLatest && optionText('Latest', latest),
+      canKeepEarlier && optionText('Earlier', earlier),
+      `${all}\n${figures(doc)}`,
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+    confirm: canKeepLatest ? 'The latest' : undefined,
+    other: canKeepEarlier ? 'The earlier' : undefined,
+    cancel: `Count ${all.toLowerCase()}`,
+  });
+  if (answer !== 'cancel') commitEdit(onlyCounts(answer === 'confirm' ? latest : earlier));
 }
 
-async function askAboutRetakes(before: Doc, after: Doc, savedId?: string): Promise<void> {
-  const orphans = orphanedRetakes(before, after);
-  if (orphans.length > 0) {
-    const restore: Edit = (doc) => setRetaken(doc, orphans, false);
-    const agreed = await agrees({
-      title: 'Count the earlier attempt again?',
-      message: `No later grade replaces ${attemptsText(after, orphans)} any more. ${effectText(restore)}`,
-      confirm: 'Count it again',
-      cancel: 'Leave it out',
-    });
-    if (agreed) commitEdit(restore);
-  }
-  const repeat = savedId ? repeatOf(before, after, savedId) : null;
-  if (repeat) {
-    const replace: Edit = (doc) => setRetaken(doc, repeat.earlier, true);
-    const agreed = await agrees({
-      title: 'Is this a retake?',
-      message: `Does ${attemptsText(after, [repeat.latest])} replace ${attemptsText(after, repeat.earlier)}? ${effectText(replace)}`,
-      confirm: 'Replace',
-      cancel: 'Count both',
-    });
-    if (agreed) commitEdit(replace);
-  }
-}
-
-/** The questions that follow a save are asked after this returns. */
-export function saveCourse(course: Course): boolean {
+/** Commits an edit that saves a course. The question about a repeat is asked after this returns. */
+export function commitCourseEdit(edit: Edit, courseId: string): boolean {
   const before = currentDoc();
-  const isSaved = commitEdit((doc) => putCourse(doc, course));
-  if (isSaved) void askAboutRetakes(before, currentDoc(), course.id);
+  const isSaved = commitEdit(edit);
+  if (isSaved) void askAboutRepeat(before, courseId);
   return isSaved;
 }
 
-/** Undo takes back the edit together with whatever its questions changed. */
-export async function editGradesWithUndo(
-  edit: Edit,
-  message: string,
-  savedId?: string,
-): Promise<void> {
-  const before = currentDoc();
-  if (!commitEdit(edit)) return;
-  await askAboutRetakes(before, currentDoc(), savedId);
-  offerUndo({ message, before });
+/** A student who has just said how the course stands to its other attempts isn't asked again. */
+export function saveCourse(course: Course, retake: RetakeChoice | null): boolean {
+  const edit: Edit = (doc) => putCourseWithRetake(doc, course, retake);
+  return retake ? commitEdit(edit) : commitCourseEdit(edit, course.id);
 }
 
 export async function setMark(courseId: string, mark: Mark): Promise<void> {
-  const course = byId(currentDoc().courses, courseId);
+  const before = currentDoc();
+  const course = byId(before.courses, courseId);
   if (!course || markOf(course) === mark) return;
-  const outcome = outcomeOf(mark, course.passFail, course.exclusion === 'retaken');
-  await editGradesWithUndo(
-    (doc) => putCourse(doc, { ...course, ...outcome }),
-    `${displayName(course.code)} set to ${markText(mark)}`,
-    courseId,
-  );
+  if (!commitEdit((doc) => putCourse(doc, withMark(course, mark)))) return;
+  await askAboutRepeat(before, courseId);
+  offerUndo({ message: `${displayName(course.code)} set to ${markText(mark)}`, before });
 }
 
 export async function deleteCourse({ id, code }: Course): Promise<void> {
   if (await agreesToDelete(displayName(code), 'Its grade and its classes go with it.')) {
-    await editGradesWithUndo((doc) => removeCourses(doc, [id]), `${displayName(code)} deleted`);
+    commitEditWithUndo((doc) => removeCourses(doc, [id]), `${displayName(code)} deleted`);
   }
 }

@@ -1,6 +1,6 @@
 /** The app's one document store, and what the screens use of it. */
 import { useStore } from 'zustand';
-import { contentsText } from '../domain/document/contentsText';
+import { contentsText, hasContents } from '../domain/document/contentsText';
 import type { Edit } from '../domain/document/edits';
 import type { Doc } from '../types/document';
 import { ask, tell } from './dialog';
@@ -11,7 +11,7 @@ import { exportDoc } from './transfer';
 async function announceAdoption(displaced: Doc): Promise<void> {
   const title = 'Your saved data is back';
   const message = `It could be read this time, and is now on screen: ${contentsText(currentDoc())}.`;
-  if (displaced.semesters.length === 0) return tell(title, message);
+  if (!hasContents(displaced)) return tell(title, message);
   const answer = await ask({
     title,
     message: `${message}\n\nIt takes the place of what was never saved: ${contentsText(displaced)}.`,

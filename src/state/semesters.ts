@@ -3,9 +3,9 @@ import { byId, coursesIn } from '../domain/document/lookups';
 import { counted } from '../domain/document/numbers';
 import { displayName } from '../domain/document/userText';
 import type { Semester } from '../types/document';
-import { editGradesWithUndo } from './courses';
 import { agreesToDelete } from './dialog';
 import { commitEdit, currentDoc } from './document';
+import { commitEditWithUndo } from './undo';
 
 export const saveSemester = (semester: Semester): boolean =>
   commitEdit((doc) => putSemester(doc, semester));
@@ -22,6 +22,6 @@ export async function deleteSemester({ id, name }: Semester): Promise<void> {
       ? 'It has no courses.'
       : `This also deletes its ${counted(count, 'course')}, with all grades and classes.`;
   if (await agreesToDelete(displayName(name), message)) {
-    await editGradesWithUndo((doc) => removeSemester(doc, id), `${displayName(name)} deleted`);
+    commitEditWithUndo((doc) => removeSemester(doc, id), `${displayName(name)} deleted`);
   }
 }

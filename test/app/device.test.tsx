@@ -131,6 +131,6 @@ test("the stepped term and the planner's answer are spoken", async () => {
   await tap('Previous term');
   expect(announced()).toEqual([
     'Average 3.00. Straight B grades in the next 120 credits would do it.',
-    'Fall 2026',
+    'Winter 2027',
   ]);
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { parseDoc } from '../../src/domain/document/storedText';
 import { currentDoc } from '../../src/state/document';
 import {
+  addCourse,
   announced,
   launch,
   openSemester,
@@ -13,13 +14,14 @@ import {
   type,
 } from '../support/app';
 import { course, degrees, doc, pastSemester, semester } from '../support/builders';
+import { FIRST_YEAR } from '../support/firstYear';
 import { phone, stored } from '../support/phone';
 
 const DEGREE = degrees(1);
 const REPEATED = doc({
   semesters: [semester(), pastSemester('old', 2026)],
   courses: [
-    course({ id: 'first', semesterId: 'old', code: 'CS 1', grade: 'D' }),
+    course({ id: 'first', semesterId: 'old', code: 'CS 1' }),
     course({ id: 'second', code: 'CS 1' }),
   ],
 });
@@ -66,6 +68,26 @@ const QUESTIONS = [
     'Switched to the 4.5 scale',
     () => openSettings(DEGREE).then(() => tapId('scale-4.5')),
   ],
+  [
+    'edit the rules',
+    'Grading rules changed',
+    async () => {
+      await openSettings(FIRST_YEAR);
+      await tapId('scale-own');
+      await tap('Remove D−');
+      await tapId('save');
+    },
+  ],
+  [
+    'delete earlier credits',
+    'Earlier credits deleted',
+    async () => {
+      await launch(FIRST_YEAR);
+      await tapId('tab-grades');
+      await tapId('earlier-card');
+      await tap('Delete earlier credits');
+    },
+  ],
   ['import', 'Backup imported', openImport],
   [
     'recover kept text',
@@ -105,9 +127,8 @@ const QUESTIONS = [
     'replace an earlier attempt',
     null,
     async () => {
-      await openSemester(REPEATED);
-      await tap('Grade for CS 1: In progress');
-      await tap('A');
+      await openSemester({ ...REPEATED, courses: [{ ...REPEATED.courses[0], grade: 'D' }] });
+      await addCourse('CS 1', '3', 'A');
     },
   ],
 ];
@@ -144,7 +165,7 @@ test.each(QUESTIONS.filter(([, message]) => message))(
 );
 
 test('Undo takes back a quick grade, with the answer to its question', async () => {
-  await openSemester(REPEATED);
+  await openSemester(REPEATED, 'old');
   await tap('Grade for CS 1: In progress');
   await tap('A');
   await tapId('dialog-confirm');

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/metrics';
 import type { Tone } from '../../constants/palettes';
 import { usePalette } from '../../hooks/usePalette';
+import { announce } from '../../utils/announce';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -37,6 +38,16 @@ export function Note({
         {children}
       </AppText>
     </Row>
+  );
+}
+
+/** Something that is allowed, and probably a slip. */
+export function Warning({ children }: { children: string }): ReactNode {
+  useEffect(() => announce(children), [children]);
+  return (
+    <Note icon="information-circle" ink="caution">
+      {children}
+    </Note>
   );
 }
 

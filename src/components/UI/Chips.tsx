@@ -19,6 +19,8 @@ interface Props<Value> extends LabelledProps {
   chosen: readonly Value[];
   onPress: (value: Value) => void;
   multiple?: boolean;
+  /** An `ActionChip` to end the row with. */
+  children?: ReactNode;
 }
 
 interface ChipProps<Value> extends Option<Value>, Pick<Props<Value>, 'onPress' | 'multiple'> {
@@ -49,6 +51,26 @@ function OneChip<Value>(props: ChipProps<Value>): ReactNode {
   );
 }
 
+/** A chip that does something, where the others choose something. */
+export function ActionChip({
+  label,
+  spoken,
+  onPress,
+}: {
+  label: string;
+  spoken?: string;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap aria-label={spoken ?? label} onPress={onPress} style={[styles.chip, styles.action]}>
+      <AppText kind="label" ink="accent" centered style={styles.wordy}>
+        {label}
+      </AppText>
+    </Tap>
+  );
+}
+
 // memo() would lose the type parameter.
 const Chip = memo(OneChip) as typeof OneChip;
 
@@ -57,6 +79,7 @@ export function Chips<Value>({
   chosen,
   onPress,
   multiple,
+  children,
   ...labelled
 }: Props<Value>): ReactNode {
   const styles = useStyles();
@@ -77,6 +100,7 @@ export function Chips<Value>({
             onPress={onPress}
           />
         ))}
+        {children}
       </Row>
     </Labelled>
   );
@@ -96,6 +120,7 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  action: { borderStyle: 'dashed', borderColor: palette.accent },
   checked: {
     borderWidth: 2,
     paddingHorizontal: space.sm - 1,

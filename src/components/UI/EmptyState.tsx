@@ -36,7 +36,7 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
 }
 
 const useStyles = paletteStyles((palette) => ({
-  empty: { paddingVertical: space.gutter },
+  empty: { paddingTop: space.gutter },
   ring: {
     alignSelf: 'center',
     width: 72,

@@ -10,7 +10,7 @@ import { Column } from './Stack';
 /** A form's count of refused saves. Each one brings its first error into view again. */
 export const FailedSubmitsContext = createContext(0);
 
-function FieldError({ message }: { message: string }): ReactNode {
+export function FieldError({ message }: { message: string }): ReactNode {
   const view = useRef<View>(null);
   const reveal = useReveal();
   const failedSubmits = useContext(FailedSubmitsContext);

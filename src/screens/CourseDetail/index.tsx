@@ -13,7 +13,10 @@ import { Column, Row } from '../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../constants/categories';
 import { byId, idOf } from '../../domain/document/lookups';
 import { displayName, displayText } from '../../domain/document/userText';
-import { markOf, markText, whyLeftOut } from '../../domain/grades/outcome';
+import { markOf, markText } from '../../domain/grades/outcome';
+import { attemptText } from '../../domain/grades/retakeChoice';
+import { standingFinder, whyLeftOut } from '../../domain/grades/retakes';
+import { rulesOf } from '../../domain/grades/rules';
 import { weekOrder } from '../../domain/timetable/dates';
 import { inWeekOrder, locationOf, timetableMeetings } from '../../domain/timetable/meetings';
 import { DAY_NAMES, rangeText } from '../../domain/timetable/timeText';
@@ -29,7 +32,8 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
   if (!course) return <MissingRecord />;
 
   const { id: courseId, semesterId } = course;
-  const leftOut = whyLeftOut(course);
+  const leftOut = whyLeftOut(course, standingFinder(doc.courses)(course), rulesOf(doc.settings));
+  const repeat = byId(doc.courses, course.replacedBy);
   const clashingIds = new Set(
     timetableMeetings(doc, semesterId).flatMap(({ id, clashes }) => (clashes ? [id] : [])),
   );
@@ -41,6 +45,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
     ['Grade', markText(markOf(course))],
     ['Credits', String(course.credits)],
     ['Category', CATEGORY_NAMES[course.category]],
+    ['Retaken as', repeat && attemptText(doc, repeat)],
     ['Professor', displayText(course.professor)],
     ['Location', displayText(course.location)],
   ].filter(([, value]) => value);

@@ -1,31 +1,37 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
+import { CategoryChips } from '../../components/CategoryChips';
 import { CodeAndCredits } from '../../components/CodeAndCredits';
 import { GradeChips } from '../../components/GradeChips';
 import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
+import { Warning } from '../../components/UI/Badge';
 import { Button, DeleteButton } from '../../components/UI/Button';
-import { Chips } from '../../components/UI/Chips';
 import { Field } from '../../components/UI/Field';
 import { Toggle } from '../../components/UI/Toggle';
-import { CATEGORY_NAMES } from '../../constants/categories';
 import { byId } from '../../domain/document/lookups';
-import { CATEGORIES } from '../../domain/document/schema';
 import { displayName } from '../../domain/document/userText';
-import { blankCourse, courseFrom, draftOfCourse } from '../../domain/grades/courseDraft';
-import { isGraded, outcomeOf } from '../../domain/grades/outcome';
+import {
+  blankCourse,
+  courseFrom,
+  draftOfCourse,
+  effectiveMark,
+  hasTwinInSemester,
+} from '../../domain/grades/courseDraft';
+import { rulesOf } from '../../domain/grades/rules';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useOtherGrade } from '../../hooks/useOtherGrade';
 import { deleteCourse, saveCourse } from '../../state/courses';
 import { currentDoc, useDocState } from '../../state/document';
 import type { Course, Doc, Semester } from '../../types/document';
 import type { RouteProps } from '../../types/routes';
 import { newId } from '../../utils/newId';
 import { GpaEffect } from './components/GpaEffect';
+import { RetakeRow } from './components/RetakeRow';
+import { SemesterRow } from './components/SemesterRow';
 import { Swatches } from './components/Swatches';
-
-const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_NAMES[value] }));
 
 function CourseForm({
   doc,
@@ -38,15 +44,17 @@ function CourseForm({
 }): ReactNode {
   const [entry, setEntry] = useState(() => ({ id: newId(), lastSaved: '' }));
   const codeInput = useRef<TextInput>(null);
-  const form = useForm(
-    course ? draftOfCourse(course) : blankCourse(doc, semester.id, entry.id),
-    courseFrom,
+  const rules = rulesOf(doc.settings);
+  const form = useForm(draftOfCourse(course ?? blankCourse(doc, semester.id, entry.id)), (edited) =>
+    courseFrom(edited, rules),
   );
+  const chooseOtherGrade = useOtherGrade(form.setter('mark'));
   const finish = useLeaveGuard(form.changed);
   const { draft, setter } = form;
   /** Nothing typed since "Save and add another": there is no course to save or to complain of. */
   const idle = entry.lastSaved !== '' && !form.changed;
 
+  const mark = effectiveMark(draft, rules);
   const saveStatus = useDocState((state) => state.saveStatus);
   const semesterName = displayName(semester.name);
   const lastSaveText = {
@@ -60,14 +68,14 @@ function CourseForm({
   function save(): void {
     finish(() => {
       const checked = idle ? null : form.submit();
-      return checked ? saveCourse(checked) : idle;
+      return checked ? saveCourse(checked, draft.retake) : idle;
     });
   }
 
   function saveAndAddAnother(): void {
     if (idle || byId(currentDoc().courses, entry.id)) return codeInput.current?.focus();
     const checked = form.submit();
-    if (!checked || !saveCourse(checked)) return;
+    if (!checked || !saveCourse(checked, null)) return;
     form.reset();
     setEntry({ id: newId(), lastSaved: checked.code });
 
@@ -92,11 +100,20 @@ function CourseForm({
         autoFocus={!course}
         codeRef={codeInput}
       />
+      {hasTwinInSemester(doc, draft) && (
+        <Warning>This semester already has a course with this code.</Warning>
+      )}
       <GradeChips
-        scale={doc.settings.scale}
-        mark={draft.mark}
+        rules={rules}
+        mark={mark}
         passFail={draft.passFail}
+        hint={
+          mark === 'inProgress' && draft.mark !== mark
+            ? 'Choose a letter, or the course is saved as in progress.'
+            : undefined
+        }
         onChoose={setter('mark')}
+        onOther={chooseOtherGrade}
       />
       <GpaEffect doc={doc} draft={draft} />
 
@@ -106,24 +123,20 @@ function CourseForm({
         value={draft.passFail}
         onChange={setter('passFail')}
       />
-      {course && isGraded(outcomeOf(draft.mark, draft.passFail, false)) && (
-        <Toggle
-          label="Replaced by a retake"
-          hint="Stays in its term GPA, and leaves the cumulative GPA and credits earned."
-          value={draft.retaken}
-          onChange={setter('retaken')}
-        />
-      )}
+
       <Field {...form.text('title')} label="Title" placeholder="Optional" />
-      <Chips
-        label="Category"
-        options={CATEGORY_OPTIONS}
-        chosen={[draft.category]}
-        onPress={setter('category')}
-      />
+      <CategoryChips category={draft.category} onChoose={setter('category')} />
       <Swatches color={draft.color} onChoose={setter('color')} />
       <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
       <Field {...form.text('location')} label="Location" placeholder="Optional" />
+      {course && <RetakeRow doc={doc} draft={draft} onChoose={setter('retake')} />}
+      {course && doc.semesters.length > 1 && (
+        <SemesterRow
+          semesters={doc.semesters}
+          semesterId={draft.semesterId}
+          onChoose={setter('semesterId')}
+        />
+      )}
       {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
     </EditorScreen>
   );
@@ -132,7 +145,7 @@ function CourseForm({
 export function CourseEditor({ route: { params } }: RouteProps<'CourseEditor'>): ReactNode {
   const doc = useDoc();
   const course = byId(doc.courses, params.courseId);
-  const semester = byId(doc.semesters, params.semesterId);
+  const semester = byId(doc.semesters, course?.semesterId ?? params.semesterId);
   return semester && (course || !params.courseId) ? (
     <CourseForm doc={doc} semester={semester} course={course} />
   ) : (

@@ -5,15 +5,20 @@ import { TabScreen } from '../../components/ScreenKinds';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
+import { hasContents } from '../../domain/document/contentsText';
+import { rulesOf } from '../../domain/grades/rules';
 import { cumulativeTotals, semestersWithTotals } from '../../domain/grades/totals';
 import { useDoc } from '../../hooks/useDoc';
 import { SemesterCard } from './components/SemesterCard';
+import { SummaryCard } from './components/SummaryCard';
 
 export function Grades(): ReactNode {
   const navigation = useNavigation();
   const doc = useDoc();
   const semesters = useMemo(() => semestersWithTotals(doc).reverse(), [doc]);
-  const add = (
+  const { name: scaleName } = rulesOf(doc.settings);
+  const editEarlier = (): void => navigation.navigate('EarlierEditor');
+  const addSemester = (
     <Button
       look={semesters.length > 0 ? 'add' : 'main'}
       label="Add semester"
@@ -21,8 +26,12 @@ export function Grades(): ReactNode {
       onPress={() => navigation.navigate('SemesterEditor')}
     />
   );
+
   return (
-    <TabScreen title="Grades" subtitle={`${doc.settings.scale} scale`}>
+    <TabScreen
+      title="Grades"
+      subtitle={doc.settings.scale === 'own' ? `Your ${scaleName}` : scaleName}
+    >
       <List
         items={semesters}
         keyOf={({ semester }) => semester.id}
@@ -35,18 +44,31 @@ export function Grades(): ReactNode {
               gpaTestID="cumulative-gpa"
               earnedTestID="earned-credits"
             />
-            {semesters.length > 0 ? (
-              add
+            {hasContents(doc) ? (
+              addSemester
             ) : (
               <EmptyState
                 icon="school-outline"
                 title="Add your first semester"
                 message="Past or present, in any order."
               >
-                {add}
+                {addSemester}
               </EmptyState>
             )}
           </>
+        }
+        footer={
+          doc.settings.earlier ? (
+            <SummaryCard
+              name="Earlier credits"
+              totals={cumulativeTotals({ ...doc, courses: [] })}
+              testID="earlier-card"
+              figureID="earlier"
+              onPress={editEarlier}
+            />
+          ) : (
+            <Button look="plain" label="Add earlier credits or a GPA" onPress={editEarlier} />
+          )
         }
       />
     </TabScreen>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { CategoryChips } from '../../components/CategoryChips';
 import { CodeAndCredits } from '../../components/CodeAndCredits';
 import { TimeField } from '../../components/DateTimeFields';
 import { OverlapNote } from '../../components/OverlapNote';
@@ -8,8 +9,8 @@ import { DeleteButton } from '../../components/UI/Button';
 import { Chips } from '../../components/UI/Chips';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { byId } from '../../domain/document/lookups';
-import { MINUTES_PER_DAY } from '../../domain/document/schema';
 import { displayName, displayText } from '../../domain/document/userText';
+import { MINUTES_PER_DAY } from '../../domain/document/valueSchemas';
 import { weekOrder } from '../../domain/timetable/dates';
 import {
   clashesWith,
@@ -92,7 +93,10 @@ function MeetingForm({
         />
       )}
       {draft.courseId === NEW_COURSE && (
-        <CodeAndCredits code={form.text('code')} credits={form.text('credits')} autoFocus />
+        <>
+          <CodeAndCredits code={form.text('code')} credits={form.text('credits')} autoFocus />
+          <CategoryChips category={draft.category} onChoose={setter('category')} />
+        </>
       )}
       <Chips
         multiple

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Button } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
@@ -7,7 +7,7 @@ import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { Scroller } from '../../components/UI/Scroller';
 import { checkFields } from '../../domain/document/fields';
 import { numberText, readNumber } from '../../domain/document/numbers';
-import { settingsSchema } from '../../domain/document/schema';
+import { settingsSchema } from '../../domain/document/settingsSchema';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { importBackup } from '../../state/backup';
@@ -35,6 +35,12 @@ export function Onboarding(): ReactNode {
       }),
   );
 
+  // Saving the school's own scale in its editor chooses it here.
+  const chooseScale = form.setter('scale');
+  useEffect(() => {
+    if (settings.ownScale) chooseScale('own');
+  }, [settings.ownScale, chooseScale]);
+
   function save(): void {
     const chosen = form.submit();
     if (chosen) finishOnboarding(chosen);
@@ -49,7 +55,7 @@ export function Onboarding(): ReactNode {
       <FailedSubmitsContext value={form.failedSubmits}>
         <Scroller>
           <Card>
-            <ScaleChips scale={form.draft.scale} onChoose={form.setter('scale')} />
+            <ScaleChips scale={form.draft.scale} onChoose={chooseScale} />
 
             <RequirementFields
               total={form.text('requiredCredits')}

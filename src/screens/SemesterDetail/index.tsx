@@ -6,7 +6,9 @@ import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
 import { byId, coursesIn, idOf } from '../../domain/document/lookups';
 import { displayName } from '../../domain/document/userText';
-import { semesterTotals } from '../../domain/grades/totals';
+import { standingFinder } from '../../domain/grades/retakes';
+import { rulesOf } from '../../domain/grades/rules';
+import { cumulativeTotals, semesterTotals } from '../../domain/grades/totals';
 import { spanText } from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import { deleteSemester } from '../../state/semesters';
@@ -20,6 +22,8 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
   const courses = coursesIn(doc.courses, semesterId);
   if (!semester) return <MissingRecord />;
 
+  const rules = rulesOf(doc.settings);
+  const standingOf = standingFinder(doc.courses);
   const addCourse = (): void => navigation.navigate('CourseEditor', { semesterId });
   return (
     <DetailScreen
@@ -36,7 +40,9 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
       <List
         items={courses}
         keyOf={idOf}
-        renderRow={(course) => <CourseRow course={course} />}
+        renderRow={(course) => (
+          <CourseRow course={course} standing={standingOf(course)} rules={rules} />
+        )}
         header={
           courses.length > 0 ? (
             <>
@@ -45,6 +51,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
                 totals={semesterTotals(doc, semesterId)}
                 gpaTestID="semester-gpa"
                 earnedTestID="semester-earned"
+                aside={`Cumulative GPA ${cumulativeTotals(doc).gpaText}`}
               />
               <Button look="add" label="Add course" onPress={addCourse} />
             </>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { DateField } from '../../components/DateTimeFields';
 import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
 import { AppText } from '../../components/UI/AppText';
-import { Note } from '../../components/UI/Badge';
+import { Warning } from '../../components/UI/Badge';
 import { IconButton } from '../../components/UI/Button';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { Column, Row } from '../../components/UI/Stack';
@@ -12,16 +12,22 @@ import { byId, currentSemester } from '../../domain/document/lookups';
 import { displayName } from '../../domain/document/userText';
 import { includesDate } from '../../domain/timetable/dates';
 import {
-  draftOfSemester,
+  hasNamesake,
   semesterFrom,
+  shownSemester,
+  steppedDraft,
+  termOfDraft,
+  UNTOUCHED_SEMESTER,
   type SemesterDraft,
 } from '../../domain/timetable/semesterDraft';
-import { startsAsCurrent, suggestTerm, termAt } from '../../domain/timetable/terms';
+import { termName } from '../../domain/timetable/termNames';
+import { termCalendar } from '../../domain/timetable/terms';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToday } from '../../state/clock';
 import { saveSemester } from '../../state/semesters';
+import type { Semester } from '../../types/document';
 import type { RouteProps } from '../../types/routes';
 import { announce } from '../../utils/announce';
 import { newId } from '../../utils/newId';
@@ -32,35 +38,37 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   const today = useToday();
   const { semesters } = useDoc();
   const existing = byId(semesters, semesterId);
-  const [fresh] = useState(() => ({
-    id: newId(),
-    createdAt: Date.now(),
-    term: suggestTerm(semesters, today, forTimetable),
-  }));
-  const [term, setTerm] = useState(fresh.term);
-
-  const isCurrent = (draft: SemesterDraft): boolean =>
-    draft.isCurrent ?? startsAsCurrent(draft, semesters, today);
-  const blank = {
-    id: fresh.id,
-    createdAt: fresh.createdAt,
-    ...termAt(fresh.term),
-    isCurrent: false,
-  };
-  const base = existing
-    ? draftOfSemester(existing)
-    : { ...draftOfSemester(blank), isCurrent: forTimetable || null };
-  const form = useForm(base, (draft) => semesterFrom(draft, isCurrent(draft)));
-  const finish = useLeaveGuard(form.changed && !(semesterId && !existing));
-  if (semesterId && !existing) return <MissingRecord />;
+  const [fresh] = useState(() => {
+    const calendar = termCalendar(semesters, today);
+    const term = calendar.suggest(forTimetable);
+    const semester = {
+      ...calendar.termAt(term),
+      id: newId(),
+      createdAt: Date.now(),
+      isCurrent: false,
+      datesAreGuessed: true,
+    };
+    return { semester, draft: { ...UNTOUCHED_SEMESTER, term, isCurrent: forTimetable || null } };
+  });
+  const original = existing ?? fresh.semester;
+  const context = { original, others: semesters.filter(({ id }) => id !== original.id), today };
+  const form = useForm<SemesterDraft, Semester>(
+    semesterId ? UNTOUCHED_SEMESTER : fresh.draft,
+    (draft) => semesterFrom(draft, context),
+  );
+  const isMissing = semesterId !== undefined && !existing;
+  const finish = useLeaveGuard(form.changed && !isMissing);
+  if (isMissing) return <MissingRecord />;
 
   const { draft, errors } = form;
-  const replaced = currentSemester(semesters.filter(({ id }) => id !== semesterId));
+  const shown = shownSemester(draft, context);
+  const term = existing ? null : termOfDraft(draft, today);
+  const replaced = currentSemester(context.others);
 
   function step(by: number): void {
-    setTerm(term + by);
-    form.set(termAt(term + by));
-    announce(termAt(term + by).name);
+    const stepped = steppedDraft(draft, by, today);
+    form.set(stepped);
+    announce(termName(stepped.term ?? 0));
   }
 
   function save(): void {
@@ -77,28 +85,37 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
       failedSubmits={form.failedSubmits}
       onSave={save}
     >
-      {!existing && (
+      {term !== null && (
         <Row>
           <IconButton repeats icon="arrow-back" label="Previous term" onPress={() => step(-1)} />
           <Column grow>
             <AppText kind="figure" centered aria-live="polite">
-              {termAt(term).name}
+              {termName(term)}
             </AppText>
           </Column>
           <IconButton repeats icon="arrow-forward" label="Next term" onPress={() => step(1)} />
         </Row>
       )}
-      <Field {...form.text('name')} label="Name" testID="semester-name" />
+      <Field
+        label="Name"
+        testID="semester-name"
+        value={shown.name}
+        error={errors.name}
+        onChangeText={form.setter('name')}
+      />
+      {hasNamesake(shown.name, context.others) && (
+        <Warning>Another semester has this name.</Warning>
+      )}
       <View style={input.pair}>
         <DateField
           label="Start date"
-          value={draft.startDate}
+          value={shown.startDate}
           error={errors.startDate}
           onChange={form.setter('startDate')}
         />
         <DateField
           label="End date"
-          value={draft.endDate}
+          value={shown.endDate}
           error={errors.endDate}
           onChange={form.setter('endDate')}
         />
@@ -106,17 +123,17 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
       <Toggle
         label="Current semester"
         hint={
-          replaced && isCurrent(draft)
+          replaced && shown.isCurrent
             ? `Takes the place of ${displayName(replaced.name)} in your timetable.`
             : 'Its classes fill Today, Schedule and the widget.'
         }
-        value={isCurrent(draft)}
+        value={shown.isCurrent}
         onChange={form.setter('isCurrent')}
       />
-      {isCurrent(draft) && !includesDate(draft, today) && (
-        <Note icon="information-circle" ink="caution">
+      {shown.isCurrent && !includesDate(shown, today) && (
+        <Warning>
           These dates leave out today, so Today and the widget will show no classes.
-        </Note>
+        </Warning>
       )}
     </EditorScreen>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { previewAndSaveScale } from '../../components/ScaleChangePreview';
 import { DetailScreen } from '../../components/ScreenKinds';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Card, Section } from '../../components/UI/Card';
@@ -8,7 +9,7 @@ import { useDoc } from '../../hooks/useDoc';
 import { useNumberSetting } from '../../hooks/useNumberSetting';
 import { paletteStyles } from '../../hooks/usePalette';
 import { eraseAll } from '../../state/backup';
-import { saveSettings, switchScale } from '../../state/settings';
+import { saveSettings } from '../../state/settings';
 import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';
 import { WidgetRow } from './components/WidgetRow';
@@ -29,7 +30,10 @@ export function Settings(): ReactNode {
       <Scroller>
         <Section title="Your degree" icon="school-outline">
           <Card>
-            <ScaleChips scale={scale} onChoose={switchScale} />
+            <ScaleChips
+              scale={scale}
+              onChoose={(chosen) => previewAndSaveScale({ scale: chosen })}
+            />
             <RequirementFields total={total} major={major} genEd={genEd} />
           </Card>
         </Section>

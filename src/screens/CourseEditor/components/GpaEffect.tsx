@@ -1,17 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
 import { previewSave, type CourseDraft } from '../../../domain/grades/courseDraft';
-import {
-  cumulativeTotals,
-  gpaText,
-  semesterTotals,
-  workingText,
-  type Totals,
-} from '../../../domain/grades/totals';
+import { cumulativeTotals, semesterTotals, type Totals } from '../../../domain/grades/totals';
 import type { Doc } from '../../../types/document';
 
 function Shift({
@@ -25,49 +19,40 @@ function Shift({
   after: Totals;
   testID: string;
 }): ReactNode {
-  const [from, to] = [gpaText(before), gpaText(after)];
+  const [from, to] = [before.gpaText, after.gpaText];
   return (
-    <View accessible>
-      <Row wrap spread>
-        <AppText kind="label">{label}</AppText>
-        <AppText kind="figure" ink={from === to ? 'text' : 'accent'} testID={testID}>
-          {from !== to && before.gradedHalves > 0 && (
-            <AppText kind="small" ink="muted">
-              {`${from} → `}
-            </AppText>
-          )}
-          {to}
-        </AppText>
-      </Row>
-      <AppText kind="tiny" ink="muted">
-        {workingText(after)}
+    <Row wrap spread accessible>
+      <AppText kind="label">{label}</AppText>
+      <AppText kind="figure" ink={from === to ? 'text' : 'accent'} testID={testID}>
+        {from !== to && before.gpa !== null && (
+          <AppText kind="small" ink="muted">
+            {`${from} → `}
+          </AppText>
+        )}
+        {to}
       </AppText>
-    </View>
+    </Row>
   );
 }
 
 /** What saving would do to both GPAs, which makes the editor a what-if as well. */
 export function GpaEffect({ doc, draft }: { doc: Doc; draft: CourseDraft }): ReactNode {
   const after = previewSave(doc, draft);
-  const term = semesterTotals(doc, draft.original.semesterId);
-  const overall = cumulativeTotals(doc);
+  const { semesterId } = draft;
   return (
     <Card style={styles.snug}>
-      <Shift label="Term GPA" before={term} after={after?.term ?? term} testID="what-if-term" />
+      <Shift
+        label="Term GPA"
+        before={semesterTotals(doc, semesterId)}
+        after={semesterTotals(after, semesterId)}
+        testID="what-if-term"
+      />
       <Shift
         label="Cumulative GPA"
-        before={overall}
-        after={after?.overall ?? overall}
+        before={cumulativeTotals(doc)}
+        after={cumulativeTotals(after)}
         testID="what-if-cumulative"
       />
-      {after?.ifReplacing && (
-        <Shift
-          label="If this is a retake"
-          before={overall}
-          after={after.ifReplacing}
-          testID="what-if-retake"
-        />
-      )}
     </Card>
   );
 }

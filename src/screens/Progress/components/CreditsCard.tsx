@@ -6,7 +6,7 @@ import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../../constants/categories';
 import { radius } from '../../../constants/metrics';
-import { counted } from '../../../domain/document/numbers';
+import { counted, creditsShort } from '../../../domain/document/numbers';
 import { percentOf, type CreditProgress } from '../../../domain/grades/progress';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 
@@ -72,7 +72,7 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
         <Column gap="xs" style={styles.words}>
           <AppText kind="figure">
             {earned < required
-              ? `${counted(required - earned, 'credit')} to go`
+              ? `${counted(creditsShort(required, earned), 'credit')} to go`
               : 'Total credits met'}
           </AppText>
           {inProgress > 0 && (

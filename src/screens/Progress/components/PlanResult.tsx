@@ -4,9 +4,9 @@ import { StyleSheet, Text, View, type TextProps } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { useReveal } from '../../../components/UI/Scroller';
 import { radius, space } from '../../../constants/metrics';
-import { counted, hundredthsText } from '../../../domain/document/numbers';
+import { counted } from '../../../domain/document/numbers';
 import type { Plan } from '../../../domain/grades/planner';
-import { letterText } from '../../../domain/grades/scales';
+import { letterText } from '../../../domain/grades/rules';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { usePalette } from '../../../hooks/usePalette';
 
@@ -20,12 +20,12 @@ function wording(plan: Plan, credits: string): [headline: Sentence, detail: Sent
     case 'secured':
       return [['Already secured'], [`Any grades in the next ${credits} keep you at or above it.`]];
     case 'unreachable': {
-      const best = `${plan.justUnder ? 'just under ' : ''}${hundredthsText(plan.best)}`;
+      const best = `${plan.justUnder ? 'just under ' : ''}${plan.best}`;
       return [['Not reachable'], [`Top grades in the next ${credits} would bring you to ${best}.`]];
     }
     case 'needed':
       return [
-        [`Average ${plan.justOver ? 'just over ' : ''}`, hundredthsText(plan.points)],
+        [`Average ${plan.justOver ? 'just over ' : ''}`, plan.points],
         ['Straight ', letterText(plan.letter), ` grades in the next ${credits} would do it.`],
       ];
   }

@@ -2,13 +2,20 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
+import { Note } from '../../../components/UI/Badge';
 import { Card, Section } from '../../../components/UI/Card';
 import { Field, useInputStyles } from '../../../components/UI/Field';
 import { checkFields, errorsOf } from '../../../domain/document/fields';
-import { readNumber } from '../../../domain/document/numbers';
-import { plannedCreditsSchema } from '../../../domain/document/schema';
-import { defaultPlannedCredits, planFor } from '../../../domain/grades/planner';
-import { cumulativeTotals, gpaText, workingText } from '../../../domain/grades/totals';
+import { listText, readNumber } from '../../../domain/document/numbers';
+import { creditTotalSchema, OWN_CREDITS } from '../../../domain/document/valueSchemas';
+import {
+  coursesAwaitingRepeat,
+  defaultPlannedCredits,
+  planFor,
+} from '../../../domain/grades/planner';
+import { attemptText } from '../../../domain/grades/retakeChoice';
+import { rulesOf } from '../../../domain/grades/rules';
+import { cumulativeTotals, planningTotals, workingText } from '../../../domain/grades/totals';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';
@@ -17,18 +24,27 @@ import { PlanResult, planText } from './PlanResult';
 export function Planner(): ReactNode {
   const input = useInputStyles();
   const doc = useDoc();
-  const { scale, targetGpa, requiredCredits } = doc.settings;
+  const { targetGpa, requiredCredits } = doc.settings;
+  const rules = rulesOf(doc.settings);
+  const awaitingRepeat = coursesAwaitingRepeat(doc);
   const totals = cumulativeTotals(doc);
   const target = useNumberSetting('targetGpa');
   // Null while the default applies, so that it follows the document.
   const [typed, setTyped] = useState<string | null>(null);
   const plannedText = typed ?? String(defaultPlannedCredits(totals, requiredCredits) || '');
-  const planned = checkFields(plannedCreditsSchema, readNumber(plannedText));
+  const planned = checkFields(
+    // Earlier credits can leave a default that is finer than the scale's own steps.
+    creditTotalSchema('Planned credits', typed === null ? OWN_CREDITS : rules.credits),
+    readNumber(plannedText),
+  );
   const plannedError = plannedText.trim() === '' ? undefined : errorsOf(planned).value;
 
   const answer =
     targetGpa !== null && !target.error && planned.ok
-      ? { plan: planFor(totals, scale, targetGpa, planned.value), credits: planned.value }
+      ? {
+          plan: planFor(planningTotals(doc), rules, targetGpa, planned.value),
+          credits: planned.value,
+        }
       : null;
   useAnnouncement(useIsFocused() && answer ? planText(answer.plan, answer.credits) : null);
 
@@ -66,9 +82,12 @@ export function Planner(): ReactNode {
             </AppText>
           )
         )}
-        {totals.gradedHalves > 0 && (
+        {answer && awaitingRepeat.length > 0 && (
+          <Note icon="information-circle-outline">{`Leaves out ${listText(awaitingRepeat.map((course) => attemptText(doc, course)))}, which you are repeating.`}</Note>
+        )}
+        {totals.gpa !== null && (
           <AppText kind="tiny" ink="muted">
-            Now {gpaText(totals)}, from {workingText(totals)}
+            Now {totals.gpaText}, from {workingText(totals)}
           </AppText>
         )}
       </Card>

@@ -1,8 +1,7 @@
 import { lazy, memo, Suspense, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
-import { hundredthsText } from '../../../domain/document/numbers';
-import { pointsText } from '../../../domain/grades/scales';
+import { pointsText, type GradingRules } from '../../../domain/grades/rules';
 import {
   shortSemesterName,
   trendAxis,
@@ -10,7 +9,6 @@ import {
   type TrendPoint,
 } from '../../../domain/grades/trend';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
-import type { Scale } from '../../../types/document';
 import { loadCanvas } from './loadCanvas';
 
 const TrendCanvas = lazy(loadCanvas);
@@ -25,15 +23,18 @@ const LABEL_WIDTH = 26;
 /** Skia draws the line. The labels are ordinary text, so no font has to be loaded into it. */
 export const TrendChart = memo(function TrendChart({
   points,
-  scale,
+  rules,
 }: {
   points: readonly TrendPoint[];
-  scale: Scale;
+  rules: GradingRules;
 }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const { low, high, ticks } = trendAxis(points, scale);
+  const { low, high, ticks } = trendAxis(
+    points.map(({ gpa }) => gpa),
+    rules,
+  );
   const yOf = (gpa: number): number => TOP + (PLOT_HEIGHT * (high - gpa)) / (high - low);
   const pitch = (width - AXIS_WIDTH) / points.length;
   const dots = points.map((point, index) => ({
@@ -60,7 +61,7 @@ export const TrendChart = memo(function TrendChart({
       {ticks.map((tick) => (
         <View key={tick} style={[styles.tick, { top: yOf(tick) }]}>
           <AppText ink="muted" allowFontScaling={false} style={[styles.label, styles.axis]}>
-            {pointsText(tick / 10)}
+            {pointsText(tick)}
           </AppText>
         </View>
       ))}
@@ -73,13 +74,13 @@ export const TrendChart = memo(function TrendChart({
           />
         </Suspense>
       )}
-      {labelled.map(({ id, x, y, gpa, name, below }) => (
+      {labelled.map(({ id, x, y, gpaText: value, name, below }) => (
         <View key={id} style={[styles.slot, { left: x - labelWidth / 2, width: labelWidth }]}>
           <AppText
             allowFontScaling={false}
             style={[styles.label, styles.value, { top: below ? y + 6 : y - 19 }]}
           >
-            {hundredthsText(gpa)}
+            {value}
           </AppText>
           <AppText
             ink="muted"

@@ -11,13 +11,14 @@ import { CATEGORY_NAMES } from '../../../constants/categories';
 import { space, TOUCH } from '../../../constants/metrics';
 import { counted } from '../../../domain/document/numbers';
 import { displayName, displayText } from '../../../domain/document/userText';
-import { markOf, whyLeftOut } from '../../../domain/grades/outcome';
-import type { Course } from '../../../types/document';
-import { GradeBadge } from './GradeBadge';
+import { isInProgress } from '../../../domain/grades/outcome';
+import { whyLeftOut } from '../../../domain/grades/retakes';
+import { GradeBadge, type GradedCourseProps } from './GradeBadge';
 
-export const CourseRow = memo(function CourseRow({ course }: { course: Course }): ReactNode {
+export const CourseRow = memo(function CourseRow(props: GradedCourseProps): ReactNode {
+  const { course, standing, rules } = props;
   const navigation = useNavigation();
-  const leftOut = whyLeftOut(course);
+  const leftOut = whyLeftOut(course, standing, rules);
   const code = displayName(course.code);
   const title = displayText(course.title);
   return (
@@ -37,13 +38,13 @@ export const CourseRow = memo(function CourseRow({ course }: { course: Course })
             <Badge label={CATEGORY_NAMES[course.category]} />
           </Row>
           {leftOut && (
-            <AppText kind="tiny" ink={markOf(course) === null ? 'muted' : 'caution'}>
+            <AppText kind="tiny" ink={isInProgress(course) ? 'muted' : 'caution'}>
               {leftOut}
             </AppText>
           )}
         </Column>
       </Tap>
-      <GradeBadge course={course} />
+      <GradeBadge {...props} />
     </Card>
   );
 });

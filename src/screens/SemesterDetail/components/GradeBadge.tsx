@@ -1,45 +1,45 @@
 import type { ReactNode } from 'react';
 import { GradeChips } from '../../../components/GradeChips';
-import { AppText } from '../../../components/UI/AppText';
-import { Tap } from '../../../components/UI/Tap';
-import { radius, space, TOUCH } from '../../../constants/metrics';
-import type { Tone } from '../../../constants/palettes';
+import { MarkBadge, toneOfMark } from '../../../components/MarkBadge';
 import { displayName } from '../../../domain/document/userText';
 import { markOf, markText } from '../../../domain/grades/outcome';
-import { paletteStyles, usePalette } from '../../../hooks/usePalette';
+import type { Standing } from '../../../domain/grades/retakes';
+import type { GradingRules } from '../../../domain/grades/rules';
+import { useOtherGrade } from '../../../hooks/useOtherGrade';
 import { setMark } from '../../../state/courses';
 import { ask } from '../../../state/dialog';
-import { currentDoc } from '../../../state/document';
 import type { Course } from '../../../types/document';
 
-/** By a mark's first letter, which also covers Pass and Fail. */
-const TONES: Partial<Record<string, Tone>> = {
-  A: 'good',
-  P: 'good',
-  B: 'accent',
-  C: 'caution',
-  D: 'caution',
-  F: 'bad',
-};
+export interface GradedCourseProps {
+  course: Course;
+  standing: Standing;
+  rules: GradingRules;
+}
+
+const CAPTIONS: Partial<Record<Standing, string>> = { replaced: 'retaken', leftOut: 'left out' };
 
 /** Shows the grade, and opens the grades directly. */
-export function GradeBadge({ course }: { course: Course }): ReactNode {
-  const styles = useStyles();
-  const palette = usePalette();
+export function GradeBadge({ course, standing, rules }: GradedCourseProps): ReactNode {
   const mark = markOf(course);
-  const tone = (!course.exclusion && TONES[mark?.[0] ?? '']) || 'muted';
+  const code = displayName(course.code);
+  const caption = CAPTIONS[standing];
+  const chooseOther = useOtherGrade((added) => void setMark(course.id, added));
 
   function choose(): void {
     void ask({
-      title: displayName(course.code),
+      title: code,
       body: (close) => (
         <GradeChips
-          scale={currentDoc().settings.scale}
+          rules={rules}
           mark={mark}
           passFail={course.passFail}
           onChoose={(chosen) => {
             close();
             void setMark(course.id, chosen);
+          }}
+          onOther={() => {
+            close();
+            chooseOther();
           }}
         />
       ),
@@ -47,34 +47,13 @@ export function GradeBadge({ course }: { course: Course }): ReactNode {
   }
 
   return (
-    <Tap
-      aria-label={`Grade for ${displayName(course.code)}: ${markText(mark)}`}
+    <MarkBadge
+      text={mark === 'inProgress' ? null : markText(mark)}
+      blankText={markText(mark)}
+      caption={caption}
+      tone={caption ? 'muted' : toneOfMark(mark, rules)}
+      spoken={`Grade for ${code}: ${markText(mark)}`}
       onPress={choose}
-      style={[
-        styles.badge,
-        mark === null ? styles.open : { backgroundColor: palette[`${tone}Tint`] },
-      ]}
-    >
-      <AppText kind={mark === null ? 'tiny' : 'figure'} ink={tone}>
-        {markText(mark)}
-      </AppText>
-      {course.exclusion === 'retaken' && (
-        <AppText kind="tiny" ink={tone}>
-          retaken
-        </AppText>
-      )}
-    </Tap>
+    />
   );
 }
-
-const useStyles = paletteStyles((palette) => ({
-  badge: {
-    minWidth: TOUCH + 8,
-    minHeight: TOUCH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.control,
-  },
-  open: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.outline },
-}));
