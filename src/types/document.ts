@@ -15,7 +15,6 @@ export type Course = Readonly<InferOutput<ReturnType<typeof courseSchemaFor>>>;
 export type Meeting = Readonly<InferOutput<typeof meetingSchema>>;
 export type DayOff = Readonly<InferOutput<typeof dayOffSchema>>;
 export type Scale = Settings['scale'];
-export type OwnScale = NonNullable<Settings['ownScale']>;
 export type EarlierCredits = NonNullable<Settings['earlier']>;
 export type Category = Course['category'];
 export type Color = Course['color'];

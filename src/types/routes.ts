@@ -2,12 +2,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Weekday } from './document';
 
-/** What the meeting editor opens with: a meeting to edit, or what is known of a new one. */
-export interface MeetingStart {
+/** What the class editor opens with: a meeting of the class to edit, or what is known of a new one. */
+export interface ClassStart {
   meetingId?: string;
   courseId?: string;
   weekday?: Weekday;
   startMinutes?: number;
+  date?: string;
 }
 
 export type TabRoutes = {
@@ -26,10 +27,12 @@ export type StackRoutes = {
   EarlierEditor: undefined;
   SemesterDetail: { semesterId: string };
   /** `forTimetable` starts a semester that is to be the current one. */
-  SemesterEditor: { semesterId?: string; forTimetable?: boolean } | undefined;
+  SemesterEditor:
+    { semesterId?: string; forTimetable?: boolean; opensDaysOff?: boolean } | undefined;
+  SemesterTimetable: { semesterId: string };
   CourseDetail: { courseId: string };
   CourseEditor: { semesterId: string; courseId?: string };
-  MeetingEditor: { semesterId: string } & MeetingStart;
+  ClassEditor: { semesterId: string } & ClassStart;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

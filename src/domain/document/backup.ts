@@ -1,23 +1,14 @@
 import type { Doc } from '../../types/document';
+import type { PickedFile, TextFile } from '../../types/files';
 import { refuse, type Result } from '../../types/result';
 import { changeSettings } from './edits';
 import { checkStorable, parseDoc } from './storedText';
 
 const MAX_FILE_BYTES = 5_000_000;
 
-export interface PickedFile {
-  size: number;
-  /** At most `limit` bytes from the start, since Android may not know the size. */
-  read: (limit: number) => Promise<Uint8Array>;
-}
-
-export interface TextFile {
-  name: string;
-  text: string;
-}
-
 export const backupFile = (doc: Doc, today: string): TextFile => ({
   name: `gpa-backup-${today}.json`,
+  format: 'json',
   text: `${JSON.stringify(doc, null, 2)}\n`,
 });
 

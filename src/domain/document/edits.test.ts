@@ -9,17 +9,12 @@ import { rulesOf } from '../grades/rules';
 import { changeScale, scaleChangeObstacle } from '../grades/scaleChange';
 import { draftOfScale, scaleFrom } from '../grades/scaleDraft';
 import { cumulativeTotals } from '../grades/totals';
-import { meetingEdit, NEW_COURSE, startMeetingDraft } from '../timetable/meetingDraft';
+import { NEW_COURSE, startClassDraft } from '../timetable/classDraft';
+import { classEditFrom } from '../timetable/classEdit';
+import { classWithMeeting, replaceMeetings, setDateCancelled } from '../timetable/classes';
 import { semesterFrom, UNTOUCHED_SEMESTER } from '../timetable/semesterDraft';
 import { backupFile, readBackupText } from './backup';
-import {
-  changeSettings,
-  putCourse,
-  putSemester,
-  removeCourses,
-  removeMeeting,
-  removeSemester,
-} from './edits';
+import { changeSettings, putCourse, putSemester, removeCourses, removeSemester } from './edits';
 import { byId } from './lookups';
 import { checkStorable } from './storedText';
 
@@ -71,10 +66,9 @@ test('opening any record in its editor and saving it unchanged leaves the docume
           ownScale: settings.ownScale && scaleFrom(draftOfScale(settings.ownScale)).value,
         }),
         ...before.meetings.map(({ id, courseId }) => {
-          const draft = startMeetingDraft(before, byId(before.courses, courseId).semesterId, {
-            meetingId: id,
-          });
-          return meetingEdit(before, draft, () => 'new').value(before);
+          const parent = byId(before.semesters, byId(before.courses, courseId).semesterId);
+          const draft = startClassDraft(before, parent, { meetingId: id }, '2027-01-06');
+          return classEditFrom(before, draft, () => 'new').value.edit(before);
         }),
       ];
       for (const after of results) expect(after).toEqual(before);
@@ -107,7 +101,8 @@ test('any sequence of edits leaves a document that the reader accepts, with the 
     ifAny('semesters', (d, s) => putSemester(d, { ...s, isCurrent: true })),
     ifAny('semesters', (d, s) => removeSemester(d, s.id)),
     ifAny('courses', (d, c) => removeCourses(d, [c.id])),
-    ifAny('meetings', (d, m) => removeMeeting(d, m.id)),
+    ifAny('meetings', (d, m) => replaceMeetings(d, classWithMeeting(d, m.id), [])),
+    ifAny('meetings', (d, m, { flag }) => setDateCancelled(d, m.id, m.from ?? '2027-01-06', flag)),
     ifAny('semesters', (d, s, { mark, flag }) => {
       const draft = {
         ...draftOfCourse(blankCourse(d, s.id, newId())),
@@ -119,13 +114,13 @@ test('any sequence of edits leaves a document that the reader accepts, with the 
     }),
     ifAny('semesters', (d, s, { times }) => {
       const draft = {
-        ...startMeetingDraft(d, s.id, {}),
+        ...startClassDraft(d, s, {}, '2027-01-06'),
         ...times,
         courseId: NEW_COURSE,
         code: 'X',
         weekdays: [2, 7],
       };
-      return meetingEdit(d, draft, newId).value(d);
+      return classEditFrom(d, draft, newId).value.edit(d);
     }),
   ];
   const mark = fc.constantFrom('grade:A', 'grade:F', 'withdrawn', 'pass', 'fail', 'inProgress');

@@ -1,5 +1,5 @@
 /** Pure edits. Each returns a new document and shares whatever it didn't change. */
-import type { Course, Doc, Meeting, Semester, Settings } from '../../types/document';
+import type { Course, Doc, Semester, Settings } from '../../types/document';
 import { withoutCourses } from '../grades/retakes';
 import { coursesIn } from './lookups';
 
@@ -26,16 +26,6 @@ export function putSemester(doc: Doc, semester: Semester): Doc {
 export const putCourse = (doc: Doc, course: Course): Doc => ({
   ...doc,
   courses: upsert(doc.courses, course),
-});
-
-export const putMeetings = (doc: Doc, meetings: readonly Meeting[]): Doc => ({
-  ...doc,
-  meetings: meetings.reduce<readonly Meeting[]>(upsert, doc.meetings),
-});
-
-export const removeMeeting = (doc: Doc, id: string): Doc => ({
-  ...doc,
-  meetings: doc.meetings.filter((meeting) => meeting.id !== id),
 });
 
 export function removeCourses(doc: Doc, ids: readonly string[]): Doc {

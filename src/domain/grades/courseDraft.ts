@@ -3,10 +3,11 @@ import type { Category, Color, Course, Doc } from '../../types/document';
 import type { FieldErrors, Result } from '../../types/result';
 import { putCourse } from '../document/edits';
 import { checkFields, editedText, editedTextOrNull } from '../document/fields';
-import { codeKey, coursesIn } from '../document/lookups';
+import { byId, codeKey, coursesIn } from '../document/lookups';
 import { numberText, readNumber } from '../document/numbers';
 import { courseSchemaFor } from '../document/schema';
 import { nextColor } from '../document/swatches';
+import { withLocationFollowed } from '../timetable/classes';
 import { letterOf, markOf, withMark, type Mark } from './outcome';
 import { applyRetakeChoice, type RetakeChoice } from './retakeChoice';
 import { rulesOf, type GradingRules } from './rules';
@@ -93,7 +94,7 @@ export function courseFrom(draft: CourseDraft, rules: GradingRules): Result<Cour
 }
 
 export function putCourseWithRetake(doc: Doc, course: Course, retake: RetakeChoice | null): Doc {
-  const saved = putCourse(doc, course);
+  const saved = withLocationFollowed(putCourse(doc, course), byId(doc.courses, course.id), course);
   return retake ? applyRetakeChoice(saved, course.id, retake) : saved;
 }
 

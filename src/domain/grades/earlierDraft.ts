@@ -5,7 +5,7 @@ import { checkFields } from '../document/fields';
 import { numberText, readNumber, readPoints } from '../document/numbers';
 import { settingsSchema } from '../document/settingsSchema';
 
-export interface EarlierDraft {
+interface EarlierDraft {
   /** Which of the two the student knows. The typed number is in `figure`. */
   figureKind: 'gpa' | 'qualityPoints';
   figure: string;

@@ -4,7 +4,7 @@ import { letterText } from './rules';
 /** What a course ended with. A letter has a prefix, since a school's own may be "P" or "Pass". */
 export type Mark = 'inProgress' | 'withdrawn' | 'pass' | 'fail' | `grade:${string}`;
 
-export type Outcome = Pick<Course, 'grade' | 'passFail' | 'passed' | 'exclusion'>;
+type Outcome = Pick<Course, 'grade' | 'passFail' | 'passed' | 'exclusion'>;
 
 export const gradeMark = (letter: string): Mark => `grade:${letter}`;
 

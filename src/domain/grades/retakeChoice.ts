@@ -16,7 +16,7 @@ export function retakeChoiceOf(courses: readonly Course[], course: Course): Reta
   return replaced ? `replaces:${replaced.id}` : 'counts';
 }
 
-export const otherAttemptId = (choice: RetakeChoice): string | undefined =>
+const otherAttemptId = (choice: RetakeChoice): string | undefined =>
   choice.includes(':') ? choice.slice(choice.indexOf(':') + 1) : undefined;
 
 export function applyRetakeChoice(doc: Doc, courseId: string, choice: RetakeChoice): Doc {

@@ -15,7 +15,7 @@ export interface GradeRow {
   earnsCredit: boolean;
 }
 
-export interface ScaleDraft extends Omit<ScaleTable, 'grades'> {
+interface ScaleDraft extends Omit<ScaleTable, 'grades'> {
   original: ScaleTable;
   rows: readonly GradeRow[];
 }

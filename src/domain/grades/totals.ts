@@ -114,7 +114,7 @@ export function planningTotals(doc: Doc): Totals {
   });
 }
 
-export interface SemesterWithTotals {
+interface SemesterWithTotals {
   semester: Semester;
   totals: Totals;
 }

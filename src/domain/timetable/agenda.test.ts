@@ -1,5 +1,5 @@
 import { course, doc, meeting, semester } from '../../../test/support/builders';
-import { agendaAt, nextClassText, outOfTermText } from './agenda';
+import { agendaAt, nextClassText } from './agenda';
 import { momentAt } from './dates';
 import { clockMinutes, durationText, rangeText } from './timeText';
 
@@ -29,7 +29,7 @@ test.each([
   ['2027-05-15', 0, 'Spring 2027 ended on May 14, 2027'],
 ])('%s has %d classes', (date, count, reason) => {
   expect(phases(EVERY_DAY, at(date))).toHaveLength(count);
-  expect(outOfTermText(semester(), date)).toBe(reason);
+  expect(agendaAt(EVERY_DAY, at(date)).reason).toBe(reason);
 });
 
 test.each([

@@ -1,8 +1,17 @@
-import type { Doc, Semester } from '../../types/document';
-import { currentSemester } from '../document/lookups';
-import { displayName } from '../document/userText';
-import { dateText, daysBetween, includesDate, shiftDate, weekdayOf, type Moment } from './dates';
-import { timetableMeetings, type TimetableMeeting } from './meetings';
+import type { DayOff, Doc, Semester } from '../../types/document';
+import { currentSemester, oldestFirst } from '../document/lookups';
+import { listText } from '../document/numbers';
+import { displayName, displayText } from '../document/userText';
+import { dateText, daysBetween, shiftDate, type Moment } from './dates';
+import { dayOffOn, nextHeldDates } from './held';
+import {
+  dueOn,
+  heldOn,
+  nameWithLabel,
+  timetableOf,
+  type Occurrence,
+  type Timetable,
+} from './meetings';
 import { dayText, timeText, type Times } from './timeText';
 
 export type Phase = 'over' | 'on' | 'ahead';
@@ -13,52 +22,62 @@ export function phaseAt({ startMinutes, endMinutes }: Times, minutes: number): P
   return minutes >= startMinutes ? 'on' : 'ahead';
 }
 
-interface Occurrence {
-  date: string;
-  meeting: TimetableMeeting;
-}
-
 interface Agenda {
   semester: Semester | undefined;
-  today: { meeting: TimetableMeeting; phase: Phase }[];
-  /** A week of classes, from tomorrow or from the semester's first day. */
-  coming: Occurrence[];
+  today: (Occurrence & { phase: Phase })[];
+  /** Why nothing is held today, where there is more to say than that it is a free day. */
+  reason: string | null;
+  /** The first class after today, however far off. */
+  next: Occurrence | undefined;
+}
+
+export const dayOffName = ({ name }: DayOff): string => displayText(name) || 'Day off';
+
+function whyNoClasses(timetable: Timetable, date: string): string | null {
+  const { semester } = timetable;
+  const name = displayName(semester.name);
+  if (date < semester.startDate) return `${name} starts on ${dayText(semester.startDate)}`;
+  if (date > semester.endDate) return `${name} ended on ${dayText(semester.endDate)}`;
+  const dayOff = dayOffOn(semester, date);
+  if (dayOff) return dayOffName(dayOff);
+  const cancelled = dueOn(timetable, date).map(nameWithLabel);
+  return cancelled.length > 0 ? `Cancelled: ${listText(cancelled)}` : null;
+}
+
+function firstClassAfter(timetable: Timetable, date: string): Occurrence | undefined {
+  const meetings = timetable.entries.map(({ meeting }) => meeting);
+  const [nextDate] = nextHeldDates(meetings, timetable.semester, shiftDate(date, 1), 1);
+  return nextDate ? heldOn(timetable, nextDate)[0] : undefined;
 }
 
 /** What is on at a moment. Today and the widget both ask here, so they can't disagree. */
 export function agendaAt(doc: Doc, now: Moment): Agenda {
   const semester = currentSemester(doc.semesters);
-  if (!semester) return { semester, today: [], coming: [] };
-  const meetings = timetableMeetings(doc, semester.id);
-  const lessonsOn = (date: string): TimetableMeeting[] => {
-    const weekday = weekdayOf(date);
-    return includesDate(semester, date) ? meetings.filter((l) => l.weekday === weekday) : [];
-  };
-  const from = now.date < semester.startDate ? semester.startDate : shiftDate(now.date, 1);
-  const week = Array.from({ length: 7 }, (_, days) => shiftDate(from, days));
+  if (!semester) return { semester, today: [], reason: null, next: undefined };
+  const timetable = timetableOf(doc, semester);
+  const today = heldOn(timetable, now.date).map((held) => ({
+    ...held,
+    phase: phaseAt(held, now.minutes),
+  }));
   return {
     semester,
-    today: lessonsOn(now.date).map((meeting) => ({
-      meeting,
-      phase: phaseAt(meeting, now.minutes),
-    })),
-    coming: week.flatMap((date) => lessonsOn(date).map((meeting) => ({ date, meeting }))),
+    today,
+    reason: today.length === 0 ? whyNoClasses(timetable, now.date) : null,
+    next: firstClassAfter(timetable, now.date),
   };
 }
 
-/** Why a semester has no classes on a date outside it; null for a date inside. */
-export function outOfTermText({ name, startDate, endDate }: Semester, date: string): string | null {
-  if (date < startDate) return `${displayName(name)} starts on ${dayText(startDate)}`;
-  return date > endDate ? `${displayName(name)} ended on ${dayText(endDate)}` : null;
-}
-
-export function nextClassText(
-  { coming: [next] }: Agenda,
-  today: string,
-  use24Hour: boolean,
-): string | null {
+export function nextClassText({ next }: Agenda, today: string, use24Hour: boolean): string | null {
   if (!next) return null;
   const days = daysBetween(today, next.date);
-  const day = days === 1 ? 'tomorrow' : dateText(next.date, days < 7 ? 'EEEE' : 'MMM d');
-  return `Next: ${next.meeting.code}, ${day} at ${timeText(next.meeting.startMinutes, use24Hour)}`;
+  const farPattern = days < 300 ? 'MMM d' : 'MMM d, yyyy';
+  const day = days === 1 ? 'tomorrow' : dateText(next.date, days < 7 ? 'EEEE' : farPattern);
+  return `Next: ${nameWithLabel(next)}, ${day} at ${timeText(next.startMinutes, use24Hour)}`;
 }
+
+/** The first semester, other than the current one, that has not ended. */
+export const upcomingSemester = (
+  semesters: readonly Semester[],
+  today: string,
+): Semester | undefined =>
+  oldestFirst(semesters).find(({ isCurrent, endDate }) => !isCurrent && endDate >= today);

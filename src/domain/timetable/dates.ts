@@ -1,8 +1,5 @@
 /** Local calendar dates, as "YYYY-MM-DD", and wall-clock minutes. Neither knows of time zones. */
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import type { Settings, Weekday } from '../../types/document';
 import { WEEKDAYS } from '../document/schema';
@@ -47,13 +44,34 @@ export function momentAt(time: number, timeZone: string | null): Moment {
 
 export const dateText = (date: string, pattern: string): string => format(parseISO(date), pattern);
 
+// Dates are counted in days of UTC, which has no daylight saving to lose or repeat a day in.
+const DAY_MS = 86_400_000;
+
+export const dayNumberOf = (date: string): number => Date.parse(date) / DAY_MS;
+
+export const dateOfDayNumber = (day: number): string =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10);
+
 export const shiftDate = (date: string, days: number): string =>
-  format(addDays(parseISO(date), days), ISO_DATE);
+  dateOfDayNumber(dayNumberOf(date) + days);
 
 export const daysBetween = (from: string, to: string): number =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  dayNumberOf(to) - dayNumberOf(from);
 
-export const weekdayOf = (date: string): Weekday => getISODay(parseISO(date)) as Weekday;
+export const weekdayOf = (date: string): Weekday => (new Date(date).getUTCDay() || 7) as Weekday;
+
+/** From 0 to 6. */
+export const daysUntilWeekday = (from: Weekday, to: Weekday): number => (to - from + 7) % 7;
+
+export const startOfWeek = (date: string, weekStart: Settings['weekStart']): string =>
+  shiftDate(date, -daysUntilWeekday(weekStart === 'mon' ? 1 : 7, weekdayOf(date)));
+
+export const datesOfWeek = (firstDate: string): string[] =>
+  Array.from({ length: 7 }, (_, days) => shiftDate(firstDate, days));
+
+export const earlierOf = (a: string, b: string): string => (a < b ? a : b);
+
+export const laterOf = (a: string, b: string): string => (a > b ? a : b);
 
 export const includesDate = (span: { startDate: string; endDate: string }, date: string): boolean =>
   span.startDate <= date && date <= span.endDate;

@@ -1,6 +1,4 @@
 /** The geometry of the weekly grid, in minutes and in fractions of a day's width. */
-import type { Settings, Weekday } from '../../types/document';
-import { weekOrder } from './dates';
 import type { Times } from './timeText';
 
 export interface Block<Item> {
@@ -12,14 +10,9 @@ export interface Block<Item> {
   lanes: number;
 }
 
-/** More blocks than this side by side could be neither read nor tapped. */
+/** More blocks than these, side by side or in one day, could be neither read nor tapped. */
 const MAX_LANES = 12;
-
-export const visibleDays = (
-  meetings: readonly { weekday: Weekday }[],
-  weekStart: Settings['weekStart'],
-): Weekday[] =>
-  weekOrder(weekStart).filter((day) => day <= 5 || meetings.some(({ weekday }) => weekday === day));
+const MAX_BLOCKS = 60;
 
 /** 07:00 to 22:00, stretched by whole hours to hold every meeting. */
 export const visibleHours = (meetings: readonly Times[]): Times =>
@@ -50,34 +43,51 @@ function widen<Item>(lanes: readonly Block<Item>[][]): void {
   }
 }
 
+/** A short block grows into free time, below it first, so that it has space for its code. */
+function lengthen<Item extends Times>(
+  blocks: readonly Block<Item>[],
+  minMinutes: number,
+  range: Times,
+): void {
+  for (const block of blocks.filter(({ top, bottom }) => bottom - top < minMinutes)) {
+    const { startMinutes, endMinutes } = block.item;
+    const below = blocks
+      .filter(({ item }) => item.startMinutes >= endMinutes)
+      .map(({ top }) => top);
+    const above = blocks
+      .filter(({ item }) => item.endMinutes <= startMinutes)
+      .map(({ bottom }) => bottom);
+    block.bottom = Math.min(startMinutes + minMinutes, range.endMinutes, ...below);
+    block.top = Math.max(block.bottom - minMinutes, range.startMinutes, ...above);
+  }
+}
+
 /**
- * Places one day's meetings side by side. Each connected group shares out the width by itself, so
- * a clash in the morning leaves the afternoon wide. The minimum height is applied first, so short
- * blocks never cover each other. A meeting that finds no free lane is left out.
+ * Places one day's meetings, side by side only where their times overlap. Each connected group
+ * shares out the width by itself, so a clash in the morning leaves the afternoon wide. A meeting
+ * that finds no space is left out.
  */
 export function layOutDay<Item extends Times>(
   items: readonly Item[],
   minMinutes: number,
-  dayEnd: number,
+  range: Times,
 ): Block<Item>[] {
   const blocks = items
-    .map((item): Block<Item> => {
-      const top = Math.min(item.startMinutes, dayEnd - minMinutes);
-      return {
-        item,
-        top,
-        bottom: Math.max(item.endMinutes, top + minMinutes),
-        lane: 0,
-        span: 1,
-        lanes: 1,
-      };
-    })
+    .map((item) => ({
+      item,
+      top: item.startMinutes,
+      bottom: item.endMinutes,
+      lane: 0,
+      span: 1,
+      lanes: 1,
+    }))
     .sort((a, b) => a.top - b.top || b.bottom - a.bottom);
 
   let lanes: Block<Item>[][] = [];
   let groupBottom = 0;
   const placed: Block<Item>[] = [];
   for (const block of blocks) {
+    if (placed.length === MAX_BLOCKS) break;
     if (block.top >= groupBottom) {
       widen(lanes);
       lanes = [];
@@ -85,10 +95,29 @@ export function layOutDay<Item extends Times>(
     const free = lanes.findIndex((lane) => isFree(lane, block));
     block.lane = free < 0 ? lanes.length : free;
     if (block.lane === MAX_LANES) continue;
-    (lanes[block.lane] ??= []).push(block);
+    lanes[block.lane] = [...(lanes[block.lane] ?? []), block];
     placed.push(block);
     groupBottom = Math.max(groupBottom, block.bottom);
   }
   widen(lanes);
+  lengthen(placed, minMinutes, range);
   return placed;
+}
+
+/** Days are equally wide, unless that would leave a lane narrower than `laneWidth` while others have width to spare. */
+export function shareWidth(
+  laneCounts: readonly number[],
+  total: number,
+  laneWidth: number,
+): number[] {
+  const needs = laneCounts.map((count) => count * laneWidth);
+  const allNeeds = needs.reduce((sum, need) => sum + need, 0);
+  if (allNeeds >= total) return needs.map((need) => (need * total) / allNeeds);
+  let [widthLeft, daysLeft] = [total, needs.length];
+  for (const need of [...needs].sort((a, b) => b - a)) {
+    if (need <= widthLeft / daysLeft) break;
+    widthLeft -= need;
+    daysLeft -= 1;
+  }
+  return needs.map((need) => Math.max(need, widthLeft / daysLeft));
 }

@@ -1,5 +1,5 @@
 /** A semester as its editor holds it. A field that is null is untouched, and follows the others. */
-import type { Semester } from '../../types/document';
+import type { DayOff, Semester } from '../../types/document';
 import type { FieldErrors, Result } from '../../types/result';
 import { checkFields, editedText } from '../document/fields';
 import { semesterSchema } from '../document/schema';
@@ -14,6 +14,7 @@ export interface SemesterDraft {
   startDate: string | null;
   endDate: string | null;
   isCurrent: boolean | null;
+  daysOff: readonly DayOff[] | null;
 }
 
 export const UNTOUCHED_SEMESTER: SemesterDraft = {
@@ -22,6 +23,7 @@ export const UNTOUCHED_SEMESTER: SemesterDraft = {
   startDate: null,
   endDate: null,
   isCurrent: null,
+  daysOff: null,
 };
 
 interface SemesterContext {
@@ -54,6 +56,7 @@ export function shownSemester(
     name: draft.name ?? suggested.name,
     startDate: draft.startDate ?? suggested.startDate,
     endDate: draft.endDate ?? suggested.endDate,
+    daysOff: draft.daysOff ? [...draft.daysOff] : original.daysOff,
     datesAreGuessed: isTouched ? undefined : followsTerm || original.datesAreGuessed,
   };
   return {
@@ -76,10 +79,21 @@ export function semesterFrom(
   context: SemesterContext,
 ): Result<Semester, FieldErrors> {
   const shown = shownSemester(draft, context);
+  const { original } = context;
+  const daysOff = draft.daysOff?.map((dayOff) =>
+    original.daysOff?.includes(dayOff) ? dayOff : { ...dayOff, name: cleanText(dayOff.name) },
+  );
   return checkFields(semesterSchema, {
     ...shown,
-    name: editedText(shown.name, context.original.name),
+    name: editedText(shown.name, original.name),
+    daysOff: daysOff?.length === 0 ? undefined : (daysOff ?? original.daysOff),
   });
+}
+
+/** One day stays one day when its first day moves, and a range never ends before it starts. */
+export function withFirstDay(dayOff: DayOff, startDate: string): DayOff {
+  const movesEnd = dayOff.endDate === dayOff.startDate || dayOff.endDate < startDate;
+  return { ...dayOff, startDate, endDate: movesEnd ? startDate : dayOff.endDate };
 }
 
 export const hasNamesake = (name: string, others: readonly Semester[]): boolean =>

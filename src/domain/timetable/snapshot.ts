@@ -1,6 +1,9 @@
 import type { Doc } from '../../types/document';
-import { agendaAt, nextClassText, outOfTermText, phaseAt } from './agenda';
-import type { Moment } from './dates';
+import { currentSemester } from '../document/lookups';
+import { displayText } from '../document/userText';
+import { agendaAt, nextClassText, phaseAt } from './agenda';
+import { datesOfWeek, shiftDate, type Moment } from './dates';
+import { heldOn, timetableOf } from './meetings';
 import type { SnapshotItem, WidgetSnapshot } from './snapshotSchema';
 import { clockMinutes, clockText, type Times } from './timeText';
 
@@ -17,10 +20,13 @@ export interface ClockReading extends Moment {
 export function buildSnapshot(doc: Doc, now: ClockReading): WidgetSnapshot {
   const agenda = agendaAt(doc, now);
   const remaining = agenda.today.filter(({ phase }) => phase !== 'over');
+  const note = [agenda.reason, nextClassText(agenda, now.date, now.use24Hour)];
   return {
     date: now.date,
-    items: remaining.slice(0, MAX_ITEMS).map(({ meeting }) => ({
+    items: remaining.slice(0, MAX_ITEMS).map((meeting) => ({
       code: meeting.code,
+      title:
+        [meeting.label, displayText(meeting.course.title)].filter(Boolean).join(' · ') || undefined,
       color: meeting.course.color,
       start: clockText(meeting.startMinutes),
       end: clockText(meeting.endMinutes),
@@ -28,9 +34,7 @@ export function buildSnapshot(doc: Doc, now: ClockReading): WidgetSnapshot {
     })),
     more: Math.max(0, remaining.length - MAX_ITEMS),
     hasClasses: agenda.today.length > 0,
-    note: agenda.semester
-      ? (outOfTermText(agenda.semester, now.date) ?? nextClassText(agenda, now.date, now.use24Hour))
-      : 'Set a current semester',
+    note: agenda.semester ? note.filter(Boolean).join('\n') || null : 'Set a current semester',
     generatedAt: now.time,
   };
 }
@@ -64,10 +68,13 @@ export function widgetContentAt(snapshot: WidgetSnapshot | null, now: Moment): W
  * wall-clock times, so they stay right when the phone changes zone.
  */
 export function wakeTimes(doc: Doc, now: Moment): string[] {
-  const { today, coming } = agendaAt(doc, now);
-  const classes = [...today.map(({ meeting }) => ({ date: now.date, meeting })), ...coming];
-  const times = classes.flatMap(({ date, meeting }) =>
-    [meeting.startMinutes, meeting.endMinutes].map((minutes) => `${date} ${clockText(minutes)}`),
-  );
+  const semester = currentSemester(doc.semesters);
+  if (!semester) return [];
+  const timetable = timetableOf(doc, semester);
+  const times = [...datesOfWeek(now.date), shiftDate(now.date, 7)]
+    .flatMap((date) => heldOn(timetable, date))
+    .flatMap(({ date, startMinutes, endMinutes }) =>
+      [startMinutes, endMinutes].map((minutes) => `${date} ${clockText(minutes)}`),
+    );
   return [...new Set(times)].sort();
 }

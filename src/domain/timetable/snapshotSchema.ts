@@ -10,6 +10,8 @@ export const snapshotSchema = v.object({
   items: v.array(
     v.object({
       code: v.string(),
+      /** The class's label and its course's title, where it has either. */
+      title: v.optional(v.string()),
       color: colorSchema,
       start: clock,
       end: clock,
@@ -19,7 +21,7 @@ export const snapshotSchema = v.object({
   /** How many classes follow those in `items`. */
   more: v.number(),
   hasClasses: v.boolean(),
-  /** The line under "No classes today": the next class, or why there is none. */
+  /** The lines under "No classes today": why there are none, and the next class. */
   note: v.nullable(v.string()),
   generatedAt: v.number(),
 });

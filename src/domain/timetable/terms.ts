@@ -1,7 +1,7 @@
 /** Suggested names and dates for new semesters, learnt from the student's own where there are any. */
 import type { Semester } from '../../types/document';
 import { currentSemester, groupBy } from '../document/lookups';
-import { daysBetween, includesDate, shiftDate } from './dates';
+import { daysBetween, includesDate, laterOf, shiftDate, startOfWeek } from './dates';
 import {
   isLikelyYear,
   seasonOfTerm,
@@ -14,7 +14,7 @@ import {
   type Season,
 } from './termNames';
 
-export type Term = Pick<Semester, 'name' | 'startDate' | 'endDate'>;
+type Term = Pick<Semester, 'name' | 'startDate' | 'endDate'>;
 
 const USUAL_DATES: Record<Season, [string, string]> = {
   Winter: ['01-04', '03-19'],
@@ -130,10 +130,12 @@ export function termCalendar(semesters: readonly Semester[], today: string): Ter
     termAt(term) {
       const likely = likelyTerm(term);
       if (term !== present || isYearEnd) return likely;
+      // Starting from Monday leaves no day of this week's grid outside the semester.
+      const monday = laterOf(startOfWeek(today, 'mon'), `${yearOf(today)}-01-01`);
       return {
         ...likely,
-        startDate: today < likely.startDate ? today : likely.startDate,
-        endDate: today > likely.endDate ? today : likely.endDate,
+        startDate: today < likely.startDate ? monday : likely.startDate,
+        endDate: laterOf(today, likely.endDate),
       };
     },
 

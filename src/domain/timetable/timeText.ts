@@ -17,9 +17,21 @@ export const dayText = (date: string): string => dateText(date, 'MMM d, yyyy');
 
 export const longDayText = (date: string): string => dateText(date, 'EEEE, MMMM d');
 
+export const shortDayText = (date: string): string => dateText(date, 'MMM d');
+
+export const weekdayAndDayText = (date: string): string => dateText(date, 'EEE, MMM d');
+
+/** "Jan 18", "Mar 15–19" or "Mar 29 – Apr 2". */
+export function shortSpanText(startDate: string, endDate: string): string {
+  if (startDate === endDate) return shortDayText(startDate);
+  return startDate.slice(0, 7) === endDate.slice(0, 7)
+    ? `${shortDayText(startDate)}–${dateText(endDate, 'd')}`
+    : `${shortDayText(startDate)} – ${shortDayText(endDate)}`;
+}
+
 export function spanText({ startDate, endDate }: Semester): string {
   const sameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  return `${sameYear ? dateText(startDate, 'MMM d') : dayText(startDate)} – ${dayText(endDate)}`;
+  return `${sameYear ? shortDayText(startDate) : dayText(startDate)} – ${dayText(endDate)}`;
 }
 
 const two = (n: number): string => String(n).padStart(2, '0');

@@ -1,0 +1,108 @@
+/** When a meeting is held. Today, the grid, the widget, clashes and the calendar file all ask `isHeld`. */
+import type { DayOff, Meeting, Semester } from '../../types/document';
+import {
+  dateOfDayNumber,
+  dayNumberOf,
+  daysBetween,
+  daysUntilWeekday,
+  earlierOf,
+  includesDate,
+  laterOf,
+  startOfWeek,
+  weekdayOf,
+} from './dates';
+import type { Times } from './timeText';
+
+type MeetingDates = Pick<Meeting, 'weekday' | 'from' | 'until' | 'everyWeeks' | 'skipped'>;
+type SemesterDates = Pick<Semester, 'startDate' | 'endDate' | 'daysOff'>;
+
+export const isOneOff = ({ from, until }: Pick<Meeting, 'from' | 'until'>): boolean =>
+  from !== undefined && from === until;
+
+/** The date is in the meeting's own pattern, whatever the semester makes of that day. */
+export function isDue({ weekday, from, until, everyWeeks }: MeetingDates, date: string): boolean {
+  if (weekdayOf(date) !== weekday || date < (from ?? date) || date > (until ?? date)) return false;
+  return (
+    !everyWeeks ||
+    !from ||
+    Math.floor(daysBetween(startOfWeek(from, 'mon'), date) / 7) % everyWeeks === 0
+  );
+}
+
+export const dayOffOn = ({ daysOff }: SemesterDates, date: string): DayOff | undefined =>
+  daysOff?.find((dayOff) => includesDate(dayOff, date));
+
+/** A one-off, such as an exam, is held even on a day off or outside the semester. */
+export function isHeld(meeting: MeetingDates, semester: SemesterDates, date: string): boolean {
+  if (!isDue(meeting, date) || meeting.skipped?.includes(date)) return false;
+  return isOneOff(meeting) || (includesDate(semester, date) && !dayOffOn(semester, date));
+}
+
+/** The first and last date on which the meeting could be held. */
+function boundsOf(meeting: MeetingDates, semester: SemesterDates): [first: string, last: string] {
+  const { from = semester.startDate, until = semester.endDate } = meeting;
+  return isOneOff(meeting)
+    ? [from, until]
+    : [laterOf(from, semester.startDate), earlierOf(until, semester.endDate)];
+}
+
+/** Every date on which the meeting is held, in order, within the dates given. */
+export function* heldDates(
+  meeting: MeetingDates,
+  semester: SemesterDates,
+  from?: string,
+  until?: string,
+): Generator<string> {
+  const [first, last] = boundsOf(meeting, semester);
+  const start = laterOf(first, from ?? first);
+  const lastDay = dayNumberOf(earlierOf(last, until ?? last));
+  let day = dayNumberOf(start) + daysUntilWeekday(weekdayOf(start), meeting.weekday);
+  while (day <= lastDay) {
+    const date = dateOfDayNumber(day);
+    if (isHeld(meeting, semester, date)) yield date;
+    // A long break is crossed in one step.
+    const breakEnd = dayNumberOf(dayOffOn(semester, date)?.endDate ?? date);
+    day += 7 * (Math.floor((breakEnd - day) / 7) + 1);
+  }
+}
+
+/** The first few dates on which any of the meetings is held. */
+export function nextHeldDates(
+  meetings: readonly MeetingDates[],
+  semester: SemesterDates,
+  from: string | undefined,
+  count: number,
+): string[] {
+  const dates = new Set<string>();
+  for (const meeting of meetings) {
+    let found = 0;
+    for (const date of heldDates(meeting, semester, from)) {
+      dates.add(date);
+      found += 1;
+      if (found === count) break;
+    }
+  }
+  return [...dates].sort().slice(0, count);
+}
+
+/** Meetings that only touch do not overlap. */
+export const timesOverlap = (a: Times, b: Times): boolean =>
+  a.startMinutes < b.endMinutes && b.startMinutes < a.endMinutes;
+
+function areInAlternateWeeks(a: MeetingDates, b: MeetingDates): boolean {
+  if (!a.everyWeeks || !b.everyWeeks || !a.from || !b.from) return false;
+  return daysBetween(startOfWeek(a.from, 'mon'), startOfWeek(b.from, 'mon')) % 14 !== 0;
+}
+
+/** The first date on which both are held at overlapping times, if there is one. */
+export function firstClashDate(
+  a: MeetingDates & Times,
+  b: MeetingDates & Times,
+  semester: SemesterDates,
+): string | undefined {
+  if (a.weekday !== b.weekday || !timesOverlap(a, b) || areInAlternateWeeks(a, b)) return undefined;
+  for (const date of heldDates(a, semester, ...boundsOf(b, semester))) {
+    if (isHeld(b, semester, date)) return date;
+  }
+  return undefined;
+}
