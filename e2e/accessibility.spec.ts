@@ -72,6 +72,21 @@ const VIEWS = {
     '/semester/s8',
     (page) => follow(page, ['Add course', ['Code', 'MATH 101'], 'A', '#save']),
   ],
+  'a week with a holiday': [
+    FIRST_YEAR,
+    '/timetable/s2',
+    (page) => follow(page, ['#next-week', '#next-week']),
+  ],
+  'days off': [FIRST_YEAR, '/edit-semester?semesterId=s2&opensDaysOff=true'],
+  'a class every two weeks': [FIRST_YEAR, '/edit-class/s2?meetingId=m5'],
+  'a first class, with dates to check': [FIRST_YEAR, '/edit-class/s1'],
+  "a course's classes": [FIRST_YEAR, '/course/c3'],
+  "a class's dates": [
+    FIRST_YEAR,
+    '/course/c3',
+    (page) => tap(page, 'Cancel or restore a date: Mon, Wed, Fri'),
+  ],
+  'the day off dialog': [FIRST_YEAR, '/today', (page) => tap(page, 'Make today a day off')],
   'the undo bar': [
     FULL,
     '/semester/s8',
@@ -89,8 +104,11 @@ const VIEWS = {
 /** Does to the page what a phone's 200% text does, within the limits that the app sets. */
 function doubleText() {
   const LIMITS = [
-    ['[data-testid=week-grid] *, [data-testid=trend-chart] *, [aria-hidden=true]', 1],
-    ['[role=tablist] *, [role=img] *, [data-testid$=-headings] *', 1.25],
+    [
+      '[data-testid=week-grid] *, [data-testid=day-headings] *, [data-testid=trend-chart] *, [aria-hidden=true]',
+      1,
+    ],
+    ['[role=tablist] *, [role=img] *, [data-testid$=-headings] *, [data-testid^=week-]', 1.25],
     ['h1, h1 + *, [data-testid=term-gpa], [data-testid=earlier-gpa]', 1.4],
     ['*', 2],
   ];

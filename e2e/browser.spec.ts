@@ -1,5 +1,7 @@
-/** What only a real layout, a real canvas or a second tab can show. */
+import { readFileSync } from 'node:fs';
 import { course, degrees, doc, meeting } from '../test/support/builders';
+import { busyWeek } from '../test/support/busyWeek';
+import { FIRST_YEAR } from '../test/support/firstYear';
 import { choose, control, expect, fill, open, stored, tap, tapId, test, upload } from './support';
 
 test('the grid opens on the classes, marks clashes, and prefills a tapped slot', async ({
@@ -167,4 +169,39 @@ test('a right-to-left location leaves the times in their order', async ({ page }
     }),
   );
   expect(start).toBeLessThan(end);
+});
+
+test('Today opens on the next class, past three finished ones', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open(page, busyWeek([3]), '/today', '2027-01-06T12:00:00-05:00');
+  await expect(page.getByTestId(/^today-row/).nth(3)).toBeInViewport({ ratio: 1 });
+});
+
+test('clashing blocks show both parts of their codes at 320 wide, also with seven days', async ({
+  page,
+}) => {
+  const courses = ['MATH 1010', 'CHEM 2250', 'PHYS 1100'].map((code) => course({ id: code, code }));
+  const meetings = [1, 2, 3, 4, 5, 6, 7].flatMap((day) =>
+    courses.slice(0, [3, 2, 1][day % 3]).map(({ id }) => meeting(id, day, '10:00', '10:50')),
+  );
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open(page, doc({ courses, meetings }), '/schedule');
+  for (const block of await page.getByTestId(/^meeting-block/).all()) {
+    await expect(block).toHaveText(/^[A-Z]{4} \d{4}/);
+    const cut = await block
+      .locator('div[dir]')
+      .evaluateAll((lines) =>
+        lines.filter((line) => line.scrollWidth > line.clientWidth).map((line) => line.textContent),
+      );
+    expect(cut).toEqual([]);
+  }
+});
+
+test('the timetable downloads as a calendar file', async ({ page }) => {
+  await open(page, FIRST_YEAR, '/settings');
+  const downloading = page.waitForEvent('download');
+  await tapId(page, 'export-calendar');
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe('timetable-2027-01-04.ics');
+  expect(readFileSync(await download.path(), 'utf8').match(/BEGIN:VEVENT/g)).toHaveLength(8);
 });

@@ -9,6 +9,8 @@ import { PickerInput } from './UI/PickerInput';
 
 interface Props<Value> {
   label: string;
+  /** What a screen reader says, where several fields have this label. */
+  spoken?: string;
   value: Value;
   error?: string;
   onChange: (value: Value) => void;
@@ -16,11 +18,12 @@ interface Props<Value> {
 
 function PickerField({
   error,
+  spoken,
   ...picker
-}: Omit<PickerProps, 'invalid'> & { error?: string }): ReactNode {
+}: Omit<PickerProps, 'invalid'> & { error?: string; spoken?: string }): ReactNode {
   return (
     <Labelled label={picker.label} error={error} style={styles.field}>
-      <PickerInput {...picker} invalid={error !== undefined} />
+      <PickerInput {...picker} label={spoken ?? picker.label} invalid={error !== undefined} />
     </Labelled>
   );
 }

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { oldestFirst } from '../domain/document/lookups';
 import { displayName } from '../domain/document/userText';
+import { upcomingSemester } from '../domain/timetable/agenda';
 import { useDoc } from '../hooks/useDoc';
+import { useToday } from '../state/clock';
 import { ask } from '../state/dialog';
 import { makeCurrent } from '../state/semesters';
 import type { Semester } from '../types/document';
@@ -33,17 +35,25 @@ function chooseCurrent(semesters: readonly Semester[]): void {
   });
 }
 
-/** The two ways to a current semester: start one, or choose one that exists. */
+/** The ways to a current semester. One that exists and has yet to end comes first. */
 export function SemesterOffer({ startLabel }: { startLabel: string }): ReactNode {
   const navigation = useNavigation();
   const others = useDoc().semesters.filter(({ isCurrent }) => !isCurrent);
+  const upcoming = upcomingSemester(others, useToday());
   return (
     <>
+      {upcoming && (
+        <Button
+          label={`Make ${displayName(upcoming.name)} current`}
+          onPress={() => makeCurrent(upcoming.id)}
+        />
+      )}
       <Button
-        label={startLabel}
+        look={upcoming ? 'plain' : 'main'}
+        label={upcoming ? 'Start a new semester' : startLabel}
         onPress={() => navigation.navigate('SemesterEditor', { forTimetable: true })}
       />
-      {others.length > 0 && (
+      {others.some((other) => other !== upcoming) && (
         <Button look="plain" label="Choose an existing one" onPress={() => chooseCurrent(others)} />
       )}
     </>

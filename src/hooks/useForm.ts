@@ -13,7 +13,7 @@ type TextKey<Draft> = {
 }[keyof Draft] &
   string;
 
-interface Form<Draft, Value> {
+export interface Form<Draft, Value> {
   draft: Draft;
   /** Empty until the first attempt to save, and live from then on. */
   errors: FieldErrors;
@@ -54,7 +54,9 @@ export function useForm<Draft extends object, Value>(
     failedSubmits,
     set,
     setter,
-    changed: JSON.stringify(draft) !== JSON.stringify(base),
+    changed: (Object.keys(changes) as (keyof Draft)[]).some(
+      (key) => JSON.stringify(draft[key]) !== JSON.stringify(base[key]),
+    ),
     text: (key) => ({ value: String(draft[key]), onChangeText: setter(key), error: errors[key] }),
     submit() {
       const result = check(draft);

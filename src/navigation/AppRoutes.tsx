@@ -5,17 +5,18 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { expo } from '../../app.json';
 import { usePalette } from '../hooks/usePalette';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { ClassEditor } from '../screens/ClassEditor';
 import { CourseDetail } from '../screens/CourseDetail';
 import { CourseEditor } from '../screens/CourseEditor';
 import { EarlierEditor } from '../screens/EarlierEditor';
 import { Grades } from '../screens/Grades';
-import { MeetingEditor } from '../screens/MeetingEditor';
 import { Onboarding } from '../screens/Onboarding';
 import { Progress } from '../screens/Progress';
 import { ScaleEditor } from '../screens/ScaleEditor';
 import { Schedule } from '../screens/Schedule';
 import { SemesterDetail } from '../screens/SemesterDetail';
 import { SemesterEditor } from '../screens/SemesterEditor';
+import { SemesterTimetable } from '../screens/SemesterTimetable';
 import { Settings } from '../screens/Settings';
 import { Today } from '../screens/Today';
 import { useDocState } from '../state/document';
@@ -101,9 +102,10 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
         <Stack.Screen name="EarlierEditor" component={EarlierEditor} />
         <Stack.Screen name="SemesterDetail" component={SemesterDetail} />
         <Stack.Screen name="SemesterEditor" component={SemesterEditor} />
+        <Stack.Screen name="SemesterTimetable" component={SemesterTimetable} />
         <Stack.Screen name="CourseDetail" component={CourseDetail} />
         <Stack.Screen name="CourseEditor" component={CourseEditor} />
-        <Stack.Screen name="MeetingEditor" component={MeetingEditor} />
+        <Stack.Screen name="ClassEditor" component={ClassEditor} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import { getActionFromState, StackActions, type LinkingOptions } from '@react-navigation/native';
 import { expo } from '../../app.json';
 import { WEEKDAYS } from '../domain/document/schema';
+import { dateExists } from '../domain/document/valueSchemas';
 import type { StackRoutes } from '../types/routes';
 
 /** An ID is any string, and a URL can't hold half a surrogate pair. JSON's escapes can. */
@@ -35,12 +36,14 @@ export const linking: LinkingOptions<StackRoutes> = {
       EarlierEditor: 'edit-earlier',
       SemesterDetail: pathWithIds('semester/:semesterId'),
       SemesterEditor: pathWithIds('edit-semester'),
+      SemesterTimetable: pathWithIds('timetable/:semesterId'),
       CourseDetail: pathWithIds('course/:courseId'),
       CourseEditor: pathWithIds('edit-course/:semesterId'),
-      MeetingEditor: {
+      ClassEditor: {
         ...pathWithIds('edit-class/:semesterId'),
         parse: {
           ...PARSE_IDS,
+          date: (text) => (dateExists(text) ? text : undefined),
           weekday: (text) => WEEKDAYS.find((day) => String(day) === text),
           startMinutes: (text) => (/^\d{1,4}$/.test(text) ? Number(text) : undefined),
         },

@@ -1,13 +1,46 @@
-import { removeMeeting, type Edit } from '../domain/document/edits';
-import { agreesToDelete } from './dialog';
-import { commitEdit } from './document';
+import { create } from 'zustand';
+import { calendarFile } from '../domain/timetable/calendarFile';
+import type { ClassEdit } from '../domain/timetable/classEdit';
+import { classWithMeeting, replaceMeetings, setDateCancelled } from '../domain/timetable/classes';
+import { timetableOf } from '../domain/timetable/meetings';
+import type { Meeting, Semester } from '../types/document';
+import { refuse } from '../types/result';
+import { deviceTimeZone } from '../utils/deviceClock';
+import { commitCourseEdit } from './courses';
+import { agreesToDelete, tell } from './dialog';
+import { commitEdit, currentDoc } from './document';
+import { exportFiles } from './transfer';
 import { commitEditWithUndo } from './undo';
 
-/** Takes the edit that the meeting editor's draft has made. */
-export const saveClass = (edit: Edit): boolean => commitEdit(edit);
+/** The class last saved, which the grid brings into view. */
+export const useLastSavedClass = create<{ meetings: readonly Meeting[] }>(() => ({ meetings: [] }));
+
+export function saveClass({ edit, courseId, meetings }: ClassEdit): boolean {
+  const isSaved = commitCourseEdit(edit, courseId);
+  if (isSaved) useLastSavedClass.setState({ meetings });
+  return isSaved;
+}
 
 export async function deleteClass(meetingId: string): Promise<void> {
-  if (await agreesToDelete('this class', 'The course and its other classes stay.')) {
-    commitEditWithUndo((doc) => removeMeeting(doc, meetingId), 'Class deleted');
+  if (
+    await agreesToDelete(
+      'this class',
+      'It goes from all its days. The course and its other classes stay.',
+    )
+  ) {
+    commitEditWithUndo(
+      (doc) => replaceMeetings(doc, classWithMeeting(doc, meetingId) ?? [], []),
+      'Class deleted',
+    );
   }
+}
+
+export const setClassCancelled = (meetingId: string, date: string, isCancelled: boolean): boolean =>
+  commitEdit((doc) => setDateCancelled(doc, meetingId, date, isCancelled));
+
+export async function exportTimetable(semester: Semester | undefined): Promise<void> {
+  const file = semester
+    ? calendarFile(timetableOf(currentDoc(), semester), Date.now(), deviceTimeZone())
+    : refuse('Set a current semester first.');
+  await (file.ok ? exportFiles([file.value]) : tell("Couldn't export the timetable", file.problem));
 }

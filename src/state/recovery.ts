@@ -49,6 +49,7 @@ export async function exportUnreadable(): Promise<void> {
   const { date } = useClock.getState();
   const files = unreadableTexts(state).map((text, index) => ({
     name: `gpa-unreadable-${date}-${index + 1}.json`,
+    format: 'json' as const,
     text,
   }));
   if (files.length > 0) await exportFiles(files);

@@ -3,7 +3,7 @@ import { byId, coursesIn } from '../domain/document/lookups';
 import { counted } from '../domain/document/numbers';
 import { displayName } from '../domain/document/userText';
 import type { Semester } from '../types/document';
-import { agreesToDelete } from './dialog';
+import { agrees, agreesToDelete } from './dialog';
 import { commitEdit, currentDoc } from './document';
 import { commitEditWithUndo } from './undo';
 
@@ -13,6 +13,18 @@ export const saveSemester = (semester: Semester): boolean =>
 export function makeCurrent(semesterId: string): void {
   const semester = byId(currentDoc().semesters, semesterId);
   if (semester) saveSemester({ ...semester, isCurrent: true });
+}
+
+export async function takeDayOff(semesterId: string, date: string): Promise<void> {
+  const isAgreed = await agrees({
+    title: 'Make today a day off?',
+    message: 'Its classes leave Today and the widget. A one-off, such as an exam, stays.',
+    confirm: 'Day off',
+  });
+  const semester = byId(currentDoc().semesters, semesterId);
+  if (!isAgreed || !semester) return;
+  const daysOff = [...(semester.daysOff ?? []), { name: '', startDate: date, endDate: date }];
+  commitEditWithUndo((doc) => putSemester(doc, { ...semester, daysOff }), 'Today is a day off');
 }
 
 export async function deleteSemester({ id, name }: Semester): Promise<void> {

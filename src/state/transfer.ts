@@ -1,8 +1,9 @@
 /** Files leaving and entering the app. */
 import { create } from 'zustand';
-import { backupFile, readBackup, type TextFile } from '../domain/document/backup';
+import { backupFile, readBackup } from '../domain/document/backup';
 import { shareFiles, withPickedFile } from '../storage/files';
 import type { Doc } from '../types/document';
+import type { TextFile } from '../types/files';
 import { useClock } from './clock';
 import { tell } from './dialog';
 

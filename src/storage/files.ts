@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { PickedFile, TextFile } from '../domain/document/backup';
+import { FILE_FORMATS } from '../constants/fileFormats';
+import type { PickedFile, TextFile } from '../types/files';
 
 const EXPORTS = 'exports';
 /** Where expo-document-picker leaves its copy of a picked file on iOS. */
@@ -21,11 +22,11 @@ export function clearCachedFiles(): void {
  */
 export async function shareFiles(files: readonly TextFile[]): Promise<void> {
   clearCachedFiles();
-  for (const { name, text } of files) {
+  for (const { name, format, text } of files) {
     const file = new File(Paths.cache, EXPORTS, name);
     file.create({ intermediates: true });
     await file.write(text);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    await shareAsync(file.uri, FILE_FORMATS[format]);
   }
 }
 

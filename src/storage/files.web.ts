@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile, TextFile } from '../domain/document/backup';
+import { FILE_FORMATS } from '../constants/fileFormats';
+import type { PickedFile, TextFile } from '../types/files';
 
 let exportedUrls: string[] = [];
 
@@ -10,9 +11,9 @@ export function clearCachedFiles(): void {
 
 export async function shareFiles(files: readonly TextFile[]): Promise<void> {
   clearCachedFiles();
-  for (const { name, text } of files) {
+  for (const { name, format, text } of files) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    link.href = URL.createObjectURL(new Blob([text], { type: FILE_FORMATS[format].mimeType }));
     link.download = name;
     link.click();
     exportedUrls.push(link.href);

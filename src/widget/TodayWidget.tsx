@@ -10,7 +10,7 @@ import {
 } from 'react-native-android-widget';
 import { expo } from '../../app.json';
 import { palettes, type Palette } from '../constants/palettes';
-import { dateText } from '../domain/timetable/dates';
+import { displayText } from '../domain/document/userText';
 import {
   REFRESH_MESSAGE,
   widgetContentAt,
@@ -19,8 +19,9 @@ import {
   type WidgetMeeting,
 } from '../domain/timetable/snapshot';
 import type { WidgetSnapshot } from '../domain/timetable/snapshotSchema';
-import { longDayText, rangeText, timeText } from '../domain/timetable/timeText';
-import { fitRows, PADDING, ROW_GAP, type Fit, type Size } from './fit';
+import { locationForms, textWidth } from '../domain/timetable/textFit';
+import { longDayText, rangeText, timeText, weekdayAndDayText } from '../domain/timetable/timeText';
+import { BAR_GAP, BAR_WIDTH, fitRows, PADDING, ROW_GAP, type Fit, type Size } from './fit';
 
 type Part = JSX.Element | false;
 type Look = Fit & { palette: Palette; now: ClockReading };
@@ -37,24 +38,49 @@ const rest = (...parts: Part[]): JSX.Element => (
   <FlexWidget style={{ flex: 1, width: 0 }}>{parts}</FlexWidget>
 );
 
-function classText(row: WidgetMeeting, { palette, wide, compact, fontScale, now }: Look): Part[] {
-  const code = line(row.code, { ...BOLD, color: palette.text });
-  const small = { fontSize: 11, color: row.isOn ? palette.accent : palette.muted };
-  const start = timeText(row.startMinutes, now.use24Hour);
-  const mark = line(row.isOn ? 'Now' : '', {
-    ...small,
-    fontWeight: '700',
-    width: Math.ceil(28 * fontScale),
+const SMALL_SIZE = 11;
+
+/** The first text that fits a width, or else the last. */
+const firstFitting = (texts: readonly string[], width: number, { fontScale }: Look): string =>
+  texts.find((text) => textWidth(text, SMALL_SIZE * fontScale) <= width) ?? texts.at(-1) ?? '';
+
+function classText(row: WidgetMeeting, look: Look): Part[] {
+  const { palette, wide, compact, fontScale, now } = look;
+  // The code comes first, so it is the title that the end of the line cuts.
+  const name = line([row.code, row.title].filter(Boolean).join(' · '), {
+    ...BOLD,
+    color: palette.text,
   });
+  const small = { fontSize: SMALL_SIZE, color: row.isOn ? palette.accent : palette.muted };
+  const start = timeText(row.startMinutes, now.use24Hour);
+  const markWidth = Math.ceil(28 * fontScale);
+  const mark = line(row.isOn ? 'Now' : '', { ...small, fontWeight: '700', width: markWidth });
+  const locations = row.location ? locationForms(row.location).map(displayText) : [''];
   if (compact) {
-    const time = line(start, { ...small, width: Math.ceil((now.use24Hour ? 36 : 56) * fontScale) });
-    return [time, rest(code), rest(line(row.location ?? '', { ...small, marginLeft: 4 })), mark];
+    const timeWidth = Math.ceil((now.use24Hour ? 36 : 56) * fontScale);
+    const location = firstFitting(
+      locations,
+      (look.rowTextWidth - timeWidth - markWidth) / 2 - 4,
+      look,
+    );
+    return [
+      line(start, { ...small, width: timeWidth }),
+      rest(name),
+      rest(line(location, { ...small, marginLeft: 4 })),
+      mark,
+    ];
   }
-  const brief = row.isOn ? `Now–${timeText(row.endMinutes, now.use24Hour)}` : start;
-  const detail = [wide ? rangeText(row, now.use24Hour) : brief, row.location]
-    .filter(Boolean)
-    .join(' · ');
-  return [rest(code, line(detail, small)), wide && mark];
+  const briefTimes = row.isOn
+    ? [`Now–${timeText(row.endMinutes, now.use24Hour)}`, 'Now']
+    : [start, start.replace(/ .M$/, '')];
+  const details = (wide ? [rangeText(row, now.use24Hour), start] : briefTimes).flatMap((time) =>
+    locations.map((location) => [time, location].filter(Boolean).join(' · ')),
+  );
+  const detail = firstFitting(details, look.rowTextWidth - (wide ? markWidth : 0), look);
+  return [
+    rest(name, line(row.location && /\d/.test(row.location) ? detail : (details[0] ?? ''), small)),
+    wide && mark,
+  ];
 }
 
 function classRow(row: WidgetMeeting, look: Look): JSX.Element {
@@ -62,7 +88,13 @@ function classRow(row: WidgetMeeting, look: Look): JSX.Element {
   const backgroundColor = row.isOn ? palette.accentTint : palette.card;
   const bar = (
     <FlexWidget
-      style={{ width: 4, height, marginRight: 6, borderRadius: 2, backgroundColor: row.color }}
+      style={{
+        width: BAR_WIDTH,
+        height,
+        marginRight: BAR_GAP,
+        borderRadius: 2,
+        backgroundColor: row.color,
+      }}
     />
   );
   return (
@@ -76,7 +108,7 @@ function body(content: WidgetContent, look: Look): Part[] {
   const { palette, wide, now } = look;
   const hidden = 'rows' in content ? content.rows.length - look.rows + content.more : 0;
   const more = hidden > 0 && line(`+${hidden} more`, { fontSize: 11, color: palette.muted });
-  const date = wide ? longDayText(now.date) : dateText(now.date, 'EEE, MMM d');
+  const date = wide ? longDayText(now.date) : weekdayAndDayText(now.date);
   const heading = (
     <FlexWidget style={ACROSS}>
       {[rest(line(date, { ...BOLD, color: palette.accent })), wide && more]}
@@ -104,13 +136,13 @@ function body(content: WidgetContent, look: Look): Part[] {
 
 function spoken(content: WidgetContent, now: ClockReading): string {
   const say = (row: WidgetMeeting): string =>
-    [row.isOn && 'Now', row.code, rangeText(row, now.use24Hour), row.location]
+    [row.isOn && 'Now', row.code, row.title, rangeText(row, now.use24Hour), row.location]
       .filter(Boolean)
       .join(', ');
   const parts =
     'rows' in content
       ? [...content.rows.map(say), content.more > 0 && `${content.more} more`]
-      : [content.message, content.note];
+      : [content.message, ...(content.note?.split('\n') ?? [])];
   return [longDayText(now.date), ...parts].filter(Boolean).join('. ');
 }
 

@@ -7,6 +7,8 @@ export interface Size {
 
 export const PADDING = 12;
 export const ROW_GAP = 4;
+export const BAR_WIDTH = 4;
+export const BAR_GAP = 6;
 
 /** The heights of a bold and a small line of text, at the system's normal size. */
 const BOLD = 18;
@@ -24,6 +26,8 @@ export interface Fit {
   /** Lines for the note under a message. */
   noteLines: number;
   fontScale: number;
+  /** The width that a row's text has. */
+  rowTextWidth: number;
 }
 
 export function fitRows(size: Size, fontScale: number, count: number, more: number): Fit {
@@ -45,5 +49,6 @@ export function fitRows(size: Size, fontScale: number, count: number, more: numb
     rowHeight: Math.floor(Math.max(least, Math.min(least + 10, forRows / rows - ROW_GAP))),
     noteLines: Math.max(1, Math.floor((freeHeight - (wide ? 1.2 : 2) * bold) / small)),
     fontScale,
+    rowTextWidth: width - 2 * PADDING - BAR_WIDTH - BAR_GAP,
   };
 }

@@ -59,7 +59,7 @@ const QUESTIONS = [
     'Class deleted',
     async () => {
       await openCourse();
-      await tap('Monday');
+      await tapId('class-row-m78');
       await tap('Delete class');
     },
   ],
@@ -88,6 +88,11 @@ const QUESTIONS = [
       await tap('Delete earlier credits');
     },
   ],
+  [
+    'take a day off',
+    'Today is a day off',
+    () => launch(DEGREE).then(() => tap('Make today a day off')),
+  ],
   ['import', 'Backup imported', openImport],
   [
     'recover kept text',
@@ -109,7 +114,7 @@ const QUESTIONS = [
     'choose the current semester',
     null,
     () =>
-      launch(doc({ semesters: [semester({ isCurrent: false })] })).then(() =>
+      launch(doc({ semesters: [pastSemester('old', 2026)] })).then(() =>
         tap('Choose an existing one'),
       ),
   ],

@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { heightOf } from '../../src/screens/Schedule/components/geometry';
+import { ScrollView } from 'react-native';
+import { heightOf } from '../../src/components/Timetable/geometry';
 import { useClock } from '../../src/state/clock';
 import {
   errors,
+  follow,
   launch,
   openLink,
+  openSemester,
   pick,
   read,
   setAppState,
@@ -15,6 +18,7 @@ import {
   wait,
 } from '../support/app';
 import { course, doc, meeting, pastSemester, semester } from '../support/builders';
+import { busyWeek } from '../support/busyWeek';
 import { phone, stored } from '../support/phone';
 
 const MINUTE = 60_000;
@@ -123,7 +127,7 @@ test('a clash is named, allowed, and marked on both blocks', async () => {
 test('a meeting can be edited to end at midnight, and deleted', async () => {
   await launch(WEDNESDAY);
   await tapId('today-row-m');
-  await tap('Wednesday');
+  await tapId('class-row-m');
   await pick('End', '00:00');
   await tapId('save');
   expect(stored().meetings).toMatchObject([{ id: 'm', startMinutes: 600, endMinutes: 1440 }]);
@@ -133,16 +137,100 @@ test('a meeting can be edited to end at midnight, and deleted', async () => {
   expect([title(), stored().meetings]).toEqual(['CS 101', []]);
 });
 
-test('after the semester has ended, Today says so and can make another current', async () => {
+test('after the semester has ended, Today says so and offers the next one', async () => {
   await launch(
     doc({
       semesters: [pastSemester('old', 2026, { isCurrent: true }), semester({ isCurrent: false })],
     }),
   );
   expect(screen.getByText('Fall 2026 ended on Dec 18, 2026')).toBeOnTheScreen();
-  await tap('Choose an existing one');
-  await tap('Spring 2027');
+  await tap('Make Spring 2027 current');
   expect(stored().semesters.map((s) => s.isCurrent)).toEqual([false, true]);
+});
+
+test('today becomes a day off in two taps, and Today names a break', async () => {
+  await launch(WEDNESDAY);
+  await follow(['Make today a day off', '#dialog-confirm', { 'today-row-m': [] }]);
+  expect(screen.getByText('Day off\nNext: CS 101, Jan 13 at 10:00')).toBeOnTheScreen();
+  await follow([
+    'Edit days off',
+    ['Day off 1', 'Snow day'],
+    ['Last day of day off 1', '2027-01-13'],
+    '#save',
+  ]);
+  expect(screen.getByText('Snow day\nNext: CS 101, Jan 20 at 10:00')).toBeOnTheScreen();
+  await follow(['#tab-schedule', { 'week-notes': 'Snow day, Jan 6–13' }]);
+  expect(screen.getByLabelText(/CS 101, Wednesday.*not held this week/)).toBeOnTheScreen();
+});
+
+test('one date of a class is cancelled and restored from its course', async () => {
+  await launch(WEDNESDAY);
+  const toggleToday = [
+    'Cancel or restore a date: Wednesday',
+    'Cancel Wed, Jan 6',
+    '#dialog-confirm',
+  ];
+  await follow(['#today-row-m', ...toggleToday, 'Back']);
+  expect(screen.getByText(/^Cancelled: CS 101/)).toBeOnTheScreen();
+  await follow(['#tab-schedule', '#meeting-block-m', ...toggleToday]);
+  expect(stored()).toEqual(WEDNESDAY);
+});
+
+test('the grid steps by weeks, comes back, and shows the class that was saved', async () => {
+  await launch(WEDNESDAY);
+  await follow([
+    '#tab-schedule',
+    { 'week-dates': 'Jan 4–10' },
+    '#previous-week',
+    '#next-week',
+    '#next-week',
+    { 'week-dates': 'Jan 18–24' },
+  ]);
+  await follow([
+    'This week',
+    'Add class',
+    'CS 101',
+    'Repeats: Weekly',
+    'Once',
+    ['Date', '2027-05-22'],
+    '#save',
+  ]);
+  await follow([{ 'week-dates': 'May 17–23', 'week-notes': 'Ends May 14' }]);
+  expect(screen.getByLabelText('CS 101, Saturday, 09:00–09:50, Hall 4')).toBeOnTheScreen();
+});
+
+test("next term's timetable is built from its own screen, and a known code is said to join its course", async () => {
+  const fall = pastSemester('next', 2027);
+  await openSemester(
+    {
+      ...WEDNESDAY,
+      semesters: [semester(), fall],
+      courses: [...WEDNESDAY.courses, course({ semesterId: 'next', code: 'CS 2', credits: 4 })],
+    },
+    'next',
+  );
+  await follow([
+    'Timetable',
+    { 'week-dates': 'Aug 23–29' },
+    'Add class',
+    'New course',
+    ['Code', 'cs2'],
+    'Friday',
+  ]);
+  expect(screen.getByText(/already in this semester.*keeps its 4 credits/)).toBeOnTheScreen();
+  await follow(['#save', 'Export timetable']);
+  expect([stored().semesters, stored().courses.length]).toEqual([[semester(), fall], 2]);
+  expect(phone.shared).toMatchObject([
+    { mimeType: 'text/calendar', text: expect.stringMatching('DTSTART:20270827T090000\r\n') },
+  ]);
+});
+
+test('Today scrolls past finished classes to the one that is next', async () => {
+  jest.setSystemTime(new Date('2027-01-06T12:00'));
+  await launch(busyWeek([3]));
+  const next = screen.getAllByTestId(/^today-row/)[3];
+  fireEvent(next, 'layout', { nativeEvent: { layout: { y: 500 } } });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 452, animated: false });
 });
 
 describe("the widget's link", () => {

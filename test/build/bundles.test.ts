@@ -2,7 +2,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
+import { timetableOf } from '../../src/domain/timetable/meetings';
 import { expo, ROOT } from '../support/expo';
+import { FIRST_YEAR } from '../support/firstYear';
 
 const OUTPUT = path.join(ROOT, 'build/bundles');
 
@@ -125,6 +127,12 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(fatal).toEqual([]);
     expect(typeof load[`${CHART}TrendCanvas.tsx`]().default).toBe('function');
     expect(typeof load['/App.tsx']().App).toBe('function');
+  });
+
+  test('writes a calendar file, though the engine has no crypto', () => {
+    const { calendarFile } = evaluate(platform).load['/src/domain/timetable/calendarFile.ts']();
+    const timetable = timetableOf(FIRST_YEAR, FIRST_YEAR.semesters[1]);
+    expect(calendarFile(timetable, 0, null).value.text).toMatch('RRULE:FREQ=WEEKLY');
   });
 
   test('starts without the native widget, as in Expo Go, and survives a Skia that cannot load', async () => {

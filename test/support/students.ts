@@ -2,6 +2,9 @@
  * Students who each start from an empty app. A step taps a control by its label or "#testID",
  * types [label, text], or expects { testID: text }. The phone and browser tests both run them.
  */
+import { currentSemester } from '../../src/domain/document/lookups';
+import { heldDates } from '../../src/domain/timetable/held';
+import { locationOf, timetableOf } from '../../src/domain/timetable/meetings';
 
 const addCourse = (code, credits, ...taps) => [
   'Add course',
@@ -11,6 +14,104 @@ const addCourse = (code, credits, ...taps) => [
   '#save',
 ];
 const addSemester = (name) => ['#add-semester', ['Name', name], '#save'];
+
+const addClass = (code, start, end, ...steps) => [
+  'Add class',
+  ...code,
+  ['Start', start],
+  ['End', end],
+  ...steps,
+  '#save',
+];
+const newCourse = (code) => ['New course', ['Code', code]];
+
+/** Enters the timetable of FIRST_YEAR. */
+export const FIRST_YEAR_TERM = [
+  '#onboarding-save',
+  '#tab-schedule',
+  'Start a semester',
+  'Days off: None',
+  'Add a day off or a break',
+  ['Day off 1', 'Public holiday'],
+  ['First day of day off 1', '2027-01-18'],
+  'Add a day off or a break',
+  ['Day off 2', 'Spring break'],
+  ['First day of day off 2', '2027-03-15'],
+  ['Last day of day off 2', '2027-03-19'],
+  '#save',
+  ...addClass(
+    [['Code', 'MATH 151']],
+    '09:00',
+    '09:50',
+    'Monday',
+    'Wednesday',
+    'Friday',
+    ['Location', 'North 305'],
+    ['First day of classes', '2027-01-04'],
+    ['Last day of classes', '2027-05-14'],
+  ),
+  ...addClass(
+    newCourse('CHEM 110'),
+    '14:00',
+    '16:50',
+    'Tuesday',
+    ['Location', 'Lab 12'],
+    ['Label', 'Lab'],
+    'Repeats: Weekly',
+    'Every two weeks',
+    'Mine is the other week',
+  ),
+  ...addClass(
+    newCourse('BIO 120'),
+    '14:00',
+    '16:50',
+    'Tuesday',
+    ['Location', 'Lab 3'],
+    ['Label', 'Lab'],
+    'Repeats: Weekly',
+    'Every two weeks',
+    { 'next-dates': /^Tue, Jan 12 · Tue, Jan 26/ },
+  ),
+  ...addClass(newCourse('ART 100'), '18:00', '20:00', 'Thursday', 'Repeats: Weekly', [
+    'Until',
+    '2027-03-05',
+  ]),
+  ...addClass(newCourse('PE 105'), '18:00', '20:00', 'Thursday', 'Repeats: Weekly', [
+    'From',
+    '2027-03-08',
+  ]),
+  ...addClass(
+    ['MATH 151'],
+    '08:00',
+    '11:00',
+    ['Location', 'Gym'],
+    ['Label', 'Final exam'],
+    'Repeats: Weekly',
+    'Once',
+    ['Date', '2027-05-15'],
+  ),
+  { 'week-dates': 'May 10–16', 'overlap-warning': [] },
+  'MATH 151, Wednesday, 09:00–09:50, North 305',
+  'Cancel or restore a date: Mon, Wed, Fri',
+  'Cancel Wed, Feb 10',
+  '#dialog-confirm',
+];
+
+/** What a timetable comes to, whatever its IDs and order, and wherever its locations are stored. */
+export function timetableSummary(source) {
+  const { semester, entries } = timetableOf(source, currentSemester(source.semesters));
+  const classes = entries.map(({ meeting: m, course: c }) =>
+    [
+      c.code,
+      m.label,
+      m.startMinutes,
+      m.endMinutes,
+      locationOf(m, c),
+      ...heldDates(m, semester),
+    ].join(),
+  );
+  return [semester.daysOff, classes.sort()];
+}
 
 export const STUDENTS = {
   'a student with a D−': [

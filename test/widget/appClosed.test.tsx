@@ -1,6 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { PixelRatio } from 'react-native';
+import { shiftDate } from '../../src/domain/timetable/dates';
+import { heldDates } from '../../src/domain/timetable/held';
+import { clockMinutes, clockText } from '../../src/domain/timetable/timeText';
+import { course, doc, meeting } from '../support/builders';
 import { busyWeek } from '../support/busyWeek';
+import { FIRST_YEAR } from '../support/firstYear';
 import { failAll, phone, store } from '../support/phone';
 import { wake, widgetTexts } from '../support/widget';
 
@@ -107,6 +112,57 @@ test('it draws a fallback for a snapshot it cannot trust, or a clock it cannot r
   await wake();
   expect(widgetTexts()).toEqual(['Open the app to refresh']);
 });
+
+test('through a whole semester, it is right at every wake that it asks for and at each midnight', async () => {
+  store(FIRST_YEAR);
+  const spring = FIRST_YEAR.semesters[1];
+  const held = FIRST_YEAR.meetings.flatMap((m) =>
+    [...heldDates(m, spring)].map((date) => ({ ...m, date })),
+  );
+  const said = new Map();
+  let now = '2027-01-02 00:00';
+  while (now < '2027-05-17') {
+    const [date, minutes] = [now.slice(0, 10), clockMinutes(now.slice(11))];
+    setTime(now.replace(' ', 'T'));
+    const { accessibilityLabel: label } = (await wake()).light.props;
+    const left = held.filter((m) => m.date === date && m.endMinutes > minutes);
+    expect([now, label.match(/\d\d:\d\d–/g)?.length ?? 0, label.includes('Now')]).toEqual([
+      now,
+      left.length,
+      left.some((m) => m.startMinutes <= minutes),
+    ]);
+    said.set(now, label);
+    const file = new File(Paths.document, 'widget-wakes.txt');
+    const asked = file.exists ? (await file.text()).split('\n') : [];
+    now = [...asked, `${shiftDate(date, 1)} 00:00`].sort().find((time) => time > now);
+  }
+  for (const m of held) expect(said.get(`${m.date} ${clockText(m.startMinutes)}`)).toMatch('Now');
+  expect(said.get('2027-03-15 00:00')).toMatch(
+    'No classes today. Spring break. Next: MATH 151, Mar 22 at 09:00',
+  );
+  expect(said.get('2027-05-15 08:00')).toMatch('Now, MATH 151, Final exam, 08:00–11:00, Gym');
+});
+
+test.each([
+  [110, '09:00 · 3705'],
+  [200, '09:00 · Russell Sage… 3705'],
+  [330, '09:00–09:50 · Russell Sage Laboratory 3705'],
+])(
+  "at %d wide it keeps the location's number, and adds the title to a bare code",
+  async (width, detail) => {
+    const courses = [
+      course({
+        id: 'c',
+        code: '15122',
+        title: 'Imperative Computation',
+        location: 'Russell Sage Laboratory 3705',
+      }),
+    ];
+    store(doc({ courses, meetings: [meeting('c', 3, '09:00', '09:50')] }));
+    await wake({ width, height: 180 });
+    expect(widgetTexts().slice(1)).toEqual(['15122 · Imperative Computation', detail]);
+  },
+);
 
 test('a removed widget is not drawn', async () => {
   expect(await wake(undefined, 'WIDGET_DELETED')).toBeUndefined();

@@ -124,7 +124,7 @@ test('through a week, a clock change and the end of term, each wake agrees with 
     });
     const [date, ...said] = label.split('. ');
     expect(screen.getByText(date)).toBeOnTheScreen();
-    if (rows.length === 0) expect(screen.getByText(said[1])).toBeOnTheScreen();
+    if (rows.length === 0) expect(screen.getByText(said.slice(1).join('\n'))).toBeOnTheScreen();
     const more = remaining.length > 4 ? [`${remaining.length - 4} more`] : [];
     expect(said).toEqual(
       rows.length > 0 ? [...lines, ...more] : ['No classes today', expect.any(String)],

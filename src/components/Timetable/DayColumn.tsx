@@ -1,36 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
-import { rememberTap } from '../../../components/UI/doubleTap';
-import type { Block } from '../../../domain/timetable/grid';
-import type { TimetableMeeting } from '../../../domain/timetable/meetings';
-import type { Times } from '../../../domain/timetable/timeText';
-import { paletteStyles } from '../../../hooks/usePalette';
-import type { Weekday } from '../../../types/document';
+import { weekdayOf } from '../../domain/timetable/dates';
+import type { Block } from '../../domain/timetable/grid';
+import type { Occurrence } from '../../domain/timetable/meetings';
+import type { Times } from '../../domain/timetable/timeText';
+import type { GridDay } from '../../domain/timetable/week';
+import { paletteStyles } from '../../hooks/usePalette';
+import { rememberTap } from '../UI/doubleTap';
 import { heightOf } from './geometry';
 import { MeetingBlock } from './MeetingBlock';
-
 const SLOT_MINUTES = 30;
 
 interface Props {
   semesterId: string;
-  weekday: Weekday;
+  day: GridDay;
   isToday: boolean;
-  blocks: readonly Block<TimetableMeeting>[];
+  blocks: readonly Block<Occurrence>[];
   range: Times;
   width: number;
+  use24Hour: boolean;
 }
 
 export function DayColumn({
   semesterId,
-  weekday,
+  day,
   isToday,
   blocks,
   range,
   width,
+  use24Hour,
 }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { date } = day;
+  const weekday = weekdayOf(date);
   // Taken as the press begins: in a browser, the event that ends it has no location.
   const pressedY = useRef(0);
 
@@ -41,11 +45,11 @@ export function DayColumn({
       range.startMinutes + slot * SLOT_MINUTES,
       range.endMinutes - SLOT_MINUTES,
     );
-    navigation.navigate('MeetingEditor', { semesterId, weekday, startMinutes });
+    navigation.navigate('ClassEditor', { semesterId, weekday, startMinutes, date });
   }
 
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { width }]}>
       {/* For touch only: "Add class" does the same for keyboards and screen readers. */}
       <Pressable
         testID={`free-time-${weekday}`}
@@ -53,15 +57,20 @@ export function DayColumn({
         tabIndex={-1}
         onPressIn={({ nativeEvent }) => (pressedY.current = nativeEvent.locationY)}
         onPress={addClass}
-        style={({ pressed }) => [styles.free, isToday && styles.today, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.free,
+          day.isOff && styles.off,
+          isToday && styles.today,
+          pressed && styles.pressed,
+        ]}
       />
-
       {blocks.map((block) => (
         <MeetingBlock
           key={block.item.id}
           block={block}
           gridStart={range.startMinutes}
-          dayWidth={width}
+          dayWidth={width - 1}
+          use24Hour={use24Hour}
         />
       ))}
     </View>
@@ -69,8 +78,9 @@ export function DayColumn({
 }
 
 const useStyles = paletteStyles((palette) => ({
-  column: { flex: 1, borderLeftWidth: 1, borderColor: palette.line },
+  column: { borderLeftWidth: 1, borderColor: palette.line },
   free: { flex: 1 },
+  off: { backgroundColor: palette.muted, opacity: 0.1 },
   today: { backgroundColor: palette.accent, opacity: 0.07 },
   pressed: { backgroundColor: palette.accent, opacity: 0.16 },
 }));

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Times } from '../../../domain/timetable/timeText';
-import { paletteStyles } from '../../../hooks/usePalette';
-import { useClock } from '../../../state/clock';
+import type { Times } from '../../domain/timetable/timeText';
+import { paletteStyles } from '../../hooks/usePalette';
+import { useClock } from '../../state/clock';
 import { GUTTER, heightOf } from './geometry';
 
 /** Runs across the whole week, behind the blocks, so that it never strikes out their text. */

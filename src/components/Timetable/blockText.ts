@@ -1,97 +1,95 @@
-/** Chooses as much of code, room and time as a block can hold, in that order of importance. */
-import type { TimetableMeeting } from '../../../domain/timetable/meetings';
-import { rangeText, timeText } from '../../../domain/timetable/timeText';
+/** Chooses what a block says: both parts of its code first, then its location, its label and its time. */
+import type { Occurrence } from '../../domain/timetable/meetings';
+import { codeParts, locationForms, textWidth, wrapWords } from '../../domain/timetable/textFit';
+import { rangeText, timeText } from '../../domain/timetable/timeText';
 
 export const WARNING_SIZE = 10;
 
-/** Border and padding, on both sides together. */
-const INSET = 7;
-/** Below this width, even one word of a code would be cut. */
-const NARROW = 36;
-const SMALLEST = 9;
+const FONT_SIZES = [11, 10, 9, 8];
+const SMALLEST = 8;
+/** Below this width, four capitals don't fit across a block at the smallest size. */
+const NARROWEST_UPRIGHT = 26;
 
-export const lineHeightOf = (fontSize: number): number => fontSize + 2;
+export const lineHeightOf = (fontSize: number): number =>
+  fontSize > SMALLEST ? fontSize + 2 : fontSize + 1;
 
-interface Line {
-  text: string;
-  /** How many lines of the block it may take. */
-  count: number;
-  fontSize: number;
-}
+/** The space between a block's side and its text. */
+export const paddingOf = (width: number): number => (width < 44 ? 0 : 2);
 
 interface BlockText {
-  lines: Line[];
-  /** The length that the code has when it runs down a narrow block; otherwise 0. */
-  sideways: number;
-  warningBeside: boolean;
+  /** Each line is drawn by itself, so that no word is ever broken. */
+  lines: { text: string; fontSize: number; isCode: boolean }[];
+  isSideways: boolean;
 }
 
-/** An estimate for the system font: text can't be measured before it is drawn. */
-function widthOf(text: string, fontSize: number): number {
-  const ems = (glyph: string): number => {
-    if (/[\s.:,Iijlrt-]/.test(glyph)) return 0.3;
-    if (/[MWmw]/.test(glyph)) return 0.88;
-    if (/[A-Z]/.test(glyph)) return 0.67;
-    return glyph > '\u2e80' ? 1 : 0.57;
+/** The code on one line or two, as large as the space allows. */
+function codeLines(
+  code: string,
+  width: number,
+  height: number,
+  wantsSpaceBelow: boolean,
+): BlockText['lines'] {
+  const sizes = FONT_SIZES.filter((size) => size < 11 || width >= 60);
+  const choices = sizes.flatMap((fontSize) =>
+    [[code], codeParts(code)].map((texts) => ({ texts, fontSize })),
+  );
+  const fitting = choices.filter(
+    ({ texts, fontSize }) =>
+      texts.length * lineHeightOf(fontSize) <= height &&
+      texts.every((text) => textWidth(text, fontSize) <= width),
+  );
+  const leavesALine = fitting.find(
+    ({ texts, fontSize }) => (texts.length + 1) * lineHeightOf(fontSize) <= height,
+  );
+  const cut = {
+    texts: height >= 2 * lineHeightOf(SMALLEST) ? codeParts(code) : [code],
+    fontSize: SMALLEST,
   };
-  return [...text].reduce((sum, glyph) => sum + ems(glyph), 0) * fontSize;
+  const { texts, fontSize } = (wantsSpaceBelow ? leavesALine : undefined) ?? fitting[0] ?? cut;
+  return texts.map((text) => ({ text, fontSize, isCode: true }));
 }
 
-function linesNeeded(text: string, fontSize: number, across: number): number {
-  let [count, used] = [1, 0];
-  for (const word of text.match(/[^\s-]+[\s-]*/g) ?? []) {
-    const width = widthOf(word.trimEnd(), fontSize);
-    if (used > 0 && used + width > across) [count, used] = [count + 1, 0];
-    const broken = Math.ceil(width / across) - 1;
-    count += broken;
-    used += widthOf(word, fontSize) - broken * across;
-  }
-  return count;
-}
-
-/** Drops words from the middle, since a room's number comes last: "Science… 248". */
-function shorten(room: string, fits: (text: string) => boolean): string {
-  const words = room.split(/\s+/);
-  const forms = words.slice(1).map((_, dropped) => {
-    const head = words.slice(0, -2 - dropped).join(' ');
-    return `${head}… ${words.at(-1)}`;
-  });
-  return [room, ...forms].find(fits) ?? room;
+/** The fullest form whose words all fit, or else the shortest, for the platform to cut. */
+function locationLines(location: string, fontSize: number, width: number, count: number): string[] {
+  const forms = locationForms(location).map((form) => wrapWords(form, fontSize, width));
+  const fitting = forms.find(
+    (lines) => lines.length <= count && lines.every((line) => textWidth(line, fontSize) <= width),
+  );
+  const shortest = forms.at(-1) ?? [];
+  return (
+    fitting ??
+    [...shortest.slice(0, count - 1), shortest.slice(count - 1).join(' ')].filter(Boolean)
+  );
 }
 
 export function blockText(
-  meeting: TimetableMeeting,
-  width: number,
-  height: number,
+  occurrence: Occurrence,
+  blockWidth: number,
+  blockHeight: number,
   use24Hour: boolean,
 ): BlockText {
-  const { code } = meeting;
-  const warning = meeting.clashes ? WARNING_SIZE + 1 : 0;
-  if (width < NARROW) {
-    const sideways = Math.max(1, height - 5 - warning);
-    const fontSize = widthOf(code, 10) <= sideways ? 10 : SMALLEST;
-    const count = Math.min(linesNeeded(code, fontSize, sideways), width >= 25 ? 2 : 1);
-    return { lines: [{ text: code, count, fontSize }], sideways, warningBeside: false };
+  const { code, location, label } = occurrence;
+  const width = blockWidth - 2 - 2 * paddingOf(blockWidth);
+  // The warning sits in the bottom corner, and is given a line where there is one to give.
+  const warning = occurrence.clashes && blockHeight > 36 ? WARNING_SIZE : 0;
+  const height = blockHeight - 4 - warning;
+  const upright = codeLines(code, width, height, location !== null);
+  const isCut = upright.some(({ text, fontSize }) => textWidth(text, fontSize) > width);
+  if (isCut && blockWidth < NARROWEST_UPRIGHT && height > width) {
+    return { lines: codeLines(code, height, blockWidth - 1, false), isSideways: true };
   }
 
-  const across = width - INSET;
-  const size = across >= 60 ? 11 : 10;
-  const needs = (text: string, fontSize = size): number => linesNeeded(text, fontSize, across);
-  const room = Math.floor((height - INSET - warning + 1) / lineHeightOf(size));
-  const total = Math.max(1, room);
-
-  const codeLines = Math.max(1, Math.min(meeting.location ? total - 1 : total, needs(code)));
-  const codeSize = [size, size - 1].find((n) => needs(code, n) <= codeLines) ?? SMALLEST;
-  const lines: Line[] = [{ text: code, count: codeLines, fontSize: codeSize }];
-  let left = total - codeLines;
-  if (meeting.location && left > 0) {
-    const most = Math.min(left, 4);
-    const text = shorten(meeting.location, (form) => needs(form) <= most);
-    lines.push({ text, count: most, fontSize: size });
-    left -= Math.min(most, needs(text));
-  }
-  const range = rangeText(meeting, use24Hour);
-  const time = needs(range) === 1 ? range : timeText(meeting.startMinutes, use24Hour);
-  if (needs(time) <= left) lines.push({ text: time, count: left, fontSize: size });
-  return { lines, sideways: 0, warningBeside: meeting.clashes && room < 1 };
+  const fontSize = Math.min(upright[0]?.fontSize ?? SMALLEST, 10);
+  const count = Math.floor(height / lineHeightOf(fontSize)) - upright.length;
+  const details =
+    location && count > 0 ? locationLines(location, fontSize, width, Math.min(count, 3)) : [];
+  const times = [rangeText(occurrence, use24Hour), timeText(occurrence.startMinutes, use24Hour)];
+  details.push(
+    ...(label ? wrapWords(label, fontSize, width) : []),
+    ...times.filter((time) => textWidth(time, fontSize) <= width).slice(0, 1),
+  );
+  const lines = details
+    .slice(0, Math.max(0, count))
+    .map((text) => ({ text, fontSize, isCode: false }));
+  return { lines: [...upright, ...lines], isSideways: false };
 }

@@ -1,23 +1,9 @@
 import type { ReactNode } from 'react';
-import { radius, space, TOUCH } from '../constants/metrics';
-import type { Tone } from '../constants/palettes';
-import { letterOf, type Mark } from '../domain/grades/outcome';
-import { shareOfMaximum, type GradingRules } from '../domain/grades/rules';
-import { paletteStyles, usePalette } from '../hooks/usePalette';
-import { AppText } from './UI/AppText';
-import { Tap } from './UI/Tap';
-
-/** By the grade's share of the maximum, which puts the A's, the B's and the rest apart on 4.0. */
-export function toneOfMark(mark: Mark, rules: GradingRules): Tone {
-  if (mark === 'pass') return 'good';
-  if (mark === 'fail') return 'bad';
-  const grade = rules.byLetter.get(letterOf(mark) ?? '');
-  if (!grade) return 'muted';
-  if (!grade.earnsCredit) return 'bad';
-  const share = shareOfMaximum(grade, rules);
-  if (share >= 0.85) return 'good';
-  return share >= 0.6 ? 'accent' : 'caution';
-}
+import { radius, space, TOUCH } from '../../constants/metrics';
+import type { Tone } from '../../constants/palettes';
+import { paletteStyles, usePalette } from '../../hooks/usePalette';
+import { AppText } from './AppText';
+import { Tap } from './Tap';
 
 interface Props {
   /** Null draws a dashed badge that says `blankText`. */
@@ -29,7 +15,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function MarkBadge({ text, blankText, caption, tone, spoken, onPress }: Props): ReactNode {
+export function BadgeButton({ text, blankText, caption, tone, spoken, onPress }: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -41,7 +27,7 @@ export function MarkBadge({ text, blankText, caption, tone, spoken, onPress }: P
         text === null ? styles.blank : { backgroundColor: palette[`${tone}Tint`] },
       ]}
     >
-      <AppText kind={text === null ? 'tiny' : 'figure'} ink={tone}>
+      <AppText kind={text === null ? 'tiny' : 'figure'} ink={tone} centered>
         {text ?? blankText}
       </AppText>
       {caption && (

@@ -50,7 +50,10 @@ export function IconButton({
   label,
   icon,
   ...props
-}: Pick<Props, 'label' | 'onPress' | 'testID'> & { icon: IconName; repeats?: boolean }): ReactNode {
+}: Pick<Props, 'label' | 'onPress' | 'testID' | 'disabled'> & {
+  icon: IconName;
+  repeats?: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Tap {...props} aria-label={label} style={styles.round}>

@@ -12,13 +12,20 @@ interface Props {
   summary: string;
   /** Keeps the row open, as when a field inside it has an error. */
   isHeldOpen?: boolean;
+  startsOpen?: boolean;
   children: ReactNode;
 }
 
 /** One row that opens to what only some students need. */
-export function Disclosure({ label, summary, isHeldOpen, children }: Props): ReactNode {
+export function Disclosure({
+  label,
+  summary,
+  isHeldOpen,
+  startsOpen = false,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
-  const [isOpened, setIsOpened] = useState(false);
+  const [isOpened, setIsOpened] = useState(startsOpen);
   // It stays open once the error is mended, so that the field doesn't vanish in mid-word.
   if (isHeldOpen && !isOpened) setIsOpened(true);
   return (

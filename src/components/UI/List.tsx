@@ -1,10 +1,14 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { Fragment, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+import { space } from '../../constants/metrics';
 import { bodyStyles, Scroller } from './Scroller';
 import { Column } from './Stack';
 
 /** Up to this many rows are all near the window, so measuring and windowing them would be waste. */
 const SHORT_LIST = 12;
+
+/** So much of the row above stays in sight, to show that there is one. */
+const GLIMPSE = 48;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -12,23 +16,60 @@ interface Props<Item> {
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
+  /** The list scrolls to this row when it opens, and whenever another takes its place. */
+  itemToShow?: Item;
 }
 
 /** A screen's scrolling body, for rows that have no limit. It draws only those near the window. */
-export function List<Item>({ items, keyOf, renderRow, header, footer }: Props<Item>): ReactNode {
+export function List<Item>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  itemToShow,
+}: Props<Item>): ReactNode {
+  const scroll = useRef<ScrollView>(null);
+  const list = useRef<FlatList<Item>>(null);
+  const indexToShow = itemToShow ? items.indexOf(itemToShow) : -1;
+  const showInLongList = useCallback(() => {
+    if (indexToShow > 0)
+      list.current?.scrollToIndex({ index: indexToShow, viewOffset: GLIMPSE, animated: false });
+  }, [indexToShow]);
+  useEffect(showInLongList, [showInLongList]);
+
   if (items.length <= SHORT_LIST) {
     return (
-      <Scroller>
+      <Scroller scrollRef={scroll}>
         {header}
-        {items.map((item) => (
-          <Fragment key={keyOf(item)}>{renderRow(item)}</Fragment>
-        ))}
+        {items.map((item, index) =>
+          index > 0 && index === indexToShow ? (
+            <View
+              key={keyOf(item)}
+              onLayout={({ nativeEvent }) =>
+                scroll.current?.scrollTo({ y: nativeEvent.layout.y - GLIMPSE, animated: false })
+              }
+            >
+              {renderRow(item)}
+            </View>
+          ) : (
+            <Fragment key={keyOf(item)}>{renderRow(item)}</Fragment>
+          ),
+        )}
         {footer}
       </Scroller>
     );
   }
   return (
     <FlatList
+      ref={list}
+      onLayout={showInLongList}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        list.current?.scrollToOffset({
+          offset: index * (averageItemLength + space.md),
+          animated: false,
+        })
+      }
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderRow(item)}

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useRef, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, TextInput, View, type HostInstance } from 'react-native';
 import { space } from '../../constants/metrics';
 
@@ -12,8 +12,15 @@ const RevealContext = createContext<(view: HostInstance | null) => void>(() => u
 export const useReveal = (): ((view: HostInstance | null) => void) => useContext(RevealContext);
 
 /** A screen's scrolling body. It keeps the focused field in sight as the keyboard shrinks it. */
-export function Scroller({ children }: { children: ReactNode }): ReactNode {
-  const scroll = useRef<ScrollView>(null);
+export function Scroller({
+  children,
+  scrollRef,
+}: {
+  children: ReactNode;
+  scrollRef?: RefObject<ScrollView | null>;
+}): ReactNode {
+  const ownRef = useRef<ScrollView>(null);
+  const scroll = scrollRef ?? ownRef;
   const content = useRef<View>(null);
   const port = useRef({ top: 0, height: 0, revealing: false });
 
@@ -31,7 +38,7 @@ export function Scroller({ children }: { children: ReactNode }): ReactNode {
             scroll.current?.scrollTo({ y: Math.min(y, top + overhang), animated: false });
         });
       },
-    [],
+    [scroll],
   );
 
   return (

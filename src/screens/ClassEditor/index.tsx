@@ -1,62 +1,72 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CategoryChips } from '../../components/CategoryChips';
-import { CodeAndCredits } from '../../components/CodeAndCredits';
-import { TimeField } from '../../components/DateTimeFields';
+import { DateField, TimeField } from '../../components/DateTimeFields';
 import { OverlapNote } from '../../components/OverlapNote';
 import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
+import { Note, Warning } from '../../components/UI/Badge';
 import { DeleteButton } from '../../components/UI/Button';
+import { Card } from '../../components/UI/Card';
 import { Chips } from '../../components/UI/Chips';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { byId } from '../../domain/document/lookups';
 import { displayName, displayText } from '../../domain/document/userText';
 import { MINUTES_PER_DAY } from '../../domain/document/valueSchemas';
-import { weekOrder } from '../../domain/timetable/dates';
 import {
-  clashesWith,
+  courseWithTypedCode,
   endOf,
-  meetingEdit,
   NEW_COURSE,
-  startMeetingDraft,
-} from '../../domain/timetable/meetingDraft';
-import { attendedCourses } from '../../domain/timetable/meetings';
-import { DAY_NAMES, rangeText, shortDayName } from '../../domain/timetable/timeText';
+  startClassDraft,
+} from '../../domain/timetable/classDraft';
+import { classEditFrom, previewClass, type Clash } from '../../domain/timetable/classEdit';
+import { weekOrder } from '../../domain/timetable/dates';
+import { isOneOff } from '../../domain/timetable/held';
+import {
+  DAY_NAMES,
+  rangeText,
+  shortDayName,
+  weekdayAndDayText,
+} from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { deleteClass, saveClass } from '../../state/classes';
-import { useIs24Hour } from '../../state/clock';
-import type { Doc, Weekday } from '../../types/document';
-import type { RouteProps, StackRoutes } from '../../types/routes';
+import { useIs24Hour, useToday } from '../../state/clock';
+import type { Doc, Semester, Weekday } from '../../types/document';
+import type { ClassStart, RouteProps } from '../../types/routes';
 import { newId } from '../../utils/newId';
+import { CourseFields } from './components/CourseFields';
+import { RepeatsRow } from './components/RepeatsRow';
 
-/** A course beyond these is reached by typing its code, and a clash beyond these is counted. */
-const MAX_COURSE_CHIPS = 30;
 const MAX_NAMED_CLASHES = 4;
 
-function MeetingForm({
+function ClassFormScreen({
   doc,
-  params,
+  semester,
+  start,
 }: {
   doc: Doc;
-  params: StackRoutes['MeetingEditor'];
+  semester: Semester;
+  start: ClassStart;
 }): ReactNode {
-  const { semesterId, meetingId } = params;
   const input = useInputStyles();
   const use24Hour = useIs24Hour();
-  const form = useForm(startMeetingDraft(doc, semesterId, params), (draft) =>
-    meetingEdit(doc, draft, newId),
+  const today = useToday();
+  const base = useMemo(
+    () => startClassDraft(doc, semester, start, today),
+    [doc, semester, start, today],
   );
+  const form = useForm(base, (edited) => classEditFrom(doc, edited, newId));
   const finish = useLeaveGuard(form.changed);
   const { draft, errors, set, setter } = form;
 
-  const course = byId(doc.courses, draft.courseId ?? undefined);
-  const courses = attendedCourses(doc, semesterId);
-  const asksForCourse = !meetingId && !params.courseId;
-  const days = weekOrder(doc.settings.weekStart);
-
-  const clashes = clashesWith(doc, draft);
+  const { meetingId } = start;
+  const asksForCourse = !meetingId && !start.courseId;
+  const course = courseWithTypedCode(doc, draft) ?? byId(doc.courses, draft.courseId ?? undefined);
   const courseLocation = displayText(course?.location);
+  const days = weekOrder(doc.settings.weekStart);
+  const preview = previewClass(doc, draft, today);
+  const clashes = preview?.clashes ?? [];
 
   const toggleDay = (day: Weekday): void =>
     set({
@@ -71,45 +81,33 @@ function MeetingForm({
       return edit !== null && saveClass(edit);
     });
 
+  function clashText({ meeting, course: other, date }: Clash): string {
+    const isWeekly = draft.repeat === 'weekly' && !isOneOff(meeting) && !meeting.everyWeeks;
+    return `${displayName(other.code)} on ${isWeekly ? DAY_NAMES[meeting.weekday] : weekdayAndDayText(date)}, ${rangeText(meeting, use24Hour)}`;
+  }
+
   return (
     <EditorScreen
       title={meetingId ? 'Edit class' : 'New class'}
-      subtitle={displayText(asksForCourse ? byId(doc.semesters, semesterId)?.name : course?.code)}
+      subtitle={displayText(asksForCourse ? semester.name : course?.code)}
       failedSubmits={form.failedSubmits}
       onSave={save}
     >
-      {asksForCourse && courses.length > 0 && (
+      {asksForCourse && <CourseFields doc={doc} form={form} />}
+      {draft.repeat !== 'once' && (
         <Chips
-          label="Course"
-          error={errors.courseId}
-          options={[
-            ...courses
-              .slice(0, MAX_COURSE_CHIPS)
-              .map(({ id, code }) => ({ value: id, label: displayName(code) })),
-            { value: NEW_COURSE, label: '+ New course', spoken: 'New course' },
-          ]}
-          chosen={draft.courseId === null ? [] : [draft.courseId]}
-          onPress={setter('courseId')}
+          multiple
+          label="Days"
+          error={errors.weekdays}
+          options={days.map((value) => ({
+            value,
+            label: shortDayName(value),
+            spoken: DAY_NAMES[value],
+          }))}
+          chosen={draft.weekdays}
+          onPress={toggleDay}
         />
       )}
-      {draft.courseId === NEW_COURSE && (
-        <>
-          <CodeAndCredits code={form.text('code')} credits={form.text('credits')} autoFocus />
-          <CategoryChips category={draft.category} onChoose={setter('category')} />
-        </>
-      )}
-      <Chips
-        multiple
-        label="Days"
-        error={errors.weekdays}
-        options={days.map((value) => ({
-          value,
-          label: shortDayName(value),
-          spoken: DAY_NAMES[value],
-        }))}
-        chosen={draft.weekdays}
-        onPress={toggleDay}
-      />
       <View style={input.pair}>
         <TimeField
           label="Start"
@@ -124,31 +122,62 @@ function MeetingForm({
           onChange={(end) => set({ endMinutes: end === 0 ? MINUTES_PER_DAY : end })}
         />
       </View>
-      {clashes.slice(0, MAX_NAMED_CLASHES).map((meeting) => (
-        <OverlapNote
-          key={meeting.id}
-          other={`${meeting.code} on ${DAY_NAMES[meeting.weekday]}, ${rangeText(meeting, use24Hour)}`}
-        />
+      {clashes.slice(0, MAX_NAMED_CLASHES).map((clash) => (
+        <OverlapNote key={clash.meeting.id} other={clashText(clash)} />
       ))}
       {clashes.length > MAX_NAMED_CLASHES && (
         <OverlapNote other={`${clashes.length - MAX_NAMED_CLASHES} more`} />
       )}
-      <Field
-        {...form.text('location')}
-        label="Location"
-        placeholder="Optional"
-        hint={courseLocation ? `Leave empty for ${courseLocation}.` : undefined}
-      />
+      <View style={input.pair}>
+        <Field
+          {...form.text('location')}
+          label="Location"
+          placeholder={courseLocation || 'Optional'}
+          style={input.half}
+        />
+        <Field {...form.text('label')} label="Label" placeholder="e.g. Lab" style={input.half} />
+      </View>
+      <RepeatsRow form={form} nextDates={preview?.dates ?? null} />
+      {preview?.dates.length === 0 && <Warning>With these dates, the class is never held.</Warning>}
+      {draft.checksDates && (
+        <Card>
+          <Note icon="help-circle-outline">{`The dates of ${displayName(semester.name)} are a guess. Are they right?`}</Note>
+          <View style={input.pair}>
+            <DateField
+              label="First day of classes"
+              value={draft.semesterStart}
+              error={errors.startDate}
+              onChange={setter('semesterStart')}
+            />
+            <DateField
+              label="Last day of classes"
+              value={draft.semesterEnd}
+              error={errors.endDate}
+              onChange={setter('semesterEnd')}
+            />
+          </View>
+        </Card>
+      )}
+      {draft.courseId === NEW_COURSE && !course && (
+        <>
+          <Field {...form.text('title')} label="Title" placeholder="Optional" />
+          <CategoryChips category={draft.category} onChoose={setter('category')} />
+        </>
+      )}
       {meetingId && <DeleteButton label="Delete class" onPress={() => deleteClass(meetingId)} />}
     </EditorScreen>
   );
 }
 
-export function MeetingEditor({ route: { params } }: RouteProps<'MeetingEditor'>): ReactNode {
+export function ClassEditor({ route: { params } }: RouteProps<'ClassEditor'>): ReactNode {
   const doc = useDoc();
+  const semester = byId(doc.semesters, params.semesterId);
   const exists =
-    byId(doc.semesters, params.semesterId) &&
     (!params.courseId || byId(doc.courses, params.courseId)) &&
     (!params.meetingId || byId(doc.meetings, params.meetingId));
-  return exists ? <MeetingForm doc={doc} params={params} /> : <MissingRecord />;
+  return semester && exists ? (
+    <ClassFormScreen doc={doc} semester={semester} start={params} />
+  ) : (
+    <MissingRecord />
+  );
 }

@@ -1,46 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ColorBar } from '../../components/ColorBar';
-import { OverlapNote } from '../../components/OverlapNote';
 import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { AppText } from '../../components/UI/AppText';
 import { Note } from '../../components/UI/Badge';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { Card, Section } from '../../components/UI/Card';
-import { Icon } from '../../components/UI/Icon';
 import { List } from '../../components/UI/List';
 import { Column, Row } from '../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../constants/categories';
-import { byId, idOf } from '../../domain/document/lookups';
+import { byId } from '../../domain/document/lookups';
 import { displayName, displayText } from '../../domain/document/userText';
 import { markOf, markText } from '../../domain/grades/outcome';
 import { attemptText } from '../../domain/grades/retakeChoice';
 import { standingFinder, whyLeftOut } from '../../domain/grades/retakes';
 import { rulesOf } from '../../domain/grades/rules';
-import { weekOrder } from '../../domain/timetable/dates';
-import { inWeekOrder, locationOf, timetableMeetings } from '../../domain/timetable/meetings';
-import { DAY_NAMES, rangeText } from '../../domain/timetable/timeText';
+import { classesOf } from '../../domain/timetable/classes';
+import { timetableOf } from '../../domain/timetable/meetings';
 import { useDoc } from '../../hooks/useDoc';
-import { useIs24Hour } from '../../state/clock';
 import { deleteCourse } from '../../state/courses';
 import type { RouteProps } from '../../types/routes';
+import { ClassRow } from './components/ClassRow';
 
 export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>): ReactNode {
   const doc = useDoc();
-  const use24Hour = useIs24Hour();
+
   const course = byId(doc.courses, route.params.courseId);
-  if (!course) return <MissingRecord />;
+  const semester = byId(doc.semesters, course?.semesterId);
+  if (!course || !semester) return <MissingRecord />;
 
   const { id: courseId, semesterId } = course;
   const leftOut = whyLeftOut(course, standingFinder(doc.courses)(course), rulesOf(doc.settings));
   const repeat = byId(doc.courses, course.replacedBy);
-  const clashingIds = new Set(
-    timetableMeetings(doc, semesterId).flatMap(({ id, clashes }) => (clashes ? [id] : [])),
-  );
-  const own = doc.meetings.filter((meeting) => meeting.courseId === courseId).sort(inWeekOrder);
-  const meetings = weekOrder(doc.settings.weekStart).flatMap((day) =>
-    own.filter(({ weekday }) => weekday === day),
-  );
+  const timetable = timetableOf(doc, semester);
   const facts = [
     ['Grade', markText(markOf(course))],
     ['Credits', String(course.credits)],
@@ -53,7 +45,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
   return (
     <DetailScreen
       title={displayName(course.code)}
-      subtitle={displayText(byId(doc.semesters, semesterId)?.name)}
+      subtitle={displayName(semester.name)}
       right={
         <IconButton
           icon="create-outline"
@@ -63,8 +55,8 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
       }
     >
       <List
-        items={meetings}
-        keyOf={idOf}
+        items={classesOf(doc, courseId)}
+        keyOf={([first]) => first.id}
         header={
           <>
             <Card>
@@ -95,33 +87,15 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
             </Section>
           </>
         }
-        renderRow={(meeting) => (
-          <Card
-            accessibilityHint="Edits this class"
-            onPress={() =>
-              navigation.navigate('MeetingEditor', { semesterId, meetingId: meeting.id })
-            }
-          >
-            <Row>
-              <Column grow gap="xs">
-                <AppText kind="strong">{DAY_NAMES[meeting.weekday]}</AppText>
-                <AppText kind="small" ink="muted">
-                  {[rangeText(meeting, use24Hour), locationOf(meeting, course)]
-                    .filter(Boolean)
-                    .join(' · ')}
-                </AppText>
-                {clashingIds.has(meeting.id) && <OverlapNote />}
-              </Column>
-              <Icon name="chevron-forward" size={16} />
-            </Row>
-          </Card>
+        renderRow={(courseClass) => (
+          <ClassRow courseClass={courseClass} course={course} timetable={timetable} />
         )}
         footer={
           <>
             <Button
               look="add"
               label="Add class"
-              onPress={() => navigation.navigate('MeetingEditor', { semesterId, courseId })}
+              onPress={() => navigation.navigate('ClassEditor', { semesterId, courseId })}
             />
             <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />
           </>

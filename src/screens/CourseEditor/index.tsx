@@ -9,6 +9,7 @@ import { Button, DeleteButton } from '../../components/UI/Button';
 import { Field } from '../../components/UI/Field';
 import { Toggle } from '../../components/UI/Toggle';
 import { byId } from '../../domain/document/lookups';
+import { listText } from '../../domain/document/numbers';
 import { displayName } from '../../domain/document/userText';
 import {
   blankCourse,
@@ -18,6 +19,7 @@ import {
   hasTwinInSemester,
 } from '../../domain/grades/courseDraft';
 import { rulesOf } from '../../domain/grades/rules';
+import { ownLocations } from '../../domain/timetable/classes';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
@@ -55,6 +57,7 @@ function CourseForm({
   const idle = entry.lastSaved !== '' && !form.changed;
 
   const mark = effectiveMark(draft, rules);
+  const elsewhere = course ? ownLocations(doc, course) : [];
   const saveStatus = useDocState((state) => state.saveStatus);
   const semesterName = displayName(semester.name);
   const lastSaveText = {
@@ -128,7 +131,16 @@ function CourseForm({
       <CategoryChips category={draft.category} onChoose={setter('category')} />
       <Swatches color={draft.color} onChoose={setter('color')} />
       <Field {...form.text('professor')} label="Professor" placeholder="Optional" />
-      <Field {...form.text('location')} label="Location" placeholder="Optional" />
+      <Field
+        {...form.text('location')}
+        label="Location"
+        placeholder="Optional"
+        hint={
+          elsewhere.length > 0
+            ? `Classes with their own keep it: ${listText(elsewhere)}.`
+            : undefined
+        }
+      />
       {course && <RetakeRow doc={doc} draft={draft} onChoose={setter('retake')} />}
       {course && doc.semesters.length > 1 && (
         <SemesterRow

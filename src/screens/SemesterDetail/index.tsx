@@ -65,7 +65,17 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
             </EmptyState>
           )
         }
-        footer={<DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />}
+        footer={
+          <>
+            <Button
+              look="plain"
+              icon="calendar-outline"
+              label="Timetable"
+              onPress={() => navigation.navigate('SemesterTimetable', { semesterId })}
+            />
+            <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />
+          </>
+        }
       />
     </DetailScreen>
   );

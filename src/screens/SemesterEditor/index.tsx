@@ -31,9 +31,10 @@ import type { Semester } from '../../types/document';
 import type { RouteProps } from '../../types/routes';
 import { announce } from '../../utils/announce';
 import { newId } from '../../utils/newId';
+import { DaysOffRow } from './components/DaysOffRow';
 
 export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor'>): ReactNode {
-  const { semesterId, forTimetable = false } = route.params ?? {};
+  const { semesterId, forTimetable = false, opensDaysOff = false } = route.params ?? {};
   const input = useInputStyles();
   const today = useToday();
   const { semesters } = useDoc();
@@ -135,6 +136,12 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
           These dates leave out today, so Today and the widget will show no classes.
         </Warning>
       )}
+      <DaysOffRow
+        semester={shown}
+        errors={errors}
+        startsOpen={opensDaysOff}
+        onChange={form.setter('daysOff')}
+      />
     </EditorScreen>
   );
 }

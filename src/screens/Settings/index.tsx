@@ -5,11 +5,15 @@ import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Card, Section } from '../../components/UI/Card';
 import { Chips } from '../../components/UI/Chips';
 import { Scroller } from '../../components/UI/Scroller';
+import { currentSemester } from '../../domain/document/lookups';
 import { useDoc } from '../../hooks/useDoc';
 import { useNumberSetting } from '../../hooks/useNumberSetting';
 import { paletteStyles } from '../../hooks/usePalette';
 import { eraseAll } from '../../state/backup';
+import { exportTimetable } from '../../state/classes';
+import { currentDoc } from '../../state/document';
 import { saveSettings } from '../../state/settings';
+import { useTransfer } from '../../state/transfer';
 import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';
 import { WidgetRow } from './components/WidgetRow';
@@ -22,6 +26,7 @@ const WEEK_STARTS = [
 export function Settings(): ReactNode {
   const styles = useStyles();
   const { scale, weekStart } = useDoc().settings;
+  const { busy } = useTransfer();
   const total = useNumberSetting('requiredCredits');
   const major = useNumberSetting('requiredMajorCredits');
   const genEd = useNumberSetting('requiredGenEdCredits');
@@ -47,6 +52,14 @@ export function Settings(): ReactNode {
               onPress={(value) => saveSettings({ weekStart: value })}
             />
             <WidgetRow />
+            <SettingsRow
+              icon="calendar-outline"
+              title="Export timetable"
+              detail="This semester's classes, for your calendar or a friend's."
+              testID="export-calendar"
+              disabled={busy}
+              onPress={() => exportTimetable(currentSemester(currentDoc().semesters))}
+            />
           </Card>
         </Section>
         <Section title="Your data" icon="lock-closed-outline">

@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { TabScreen } from '../../components/ScreenKinds';
 import { NoCurrentSemester } from '../../components/SemesterOffer';
 import { Note } from '../../components/UI/Badge';
+import { Button } from '../../components/UI/Button';
 import { List } from '../../components/UI/List';
+import { idOf } from '../../domain/document/lookups';
 import { agendaAt, nextClassText, type Phase } from '../../domain/timetable/agenda';
+import { includesDate } from '../../domain/timetable/dates';
+import { dayOffOn } from '../../domain/timetable/held';
 import { durationText, longDayText, type Times } from '../../domain/timetable/timeText';
 import { useDoc } from '../../hooks/useDoc';
 import { useClock } from '../../state/clock';
+import { takeDayOff } from '../../state/semesters';
 import { FreeDay } from './components/FreeDay';
 import { MeetingRow } from './components/MeetingRow';
 
@@ -15,7 +20,13 @@ export function Today(): ReactNode {
   const agenda = agendaAt(useDoc(), now);
   const { semester, today } = agenda;
   const next = nextClassText(agenda, now.date, now.use24Hour);
-  const nextStart = today.find(({ phase }) => phase === 'ahead')?.meeting.startMinutes;
+  const nextStart = today.find(({ phase }) => phase === 'ahead')?.startMinutes;
+  const currentOrNext = today.find(({ phase }) => phase !== 'over');
+  const canTakeDayOff =
+    semester &&
+    today.length > 0 &&
+    includesDate(semester, now.date) &&
+    !dayOffOn(semester, now.date);
 
   function statusOf({ startMinutes, endMinutes }: Times, phase: Phase): string | null {
     if (phase === 'over') return 'Finished';
@@ -29,8 +40,9 @@ export function Today(): ReactNode {
     <TabScreen title="Today" subtitle={longDayText(now.date)}>
       <List
         items={today}
-        keyOf={({ meeting }) => meeting.id}
-        renderRow={({ meeting, phase }) => (
+        keyOf={idOf}
+        itemToShow={currentOrNext}
+        renderRow={({ phase, ...meeting }) => (
           <MeetingRow
             meeting={meeting}
             phase={phase}
@@ -40,17 +52,27 @@ export function Today(): ReactNode {
         )}
         header={
           today.length > 0 ? null : semester ? (
-            <FreeDay semester={semester} date={now.date} next={next} />
+            <FreeDay semester={semester} date={now.date} reason={agenda.reason} next={next} />
           ) : (
             <NoCurrentSemester />
           )
         }
         footer={
-          today.length > 0 && today.every(({ phase }) => phase === 'over') ? (
-            <Note icon="checkmark-circle-outline">
-              {['No more classes today', next].filter(Boolean).join('. ')}
-            </Note>
-          ) : null
+          <>
+            {today.length > 0 && !currentOrNext && (
+              <Note icon="checkmark-circle-outline">
+                {['No more classes today', next].filter(Boolean).join('. ')}
+              </Note>
+            )}
+            {canTakeDayOff && (
+              <Button
+                look="cancel"
+                icon="cafe-outline"
+                label="Make today a day off"
+                onPress={() => takeDayOff(semester.id, now.date)}
+              />
+            )}
+          </>
         }
       />
     </TabScreen>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { GradeChips } from '../../../components/GradeChips';
-import { MarkBadge, toneOfMark } from '../../../components/MarkBadge';
+import { toneOfMark } from '../../../components/toneOfMark';
+import { BadgeButton } from '../../../components/UI/BadgeButton';
 import { displayName } from '../../../domain/document/userText';
 import { markOf, markText } from '../../../domain/grades/outcome';
 import type { Standing } from '../../../domain/grades/retakes';
@@ -47,7 +48,7 @@ export function GradeBadge({ course, standing, rules }: GradedCourseProps): Reac
   }
 
   return (
-    <MarkBadge
+    <BadgeButton
       text={mark === 'inProgress' ? null : markText(mark)}
       blankText={markText(mark)}
       caption={caption}

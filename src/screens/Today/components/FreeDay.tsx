@@ -3,19 +3,22 @@ import type { ReactNode } from 'react';
 import { SemesterOffer } from '../../../components/SemesterOffer';
 import { Button } from '../../../components/UI/Button';
 import { EmptyState } from '../../../components/UI/EmptyState';
-import { outOfTermText } from '../../../domain/timetable/agenda';
+import { includesDate } from '../../../domain/timetable/dates';
+import { dayOffOn } from '../../../domain/timetable/held';
 import type { Semester } from '../../../types/document';
 
 interface Props {
   semester: Semester;
   date: string;
+  reason: string | null;
   next: string | null;
 }
 
-export function FreeDay({ semester, date, next }: Props): ReactNode {
+export function FreeDay({ semester, date, reason, next }: Props): ReactNode {
   const navigation = useNavigation();
   const semesterId = semester.id;
-  const reason = outOfTermText(semester, date);
+  const isInSemester = includesDate(semester, date);
+  const isDayOff = isInSemester && dayOffOn(semester, date) !== undefined;
   return (
     <EmptyState
       icon="cafe-outline"
@@ -23,17 +26,22 @@ export function FreeDay({ semester, date, next }: Props): ReactNode {
       message={[reason, next].filter(Boolean).join('\n')}
     >
       {date > semester.endDate && <SemesterOffer startLabel="Start the next semester" />}
-      {reason && (
+      {(isDayOff || !isInSemester) && (
         <Button
           look="plain"
-          label="Edit the dates"
-          onPress={() => navigation.navigate('SemesterEditor', { semesterId })}
+          label={isDayOff ? 'Edit days off' : 'Edit the dates'}
+          onPress={() =>
+            navigation.navigate(
+              'SemesterEditor',
+              isDayOff ? { semesterId, opensDaysOff: true } : { semesterId },
+            )
+          }
         />
       )}
-      {!reason && !next && (
+      {date <= semester.endDate && !isDayOff && !next && (
         <Button
           label="Add class"
-          onPress={() => navigation.navigate('MeetingEditor', { semesterId })}
+          onPress={() => navigation.navigate('ClassEditor', { semesterId })}
         />
       )}
     </EmptyState>

@@ -9,14 +9,14 @@ import { Column, Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
 import { displayText } from '../../../domain/document/userText';
 import type { Phase } from '../../../domain/timetable/agenda';
-import type { TimetableMeeting } from '../../../domain/timetable/meetings';
+import type { Occurrence } from '../../../domain/timetable/meetings';
 import { rangeText } from '../../../domain/timetable/timeText';
 import { paletteStyles } from '../../../hooks/usePalette';
 
 const TONES = { over: 'muted', on: 'accent', ahead: 'good' } as const;
 
 interface Props {
-  meeting: TimetableMeeting;
+  meeting: Occurrence;
   phase: Phase;
   status: string | null;
   use24Hour: boolean;
@@ -27,7 +27,7 @@ export function MeetingRow({ meeting, phase, status, use24Hour }: Props): ReactN
   const styles = useStyles();
   const navigation = useNavigation();
   const { course } = meeting;
-  const title = displayText(course.title);
+  const title = [meeting.label, displayText(course.title)].filter(Boolean).join(' · ');
   const professor = displayText(course.professor);
   const ink = phase === 'over' ? 'muted' : 'text';
   return (

@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { OverlapNote } from '../../../components/OverlapNote';
+import { AppText } from '../../../components/UI/AppText';
+import { Note } from '../../../components/UI/Badge';
+import { BadgeButton } from '../../../components/UI/BadgeButton';
+import { Card } from '../../../components/UI/Card';
+import { Chips } from '../../../components/UI/Chips';
+import { Tap } from '../../../components/UI/Tap';
+import { space, TOUCH } from '../../../constants/metrics';
+import { idOf } from '../../../domain/document/lookups';
+import { listText } from '../../../domain/document/numbers';
+import { displayText } from '../../../domain/document/userText';
+import { clashesWith } from '../../../domain/timetable/classEdit';
+import {
+  cancellableDates,
+  cancelledDates,
+  classDaysText,
+  classWithMeeting,
+  repeatText,
+  type CourseClass,
+} from '../../../domain/timetable/classes';
+import { isOneOff } from '../../../domain/timetable/held';
+import { locationOf, type Timetable } from '../../../domain/timetable/meetings';
+import { rangeText, shortDayText, weekdayAndDayText } from '../../../domain/timetable/timeText';
+import { useDoc } from '../../../hooks/useDoc';
+import { setClassCancelled } from '../../../state/classes';
+import { useIs24Hour, useToday } from '../../../state/clock';
+import { ask } from '../../../state/dialog';
+import type { Course, Semester } from '../../../types/document';
+
+/** Follows the document, so that each tap shows at once. */
+function ClassDates({ meetingId, semester }: { meetingId: string; semester: Semester }): ReactNode {
+  const courseClass = classWithMeeting(useDoc(), meetingId);
+  const today = useToday();
+  // A past date that is restored stays on the list for as long as the list is open.
+  const [dates] = useState(() =>
+    courseClass ? cancellableDates(courseClass, semester, today) : [],
+  );
+  const cancelled = courseClass ? cancelledDates(courseClass, semester) : [];
+  if (dates.length === 0) return <AppText centered>This class has no dates left.</AppText>;
+  return (
+    <Chips
+      multiple
+      label="Tap a date to cancel it, or to restore it"
+      options={dates.map((date) => ({
+        value: date,
+        label: `${weekdayAndDayText(date)}${cancelled.includes(date) ? ' ✕' : ''}`,
+        spoken: `Cancel ${weekdayAndDayText(date)}`,
+      }))}
+      chosen={cancelled}
+      onPress={(date) => setClassCancelled(meetingId, date, !cancelled.includes(date))}
+    />
+  );
+}
+
+interface Props {
+  courseClass: CourseClass;
+  course: Course;
+  timetable: Timetable;
+}
+
+export function ClassRow({ courseClass, course, timetable }: Props): ReactNode {
+  const navigation = useNavigation();
+  const use24Hour = useIs24Hour();
+  const { semester } = timetable;
+  const [first] = courseClass;
+  const days = classDaysText(courseClass);
+  const name = [displayText(first.label), days].filter(Boolean).join(' · ');
+  const cancelled = cancelledDates(courseClass, semester);
+  const clashes =
+    course.exclusion !== 'withdrawn' &&
+    clashesWith(timetable, courseClass, courseClass.map(idOf)).length > 0;
+
+  const openDates = (): void =>
+    void ask({
+      title: name,
+      body: () => <ClassDates meetingId={first.id} semester={semester} />,
+      confirm: 'Done',
+      cancel: null,
+    });
+
+  return (
+    <Card style={styles.card}>
+      <Tap
+        testID={`class-row-${first.id}`}
+        accessibilityHint="Edits this class"
+        onPress={() =>
+          navigation.navigate('ClassEditor', { semesterId: semester.id, meetingId: first.id })
+        }
+        style={styles.open}
+      >
+        <AppText kind="strong">{name}</AppText>
+        <AppText kind="small" ink="muted">
+          {[rangeText(first, use24Hour), locationOf(first, course)].filter(Boolean).join(' · ')}
+        </AppText>
+        {!isOneOff(first) && (first.from ?? first.until) && (
+          <Note icon="repeat">{repeatText(first)}</Note>
+        )}
+        {cancelled.length > 0 && (
+          <Note icon="close-circle-outline">{`Cancelled: ${listText(cancelled.map(shortDayText))}`}</Note>
+        )}
+        {clashes && <OverlapNote />}
+      </Tap>
+      <BadgeButton
+        text={null}
+        blankText={'Cancel\na date'}
+        tone="accent"
+        spoken={`Cancel or restore a date: ${name}`}
+        onPress={openDates}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  open: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+});
