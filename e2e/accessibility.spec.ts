@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { changeSettings } from '../src/domain/document/edits';
 import { degrees, doc, meeting, pastSemester } from '../test/support/builders';
 import { FIRST_YEAR } from '../test/support/firstYear';
 import { choose, expect, follow, open, stored, tap, tapId, test, upload } from './support';
@@ -87,6 +88,12 @@ const VIEWS = {
     (page) => tap(page, 'Cancel or restore a date: Mon, Wed, Fri'),
   ],
   'the day off dialog': [FIRST_YEAR, '/today', (page) => tap(page, 'Make today a day off')],
+  'what if': [changeSettings(FIRST_YEAR, { targetGpa: 3.4 }), '/what-if/s2'],
+  'the expected grade dialog': [
+    FIRST_YEAR,
+    '/what-if/s2',
+    (page) => tap(page, 'Expected grade for BIO 120: blank'),
+  ],
   'the undo bar': [
     FULL,
     '/semester/s8',

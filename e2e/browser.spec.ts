@@ -74,7 +74,8 @@ test('Skia loads only for the chart, and draws it', async ({ page }) => {
 test("without CanvasKit, the chart's figures are text", async ({ page, faults }) => {
   await page.route('**/*.wasm', (route) => route.abort());
   await open(page, degrees(1), '/progress');
-  await expect(page.getByTestId('trend-text')).toContainText('Fall 2023: 3.57');
+  await expect(page.getByTestId('trend-row').first()).toContainText('Fall 2023 3.57');
+  await expect(page.getByTestId('trend-chart')).toHaveCount(0);
   // CanvasKit reports its own failure to the page as well.
   for (const fault of faults.splice(0)) expect(fault).toMatch('fetching of the wasm failed');
 });

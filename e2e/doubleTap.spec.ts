@@ -1,5 +1,6 @@
 /** Two touches 120 ms apart, on every control that opens or closes something. */
 import { degrees, doc, graded } from '../test/support/builders';
+import { FIRST_YEAR } from '../test/support/firstYear';
 import { control, expect, open, test } from './support';
 
 const DEGREE = degrees(1);
@@ -110,6 +111,15 @@ const JOURNEYS = {
     id('save'),
     button(/^C\+ becomes/),
     id('dialog-confirm'),
+  ],
+  'what if': [
+    FIRST_YEAR,
+    '/progress',
+    id('open-what-if'),
+    button(/^Expected grade for BIO/),
+    radio('B'),
+    button('Clear expected grades'),
+    id('undo'),
   ],
   'the current semester': [
     NO_CURRENT,

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { checkFields, errorsOf } from '../domain/document/fields';
 import { numberText, readNumber, readPoints } from '../domain/document/numbers';
 import { settingsSchema } from '../domain/document/settingsSchema';
+import { currentDoc } from '../state/document';
 import { saveSettings } from '../state/settings';
+import type { Settings } from '../types/document';
 import { useDoc } from './useDoc';
 import type { TextBinding } from './useForm';
 
@@ -10,9 +12,10 @@ type NumberKey = 'requiredCredits' | 'requiredMajorCredits' | 'requiredGenEdCred
 
 interface Typing {
   text: string;
-  /** The setting before this spell of typing, and as the typing has left it. */
+  /** The setting before this spell of typing. */
   before: number | null;
-  stored: number | null;
+  /** The settings as the typing has left them. */
+  settings: Settings;
 }
 
 /**
@@ -22,8 +25,8 @@ interface Typing {
 export function useNumberSetting(key: NumberKey): TextBinding & { onBlur: () => void } {
   const { settings } = useDoc();
   const [lastTyping, setTyping] = useState<Typing | null>(null);
-  // A change from elsewhere, such as an import, takes the place of the typed text.
-  const typing = lastTyping?.stored === settings[key] ? lastTyping : null;
+  // Any change from elsewhere, such as an import or another scale, takes the place of the typed text.
+  const typing = lastTyping?.settings === settings ? lastTyping : null;
   const read = key === 'targetGpa' ? readPoints : readNumber;
   const errorIn = (text: string): string | undefined =>
     errorsOf(checkFields(settingsSchema, { ...settings, [key]: read(text) }))[key];
@@ -32,12 +35,12 @@ export function useNumberSetting(key: NumberKey): TextBinding & { onBlur: () => 
   return {
     value,
     error: errorIn(value),
-    onBlur: () => setTyping(typing && { ...typing, before: typing.stored }),
+    onBlur: () => setTyping(typing && { ...typing, before: settings[key] }),
     onChangeText(text) {
       const before = typing ? typing.before : settings[key];
       const stored = errorIn(text) ? before : read(text);
-      setTyping({ text, before, stored });
       if (stored !== settings[key]) saveSettings({ [key]: stored });
+      setTyping({ text, before, settings: currentDoc().settings });
     },
   };
 }

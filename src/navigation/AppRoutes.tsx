@@ -19,6 +19,7 @@ import { SemesterEditor } from '../screens/SemesterEditor';
 import { SemesterTimetable } from '../screens/SemesterTimetable';
 import { Settings } from '../screens/Settings';
 import { Today } from '../screens/Today';
+import { WhatIf } from '../screens/WhatIf';
 import { useDocState } from '../state/document';
 import type { StackRoutes, TabRoutes } from '../types/routes';
 import { HiddenWhenUnfocused, PRESENTATION } from './HiddenWhenUnfocused';
@@ -103,6 +104,7 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
         <Stack.Screen name="SemesterDetail" component={SemesterDetail} />
         <Stack.Screen name="SemesterEditor" component={SemesterEditor} />
         <Stack.Screen name="SemesterTimetable" component={SemesterTimetable} />
+        <Stack.Screen name="WhatIf" component={WhatIf} />
         <Stack.Screen name="CourseDetail" component={CourseDetail} />
         <Stack.Screen name="CourseEditor" component={CourseEditor} />
         <Stack.Screen name="ClassEditor" component={ClassEditor} />

@@ -37,6 +37,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       SemesterDetail: pathWithIds('semester/:semesterId'),
       SemesterEditor: pathWithIds('edit-semester'),
       SemesterTimetable: pathWithIds('timetable/:semesterId'),
+      WhatIf: pathWithIds('what-if/:semesterId'),
       CourseDetail: pathWithIds('course/:courseId'),
       CourseEditor: pathWithIds('edit-course/:semesterId'),
       ClassEditor: {

@@ -23,6 +23,8 @@ export interface DocState {
   saveStatus: 'nothingToSave' | 'saving' | 'failed';
   /** Null while storage won't say what is kept. */
   keptTexts: readonly KeptText[] | null;
+  /** Rises each time that a whole document takes the place of the one on screen. */
+  timesReplaced: number;
 }
 
 export const OPENING_STATE: DocState = {
@@ -31,6 +33,7 @@ export const OPENING_STATE: DocState = {
   stored: { status: 'opening' },
   saveStatus: 'nothingToSave',
   keptTexts: [],
+  timesReplaced: 0,
 };
 
 export const hasFailedRead = ({ stored }: Pick<DocState, 'stored'>): boolean =>

@@ -59,7 +59,13 @@ export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
   let overdueWrites = 0;
 
   const showAsSaved = (doc: Doc): void =>
-    set({ doc, saved: doc, stored: ACCOUNTED_FOR, saveStatus: 'nothingToSave' });
+    set({
+      doc,
+      saved: doc,
+      stored: ACCOUNTED_FOR,
+      saveStatus: 'nothingToSave',
+      timesReplaced: get().timesReplaced + 1,
+    });
 
   async function readDocument(): Promise<void> {
     const read = await readStored().catch(() => null);

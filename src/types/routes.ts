@@ -29,6 +29,7 @@ export type StackRoutes = {
   /** `forTimetable` starts a semester that is to be the current one. */
   SemesterEditor:
     { semesterId?: string; forTimetable?: boolean; opensDaysOff?: boolean } | undefined;
+  WhatIf: { semesterId: string };
   SemesterTimetable: { semesterId: string };
   CourseDetail: { courseId: string };
   CourseEditor: { semesterId: string; courseId?: string };

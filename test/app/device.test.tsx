@@ -56,7 +56,8 @@ test("without Skia's native module, the chart's figures are shown as text", asyn
     nativeEvent: { layout: { width: 300 } },
   });
   await wait();
-  expect(read('trend-text').split('\n')).toHaveLength(7);
+  expect(screen.getAllByTestId('trend-row')).toHaveLength(7);
+  expect(screen.queryByTestId('trend-chart')).toBeNull();
   // React logs the error that the chart's boundary caught.
   console.error.mockRestore();
   jest.spyOn(console, 'error');

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { errors, launch, read, tapId, type, wait } from '../support/app';
+import { changeSettings } from '../../src/domain/document/edits';
+import { errors, follow, launch, openSemester, read, tapId, type, wait } from '../support/app';
 import { doc, graded, pastSemester, semester } from '../support/builders';
-import { stored } from '../support/phone';
+import { FIRST_YEAR } from '../support/firstYear';
+import { phone, stored } from '../support/phone';
 
 // Skia draws in C++, so here it only records what it is asked to draw.
 jest.mock('@shopify/react-native-skia', () => ({
@@ -10,7 +12,10 @@ jest.mock('@shopify/react-native-skia', () => ({
   Skia: { Color: String, Paint: () => new Proxy({}, { get: () => () => undefined }) },
   createPicture(paint) {
     const dots = [];
-    paint({ drawLine: () => undefined, drawCircle: (x, y) => dots.push({ x, y }) });
+    paint({
+      drawLine: () => undefined,
+      drawCircle: (x, y, radius) => radius > 1 && dots.push({ x, y }),
+    });
     return dots;
   },
 }));
@@ -88,4 +93,49 @@ test('the chart starts at two graded semesters, oldest first', async () => {
   await wait();
   const [first, second] = screen.UNSAFE_getByType('Picture').props.picture;
   expect([first.x < second.x, first.y > second.y]).toEqual([true, true]);
+});
+
+test("the planner's fields never hold text from before a change of scale or an import", async () => {
+  await openProgress(changeSettings(THREE_POINT_O, { targetGpa: 3.5 }));
+  await follow([['Target GPA', '4.2'], '#open-settings', '#scale-4.3', 'Back']);
+  expect(screen.getByTestId('target-input')).toHaveDisplayValue('3.5');
+  phone.fileToPick = JSON.stringify(stored());
+  await follow([
+    ['Target GPA', '9'],
+    ['Planned credits', '7'],
+    '#open-settings',
+    '#import-backup',
+    '#dialog-confirm',
+    'Back',
+  ]);
+  expect(screen.getByTestId('target-input')).toHaveDisplayValue('3.5');
+  expect(screen.getByTestId('planned-input')).toHaveDisplayValue('90');
+});
+
+test('the headline counts the minimums, and each category has its GPA', async () => {
+  const courses = [...graded('A:3'), ...graded('C:12', { category: 'elective' })];
+  await openProgress(doc({ settings: { requiredCredits: 15, requiredMajorCredits: 9 }, courses }));
+  expect(screen.getByText('6 credits to go')).toBeOnTheScreen();
+  await follow([{ 'gpa-major': '4.00', 'gpa-gened': '—' }]);
+});
+
+test('expected grades are remembered, stay out of the real GPA, and give way to a real grade', async () => {
+  await openProgress(FIRST_YEAR);
+  await follow(['#open-what-if', { 'projected-term': '3.500', 'projected-cumulative': '3.432' }]);
+  await follow(['Expected grade for BIO 120: blank', 'C', { 'projected-term': '3.090' }]);
+  await openSemester(undefined, 's2');
+  await follow([
+    { 'semester-gpa': '—' },
+    'Grade for BIO 120: In progress',
+    'A',
+    'What if',
+    { 'projected-term': '3.636' },
+  ]);
+  expect(stored().courses[4]).not.toHaveProperty('expected');
+  await follow([
+    'Clear expected grades',
+    { 'projected-term': '4.000' },
+    '#undo',
+    { 'projected-term': '3.636' },
+  ]);
 });

@@ -66,5 +66,5 @@ export const useInputStyles = paletteStyles((palette) => ({
   invalid: { borderColor: palette.bad, outlineColor: palette.bad },
   /** For two fields that share a row where they fit. */
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexBasis: 120 },
+  half: { flexGrow: 1, flexBasis: 110 },
 }));

@@ -1,6 +1,6 @@
-import type { Category, Doc } from '../../types/document';
-import { readNumber, toHundredths } from '../document/numbers';
-import { categoryTotals, cumulativeTotals } from './totals';
+import type { Doc } from '../../types/document';
+import { creditsShort, readNumber, toHundredths } from '../document/numbers';
+import { categoryTotals, cumulativeTotals, type Totals } from './totals';
 
 export interface CreditProgress {
   earned: number;
@@ -10,23 +10,52 @@ export interface CreditProgress {
   majorRequired: number | null;
   genEdEarned: number;
   genEdRequired: number | null;
+  majorGpa: string;
+  genEdGpa: string;
+  /** Earlier credits have a GPA, which the two above leave out. */
+  hasEarlierGpa: boolean;
 }
 
 /** Electives count toward the total only. */
 export function creditProgress(doc: Doc): CreditProgress {
   const { earned, inProgress } = cumulativeTotals(doc);
   const { earlier } = doc.settings;
-  const earnedIn = (category: Category, earlierCredits = 0): number =>
-    (toHundredths(categoryTotals(doc, category).earned) + toHundredths(earlierCredits)) / 100;
+  const [major, genEd] = [categoryTotals(doc, 'major'), categoryTotals(doc, 'gened')];
+  const withEarlier = (totals: Totals, earlierCredits = 0): number =>
+    (toHundredths(totals.earned) + toHundredths(earlierCredits)) / 100;
   return {
     earned,
     required: doc.settings.requiredCredits,
     inProgress,
-    majorEarned: earnedIn('major', earlier?.majorCredits),
+    majorEarned: withEarlier(major, earlier?.majorCredits),
     majorRequired: doc.settings.requiredMajorCredits,
-    genEdEarned: earnedIn('gened', earlier?.genEdCredits),
+    genEdEarned: withEarlier(genEd, earlier?.genEdCredits),
     genEdRequired: doc.settings.requiredGenEdCredits,
+    majorGpa: major.gpaText,
+    genEdGpa: genEd.gpaText,
+    hasEarlierGpa: (earlier?.gradedCredits ?? 0) > 0,
   };
+}
+
+interface WayToGraduation {
+  /** The fewest further credits that meet the total and both minimums. */
+  toGo: number;
+  majorToGo: number;
+  genEdToGo: number;
+  percent: number;
+}
+
+export function wayToGraduation(progress: CreditProgress): WayToGraduation {
+  const sum = (a: number, b: number): number => (toHundredths(a) + toHundredths(b)) / 100;
+  const [majorRequired, genEdRequired] = [progress.majorRequired ?? 0, progress.genEdRequired ?? 0];
+  const majorToGo = creditsShort(majorRequired, progress.majorEarned);
+  const genEdToGo = creditsShort(genEdRequired, progress.genEdEarned);
+  const toGo = Math.max(
+    creditsShort(progress.required, progress.earned),
+    sum(majorToGo, genEdToGo),
+  );
+  const whole = Math.max(progress.required, sum(majorRequired, genEdRequired));
+  return { toGo, majorToGo, genEdToGo, percent: percentOf(creditsShort(whole, toGo), whole) };
 }
 
 /** Rounded down, so that 100 means the requirement is met. */

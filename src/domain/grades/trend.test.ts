@@ -1,14 +1,39 @@
 import * as fc from 'fast-check';
 import { anyScaleChoice } from '../../../test/support/arbitraries';
+import {
+  course,
+  degrees,
+  doc,
+  graded,
+  pastSemester,
+  semester,
+} from '../../../test/support/builders';
 import { rulesOf } from './rules';
-import { shortSemesterName, trendAxis } from './trend';
+import { cumulativeTotals } from './totals';
+import { MAX_TREND_POINTS, trendAxis, trendPoints } from './trend';
 
-test.each([
-  ['Spring 2025', 'Spr\n’25'],
-  ['Fall 2023', 'Fall\n’23'],
-  ['Year abroad', 'Year abroad'],
-])('%s is shortened to %j', (name, short) => {
-  expect(shortSemesterName(name)).toBe(short);
+test('the second line is the cumulative GPA as it stood, with a failed course in it until its repeat', () => {
+  const courses = [
+    ...graded('F:3>again A:3', { semesterId: 'old' }),
+    course({ id: 'again', grade: 'B' }),
+  ];
+  const { points } = trendPoints(
+    doc({ semesters: [semester(), pastSemester('old', 2026)], courses }),
+  );
+  expect(points.map(({ term, cumulative }) => [term.text, cumulative.text])).toEqual([
+    ['2.00', '2.00'],
+    ['3.00', '3.50'],
+  ]);
+});
+
+test('of very many semesters the latest are charted, and the last point is the cumulative GPA', () => {
+  const { points, gradedSemesters } = trendPoints(degrees(3));
+  expect([points.length, gradedSemesters, points.at(-1).name]).toEqual([
+    MAX_TREND_POINTS,
+    23,
+    'Fall 2026',
+  ]);
+  expect(points.at(-1).cumulative.text).toBe(cumulativeTotals(degrees(3)).gpaText);
 });
 
 test('the axis has height and holds every point and tick', () => {

@@ -1,23 +1,48 @@
 /** The geometry of the GPA-per-semester chart. */
 import type { Doc } from '../../types/document';
+import { semesterRanker } from '../document/lookups';
 import { displayName } from '../document/userText';
 import type { GradingRules } from './rules';
-import { semestersWithTotals } from './totals';
+import { cumulativeTotals, semestersWithTotals, type Totals } from './totals';
+
+/** A GPA in thousandths, and as it is printed. */
+interface ChartedGpa {
+  value: number;
+  text: string;
+}
 
 export interface TrendPoint {
   id: string;
   name: string;
-  /** In thousandths. */
-  gpa: number;
-  gpaText: string;
+  term: ChartedGpa;
+  /** As it stood at the end of this semester, or null if nothing counted toward it then. */
+  cumulative: ChartedGpa | null;
 }
 
-export const trendPoints = (doc: Doc): TrendPoint[] =>
-  semestersWithTotals(doc).flatMap(({ semester: { id, name }, totals }) =>
-    totals.gpa === null
-      ? []
-      : { id, name: displayName(name), gpa: totals.gpa, gpaText: totals.gpaText },
-  );
+/** More semesters than this can't be told apart on a phone, so the latest are shown. */
+export const MAX_TREND_POINTS = 16;
+
+const charted = ({ gpa, gpaText: text }: Totals): ChartedGpa | null =>
+  gpa === null ? null : { value: gpa, text };
+
+export function trendPoints(doc: Doc): { points: TrendPoint[]; gradedSemesters: number } {
+  const rankOf = semesterRanker(doc.semesters);
+  const graded = semestersWithTotals(doc).flatMap(({ semester, totals }, rank) => {
+    const term = charted(totals);
+    return term ? { semester, term, rank } : [];
+  });
+  const points = graded.slice(-MAX_TREND_POINTS).map(({ semester, term, rank }) => {
+    const isLast = rank === graded.at(-1)?.rank;
+    const courses = isLast ? doc.courses : doc.courses.filter((course) => rankOf(course) <= rank);
+    return {
+      id: semester.id,
+      name: displayName(semester.name),
+      term,
+      cumulative: charted(cumulativeTotals({ ...doc, courses })),
+    };
+  });
+  return { points, gradedSemesters: graded.length };
+}
 
 const MAX_TICKS = 5;
 
@@ -37,10 +62,3 @@ export function trendAxis(
   );
   return { low, high, ticks };
 }
-
-/** "Spring 2025" fits under a point as "Spr" over "’25". Other names are left to wrap. */
-export const shortSemesterName = (name: string): string =>
-  name.replace(/^(\S{4}(?=\s)|\S{1,3})\S*\s+\d\d(\d\d)$/u, '$1\n’$2');
-
-export const trendLines = (points: readonly TrendPoint[]): string[] =>
-  points.map((point) => `${point.name}: ${point.gpaText}`);

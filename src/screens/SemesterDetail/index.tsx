@@ -4,8 +4,10 @@ import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
+import { Row } from '../../components/UI/Stack';
 import { byId, coursesIn, idOf } from '../../domain/document/lookups';
 import { displayName } from '../../domain/document/userText';
+import { awaitsLetter } from '../../domain/grades/outcome';
 import { standingFinder } from '../../domain/grades/retakes';
 import { rulesOf } from '../../domain/grades/rules';
 import { cumulativeTotals, semesterTotals } from '../../domain/grades/totals';
@@ -53,7 +55,17 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
                 earnedTestID="semester-earned"
                 aside={`Cumulative GPA ${cumulativeTotals(doc).gpaText}`}
               />
-              <Button look="add" label="Add course" onPress={addCourse} />
+              <Row wrap>
+                <Button inRow look="add" label="Add course" onPress={addCourse} />
+                {courses.some(awaitsLetter) && (
+                  <Button
+                    inRow
+                    look="plain"
+                    label="What if"
+                    onPress={() => navigation.navigate('WhatIf', { semesterId })}
+                  />
+                )}
+              </Row>
             </>
           ) : (
             <EmptyState

@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { CATEGORY_NAMES } from '../../../constants/categories';
 import { radius } from '../../../constants/metrics';
-import { counted, creditsShort } from '../../../domain/document/numbers';
-import { percentOf, type CreditProgress } from '../../../domain/grades/progress';
+import { counted } from '../../../domain/document/numbers';
+import { percentOf, wayToGraduation, type CreditProgress } from '../../../domain/grades/progress';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 
 interface BarProps {
@@ -15,14 +15,23 @@ interface BarProps {
   earned: number;
   required: number | null;
   testID: string;
+  gpa?: { text: string; testID: string };
 }
 
-function Bar({ label, earned, required, testID }: BarProps): ReactNode {
+function Bar({ label, earned, required, testID, gpa }: BarProps): ReactNode {
   const styles = useStyles();
   return (
     <Column gap="xs" accessible>
       <Row wrap spread>
-        <AppText kind="label">{label}</AppText>
+        <AppText kind="label">
+          {label}
+          {gpa && (
+            <AppText kind="small" ink="muted">
+              {' · GPA '}
+              <Text testID={gpa.testID}>{gpa.text}</Text>
+            </AppText>
+          )}
+        </AppText>
         <AppText kind="strong" testID={testID}>
           {required === null ? earned : `${earned}/${required}`}
         </AppText>
@@ -48,7 +57,11 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
   const styles = useStyles();
   const palette = usePalette();
   const { earned, required, inProgress } = progress;
-  const percent = percentOf(earned, required);
+  const { toGo, majorToGo, genEdToGo, percent } = wayToGraduation(progress);
+  const minimums = [
+    majorToGo > 0 && `${majorToGo} major`,
+    genEdToGo > 0 && `${genEdToGo} general education`,
+  ].filter(Boolean);
   return (
     <Card style={styles.lead}>
       <Row gap="lg" wrap>
@@ -71,10 +84,11 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
         </View>
         <Column gap="xs" style={styles.words}>
           <AppText kind="figure">
-            {earned < required
-              ? `${counted(creditsShort(required, earned), 'credit')} to go`
-              : 'Total credits met'}
+            {toGo > 0 ? `${counted(toGo, 'credit')} to go` : 'All credits earned'}
           </AppText>
+          {minimums.length > 0 && (
+            <AppText kind="small">{`Including ${minimums.join(' and ')}`}</AppText>
+          )}
           {inProgress > 0 && (
             <AppText kind="small" ink="muted">
               {inProgress} in progress
@@ -88,13 +102,20 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
         earned={progress.majorEarned}
         required={progress.majorRequired}
         testID="credits-major"
+        gpa={{ text: progress.majorGpa, testID: 'gpa-major' }}
       />
       <Bar
         label={CATEGORY_NAMES.gened}
         earned={progress.genEdEarned}
         required={progress.genEdRequired}
         testID="credits-gened"
+        gpa={{ text: progress.genEdGpa, testID: 'gpa-gened' }}
       />
+      {progress.hasEarlierGpa && (
+        <AppText kind="tiny" ink="muted">
+          These two GPAs cover typed courses only, not earlier credits.
+        </AppText>
+      )}
     </Card>
   );
 });

@@ -1,14 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
-import { AppText } from '../../../components/UI/AppText';
+import { AnswerBox } from '../../../components/UI/AnswerBox';
 import { useReveal } from '../../../components/UI/Scroller';
-import { radius, space } from '../../../constants/metrics';
 import { counted } from '../../../domain/document/numbers';
 import type { Plan } from '../../../domain/grades/planner';
 import { letterText } from '../../../domain/grades/rules';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
-import { usePalette } from '../../../hooks/usePalette';
 
 const TONES = { needed: 'accent', secured: 'good', unreachable: 'caution' } as const;
 
@@ -47,7 +45,6 @@ export const planText = (plan: Plan, credits: number): string =>
     .join('. ');
 
 export function PlanResult({ plan, credits }: { plan: Plan; credits: number }): ReactNode {
-  const palette = usePalette();
   const tone = TONES[plan.verdict];
   const [headline, detail] = wording(plan, counted(credits, 'credit'));
   // The answer comes as one types, so it must not sit under the keyboard.
@@ -60,24 +57,16 @@ export function PlanResult({ plan, credits }: { plan: Plan; credits: number }): 
   }, [typing, reveal, plan]);
 
   return (
-    <View
+    <AnswerBox
       ref={view}
       testID="planner-result"
-      accessible
-      role="status"
-      style={[styles.box, { backgroundColor: palette[`${tone}Tint`] }]}
-    >
-      <AppText kind="title" ink={tone} maxFontSizeMultiplier={1.6}>
-        {withFigure(headline, { testID: 'planner-points' })}
-      </AppText>
-      <AppText kind="small">
-        {withFigure(detail, { testID: 'planner-letter', style: styles.letter })}
-      </AppText>
-    </View>
+      tone={tone}
+      headline={withFigure(headline, { testID: 'planner-points' })}
+      detail={withFigure(detail, { testID: 'planner-letter', style: styles.letter })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.xs, padding: space.md, borderRadius: radius.control },
   letter: { fontWeight: '700' },
 });

@@ -1,9 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Note } from '../../../components/UI/Badge';
+import { Button } from '../../../components/UI/Button';
 import { Card, Section } from '../../../components/UI/Card';
+import { Chips } from '../../../components/UI/Chips';
 import { Field, useInputStyles } from '../../../components/UI/Field';
 import { checkFields, errorsOf } from '../../../domain/document/fields';
 import { listText, readNumber } from '../../../domain/document/numbers';
@@ -13,6 +15,11 @@ import {
   defaultPlannedCredits,
   planFor,
 } from '../../../domain/grades/planner';
+import {
+  coursesAwaitingLetters,
+  creditsOf,
+  semesterToPlan,
+} from '../../../domain/grades/projection';
 import { attemptText } from '../../../domain/grades/retakeChoice';
 import { rulesOf } from '../../../domain/grades/rules';
 import { cumulativeTotals, planningTotals, workingText } from '../../../domain/grades/totals';
@@ -21,29 +28,45 @@ import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';
 import { PlanResult, planText } from './PlanResult';
 
+/** Where the planned credits come from. The first two follow the document. */
+type Planned = 'degree' | 'semester' | { typed: string };
+
+const PLAN_OPTIONS = [
+  { value: 'degree', label: 'My degree' },
+  { value: 'semester', label: 'This term' },
+] as const;
+
 export function Planner(): ReactNode {
   const input = useInputStyles();
+  const navigation = useNavigation();
   const doc = useDoc();
   const { targetGpa, requiredCredits } = doc.settings;
   const rules = rulesOf(doc.settings);
-  const awaitingRepeat = coursesAwaitingRepeat(doc);
   const totals = cumulativeTotals(doc);
+  const awaitingRepeat = coursesAwaitingRepeat(doc);
   const target = useNumberSetting('targetGpa');
-  // Null while the default applies, so that it follows the document.
-  const [typed, setTyped] = useState<string | null>(null);
-  const plannedText = typed ?? String(defaultPlannedCredits(totals, requiredCredits) || '');
-  const planned = checkFields(
-    // Earlier credits can leave a default that is finer than the scale's own steps.
-    creditTotalSchema('Planned credits', typed === null ? OWN_CREDITS : rules.credits),
+
+  const [planned, setPlanned] = useState<Planned>('degree');
+  const semester = semesterToPlan(doc);
+  const semesterCredits = semester ? creditsOf(coursesAwaitingLetters(doc, semester.id)) : 0;
+  const presetCredits =
+    planned === 'semester' && semesterCredits > 0
+      ? semesterCredits
+      : defaultPlannedCredits(totals, requiredCredits);
+  const isTyped = typeof planned === 'object';
+  const plannedText = isTyped ? planned.typed : String(presetCredits || '');
+  // Earlier credits can leave a preset that is finer than the scale's own steps.
+  const credits = checkFields(
+    creditTotalSchema('Planned credits', isTyped ? rules.credits : OWN_CREDITS),
     readNumber(plannedText),
   );
-  const plannedError = plannedText.trim() === '' ? undefined : errorsOf(planned).value;
+  const plannedError = plannedText.trim() === '' ? undefined : errorsOf(credits).value;
 
   const answer =
-    targetGpa !== null && !target.error && planned.ok
+    targetGpa !== null && !target.error && credits.ok
       ? {
-          plan: planFor(planningTotals(doc), rules, targetGpa, planned.value),
-          credits: planned.value,
+          plan: planFor(planningTotals(doc), rules, targetGpa, credits.value),
+          credits: credits.value,
         }
       : null;
   useAnnouncement(useIsFocused() && answer ? planText(answer.plan, answer.credits) : null);
@@ -58,29 +81,33 @@ export function Planner(): ReactNode {
             placeholder="e.g. 3.5"
             numeric
             testID="target-input"
-            style={styles.half}
+            style={input.half}
           />
           <Field
             value={plannedText}
-            onChangeText={setTyped}
+            onChangeText={(typed) => setPlanned({ typed })}
             error={plannedError}
             label="Planned credits"
             numeric
             testID="planned-input"
-            style={styles.half}
+            style={input.half}
           />
         </View>
-        {answer ? (
-          <PlanResult {...answer} />
-        ) : (
-          !target.error &&
-          !plannedError && (
-            <AppText kind="small">
-              {planned.ok
-                ? 'Enter a target to see the grades you need.'
-                : 'Enter the credits you still plan to take.'}
-            </AppText>
-          )
+        {semesterCredits > 0 && (
+          <Chips<Planned>
+            label="Plan over"
+            options={PLAN_OPTIONS}
+            chosen={[planned]}
+            onPress={setPlanned}
+          />
+        )}
+        {answer && <PlanResult {...answer} />}
+        {!answer && !target.error && !plannedError && (
+          <AppText kind="small">
+            {credits.ok
+              ? 'Enter a target to see the grades you need.'
+              : 'Enter the credits you still plan to take.'}
+          </AppText>
         )}
         {answer && awaitingRepeat.length > 0 && (
           <Note icon="information-circle-outline">{`Leaves out ${listText(awaitingRepeat.map((course) => attemptText(doc, course)))}, which you are repeating.`}</Note>
@@ -90,9 +117,15 @@ export function Planner(): ReactNode {
             Now {totals.gpaText}, from {workingText(totals)}
           </AppText>
         )}
+        {semester && (
+          <Button
+            look="plain"
+            label="What if: try this term's grades"
+            testID="open-what-if"
+            onPress={() => navigation.navigate('WhatIf', { semesterId: semester.id })}
+          />
+        )}
       </Card>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 110 } });

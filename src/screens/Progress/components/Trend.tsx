@@ -1,26 +1,69 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
 import { ErrorBoundary } from '../../../components/UI/ErrorBoundary';
+import { Column, Row } from '../../../components/UI/Stack';
 import { rulesOf } from '../../../domain/grades/rules';
-import { trendLines, trendPoints } from '../../../domain/grades/trend';
-import { useDoc } from '../../../hooks/useDoc';
+import { trendPoints } from '../../../domain/grades/trend';
+import type { Doc } from '../../../types/document';
 import { TrendChart } from './TrendChart';
 
-export function Trend(): ReactNode {
-  const doc = useDoc();
-  const points = trendPoints(doc);
+const hasSameGrades = ({ doc: a }: { doc: Doc }, { doc: b }: { doc: Doc }): boolean =>
+  a.semesters === b.semesters &&
+  a.courses === b.courses &&
+  rulesOf(a.settings) === rulesOf(b.settings) &&
+  JSON.stringify(a.settings.earlier) === JSON.stringify(b.settings.earlier);
+
+/** The chart numbers its semesters, and the table under it names them in text of any size. */
+export const Trend = memo(function Trend({ doc }: { doc: Doc }): ReactNode {
+  const { points, gradedSemesters } = trendPoints(doc);
   if (points.length < 2) return null;
   return (
     <Section title="GPA per semester" icon="trending-up-outline">
-      <Card>
-        {/* The figures stand as text when Skia can't load or draw. */}
-        <ErrorBoundary
-          fallback={() => <AppText testID="trend-text">{trendLines(points).join('\n')}</AppText>}
-        >
+      <Card testID="trend">
+        {/* The table holds every figure, so nothing is lost when Skia can't load or draw. */}
+        <ErrorBoundary fallback={() => null}>
           <TrendChart points={points} rules={rulesOf(doc.settings)} />
         </ErrorBoundary>
+        <Column gap="xs">
+          <Row wrap style={styles.legend}>
+            <AppText kind="tiny" ink="accent">
+              ● Term
+            </AppText>
+            <AppText kind="tiny" ink="caution">
+              — Cumulative
+            </AppText>
+          </Row>
+          {points.map(({ id, name, term, cumulative }, index) => (
+            <Row
+              key={id}
+              wrap
+              spread
+              accessible
+              testID="trend-row"
+              accessibilityHint="Term GPA, then cumulative"
+            >
+              <AppText kind="small">{`${index + 1}. ${name} `}</AppText>
+              <AppText kind="label" ink="accent" style={styles.figures}>
+                {term.text}
+                <AppText kind="label" ink="caution">{` · ${cumulative?.text ?? '—'}`}</AppText>
+              </AppText>
+            </Row>
+          ))}
+        </Column>
+        {gradedSemesters > points.length && (
+          <AppText
+            kind="tiny"
+            ink="muted"
+          >{`The latest ${points.length} of ${gradedSemesters} graded semesters.`}</AppText>
+        )}
       </Card>
     </Section>
   );
-}
+}, hasSameGrades);
+
+const styles = StyleSheet.create({
+  legend: { justifyContent: 'flex-end' },
+  figures: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+});

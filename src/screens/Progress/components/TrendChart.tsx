@@ -1,27 +1,19 @@
-import { lazy, memo, Suspense, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../../components/UI/AppText';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { Text, View } from 'react-native';
 import { pointsText, type GradingRules } from '../../../domain/grades/rules';
-import {
-  shortSemesterName,
-  trendAxis,
-  trendLines,
-  type TrendPoint,
-} from '../../../domain/grades/trend';
+import { trendAxis, type TrendPoint } from '../../../domain/grades/trend';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 import { loadCanvas } from './loadCanvas';
 
 const TrendCanvas = lazy(loadCanvas);
 
-const AXIS_WIDTH = 22;
-const TOP = 22;
+const AXIS_WIDTH = 26;
+const TOP = 8;
 const PLOT_HEIGHT = 130;
 const BOTTOM = TOP + PLOT_HEIGHT;
-/** With many semesters, only as many are labelled as have this much space. */
-const LABEL_WIDTH = 26;
 
-/** Skia draws the line. The labels are ordinary text, so no font has to be loaded into it. */
-export const TrendChart = memo(function TrendChart({
+/** Skia draws the lines. The labels are ordinary text, so no font has to be loaded into it. */
+export function TrendChart({
   points,
   rules,
 }: {
@@ -31,73 +23,57 @@ export const TrendChart = memo(function TrendChart({
   const styles = useStyles();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
+  const terms = points.map(({ term }) => term.value);
+  const cumulatives = points.map(({ cumulative }) => cumulative?.value);
   const { low, high, ticks } = trendAxis(
-    points.map(({ gpa }) => gpa),
+    [...terms, ...cumulatives.filter((gpa) => gpa !== undefined)],
     rules,
   );
   const yOf = (gpa: number): number => TOP + (PLOT_HEIGHT * (high - gpa)) / (high - low);
   const pitch = (width - AXIS_WIDTH) / points.length;
-  const dots = points.map((point, index) => ({
-    ...point,
-    x: AXIS_WIDTH + pitch * (index + 0.5),
-    y: yOf(point.gpa),
-    // A value goes on the side of its point that the line leaves free.
-    below: 2 * point.gpa < (points[index - 1] ?? point).gpa + (points[index + 1] ?? point).gpa,
-  }));
-  const every = Math.ceil(LABEL_WIDTH / pitch);
-  const labelled =
-    width > 0 ? dots.filter((_, index) => (dots.length - 1 - index) % every === 0) : [];
-  const labelWidth = pitch * every;
+  const plotted = (gpas: readonly (number | undefined)[]): { x: number; y: number }[] =>
+    gpas.flatMap((gpa, index) =>
+      gpa === undefined ? [] : { x: AXIS_WIDTH + pitch * (index + 0.5), y: yOf(gpa) },
+    );
+  const lines = [
+    { points: plotted(cumulatives), color: palette.caution, dotRadius: 1 },
+    { points: plotted(terms), color: palette.accent, dotRadius: 4 },
+  ];
 
   return (
     <View
       testID="trend-chart"
       accessible
       role="img"
-      aria-label={`GPA per semester. ${trendLines(points).join(', ')}`}
+      aria-label={`GPA per semester. ${points.map(({ name, term }) => `${name}: ${term.text}`).join(', ')}`}
       style={styles.chart}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {ticks.map((tick) => (
         <View key={tick} style={[styles.tick, { top: yOf(tick) }]}>
-          <AppText ink="muted" allowFontScaling={false} style={[styles.label, styles.axis]}>
+          <Text allowFontScaling={false} style={[styles.label, styles.axis]}>
             {pointsText(tick)}
-          </AppText>
+          </Text>
         </View>
       ))}
       {width > 0 && (
         <Suspense>
-          <TrendCanvas
-            lines={[{ points: dots, color: palette.accent, dotRadius: Math.min(4, pitch / 3) }]}
-            width={width}
-            height={BOTTOM + 6}
-          />
+          <TrendCanvas lines={lines} width={width} height={BOTTOM + 6} />
         </Suspense>
       )}
-      {labelled.map(({ id, x, y, gpaText: value, name, below }) => (
-        <View key={id} style={[styles.slot, { left: x - labelWidth / 2, width: labelWidth }]}>
-          <AppText
-            allowFontScaling={false}
-            style={[styles.label, styles.value, { top: below ? y + 6 : y - 19 }]}
-          >
-            {value}
-          </AppText>
-          <AppText
-            ink="muted"
-            allowFontScaling={false}
-            numberOfLines={2}
-            style={[styles.label, styles.name]}
-          >
-            {shortSemesterName(name)}
-          </AppText>
-        </View>
-      ))}
+      <View style={styles.numbers}>
+        {points.map(({ id }, index) => (
+          <Text key={id} allowFontScaling={false} style={[styles.label, styles.number]}>
+            {index + 1}
+          </Text>
+        ))}
+      </View>
     </View>
   );
-});
+}
 
 const useStyles = paletteStyles((palette) => ({
-  chart: { height: BOTTOM + 46 },
+  chart: { height: BOTTOM + 20 },
   tick: {
     position: 'absolute',
     left: AXIS_WIDTH,
@@ -105,9 +81,8 @@ const useStyles = paletteStyles((palette) => ({
     height: 1,
     backgroundColor: palette.line,
   },
-  slot: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center' },
-  label: { position: 'absolute', fontSize: 10, lineHeight: 13, textAlign: 'center' },
-  axis: { left: -AXIS_WIDTH, top: -6 },
-  value: { fontWeight: '700', borderRadius: 3, backgroundColor: palette.card },
-  name: { top: BOTTOM + 20, width: '100%' },
+  label: { fontSize: 10, lineHeight: 13, color: palette.muted },
+  axis: { position: 'absolute', left: -AXIS_WIDTH, top: -6 },
+  numbers: { position: 'absolute', left: AXIS_WIDTH, right: 0, bottom: 0, flexDirection: 'row' },
+  number: { flex: 1, textAlign: 'center' },
 }));

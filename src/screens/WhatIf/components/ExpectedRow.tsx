@@ -1,0 +1,75 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ColorBar } from '../../../components/ColorBar';
+import { toneOfMark } from '../../../components/toneOfMark';
+import { AppText } from '../../../components/UI/AppText';
+import { BadgeButton } from '../../../components/UI/BadgeButton';
+import { Card } from '../../../components/UI/Card';
+import { Chips } from '../../../components/UI/Chips';
+import { Column } from '../../../components/UI/Stack';
+import { space } from '../../../constants/metrics';
+import { counted } from '../../../domain/document/numbers';
+import { displayName, displayText } from '../../../domain/document/userText';
+import { gradeMark } from '../../../domain/grades/outcome';
+import { letterText, type GradingRules } from '../../../domain/grades/rules';
+import { ask } from '../../../state/dialog';
+import { setExpected } from '../../../state/expectedGrades';
+import type { Course } from '../../../types/document';
+
+export const ExpectedRow = memo(function ExpectedRow({
+  course,
+  rules,
+}: {
+  course: Course;
+  rules: GradingRules;
+}): ReactNode {
+  const { expected } = course;
+  const code = displayName(course.code);
+  const text = expected === undefined ? null : letterText(expected);
+  const options = [
+    ...rules.grades.map(({ letter }) => ({ value: letter, label: letterText(letter) })),
+    { value: undefined, label: 'Blank' },
+  ];
+
+  const choose = (): void =>
+    void ask({
+      title: code,
+      body: (close) => (
+        <Chips
+          label="Expected grade"
+          options={options}
+          chosen={[expected]}
+          onPress={(letter) => {
+            close();
+            setExpected(course.id, letter);
+          }}
+        />
+      ),
+    });
+
+  return (
+    <Card style={styles.card}>
+      <ColorBar color={course.color} />
+      <Column gap="xs" style={styles.words}>
+        <AppText kind="strong">{code}</AppText>
+        <AppText kind="small" ink="muted">
+          {[displayText(course.title), counted(course.credits, 'credit')]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+      </Column>
+      <BadgeButton
+        text={text}
+        blankText="Choose"
+        tone={expected === undefined ? 'accent' : toneOfMark(gradeMark(expected), rules)}
+        spoken={`Expected grade for ${code}: ${text ?? 'blank'}`}
+        onPress={choose}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -1,0 +1,148 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
+import { AnswerBox } from '../../components/UI/AnswerBox';
+import { AppText } from '../../components/UI/AppText';
+import { Button } from '../../components/UI/Button';
+import { Card } from '../../components/UI/Card';
+import { Chips } from '../../components/UI/Chips';
+import { Field } from '../../components/UI/Field';
+import { List } from '../../components/UI/List';
+import { space } from '../../constants/metrics';
+import { byId, idOf } from '../../domain/document/lookups';
+import { displayName } from '../../domain/document/userText';
+import {
+  coursesAwaitingLetters,
+  projectedDoc,
+  semestersInProgress,
+} from '../../domain/grades/projection';
+import { rulesOf } from '../../domain/grades/rules';
+import { cumulativeTotals, semesterTotals, type Totals } from '../../domain/grades/totals';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDoc } from '../../hooks/useDoc';
+import { useNumberSetting } from '../../hooks/useNumberSetting';
+import { clearExpected, fillInNeededGrades } from '../../state/expectedGrades';
+import type { RouteProps } from '../../types/routes';
+import { ExpectedRow } from './components/ExpectedRow';
+import { verdictOn } from './components/verdict';
+
+const MAX_SEMESTER_CHIPS = 8;
+
+function Projection({
+  label,
+  totals,
+  testID,
+}: {
+  label: string;
+  totals: Totals;
+  testID: string;
+}): ReactNode {
+  return (
+    <View accessible style={styles.projection}>
+      <AppText kind="title" ink="accent" centered testID={testID}>
+        {totals.gpaText}
+      </AppText>
+      <AppText kind="tiny" ink="muted" centered>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function WhatIf({ navigation, route }: RouteProps<'WhatIf'>): ReactNode {
+  const doc = useDoc();
+  const target = useNumberSetting('targetGpa');
+  const { targetGpa } = doc.settings;
+  const semester = byId(doc.semesters, route.params.semesterId);
+  const { semesterId } = route.params;
+  const projected = projectedDoc(doc, semesterId);
+  const [term, cumulative] = [semesterTotals(projected, semesterId), cumulativeTotals(projected)];
+  const verdict = targetGpa === null || target.error ? null : verdictOn(doc, semesterId, targetGpa);
+  useAnnouncement(
+    [
+      `Term GPA ${term.gpaText}, cumulative ${cumulative.gpaText}`,
+      verdict?.headline,
+      verdict?.detail,
+    ]
+      .filter(Boolean)
+      .join('. '),
+  );
+  if (!semester) return <MissingRecord />;
+
+  const rules = rulesOf(doc.settings);
+  const courses = coursesAwaitingLetters(doc, semesterId);
+  const choices = semestersInProgress(doc).slice(0, MAX_SEMESTER_CHIPS);
+  const usesEarlierExpected = doc.courses.some(
+    (course, index) => course.semesterId !== semesterId && course !== projected.courses[index],
+  );
+
+  return (
+    <DetailScreen title="What if" subtitle={displayName(semester.name)}>
+      <Card style={styles.figures}>
+        <Projection label="Projected term" totals={term} testID="projected-term" />
+        <Projection
+          label="Projected cumulative"
+          totals={cumulative}
+          testID="projected-cumulative"
+        />
+      </Card>
+      <List
+        items={courses}
+        keyOf={idOf}
+        renderRow={(course) => <ExpectedRow course={course} rules={rules} />}
+        header={
+          <>
+            {choices.length > 1 && (
+              <Chips
+                label="Semester"
+                hint={
+                  usesEarlierExpected
+                    ? 'Grades that you expect in earlier semesters count too.'
+                    : undefined
+                }
+                options={choices.map(({ id, name }) => ({ value: id, label: displayName(name) }))}
+                chosen={[semesterId]}
+                onPress={(id) => navigation.setParams({ semesterId: id })}
+              />
+            )}
+            <Field {...target} label="Target cumulative GPA" placeholder="Optional" numeric />
+            {verdict && (
+              <AnswerBox
+                testID="what-if-verdict"
+                tone={verdict.tone}
+                headline={verdict.headline}
+                detail={verdict.detail}
+              />
+            )}
+            {verdict?.canFillIn && targetGpa !== null && (
+              <Button
+                label="Fill in what I need"
+                onPress={() => fillInNeededGrades(semesterId, targetGpa)}
+              />
+            )}
+          </>
+        }
+        footer={
+          courses.some(({ expected }) => expected !== undefined) && (
+            <Button
+              look="cancel"
+              label="Clear expected grades"
+              onPress={() => clearExpected(semesterId)}
+            />
+          )
+        }
+      />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The two figures stay in sight while the courses scroll under them.
+  figures: {
+    flexDirection: 'row',
+    marginHorizontal: space.gutter,
+    marginBottom: space.sm,
+    paddingVertical: space.md,
+  },
+  projection: { flex: 1 },
+});
