@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { changeSettings } from '../src/domain/document/edits';
 import { degrees, doc, meeting, pastSemester } from '../test/support/builders';
 import { FIRST_YEAR } from '../test/support/firstYear';
+import { THIRDS_TRANSCRIPT } from '../test/support/transcripts';
 import { choose, expect, follow, open, stored, tap, tapId, test, upload } from './support';
 
 const FULL = degrees(1);
@@ -93,6 +94,19 @@ const VIEWS = {
     FIRST_YEAR,
     '/what-if/s2',
     (page) => tap(page, 'Expected grade for BIO 120: blank'),
+  ],
+  'paste, with an error': [NOTHING, '/paste', (page) => tapId(page, 'paste-read')],
+  'a pasted transcript': [
+    FIRST_YEAR,
+    '/paste',
+    (page) =>
+      follow(page, [
+        ['Transcript', `Transfer Totals: 7.00\n${THIRDS_TRANSCRIPT}\nStudy 2.0 B+`],
+        '#paste-read',
+        'Categories: Set by subject',
+        'Edit Fall 2024',
+        'CS 110, 3 credits, A',
+      ]),
   ],
   'the undo bar': [
     FULL,

@@ -1,6 +1,7 @@
 /** Two touches 120 ms apart, on every control that opens or closes something. */
 import { degrees, doc, graded } from '../test/support/builders';
 import { FIRST_YEAR } from '../test/support/firstYear';
+import { THIRDS_TRANSCRIPT } from '../test/support/transcripts';
 import { control, expect, open, test } from './support';
 
 const DEGREE = degrees(1);
@@ -121,10 +122,25 @@ const JOURNEYS = {
     button('Clear expected grades'),
     id('undo'),
   ],
+  paste: [
+    DEGREE,
+    '/grades',
+    id('open-paste'),
+    async (page) => {
+      await page.getByTestId('paste-text').fill(THIRDS_TRANSCRIPT);
+      return id('paste-read')(page);
+    },
+    id('paste-adopt-rules'),
+    button('Edit Fall 2024'),
+    button('Leave this semester out'),
+    button(/^CS 210/),
+    button('Leave this course out'),
+    id('save'),
+  ],
   'the current semester': [
     NO_CURRENT,
     '/today',
-    button('Start a semester'),
+    button('Start a new semester'),
     button('Back'),
     button('Choose an existing one'),
     button('Fall 2026'),
@@ -176,7 +192,7 @@ for (const [width, height, across] of [
       await page.addInitScript(recordTouches);
       await open(page, start, path);
       for (const target of targets) {
-        await doubleTap(page, target(page), across);
+        await doubleTap(page, await target(page), across);
         const controls = await page.evaluate(() =>
           [...new Set(window.reached.filter(Boolean))].map((c) => c.outerHTML.slice(0, 80)),
         );

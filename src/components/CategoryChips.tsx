@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { CATEGORY_NAMES } from '../constants/categories';
 import { CATEGORIES } from '../domain/document/schema';
+import { CATEGORY_NAMES } from '../domain/grades/categories';
 import type { Category } from '../types/document';
 import { Chips } from './UI/Chips';
 
@@ -8,7 +8,7 @@ const OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_NAMES[value]
 
 interface Props {
   label?: string;
-  category: Category;
+  category: Category | undefined;
   onChoose: (category: Category) => void;
 }
 
@@ -17,5 +17,7 @@ export const CategoryChips = memo(function CategoryChips({
   category,
   onChoose,
 }: Props): ReactNode {
-  return <Chips label={label} options={OPTIONS} chosen={[category]} onPress={onChoose} />;
+  return (
+    <Chips label={label} options={OPTIONS} chosen={category ? [category] : []} onPress={onChoose} />
+  );
 });

@@ -5,7 +5,7 @@ import { ActionChip, Chips } from './UI/Chips';
 
 interface Props {
   rules: GradingRules;
-  mark: Mark;
+  mark: Mark | null;
   passFail: boolean;
   hint?: string;
   onChoose: (mark: Mark) => void;
@@ -23,7 +23,13 @@ export function GradeChips({ rules, mark, passFail, hint, onChoose, onOther }: P
     spoken: value === 'withdrawn' ? 'W, withdrawn' : undefined,
   }));
   return (
-    <Chips label="Grade" hint={hint} options={options} chosen={[mark]} onPress={onChoose}>
+    <Chips
+      label="Grade"
+      hint={hint}
+      options={options}
+      chosen={mark ? [mark] : []}
+      onPress={onChoose}
+    >
       {!passFail && <ActionChip label="Other…" onPress={onOther} />}
     </Chips>
   );

@@ -11,6 +11,7 @@ import { CourseEditor } from '../screens/CourseEditor';
 import { EarlierEditor } from '../screens/EarlierEditor';
 import { Grades } from '../screens/Grades';
 import { Onboarding } from '../screens/Onboarding';
+import { Paste } from '../screens/Paste';
 import { Progress } from '../screens/Progress';
 import { ScaleEditor } from '../screens/ScaleEditor';
 import { Schedule } from '../screens/Schedule';
@@ -105,6 +106,7 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
         <Stack.Screen name="SemesterEditor" component={SemesterEditor} />
         <Stack.Screen name="SemesterTimetable" component={SemesterTimetable} />
         <Stack.Screen name="WhatIf" component={WhatIf} />
+        <Stack.Screen name="Paste" component={Paste} />
         <Stack.Screen name="CourseDetail" component={CourseDetail} />
         <Stack.Screen name="CourseEditor" component={CourseEditor} />
         <Stack.Screen name="ClassEditor" component={ClassEditor} />

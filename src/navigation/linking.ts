@@ -38,6 +38,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       SemesterEditor: pathWithIds('edit-semester'),
       SemesterTimetable: pathWithIds('timetable/:semesterId'),
       WhatIf: pathWithIds('what-if/:semesterId'),
+      Paste: 'paste',
       CourseDetail: pathWithIds('course/:courseId'),
       CourseEditor: pathWithIds('edit-course/:semesterId'),
       ClassEditor: {

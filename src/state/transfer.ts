@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { backupFile, readBackup } from '../domain/document/backup';
 import { shareFiles, withPickedFile } from '../storage/files';
 import type { Doc } from '../types/document';
-import type { TextFile } from '../types/files';
+import type { PickedFile, TextFile } from '../types/files';
 import { useClock } from './clock';
 import { tell } from './dialog';
 
@@ -36,12 +36,15 @@ export async function exportFiles(files: readonly TextFile[]): Promise<void> {
 export const exportDoc = (doc: Doc): Promise<void> =>
   exportFiles([backupFile(doc, useClock.getState().date)]);
 
+/** Null when the student cancels, or the device can't read the file. */
+export const pickFile = <Value>(
+  read: (file: PickedFile) => Promise<Value>,
+): Promise<Value | null> =>
+  runOneTransferAtATime(() => withPickedFile(read), "Couldn't open that file");
+
 /** Null when the student cancels, or has been told what is wrong with the file. */
 export async function pickBackup(): Promise<Doc | null> {
-  const read = await runOneTransferAtATime(
-    () => withPickedFile(readBackup),
-    "Couldn't open that file",
-  );
+  const read = await pickFile(readBackup);
   if (read?.ok === false) void tell("This file isn't a valid backup", read.problem);
   return read?.ok ? read.value : null;
 }

@@ -6,6 +6,6 @@ export interface PickedFile {
 
 export interface TextFile {
   name: string;
-  format: 'json' | 'calendar';
+  format: 'json' | 'calendar' | 'csv';
   text: string;
 }

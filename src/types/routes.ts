@@ -25,6 +25,7 @@ export type StackRoutes = {
   /** `startsFromCurrent` extends the scale in use, even if a school's table is kept from before. */
   ScaleEditor: { startsFromCurrent?: boolean } | undefined;
   EarlierEditor: undefined;
+  Paste: undefined;
   SemesterDetail: { semesterId: string };
   /** `forTimetable` starts a semester that is to be the current one. */
   SemesterEditor:

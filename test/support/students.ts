@@ -5,6 +5,7 @@
 import { currentSemester } from '../../src/domain/document/lookups';
 import { heldDates } from '../../src/domain/timetable/held';
 import { locationOf, timetableOf } from '../../src/domain/timetable/meetings';
+import { THIRDS_TRANSCRIPT } from './transcripts';
 
 const addCourse = (code, credits, ...taps) => [
   'Add course',
@@ -132,6 +133,17 @@ export const STUDENTS = {
     ...addCourse('MA 3', '2', 'Ab'),
     ...addCourse('MA 4', '20', 'A+'),
     { 'semester-gpa': '8.00', 'semester-earned': '27' },
+  ],
+  'a senior with a transcript': [
+    '#onboarding-save',
+    '#open-paste',
+    ['Transcript', THIRDS_TRANSCRIPT],
+    '#paste-read',
+    { 'paste-verdict': /^It doesn't match yet/ },
+    '#paste-adopt-rules',
+    { 'paste-verdict': /^It matches/ },
+    '#save',
+    { 'cumulative-gpa': '3.022', 'earned-credits': '30' },
   ],
   'a student at Simon Fraser': [
     '#scale-own',

@@ -3,6 +3,7 @@ import type { PickedFile, TextFile } from '../../types/files';
 import { refuse, type Result } from '../../types/result';
 import { changeSettings } from './edits';
 import { checkStorable, parseDoc } from './storedText';
+import { decodeUtf8 } from './userText';
 
 const MAX_FILE_BYTES = 5_000_000;
 
@@ -24,12 +25,8 @@ const refuseAsForeign = (cause: string): Result<never> =>
 export async function readBackup(file: PickedFile): Promise<Result<Doc>> {
   const bytes = file.size > MAX_FILE_BYTES ? null : await file.read(MAX_FILE_BYTES + 1);
   if (!bytes || bytes.length > MAX_FILE_BYTES) return refuseAsForeign('It is over 5 MB.');
-  let text: string;
-  try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return refuseAsForeign("It isn't UTF-8 text.");
-  }
+  const text = decodeUtf8(bytes);
+  if (text === null) return refuseAsForeign("It isn't UTF-8 text.");
   const backup = readBackupText(text);
   if (backup.ok || text.includes('schemaVersion')) return backup;
   // The lines after the first are the parser's own, and help only someone who edited a backup.

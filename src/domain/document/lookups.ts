@@ -8,7 +8,9 @@ export function oldestFirst(semesters: readonly Semester[]): Semester[] {
 }
 
 /** Gives each course its semester's place in time, for comparing attempts. */
-export function semesterRanker(semesters: readonly Semester[]): (course: Course) => number {
+export function semesterRanker(
+  semesters: readonly Semester[],
+): (course: Pick<Course, 'semesterId'>) => number {
   const ranks = new Map(oldestFirst(semesters).map(({ id }, rank) => [id, rank]));
   return ({ semesterId }) => ranks.get(semesterId) ?? 0;
 }

@@ -1,4 +1,5 @@
 import type { Color, Course } from '../../types/document';
+import { groupBy } from './lookups';
 
 /** In the order they are handed out, so that neighbours differ most. */
 export const SWATCHES = [
@@ -16,13 +17,15 @@ export const SWATCHES = [
   { name: 'Slate', color: '#64708a' },
 ] as const;
 
-/** The first swatch that these courses use least. */
-export function nextColor(courses: readonly Course[]): Color {
-  const uses = (color: Color): number =>
-    courses.filter((c) => c.color.toLowerCase() === color).length;
-  return SWATCHES.reduce((best, swatch) => (uses(swatch.color) < uses(best.color) ? swatch : best))
-    .color;
+/** Every swatch, starting with those that these courses use least. */
+export function unusedColorsFirst(courses: readonly Course[]): Color[] {
+  const uses = groupBy(courses, ({ color }) => color.toLowerCase());
+  const count = (color: Color): number => uses.get(color)?.length ?? 0;
+  return SWATCHES.map(({ color }) => color).sort((a, b) => count(a) - count(b));
 }
+
+export const nextColor = (courses: readonly Course[]): Color =>
+  unusedColorsFirst(courses)[0] ?? SWATCHES[0].color;
 
 /** The WCAG contrast ratio. */
 export function contrast(a: Color, b: Color): number {

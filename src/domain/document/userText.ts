@@ -33,3 +33,16 @@ export function displayText(text: string | null | undefined): string {
 
 /** For a name or a code, which a stored document can hold as invisible characters alone. */
 export const displayName = (name: string): string => displayText(name) || 'Untitled';
+
+/** At most so many characters, without splitting one. */
+export const cut = (text: string, limit: number): string =>
+  [...text].slice(0, limit).join('').trim();
+
+/** Null when the bytes aren't UTF-8. A byte-order mark is dropped. */
+export function decodeUtf8(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}

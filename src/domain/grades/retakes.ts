@@ -61,7 +61,11 @@ export function replaceAttempts(doc: Doc, countingId: string, replacedIds: reado
   return { ...doc, courses };
 }
 
-const isPassedWithoutLetter = ({ passed }: Course): boolean => passed === true;
+/** Passes that share a code are transfer credit or a seminar, since nobody repeats a pass. */
+export const isWorthAskingAbout = (attempts: readonly Course[]): boolean =>
+  attempts.some(({ semesterId }) => semesterId !== attempts[0]?.semesterId) &&
+  attempts.some(hasResult) &&
+  !attempts.every(({ passed }) => passed === true);
 
 /**
  * The attempts to ask about after a course is saved, oldest first, or none. The question comes once:
@@ -79,10 +83,7 @@ export function attemptsToAskAbout(before: Doc, after: Doc, courseId: string): C
   const isNewRepeat = !old || codeKey(old.code) !== key;
   const isFirstResult = old !== undefined && !hasResult(old) && !rivals.some(hasResult);
   const attempts = [...rivals, course];
-  // Passes that share a code are transfer credit or a seminar, and nobody repeats a pass.
-  const isWorthAsking =
-    rivals.length > 0 && attempts.some(hasResult) && !attempts.every(isPassedWithoutLetter);
-  if (!isWorthAsking || !(isNewRepeat || isFirstResult)) return [];
+  if (!isWorthAskingAbout(attempts) || !(isNewRepeat || isFirstResult)) return [];
   const rankOf = semesterRanker(after.semesters);
   return attempts.sort((a, b) => rankOf(a) - rankOf(b));
 }

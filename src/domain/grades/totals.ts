@@ -129,7 +129,10 @@ export function semestersWithTotals(doc: Doc): SemesterWithTotals[] {
   }));
 }
 
+export const qualityPointsOf = ({ qualityUnits }: Pick<Totals, 'qualityUnits'>): number =>
+  qualityUnits / UNITS_PER_QUALITY_POINT;
+
 export const workingText = ({ qualityUnits, gradedHundredths }: Totals): string =>
   gradedHundredths === 0
     ? 'No graded credits yet'
-    : `${counted(qualityUnits / UNITS_PER_QUALITY_POINT, 'quality point')} ÷ ${counted(gradedHundredths / 100, 'graded credit')}`;
+    : `${counted(qualityPointsOf({ qualityUnits }), 'quality point')} ÷ ${counted(gradedHundredths / 100, 'graded credit')}`;

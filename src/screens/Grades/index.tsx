@@ -5,6 +5,7 @@ import { TabScreen } from '../../components/ScreenKinds';
 import { Button } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
+import { Row } from '../../components/UI/Stack';
 import { hasContents } from '../../domain/document/contentsText';
 import { rulesOf } from '../../domain/grades/rules';
 import { cumulativeTotals, semestersWithTotals } from '../../domain/grades/totals';
@@ -18,13 +19,23 @@ export function Grades(): ReactNode {
   const semesters = useMemo(() => semestersWithTotals(doc).reverse(), [doc]);
   const { name: scaleName } = rulesOf(doc.settings);
   const editEarlier = (): void => navigation.navigate('EarlierEditor');
-  const addSemester = (
-    <Button
-      look={semesters.length > 0 ? 'add' : 'main'}
-      label="Add semester"
-      testID="add-semester"
-      onPress={() => navigation.navigate('SemesterEditor')}
-    />
+  const waysToAdd = (
+    <Row wrap>
+      <Button
+        inRow
+        look={semesters.length > 0 ? 'add' : 'main'}
+        label="Add semester"
+        testID="add-semester"
+        onPress={() => navigation.navigate('SemesterEditor')}
+      />
+      <Button
+        inRow
+        look="plain"
+        label="Paste a transcript"
+        testID="open-paste"
+        onPress={() => navigation.navigate('Paste')}
+      />
+    </Row>
   );
 
   return (
@@ -45,14 +56,14 @@ export function Grades(): ReactNode {
               earnedTestID="earned-credits"
             />
             {hasContents(doc) ? (
-              addSemester
+              waysToAdd
             ) : (
               <EmptyState
                 icon="school-outline"
                 title="Add your first semester"
                 message="Past or present, in any order."
               >
-                {addSemester}
+                {waysToAdd}
               </EmptyState>
             )}
           </>

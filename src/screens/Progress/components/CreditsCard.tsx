@@ -4,9 +4,9 @@ import { CircularProgress } from 'react-native-circular-progress';
 import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
-import { CATEGORY_NAMES } from '../../../constants/categories';
 import { radius } from '../../../constants/metrics';
 import { counted } from '../../../domain/document/numbers';
+import { CATEGORY_NAMES } from '../../../domain/grades/categories';
 import { percentOf, wayToGraduation, type CreditProgress } from '../../../domain/grades/progress';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 

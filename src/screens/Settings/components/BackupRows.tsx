@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { exportBackup, importBackup } from '../../../state/backup';
+import { exportGrades } from '../../../state/transcript';
 import { useTransfer } from '../../../state/transfer';
 import { SettingsRow } from './SettingsRow';
 
@@ -22,6 +23,14 @@ export function BackupRows(): ReactNode {
         testID="import-backup"
         disabled={busy}
         onPress={importBackup}
+      />
+      <SettingsRow
+        icon="document-text-outline"
+        title="Export grades as CSV"
+        detail="For a spreadsheet or an adviser."
+        testID="export-csv"
+        disabled={busy}
+        onPress={exportGrades}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import type { Category } from '../types/document';
+import type { Category } from '../../types/document';
 
 export const CATEGORY_NAMES: Record<Category, string> = {
   major: 'Major',

@@ -1,0 +1,114 @@
+/** The grade record as a spreadsheet. `readTable` reads it back. */
+import Papa from 'papaparse';
+import type { Course, Doc, EarlierCredits } from '../../types/document';
+import type { TextFile } from '../../types/files';
+import { groupBy } from '../document/lookups';
+import { toHundredths } from '../document/numbers';
+import { CATEGORY_NAMES } from '../grades/categories';
+import { isInProgress, markOf, markText } from '../grades/outcome';
+import { standingFinder } from '../grades/retakes';
+import { gradeOf, rulesOf } from '../grades/rules';
+import {
+  cumulativeTotals,
+  qualityPointsOf,
+  semestersWithTotals,
+  type Totals,
+} from '../grades/totals';
+import { courseReference } from './transcript';
+
+export const EARLIER_ROW = 'Earlier credits';
+export const LEFT_OUT = 'Left out';
+
+/** A spreadsheet would run a cell that starts so, unless an apostrophe goes before it. */
+export const FORMULA_START = /^['=+\-@\t\r]/;
+
+const COLUMNS = [
+  'Semester',
+  'Code',
+  'Title',
+  'Credits',
+  'Grade',
+  'Quality points',
+  'Credits earned',
+  'Category',
+  'Pass/fail',
+  'Replaced by',
+  'Term GPA',
+  'Cumulative GPA',
+  'Start date',
+  'End date',
+] as const;
+
+type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number>>;
+
+const gpaCell = ({ gpa, gpaText: text }: Totals): string => (gpa === null ? '' : text);
+
+function earlierRow(
+  doc: Doc,
+  { gradedCredits, earnedCredits, majorCredits, genEdCredits }: EarlierCredits,
+): CsvRow {
+  return {
+    Semester: EARLIER_ROW,
+    Credits: gradedCredits,
+    'Quality points': qualityPointsOf(cumulativeTotals({ ...doc, courses: [] })),
+    'Credits earned': earnedCredits,
+    Category: [
+      majorCredits !== undefined && `${majorCredits} major`,
+      genEdCredits !== undefined && `${genEdCredits} general education`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  };
+}
+
+export function gradesCsv(doc: Doc, today: string): TextFile {
+  const rules = rulesOf(doc.settings);
+  const coursesBySemester = groupBy(doc.courses, ({ semesterId }) => semesterId);
+  const names = new Map(doc.semesters.map(({ id, name }) => [id, name]));
+  const references = new Map(
+    doc.courses.map(({ id, code, semesterId }) => [
+      id,
+      courseReference(code, names.get(semesterId) ?? ''),
+    ]),
+  );
+  const standingOf = standingFinder(doc.courses);
+
+  function courseRow(course: Course): CsvRow {
+    const grade = course.grade === null ? null : gradeOf(rules, course.grade);
+    const isEarned =
+      (grade?.earnsCredit ?? course.passed) &&
+      ['counts', 'awaitsRepeat'].includes(standingOf(course));
+    return {
+      Code: course.code,
+      Title: course.title,
+      Credits: course.credits,
+      Grade: course.grade ?? (isInProgress(course) ? '' : markText(markOf(course))),
+      'Quality points': grade
+        ? qualityPointsOf({ qualityUnits: grade.points * toHundredths(course.credits) })
+        : '',
+      'Credits earned': isEarned ? course.credits : 0,
+      Category: CATEGORY_NAMES[course.category],
+      'Pass/fail': course.passFail ? 'Yes' : '',
+      'Replaced by':
+        course.exclusion === 'retaken' ? (references.get(course.replacedBy ?? '') ?? LEFT_OUT) : '',
+    };
+  }
+
+  const rows: CsvRow[] = semestersWithTotals(doc).flatMap(({ semester, totals }) =>
+    (coursesBySemester.get(semester.id) ?? []).map((course) => ({
+      ...courseRow(course),
+      Semester: semester.name,
+      'Term GPA': gpaCell(totals),
+      'Start date': semester.startDate,
+      'End date': semester.endDate,
+    })),
+  );
+  if (doc.settings.earlier) rows.unshift(earlierRow(doc, doc.settings.earlier));
+  Object.assign(rows.at(-1) ?? {}, { 'Cumulative GPA': gpaCell(cumulativeTotals(doc)) });
+  const text = Papa.unparse(
+    { fields: [...COLUMNS], data: rows },
+    { escapeFormulae: FORMULA_START },
+  );
+  // Excel takes a file without a byte-order mark for the system's old code page.
+  return { name: `grades-${today}.csv`, format: 'csv', text: `\ufeff${text}\r\n` };
+}

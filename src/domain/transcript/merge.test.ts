@@ -1,0 +1,194 @@
+import * as fc from 'fast-check';
+import { anyDoc } from '../../../test/support/arbitraries';
+import { doc, meeting } from '../../../test/support/builders';
+import { FIRST_YEAR } from '../../../test/support/firstYear';
+import {
+  courseLines,
+  figuresOf,
+  paste,
+  printTranscript,
+  SENIOR,
+} from '../../../test/support/transcripts';
+import { checkDoc } from '../document/checks';
+import { putCourse } from '../document/edits';
+import { byId } from '../document/lookups';
+import { EMPTY_DOC } from '../document/schema';
+import { cleanText, cut } from '../document/userText';
+import { creditProgress } from '../grades/progress';
+import { cumulativeTotals } from '../grades/totals';
+import { gradesCsv } from './gradesCsv';
+import { rulesChangeText } from './printedRules';
+import { policyOf } from './repeats';
+import { compareCumulativeAt, overwriteText } from './review';
+
+const TEXT = printTranscript(SENIOR, 'tabs');
+const EARLIER = (gpa, credits) =>
+  doc({
+    semesters: [],
+    settings: { earlier: { gpa, gradedCredits: credits, earnedCredits: credits } },
+  });
+
+test('pasting again fills in new grades, keeps colours and classes, says what it overwrites, and adds nothing twice', () => {
+  const first = paste(`Transfer Totals: 7.00\n${TEXT}`).doc;
+  const os = first.courses.find(({ code }) => code === 'CS 340');
+  const before = {
+    ...putCourse(first, { ...os, color: '#123456', category: 'major', expected: 'B' }),
+    meetings: [meeting(os.id, 1, '10:00', '11:00')],
+  };
+  expect(paste(`Transfer Totals: 7.00\n${TEXT}`, before).doc).toEqual(before);
+
+  const { doc: after, merge } = paste(
+    'Spring 2026\ncs340 4 A\nPHIL 220 3\nFall 2025\nMUS 120 2 D\nCS 310 3',
+    before,
+  );
+  expect([...merge.courses.values()].map(overwriteText)).toEqual([
+    'Overwrites F',
+    'Already in your record',
+    'Fills in its grade',
+    'Already in your record',
+  ]);
+  expect([after.courses.length, after.semesters, after.meetings, after.settings]).toEqual([
+    14,
+    before.semesters,
+    before.meetings,
+    before.settings,
+  ]);
+  expect(byId(after.courses, os.id)).toEqual({
+    ...os,
+    color: '#123456',
+    category: 'major',
+    grade: 'A',
+  });
+});
+
+test("a year-long course that was pasted in its first term moves to its second, and isn't doubled", () => {
+  const autumn = 'Fall 2025\nMAT137Y1 Analysis 1.00 IPR\nGEO101H1 Rivers 0.50 A\n';
+  expect(
+    courseLines(paste(`${autumn}Winter 2026\nMAT137Y1 Analysis 1.00 B`, paste(autumn).doc).doc),
+  ).toEqual(['Fall 2025,GEO101H1,0.5,grade:A', 'Winter 2026,MAT137Y1,1,grade:B']);
+});
+
+test('what earlier credits stand for is not counted again', () => {
+  const whole = paste(TEXT, EARLIER(3.15, 22));
+  expect([figuresOf(whole.doc), whole.doc.settings.earlier]).toEqual([
+    figuresOf(SENIOR),
+    undefined,
+  ]);
+  const part = paste('Fall 2024\nCS 110 3 A', EARLIER(3.41, 62)).doc;
+  expect(cumulativeTotals(part)).toMatchObject({ gpaText: '3.41', earned: 62 });
+});
+
+test('a term that follows the earlier credits is added to them, if the printed figure or the student says so', () => {
+  expect(
+    cumulativeTotals(paste('Fall 2026\nCS 110 3 A\nCumulative GPA 3.44', EARLIER(3.41, 62)).doc)
+      .earned,
+  ).toBe(65);
+  expect(
+    cumulativeTotals(
+      paste('Fall 2026\nCS 110 3 A', EARLIER(3.41, 62), { isWithinEarlier: false }).doc,
+    ).earned,
+  ).toBe(65);
+});
+
+const REPEATED = (first, second, ending = '') =>
+  `Fall 2024\nCS 110 Logic 3.00 ${first}\nART 100 Clay 3.00 A\nSpring 2025\nCS 110 Logic 3.00 ${second}\n${ending}`;
+
+test.each([
+  ['nothing said', REPEATED('D', 'B'), 'all', '2.67'],
+  ['a flag', REPEATED('D E', 'B'), 'latest', '3.50'],
+  ['brackets', REPEATED('(D)', 'B'), 'latest', '3.50'],
+  ['a line of its own', REPEATED('D\nRepeated: Excluded from GPA', 'B'), 'latest', '3.50'],
+  ['the printed GPA', REPEATED('D', 'B', 'Cumulative GPA 3.50'), 'latest', '3.50'],
+  ['a printed GPA that keeps the best', REPEATED('B', 'D', 'Cumulative GPA 3.50'), 'best', '3.50'],
+])('a repeat is settled by %s', (_by, text, policy, gpa) => {
+  const { merge, doc: result } = paste(text);
+  expect([
+    policyOf(merge.repeats.get('CS110')),
+    cumulativeTotals(checkDoc(result).value).gpaText,
+  ]).toEqual([policy, gpa]);
+});
+
+test("the student's own answers win: a repeat, and a category for a subject", () => {
+  const changes = { repeats: new Map([['CS110', 'all']]), categories: new Map([['CS', 'major']]) };
+  const { courses } = paste(REPEATED('D E', 'B'), undefined, changes).doc;
+  expect(courses.map((c) => [c.category, c.exclusion])).toEqual([
+    ['major', undefined],
+    ['elective', undefined],
+    ['major', undefined],
+  ]);
+});
+
+test('an earlier cumulative GPA matches whether or not a later repeat reaches back into it', () => {
+  for (const printed of ['2.50', '4.00']) {
+    const { draft, merge } = paste(
+      REPEATED('D E', 'B').replace('Spring', `Cumulative GPA ${printed}\nSpring`),
+    );
+    expect(compareCumulativeAt(draft, merge, 0).matches).toBe(true);
+  }
+});
+
+test.each([
+  [
+    'CS 110 Logic 3.00 A+ 12.00\nCS 111 Proofs 3.00 D- 2.10',
+    'A+ is added at 4.0; D− is added at 0.7',
+  ],
+  ['CS 110 Logic 3.00 A+\nCS 111 Proofs 3.00 B\nTerm GPA 3.65', 'A+ is added at 4.3'],
+  [
+    'CS 110 Logic 3.00 A\nCS 111 Proofs 6.00 B+\nCS 112 Sets 3.00 C-\nTerm GPA 3.07',
+    'GPAs are cut off, not rounded',
+  ],
+  ['CS 110 Logic 0.25 A', 'credits can have two decimals, and run up to 120'],
+  ['CS 110 Logic 3.00 A\nCS 111 Proofs 3.00 B\nTerm GPA 2.91', null],
+])('the rules that a transcript shows are offered, and no others (%#)', (rows, change) => {
+  const { scale } = paste(`Fall 2024\n${rows}`).draft;
+  expect(scale && rulesChangeText(EMPTY_DOC.settings, scale)).toBe(change);
+});
+
+test('the CSV opens in a spreadsheet as text, and reads back with its rules into an empty app', () => {
+  const source = putCourse(FIRST_YEAR, { ...FIRST_YEAR.courses[1], title: '=1+1, "two"' });
+  const { text } = gradesCsv(source, '2027-01-06');
+  expect(text).toMatch(/^\ufeffSemester,Code,Title,Credits,Grade,.*\r\n/);
+  expect(text).toContain('"\'=1+1, ""two"""');
+  const { doc: result } = paste(text);
+  expect([courseLines(result), figuresOf(result), creditProgress(result).majorEarned]).toEqual([
+    courseLines(source),
+    figuresOf(source),
+    12,
+  ]);
+  expect(result.courses[1].title).toBe('=1+1, "two"');
+});
+
+test('any record exported as CSV reads back to the same courses and figures', () => {
+  const tidy = (any) => ({
+    ...any,
+    semesters: any.semesters
+      .filter(({ id }) => any.courses.some((c) => c.semesterId === id))
+      .map((s, n) => ({ ...s, name: `${cut(cleanText(s.name), 100)} ${n}`.trim(), createdAt: n })),
+    courses: any.courses.map((c, n) => ({
+      ...c,
+      code: `${cut(cleanText(c.code), 15)}${n}`,
+      title: cleanText(c.title),
+    })),
+  });
+  fc.assert(
+    fc.property(anyDoc.map(tidy), (source) => {
+      const empty = {
+        ...source,
+        settings: { ...source.settings, earlier: undefined },
+        semesters: [],
+        courses: [],
+        meetings: [],
+      };
+      const { text } = gradesCsv(source, '2027-01-06');
+      const { doc: result, draft } = paste(text, empty);
+      const titles = ({ courses }) => courses.map((c) => `${c.title} ${c.category}`).sort();
+      expect([courseLines(result), titles(result), figuresOf(result), draft.scale]).toEqual([
+        courseLines(source),
+        titles(source),
+        figuresOf(source),
+        null,
+      ]);
+      expect(figuresOf(paste(text, source).doc)).toEqual(figuresOf(source));
+    }),
+  );
+});

@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CodeAndCredits } from '../../../components/CodeAndCredits';
+import { GradeChips } from '../../../components/GradeChips';
+import { AppText } from '../../../components/UI/AppText';
+import { DeleteButton } from '../../../components/UI/Button';
+import { Field } from '../../../components/UI/Field';
+import { Column } from '../../../components/UI/Stack';
+import { Tap } from '../../../components/UI/Tap';
+import { Toggle } from '../../../components/UI/Toggle';
+import { space, TOUCH } from '../../../constants/metrics';
+import { displayName, displayText } from '../../../domain/document/userText';
+import { markOf, markText } from '../../../domain/grades/outcome';
+import { letterText, rulesOf } from '../../../domain/grades/rules';
+import { markOfPasted, type Merge } from '../../../domain/transcript/merge';
+import type { PasteCourse } from '../../../domain/transcript/pasteDraft';
+import { overwriteText, problemsOfPasted } from '../../../domain/transcript/review';
+import type { TextBinding } from '../../../hooks/useForm';
+import { useOtherGrade } from '../../../hooks/useOtherGrade';
+import type { FieldErrors } from '../../../types/result';
+
+interface Props {
+  pasted: PasteCourse;
+  merge: Merge;
+  onChange: (id: string, changes: Partial<PasteCourse> | null) => void;
+}
+
+function Corrections({
+  pasted,
+  merge,
+  errors,
+  onChange,
+}: Props & { errors: FieldErrors }): ReactNode {
+  const rules = rulesOf(merge.doc.settings);
+  const change = (changes: Partial<PasteCourse>): void => onChange(pasted.id, changes);
+  const mark = markOfPasted(pasted, rules);
+  const passFail = mark === 'pass' || mark === 'fail';
+  const chooseOther = useOtherGrade(() => undefined);
+  const binding = (key: 'code' | 'title' | 'credits'): TextBinding => ({
+    value: pasted[key],
+    error: errors[key],
+    onChangeText: (typed) => change({ [key]: typed }),
+  });
+  return (
+    <Column gap="md" style={styles.corrections}>
+      <CodeAndCredits code={binding('code')} credits={binding('credits')} autoFocus={false} />
+      <GradeChips
+        rules={rules}
+        mark={mark}
+        passFail={passFail}
+        onChoose={(chosen) => change({ mark: chosen })}
+        onOther={chooseOther}
+      />
+      <Toggle
+        label="Pass/fail"
+        hint="Credit without GPA."
+        value={passFail}
+        onChange={(isOn) => change({ mark: isOn ? 'pass' : 'inProgress' })}
+      />
+      <Field {...binding('title')} label="Title" placeholder="Optional" />
+      <DeleteButton label="Leave this course out" onPress={() => onChange(pasted.id, null)} />
+    </Column>
+  );
+}
+
+/** A course as it was read. A tap opens its corrections. */
+export function PastedCourseRow(props: Props): ReactNode {
+  const { pasted, merge } = props;
+  const [isOpen, setIsOpen] = useState(false);
+  const errors = problemsOfPasted(pasted, merge);
+  const [problem] = Object.values(errors);
+  const merged = merge.courses.get(pasted.id);
+  const grade = merged?.course ? markText(markOf(merged.course)) : letterText(pasted.grade);
+  const note = problem ?? (merged && overwriteText(merged));
+  const code = displayName(pasted.code);
+  return (
+    <>
+      <Tap
+        aria-label={[code, `${pasted.credits} credits`, grade, note].filter(Boolean).join(', ')}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={styles.row}
+      >
+        <AppText kind="small" style={styles.words}>
+          {[code, displayText(pasted.title)].filter(Boolean).join(' · ')}
+          {note && <AppText kind="small" ink={problem ? 'bad' : 'caution'}>{`\n${note}`}</AppText>}
+        </AppText>
+        <AppText
+          kind="label"
+          ink={problem ? 'bad' : 'accent'}
+        >{`${pasted.credits} cr · ${grade}`}</AppText>
+      </Tap>
+      {isOpen && <Corrections {...props} errors={errors} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  corrections: { paddingBottom: space.md },
+});
