@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { anyDoc } from '../../../test/support/arbitraries';
+import { doc, graded } from '../../../test/support/builders';
 import { changeSettings } from '../document/edits';
 import { creditProgress, minimumsWarning, percentOf, wayToGraduation } from './progress';
 import { categoryTotals } from './totals';
@@ -17,9 +18,9 @@ test.each([
 test('major, general education and elective credits make up the total', () => {
   fc.assert(
     fc.property(anyDoc, (any) => {
-      const doc = changeSettings(any, { earlier: undefined });
-      const { earned, majorEarned, genEdEarned } = creditProgress(doc);
-      expect(majorEarned + genEdEarned + categoryTotals(doc, 'elective').earned).toBeCloseTo(
+      const source = changeSettings(any, { earlier: undefined });
+      const { earned, majorEarned, genEdEarned } = creditProgress(source);
+      expect(majorEarned + genEdEarned + categoryTotals(source, 'elective').earned).toBeCloseTo(
         earned,
       );
     }),
@@ -71,4 +72,42 @@ test('100% means that the total and both minimums are met', () => {
       );
     }),
   );
+});
+
+test('earlier credits add to their category, and stay out of its GPA', () => {
+  const earlier = {
+    gpa: 2,
+    gradedCredits: 30,
+    earnedCredits: 30,
+    majorCredits: 12,
+    genEdCredits: 7.5,
+  };
+  const courses = [...graded('A:3 ?:4'), ...graded('B:2', { category: 'gened' })];
+  const settings = { earlier, requiredMajorCredits: 60, requiredGenEdCredits: 24 };
+  expect(creditProgress(doc({ settings, courses }))).toEqual({
+    earned: 35,
+    required: 120,
+    inProgress: 4,
+    majorEarned: 15,
+    majorRequired: 60,
+    genEdEarned: 9.5,
+    genEdRequired: 24,
+    majorGpa: '4.00',
+    genEdGpa: '3.00',
+    hasEarlierGpa: true,
+  });
+});
+
+test.each([undefined, { gradedCredits: 0, earnedCredits: 30 }])(
+  'earlier credits of %j have no GPA',
+  (earlier) => {
+    expect(creditProgress(doc({ settings: { earlier } })).hasEarlierGpa).toBe(false);
+  },
+);
+
+test('minimums that add up to more than the total are the whole way', () => {
+  const progress = { earned: 75, majorEarned: 50, genEdEarned: 25 };
+  expect(
+    wayToGraduation({ ...progress, required: 120, majorRequired: 100, genEdRequired: 50 }),
+  ).toEqual({ toGo: 75, majorToGo: 50, genEdToGo: 25, percent: 50 });
 });

@@ -80,3 +80,64 @@ test('the result is valid, and the preview counts exactly the grades that change
     }),
   );
 });
+
+const earlierOf = (fields) => ({ gradedCredits: 60, earnedCredits: 60, ...fields });
+const settingsAfter = (settings, to) => changeScale(doc({ settings }), to).settings;
+
+test.each([
+  [{ scale: '4.5' }, { qualityPoints: 240 }, { qualityPoints: 240 }],
+  [{ scale: '4.5' }, { qualityPoints: 246 }, { gpa: 4 }],
+  [own('5-point'), { gpa: 3.5 }, { gpa: 2.8 }],
+  [own('7-point'), { qualityPoints: 300 }, { gpa: 2.857 }],
+  [own('10-point'), { gradedCredits: 0 }, { gradedCredits: 0 }],
+])('on a change to 4.0, earlier credits follow the maximum: case %#', (from, before, after) => {
+  expect(settingsAfter({ ...from, earlier: earlierOf(before) }, { scale: '4.0' }).earlier).toEqual(
+    earlierOf(after),
+  );
+});
+
+test("a standard scale rounds requirements up and the target down, and keeps the school's table", () => {
+  const school = own('Thirds to 4.0');
+  const before = {
+    scale: 'own',
+    ownScale: { ...school.ownScale, decimals: 3 },
+    targetGpa: 3.456,
+    requiredCredits: 120.25,
+    requiredMajorCredits: 60.75,
+    requiredGenEdCredits: 24.01,
+  };
+  expect(settingsAfter(before, { scale: '4.0' })).toMatchObject({
+    ownScale: before.ownScale,
+    targetGpa: 3.45,
+    requiredCredits: 120.5,
+    requiredMajorCredits: 61,
+    requiredGenEdCredits: 24.5,
+  });
+  expect(settingsAfter(before, { scale: 'own', ownScale: before.ownScale })).toMatchObject(before);
+  expect(scaleChangeText(doc({ settings: before }), { scale: '4.0' })).toEqual([
+    'Your target drops from 3.456 to 3.45.',
+    'Your credit requirements are rounded up to the next 0.5.',
+  ]);
+});
+
+test('what is unset stays unset, and the preview is empty', () => {
+  expect(settingsAfter({}, { scale: '4.5' })).toEqual({ ...doc().settings, scale: '4.5' });
+  expect(scaleChangeText(doc({ courses: graded('A:3') }), { scale: '4.5' })).toEqual([]);
+});
+
+test('the preview counts the grades that change, and gives the GPA before and after', () => {
+  expect(scaleChangeText(doc({ courses: graded('A:3 A-:3 A-:3 B+:3') }), { scale: '4.5' })).toEqual(
+    [
+      '3 grades will change.\nA− (3.7) → B+ (3.5): 2 courses\nB+ (3.3) → B+ (3.5): 1 course',
+      'Cumulative GPA: 3.68 → 3.63',
+      "Switching back won't restore changed letters.",
+    ],
+  );
+});
+
+test('the preview gives a GPA that changes by rounding alone', () => {
+  const ownScale = { ...tableOf({ scale: '4.0' }), rounding: 'down' };
+  expect(scaleChangeText(doc({ courses: graded('A:3 A-:1') }), { scale: 'own', ownScale })).toEqual(
+    ['Cumulative GPA: 3.93 → 3.92'],
+  );
+});

@@ -48,3 +48,28 @@ test('the axis has height and holds every point and tick', () => {
     }),
   );
 });
+
+test('the last point counts a repeat that was passed in a later semester with no GPA', () => {
+  const courses = [
+    ...graded('F:3>again A:3', { semesterId: 'old' }),
+    ...graded('Pass:3', { id: 'again' }),
+  ];
+  const { points } = trendPoints(
+    doc({ semesters: [semester(), pastSemester('old', 2026)], courses }),
+  );
+  expect(points.map(({ term, cumulative }) => [term.value, cumulative.value])).toEqual([
+    [2000, 4000],
+  ]);
+});
+
+test.each([
+  [4000, [3200, 3900], 4000, [3000, 4000]],
+  [4000, [3000, 3900], 4000, [2000, 3000, 4000]],
+  [4000, [4000], 4000, [3000, 4000]],
+  [4000, [0, 3900], 4000, [0, 1000, 2000, 3000, 4000]],
+  [4500, [4400], 4500, [3000, 4000]],
+  [4350, [4400], 4400, [3000, 4000]],
+  [10_000, [5000, 9000], 10_000, [4000, 6000, 8000, 10_000]],
+])('out of %d, the axis for %j rises to %d with ticks at %j', (maxPoints, gpas, high, ticks) => {
+  expect(trendAxis(gpas, { maxPoints })).toEqual({ low: ticks[0], high, ticks });
+});

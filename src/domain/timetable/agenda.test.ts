@@ -1,5 +1,5 @@
-import { course, doc, meeting, semester } from '../../../test/support/builders';
-import { agendaAt, nextClassText } from './agenda';
+import { course, doc, meeting, pastSemester, semester } from '../../../test/support/builders';
+import { agendaAt, nextClassText, upcomingSemester } from './agenda';
 import { momentAt } from './dates';
 import { clockMinutes, durationText, rangeText } from './timeText';
 
@@ -72,3 +72,43 @@ test.each([
 
 test('durations', () =>
   expect([5, 60, 95].map(durationText)).toEqual(['5 min', '1 h', '1 h 35 min']));
+
+test.each([
+  ['2026-03-13', 'Next: CS 101, Jan 6 at 10:00'],
+  ['2026-03-12', 'Next: CS 101, Jan 6, 2027 at 10:00'],
+])('the year is named from 300 days ahead: after %s, %s', (date, text) =>
+  expect(nextClassText(agendaAt(weekly([3]), at(date)), date, true)).toBe(text),
+);
+
+test.each([
+  ['2027-01-04', null],
+  ['2027-01-13', 'Cancelled: CS 101'],
+  ['2027-05-14', null],
+])('with no class on %s, the reason is %p', (date, reason) => {
+  const meetings = [meeting('c', 3, '10:00', '11:15', { skipped: ['2027-01-13'] })];
+  expect(agendaAt({ ...weekly([]), meetings }, at(date))).toMatchObject({ today: [], reason });
+});
+
+test('a one-off after the semester needs no reason', () => {
+  const meetings = [meeting('c', 6, '10:00', '11:15', { from: '2027-05-15', until: '2027-05-15' })];
+  expect(agendaAt({ ...weekly([]), meetings }, at('2027-05-15'))).toMatchObject({
+    today: [{ date: '2027-05-15' }],
+    reason: null,
+  });
+});
+
+test('with no current semester, nothing is on and nothing is next', () => {
+  expect(agendaAt(weekly([3], { isCurrent: false }), at('2027-01-06'))).toEqual({
+    today: [],
+    reason: null,
+  });
+});
+
+test.each([
+  ['2026-12-18', 'old'],
+  ['2026-12-19', 'next'],
+  ['2027-12-19', undefined],
+])('on %s, the first other semester that has not ended is %p', (today, id) => {
+  const semesters = [pastSemester('next', 2027), semester(), pastSemester('old', 2026)];
+  expect(upcomingSemester(semesters, today)?.id).toBe(id);
+});
