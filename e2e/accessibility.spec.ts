@@ -113,6 +113,15 @@ const VIEWS = {
     '/semester/s8',
     (page) => tap(page, 'Grade for BIO 311: In progress').then(() => choose(page, 'B')),
   ],
+  'a screen that failed to draw': [
+    FULL,
+    '/today',
+    async (page) => {
+      await page.evaluate(() => (Number.prototype.toFixed = null));
+      await follow(page, ['#tab-progress']);
+      await page.getByText('Something went wrong').waitFor();
+    },
+  ],
   'the discard dialog': ['broken', '/', (page) => tap(page, 'Discard')],
   'the erase dialog': [FULL, '/settings', (page) => tapId(page, 'erase-data')],
   'a refused import': [
@@ -175,10 +184,36 @@ function layoutFaults() {
   return [...clipped, ...small].map((element) => element.textContent || element.ariaLabel);
 }
 
+/** Presses Tab all the way round, and names the controls that it never reached. */
+async function controlsOutOfKeyboardReach(page) {
+  const controlCount = await page.evaluate(() => {
+    const scope = document.querySelector('[role=dialog]') ?? document;
+    const selector =
+      'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
+    const controls = [...scope.querySelectorAll(selector)].filter(
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) &&
+        !element.matches('[aria-disabled=true], [aria-hidden=true] *, [aria-hidden=true]'),
+    );
+    window.unreached = new Set(controls);
+    window.unreached.delete(document.activeElement);
+    addEventListener('focusin', ({ target }) => window.unreached.delete(target));
+    return controls.length;
+  });
+  const unreached = () =>
+    page.evaluate(() =>
+      [...window.unreached].map((element) => element.ariaLabel ?? element.textContent),
+    );
+  // A date or a time field takes a press for each of its parts.
+  for (let round = 0; round < 4 && (await unreached()).length > 0; round++)
+    for (let presses = 0; presses <= controlCount; presses++) await page.keyboard.press('Tab');
+  return unreached();
+}
+
 test.use({ viewport: { width: 320, height: 568 } });
 
 for (const [name, [storedDoc, path, act]] of Object.entries(VIEWS)) {
-  test(`${name}: no axe violations in either theme, and nothing clipped at 100% or 200%`, async ({
+  test(`${name}: no axe violations in either theme, all in the keyboard's reach, nothing clipped at 100% or 200%`, async ({
     page,
   }) => {
     await open(page, storedDoc, path);
@@ -199,6 +234,7 @@ for (const [name, [storedDoc, path, act]] of Object.entries(VIEWS)) {
     expect(await page.evaluate(layoutFaults)).toEqual([]);
     for (const answer of await page.getByTestId(/^dialog-/).all())
       await expect(answer).toBeInViewport({ ratio: 1 });
+    expect(await controlsOutOfKeyboardReach(page)).toEqual([]);
   });
 }
 

@@ -116,7 +116,7 @@ test('the headline counts the minimums, and each category has its GPA', async ()
   const courses = [...graded('A:3'), ...graded('C:12', { category: 'elective' })];
   await openProgress(doc({ settings: { requiredCredits: 15, requiredMajorCredits: 9 }, courses }));
   expect(screen.getByText('6 credits to go')).toBeOnTheScreen();
-  await follow([{ 'gpa-major': '4.00', 'gpa-gened': '—' }]);
+  await follow([{ 'gpa-major': '4.00', 'gpa-gened': [] }]);
 });
 
 test('expected grades are remembered, stay out of the real GPA, and give way to a real grade', async () => {

@@ -134,13 +134,11 @@ export const anyRepeat = (anyDate) =>
 export const anyDaysOff = (anyDate) =>
   orUnset(
     fc.array(
-      fc
-        .tuple(text(20), anyDate, fc.nat(9))
-        .map(([name, startDate, days]) => ({
-          name,
-          startDate,
-          endDate: shiftDate(startDate, days),
-        })),
+      fc.tuple(text(20), anyDate, fc.nat(9)).map(([name, startDate, days]) => ({
+        name,
+        startDate,
+        endDate: shiftDate(startDate, days),
+      })),
       { minLength: 1, maxLength: 3 },
     ),
   );

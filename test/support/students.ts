@@ -114,7 +114,64 @@ export function timetableSummary(source) {
   return [semester.daysOff, classes.sort()];
 }
 
+const WEEK = [
+  ['09:00', '09:50', 'Monday', 'Wednesday', 'Friday'],
+  ['10:00', '10:50', 'Monday', 'Wednesday', 'Friday'],
+  ['09:30', '10:45', 'Tuesday', 'Thursday'],
+  ['11:00', '12:15', 'Tuesday', 'Thursday'],
+  ['13:00', '14:15', 'Monday', 'Wednesday'],
+  ['14:00', '16:50', 'Thursday'],
+];
+
 export const STUDENTS = {
+  // These two take the same steps as in 1.0.0. A change that needs one more breaks them.
+  'five graded courses, at two taps each': [
+    '#onboarding-save',
+    '#add-semester',
+    '#save',
+    'Add course',
+    ...['A', 'B+', 'A−', 'B', 'C'].flatMap((grade, n) => [
+      ['Code', `C ${n}`],
+      grade,
+      n < 4 ? 'Save and add another' : '#save',
+    ]),
+    { 'semester-gpa': '3.20' },
+  ],
+  'a week of six courses with locations': [
+    '#onboarding-save',
+    '#tab-schedule',
+    'Start a semester',
+    '#save',
+    ...WEEK.flatMap(([start, end, ...days], n) =>
+      addClass(n > 0 ? newCourse(`C ${n}`) : [['Code', 'C 0']], start, end, ...days, [
+        'Location',
+        `Hall ${n}`,
+      ]),
+    ),
+    '#tab-progress',
+    'This term',
+    ['Target GPA', '3'],
+    { 'planner-result': /18 credits/ },
+  ],
+  'a quarter-system student who plans next term': [
+    '#onboarding-save',
+    ...addSemester('Fall 2026'),
+    ...addCourse('ECON 1', '5', 'B'),
+    'Back',
+    ...addSemester('Winter 2027'),
+    ...addCourse('ECON 2', '5'),
+    'Back',
+    '#add-semester',
+    '#save',
+    'Timetable',
+    { 'week-dates': 'Mar 29 – Apr 4' },
+    ...addClass([['Code', 'ECON 3']], '10:00', '11:20', 'Tuesday'),
+    'Back',
+    'What if',
+    'Expected grade for ECON 3: blank',
+    'A',
+    { 'projected-term': '4.00', 'projected-cumulative': '3.50' },
+  ],
   'a student with a D−': [
     '#onboarding-save',
     ...addSemester('Fall 2026'),

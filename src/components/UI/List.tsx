@@ -4,8 +4,8 @@ import { space } from '../../constants/metrics';
 import { bodyStyles, Scroller } from './Scroller';
 import { Column } from './Stack';
 
-/** Up to this many rows are all near the window, so measuring and windowing them would be waste. */
-const SHORT_LIST = 12;
+/** A list that fills up to this many windows is all near the window, so windowing it would be waste. */
+const SHORT_LIST_WINDOWS = 1.5;
 
 /** So much of the row above stays in sight, to show that there is one. */
 const GLIMPSE = 48;
@@ -18,6 +18,8 @@ interface Props<Item> {
   footer?: ReactNode;
   /** The list scrolls to this row when it opens, and whenever another takes its place. */
   itemToShow?: Item;
+  /** How many rows fill a tall phone's window. */
+  rowsInSight?: number;
 }
 
 /** A screen's scrolling body, for rows that have no limit. It draws only those near the window. */
@@ -28,6 +30,7 @@ export function List<Item>({
   header,
   footer,
   itemToShow,
+  rowsInSight = 8,
 }: Props<Item>): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const list = useRef<FlatList<Item>>(null);
@@ -38,7 +41,7 @@ export function List<Item>({
   }, [indexToShow]);
   useEffect(showInLongList, [showInLongList]);
 
-  if (items.length <= SHORT_LIST) {
+  if (items.length <= SHORT_LIST_WINDOWS * rowsInSight) {
     return (
       <Scroller scrollRef={scroll}>
         {header}
@@ -75,8 +78,8 @@ export function List<Item>({
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header ? <Column gap="md">{header}</Column> : null}
       ListFooterComponent={footer ? <Column gap="md">{footer}</Column> : null}
-      initialNumToRender={8}
-      maxToRenderPerBatch={6}
+      initialNumToRender={rowsInSight}
+      maxToRenderPerBatch={rowsInSight}
       windowSize={3}
       // Detaching rows natively saves little here, and can leave them blank on Android.
       removeClippedSubviews={false}

@@ -139,3 +139,7 @@ export function roundGpa(
 /** For a GPA that `roundGpa` gave. */
 export const gpaText = (gpa: number, { decimals }: GradingRules): string =>
   (gpa / 1000).toFixed(decimals);
+
+/** For an empty field: "e.g. 3.5" on a 4.0 scale, and "e.g. 8.8" on a 10-point one. */
+export const exampleGpaText = ({ maxPoints }: GradingRules): string =>
+  `e.g. ${((maxPoints * 7) / 8000).toFixed(1)}`;

@@ -5,6 +5,8 @@ import { isInProgress } from './outcome';
 import { standingFinder, type Standing } from './retakes';
 import { gpaText, gradeOf, roundGpa, rulesOf, type GradingRules } from './rules';
 
+export const NO_GPA = '—';
+
 export interface Totals {
   /** The credits in the GPA, in hundredths. */
   gradedHundredths: number;
@@ -70,7 +72,7 @@ function addUp({ courses, rules, standingOf, keepsReplaced, earlier }: Sum): Tot
     gradedHundredths,
     qualityUnits,
     gpa,
-    gpaText: gpa === null ? '—' : gpaText(gpa, rules),
+    gpaText: gpa === null ? NO_GPA : gpaText(gpa, rules),
     attempted: attempted / 100,
     earned: earned / 100,
     inProgress: inProgress / 100,

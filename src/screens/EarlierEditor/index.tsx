@@ -6,6 +6,7 @@ import { Chips } from '../../components/UI/Chips';
 import { Disclosure } from '../../components/UI/Disclosure';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { draftOfEarlier, earlierFrom } from '../../domain/grades/earlierDraft';
+import { exampleGpaText, rulesOf } from '../../domain/grades/rules';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -52,7 +53,7 @@ export function EarlierEditor(): ReactNode {
         <Field
           {...form.text('figure')}
           label={isGpa ? 'GPA' : 'Quality points'}
-          placeholder={isGpa ? 'e.g. 3.41' : 'e.g. 211.4'}
+          placeholder={isGpa ? exampleGpaText(rulesOf(settings)) : 'e.g. 211.4'}
           numeric
           style={input.half}
         />

@@ -23,10 +23,7 @@ export function Today(): ReactNode {
   const nextStart = today.find(({ phase }) => phase === 'ahead')?.startMinutes;
   const currentOrNext = today.find(({ phase }) => phase !== 'over');
   const canTakeDayOff =
-    semester &&
-    today.length > 0 &&
-    includesDate(semester, now.date) &&
-    !dayOffOn(semester, now.date);
+    semester && currentOrNext && includesDate(semester, now.date) && !dayOffOn(semester, now.date);
 
   function statusOf({ startMinutes, endMinutes }: Times, phase: Phase): string | null {
     if (phase === 'over') return 'Finished';

@@ -31,12 +31,10 @@ export function RetakeRow({ doc, draft, onChoose }: Props): ReactNode {
   // Only an attempt with a result can be replaced or left out.
   const options: { value: RetakeChoice; label: string }[] = [
     { value: 'counts', label: attempts.length > 0 ? 'Every attempt counts' : 'Counts as usual' },
-    ...attempts
-      .filter(hasResult)
-      .map((other) => ({
-        value: `replaces:${other.id}` as const,
-        label: `Replaces ${attemptText(doc, other)}`,
-      })),
+    ...attempts.filter(hasResult).map((other) => ({
+      value: `replaces:${other.id}` as const,
+      label: `Replaces ${attemptText(doc, other)}`,
+    })),
     ...(hasResult(course) ? attempts : []).map((other) => ({
       value: `replacedBy:${other.id}` as const,
       label: `Replaced by ${attemptText(doc, other)}`,

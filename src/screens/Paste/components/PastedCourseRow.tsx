@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CodeAndCredits } from '../../../components/CodeAndCredits';
 import { GradeChips } from '../../../components/GradeChips';
@@ -63,33 +63,55 @@ function Corrections({
   );
 }
 
+interface SummaryProps {
+  pasted: PasteCourse;
+  grade: string;
+  problem: string | undefined;
+  overwrites: string | null;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+/** Takes no `merge`, so that correcting one course doesn't draw the others again. */
+const Summary = memo(function Summary(props: SummaryProps): ReactNode {
+  const { pasted, grade, problem, overwrites, isOpen, onOpenChange } = props;
+  const note = problem ?? overwrites;
+  const code = displayName(pasted.code);
+  return (
+    <Tap
+      aria-label={[code, `${pasted.credits} credits`, grade, note].filter(Boolean).join(', ')}
+      aria-expanded={isOpen}
+      onPress={() => onOpenChange(!isOpen)}
+      style={styles.row}
+    >
+      <AppText kind="small" style={styles.words}>
+        {[code, displayText(pasted.title)].filter(Boolean).join(' · ')}
+        {note && <AppText kind="small" ink={problem ? 'bad' : 'caution'}>{`\n${note}`}</AppText>}
+      </AppText>
+      <AppText
+        kind="label"
+        ink={problem ? 'bad' : 'accent'}
+      >{`${pasted.credits} cr · ${grade}`}</AppText>
+    </Tap>
+  );
+});
+
 /** A course as it was read. A tap opens its corrections. */
 export function PastedCourseRow(props: Props): ReactNode {
   const { pasted, merge } = props;
   const [isOpen, setIsOpen] = useState(false);
   const errors = problemsOfPasted(pasted, merge);
-  const [problem] = Object.values(errors);
   const merged = merge.courses.get(pasted.id);
-  const grade = merged?.course ? markText(markOf(merged.course)) : letterText(pasted.grade);
-  const note = problem ?? (merged && overwriteText(merged));
-  const code = displayName(pasted.code);
   return (
     <>
-      <Tap
-        aria-label={[code, `${pasted.credits} credits`, grade, note].filter(Boolean).join(', ')}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={styles.row}
-      >
-        <AppText kind="small" style={styles.words}>
-          {[code, displayText(pasted.title)].filter(Boolean).join(' · ')}
-          {note && <AppText kind="small" ink={problem ? 'bad' : 'caution'}>{`\n${note}`}</AppText>}
-        </AppText>
-        <AppText
-          kind="label"
-          ink={problem ? 'bad' : 'accent'}
-        >{`${pasted.credits} cr · ${grade}`}</AppText>
-      </Tap>
+      <Summary
+        pasted={pasted}
+        grade={merged?.course ? markText(markOf(merged.course)) : letterText(pasted.grade)}
+        problem={Object.values(errors)[0]}
+        overwrites={merged ? overwriteText(merged) : null}
+        isOpen={isOpen}
+        onOpenChange={setIsOpen}
+      />
       {isOpen && <Corrections {...props} errors={errors} />}
     </>
   );

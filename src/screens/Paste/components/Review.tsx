@@ -153,6 +153,7 @@ export function Review({ draft, onChange, onBackToText, onSave }: Props): ReactN
     >
       <List
         items={rows}
+        rowsInSight={2}
         keyOf={({ term }) => term.semester.id}
         header={header}
         renderRow={(row) => (

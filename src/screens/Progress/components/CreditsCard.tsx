@@ -8,6 +8,7 @@ import { radius } from '../../../constants/metrics';
 import { counted } from '../../../domain/document/numbers';
 import { CATEGORY_NAMES } from '../../../domain/grades/categories';
 import { percentOf, wayToGraduation, type CreditProgress } from '../../../domain/grades/progress';
+import { NO_GPA } from '../../../domain/grades/totals';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 
 interface BarProps {
@@ -25,7 +26,7 @@ function Bar({ label, earned, required, testID, gpa }: BarProps): ReactNode {
       <Row wrap spread>
         <AppText kind="label">
           {label}
-          {gpa && (
+          {gpa && gpa.text !== NO_GPA && (
             <AppText kind="small" ink="muted">
               {' · GPA '}
               <Text testID={gpa.testID}>{gpa.text}</Text>
@@ -58,6 +59,7 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
   const palette = usePalette();
   const { earned, required, inProgress } = progress;
   const { toGo, majorToGo, genEdToGo, percent } = wayToGraduation(progress);
+  const hasCategoryGpa = progress.majorGpa !== NO_GPA || progress.genEdGpa !== NO_GPA;
   const minimums = [
     majorToGo > 0 && `${majorToGo} major`,
     genEdToGo > 0 && `${genEdToGo} general education`,
@@ -111,9 +113,9 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
         testID="credits-gened"
         gpa={{ text: progress.genEdGpa, testID: 'gpa-gened' }}
       />
-      {progress.hasEarlierGpa && (
+      {progress.hasEarlierGpa && hasCategoryGpa && (
         <AppText kind="tiny" ink="muted">
-          These two GPAs cover typed courses only, not earlier credits.
+          These GPAs cover typed courses only, not earlier credits.
         </AppText>
       )}
     </Card>

@@ -21,7 +21,7 @@ import {
   semesterToPlan,
 } from '../../../domain/grades/projection';
 import { attemptText } from '../../../domain/grades/retakeChoice';
-import { rulesOf } from '../../../domain/grades/rules';
+import { exampleGpaText, rulesOf } from '../../../domain/grades/rules';
 import { cumulativeTotals, planningTotals, workingText } from '../../../domain/grades/totals';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDoc } from '../../../hooks/useDoc';
@@ -78,7 +78,7 @@ export function Planner(): ReactNode {
           <Field
             {...target}
             label="Target GPA"
-            placeholder="e.g. 3.5"
+            placeholder={exampleGpaText(rules)}
             numeric
             testID="target-input"
             style={input.half}

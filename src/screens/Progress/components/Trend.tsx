@@ -5,6 +5,7 @@ import { Card, Section } from '../../../components/UI/Card';
 import { ErrorBoundary } from '../../../components/UI/ErrorBoundary';
 import { Column, Row } from '../../../components/UI/Stack';
 import { rulesOf } from '../../../domain/grades/rules';
+import { NO_GPA } from '../../../domain/grades/totals';
 import { trendPoints } from '../../../domain/grades/trend';
 import type { Doc } from '../../../types/document';
 import { TrendChart } from './TrendChart';
@@ -47,7 +48,7 @@ export const Trend = memo(function Trend({ doc }: { doc: Doc }): ReactNode {
               <AppText kind="small">{`${index + 1}. ${name} `}</AppText>
               <AppText kind="label" ink="accent" style={styles.figures}>
                 {term.text}
-                <AppText kind="label" ink="caution">{` · ${cumulative?.text ?? '—'}`}</AppText>
+                <AppText kind="label" ink="caution">{` · ${cumulative?.text ?? NO_GPA}`}</AppText>
               </AppText>
             </Row>
           ))}
