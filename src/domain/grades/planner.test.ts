@@ -117,3 +117,8 @@ test('under any rules, the letter shown reaches the target and the next one down
     { numRuns: 1000 },
   );
 });
+
+test('a failed pass/fail course whose repeat is in progress has no grade to leave out', () => {
+  const courses = [...graded('Fail:3>again'), ...graded('?:3', { id: 'again' })];
+  expect(coursesAwaitingRepeat(doc({ courses }))).toEqual([]);
+});

@@ -11,7 +11,7 @@ import {
 } from '../../../test/support/exact';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { putCourse } from '../document/edits';
-import { oldestFirst } from '../document/lookups';
+import { idOf, oldestFirst } from '../document/lookups';
 import { courseFrom, draftOfCourse } from './courseDraft';
 import { gradeMark } from './outcome';
 import { creditProgress } from './progress';
@@ -19,6 +19,8 @@ import {
   neededGrades,
   planForBlanks,
   projectedDoc,
+  reachesTarget,
+  semestersInProgress,
   semesterToPlan,
   withExpected,
 } from './projection';
@@ -145,4 +147,53 @@ test('among courses of equal credits, the grades of the mix are close together',
       expect(Math.max(...steps) - Math.min(...steps)).toBeLessThanOrEqual(2);
     }),
   );
+});
+
+test.each([
+  ['?:3', 4, 'A'],
+  ['?:2 ?:3 ?:3 ?:4', 3.85, 'A A- A- A'],
+  ['?:1 ?:9', 3.9, 'B A'],
+])('for "%s" to reach %d exactly, the most credits drop a step: %s', (marks, target, mix) => {
+  expect([...neededGrades(doc({ courses: graded(marks) }), 's1', target).values()].join(' ')).toBe(
+    mix,
+  );
+});
+
+test('the attempt that a blank course repeats is out of the average that it needs', () => {
+  const source = doc({ courses: [...graded('F:3>again A:3'), course({ id: 'again' })] });
+  expect(planForBlanks(source, 's1', 3.5).plan).toMatchObject({ points: '3.00', letter: 'B' });
+});
+
+test.each([
+  ['A:3 B:3', 3.49, true],
+  ['A:3 B:3', 3.5, true],
+  ['A:3 A-:1', 3.93, false],
+])('"%s" reaches %d before rounding: %p', (marks, target, reaches) => {
+  expect(reachesTarget(cumulativeTotals(doc({ courses: graded(marks) })), target)).toBe(reaches);
+});
+
+test.each([
+  ['?:3', ['old', 's1', 'next'], 's1'],
+  ['A:3', ['old', 'next'], 'old'],
+])('with "%s" this term, %j are in progress and %s is planned', (marks, inProgress, planned) => {
+  const source = doc({
+    semesters: [pastSemester('next', 2027), semester(), pastSemester('old', 2026)],
+    courses: [...graded(marks), course({ semesterId: 'old' }), course({ semesterId: 'next' })],
+  });
+  expect(semestersInProgress(source).map(idOf)).toEqual(inProgress);
+  expect(semesterToPlan(source).id).toBe(planned);
+});
+
+test('an expected grade is set or cleared only on the named courses that await a letter', () => {
+  const courses = [
+    ...['set', 'cleared', 'kept'].map((id) => course({ id, expected: 'C' })),
+    course({ id: 'done', grade: 'B' }),
+  ];
+  const letters = new Map(Object.entries({ set: 'A', cleared: undefined, done: 'A' }));
+  expect(withExpected(doc({ courses }), letters).courses.map(({ expected }) => expected)).toEqual([
+    'A',
+    undefined,
+    'C',
+    undefined,
+  ]);
 });

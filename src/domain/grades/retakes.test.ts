@@ -4,9 +4,9 @@ import { putCourse, putSemester, removeCourses, removeSemester } from '../docume
 import { byId, idOf } from '../document/lookups';
 import { migrateAndCheck } from '../document/migrations';
 import { withMark } from './outcome';
-import { applyRetakeChoice, retakeChoiceOf } from './retakeChoice';
-import { attemptsToAskAbout, replaceAttempts } from './retakes';
-import { cumulativeTotals } from './totals';
+import { applyRetakeChoice, attemptText, otherAttempts, retakeChoiceOf } from './retakeChoice';
+import { attemptsToAskAbout, replaceAttempts, whyLeftOut } from './retakes';
+import { cumulativeTotals, planningTotals } from './totals';
 
 const semesters = [2024, 2025, 2026].map((year, n) => pastSemester(`s${n + 1}`, year));
 const attempt = (n, fields = {}) =>
@@ -40,6 +40,18 @@ test('a repeat is asked about whichever is typed first, however its code is spel
 test.each([
   ['a corrected grade', [attempt(1), attempt(2)], attempt(2, { grade: 'A' })],
   ["a repeat's first grade", [attempt(1), attempt(2, { grade: null })], attempt(2)],
+  [
+    'a corrected grade beside a repeat in progress',
+    [attempt(1), attempt(2, { grade: null })],
+    attempt(1, { grade: 'F' }),
+  ],
+  [
+    "a third attempt's first grade",
+    [attempt(1), attempt(2, { grade: null }), attempt(3, { grade: null })],
+    attempt(3),
+  ],
+  ['a course of another code', [attempt(1)], attempt(2, { code: 'ART 1' })],
+  ['a withdrawn repeat', [attempt(1)], attempt(2, { grade: null, exclusion: 'withdrawn' })],
   ['a withdrawn first attempt', [attempt(1, { grade: null, exclusion: 'withdrawn' })], attempt(2)],
   ['a twin in one semester', [attempt(1)], attempt(1, { id: 'lab' })],
   ['two rows of transfer credit', [attempt(1, PASSED)], attempt(2, PASSED)],
@@ -114,4 +126,75 @@ test('among 4,000 courses of one code, each is looked at a few times only', () =
   const attempts = attemptsToAskAbout(before, after, 'a3');
   expect(cumulativeTotals(replaceAttempts(after, 'a3', attempts.map(idOf))).earned).toBe(3);
   expect(looks).toBeLessThan(4000 * 100);
+});
+
+test('a pass after a fail is asked about', () => {
+  expect(asked(withAttempts(attempt(1, { ...PASSED, passed: false })), attempt(2, PASSED))).toEqual(
+    ['a1', 'a2'],
+  );
+});
+
+const WITHDRAWN = { grade: null, exclusion: 'withdrawn' };
+
+test('a plan still builds on a course whose repeat was withdrawn', () => {
+  const source = withAttempts(attempt(1, replacedBy('a2')), attempt(2, WITHDRAWN));
+  expect(planningTotals(source).gpaText).toBe('1.00');
+});
+
+test('deleting a course, or making one count, leaves unrelated marks as they are', () => {
+  const source = withAttempts(
+    attempt(1, { exclusion: 'retaken' }),
+    attempt(2, WITHDRAWN),
+    attempt(3),
+  );
+  expect(links(removeCourses(source, ['a3']))).toEqual(['retaken', 'withdrawn']);
+  expect(links(applyRetakeChoice(source, 'a2', 'counts'))).toEqual(['retaken', 'withdrawn', null]);
+});
+
+test.each([
+  ['replaced', true, {}, 'Retaken: in term GPA, not in cumulative'],
+  ['replaced', false, {}, 'Retaken: not in GPA or credits earned'],
+  ['leftOut', true, PASSED, 'Left out by you: not in GPA or credits earned'],
+  ['counts', true, { grade: null, credits: 0 }, null],
+])(
+  'a course that is %s, where a term keeps it: %p, says which GPA it is in',
+  (standing, replacedStaysInTerm, fields, text) => {
+    expect(whyLeftOut(attempt(1, fields), standing, { replacedStaysInTerm })).toBe(text);
+  },
+);
+
+test.each([
+  ['its code', {}, 'counts', '', ['a2', 'earlier']],
+  ['a typed code', {}, 'counts', 'art1', ['a2', 'art', 'earlier']],
+  ['the choice made', {}, 'replaces:bio', '', ['a2', 'bio', 'earlier']],
+  ['its own mark', replacedBy('bio'), 'counts', '', ['a2', 'bio', 'earlier']],
+])(
+  'the attempts on offer are those it replaces, and those of %s',
+  (_what, fields, chosen, typed, ids) => {
+    const source = withAttempts(
+      attempt(1, fields),
+      attempt(2),
+      attempt(3, { id: 'art', code: 'ART 1' }),
+      attempt(3, { id: 'bio', code: 'BIO 1' }),
+      attempt(3, { id: 'dash', code: '-' }),
+      attempt(3, { id: 'earlier', code: 'CS 100', ...replacedBy('a1') }),
+    );
+    expect(otherAttempts(source, source.courses[0], chosen, typed).map(idOf)).toEqual(ids);
+  },
+);
+
+test('at most six attempts are on offer, a linked one always', () => {
+  const many = Array.from({ length: 8 }, (_, n) => attempt(2, { id: `n${n}` }));
+  expect(
+    otherAttempts(withAttempts(...many), attempt(1, replacedBy('n7')), 'counts', '').map(idOf),
+  ).toEqual(['n0', 'n1', 'n2', 'n3', 'n4', 'n7']);
+});
+
+test.each([
+  [{ grade: 'B-' }, 'CS 101 (B−, Fall 2024)'],
+  [PASSED, 'CS 101 (Pass, Fall 2024)'],
+  [WITHDRAWN, 'CS 101 (W, Fall 2024)'],
+  [{ grade: null }, 'CS 101 (in progress, Fall 2024)'],
+])('an attempt with %j reads "%s"', (fields, text) => {
+  expect(attemptText(withAttempts(), attempt(1, fields))).toBe(text);
 });

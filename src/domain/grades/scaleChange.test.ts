@@ -141,3 +141,39 @@ test('the preview gives a GPA that changes by rounding alone', () => {
     ['Cumulative GPA: 3.93 → 3.92'],
   );
 });
+
+test('an expected grade changes like a real one', () => {
+  const courses = [...graded('?:3', { expected: 'A-' }), ...graded('A-:3 ?:3')];
+  expect(
+    changeScale(doc({ courses }), { scale: '4.5' }).courses.map((c) => [c.grade, c.expected]),
+  ).toEqual([
+    [null, 'B+'],
+    ['B+', undefined],
+    [null, undefined],
+  ]);
+});
+
+test('of two grades equally near, the later is taken, and only a missing letter goes away', () => {
+  const before = doc({ settings: own('10-point'), courses: graded('O:3 B:3') });
+  expect(
+    gradeConversions(before, own('4.0 with A+ and D−')).map(({ to, goesAway }) => [
+      to.letter,
+      goesAway,
+    ]),
+  ).toEqual([
+    ['A', true],
+    ['B', false],
+  ]);
+});
+
+test('a grade that keeps its points and stops earning credit is a change', () => {
+  const table = tableOf({ scale: '4.0' });
+  const grades = table.grades.map((grade) => ({ ...grade, earnsCredit: grade.points > 1 }));
+  const [changes] = scaleChangeText(doc({ courses: graded('D:3') }), {
+    scale: 'own',
+    ownScale: { ...table, grades },
+  });
+  expect(changes).toBe(
+    '1 grade will change.\nD (1.0, earns credit) → D (1.0, no credit): 1 course',
+  );
+});

@@ -1,7 +1,7 @@
 import { course, doc, meeting, semester } from '../../../test/support/builders';
 import { checkDoc } from '../document/checks';
 import { putCourseWithRetake } from '../grades/courseDraft';
-import { endOf, NEW_COURSE, startClassDraft } from './classDraft';
+import { datesOfDraft, endOf, NEW_COURSE, startClassDraft } from './classDraft';
 import { classEditFrom, previewClass } from './classEdit';
 import { cancelledDates, classesOf, setDateCancelled } from './classes';
 
@@ -126,4 +126,80 @@ test('a date is cancelled and restored without splitting its class', () => {
     ['2027-01-08', '2027-02-10'],
   ]);
   expect(setDateCancelled(cancelled, 'm1', '2027-01-08', false)).toEqual(MWF);
+});
+
+test.each([
+  [{ weekdays: [] }, 'weekdays'],
+  [{ courseId: null }, 'courseId'],
+  [{ endMinutes: 540 }, 'endMinutes'],
+  [{ from: '2027-03-01', until: '2027-02-01' }, 'until'],
+  [{ repeat: 'once', from: '2027-02-30' }, 'from'],
+  [{ checksDates: true, semesterEnd: '2027-01-03' }, 'endDate'],
+])('%j alone is refused at %s', (changes, field) => {
+  const { problem } = classEditFrom(
+    MWF,
+    draft({ courseId: 'c', weekday: 2 }, changes),
+    () => 'new',
+  );
+  expect([problem[field], Boolean(problem.weekdays)]).toEqual([
+    expect.any(String),
+    field === 'weekdays',
+  ]);
+});
+
+test.each([
+  ['under way gives its next dates', { until: '2027-01-18' }, ['2027-01-11', '2027-01-18']],
+  ['that has ended gives its first dates', { until: '2027-01-05' }, ['2027-01-04']],
+  ['that starts later gives its own', { from: '2027-05-01' }, ['2027-05-03', '2027-05-10']],
+  ['that ends before it starts gives none', { endMinutes: 540 }, undefined],
+  ['in a semester with no end gives none', { checksDates: true, semesterEnd: '' }, undefined],
+])('the preview of a class %s', (_what, changes, dates) => {
+  expect(previewClass(MWF, draft({ weekday: 1 }, changes), TODAY)?.dates).toEqual(dates);
+});
+
+test.each([
+  ['fortnightly', '2027-02-01', '2027-02-02'],
+  ['fortnightly', '2027-02-30', '2027-01-12'],
+  ['once', '2027-02-01', '2027-01-12'],
+])(
+  'a Tuesday class held %s, in a semester from %s, is suggested for %s',
+  (repeat, semesterStart, from) => {
+    expect(datesOfDraft(draft({ weekday: 2 }, { repeat, semesterStart })).from).toBe(from);
+  },
+);
+
+const only = (dates) => ({
+  ...MWF,
+  meetings: [meeting('c', 2, '09:00', '10:00', { id: 'm', ...dates })],
+});
+const EXAM = { from: '2027-02-02', until: '2027-02-02' };
+
+test.each([
+  [
+    'moves to the weekday of its new date',
+    EXAM,
+    { from: '2027-02-04' },
+    [4, '2027-02-04', '2027-02-04', undefined],
+  ],
+  [
+    'made weekly has no last date',
+    EXAM,
+    { repeat: 'weekly' },
+    [2, '2027-02-02', undefined, undefined],
+  ],
+  [
+    'saved untouched stays as stored',
+    { ...EXAM, weekday: 3, everyWeeks: 2 },
+    {},
+    [3, '2027-02-02', '2027-02-02', 2],
+  ],
+  [
+    'made from a repeating class takes the weekday of its first date',
+    { from: '2027-02-01', everyWeeks: 2 },
+    { repeat: 'once' },
+    [1, '2027-02-01', '2027-02-01', undefined],
+  ],
+])('a one-off %s', (_rule, dates, changes, expected) => {
+  const { meetings } = saved({ meetingId: 'm' }, changes, only(dates));
+  expect(meetings.map((m) => [m.weekday, m.from, m.until, m.everyWeeks])).toEqual([expected]);
 });

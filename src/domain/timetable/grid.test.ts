@@ -3,7 +3,7 @@ import { anyTimes } from '../../../test/support/arbitraries';
 import { course, meeting, semester } from '../../../test/support/builders';
 import { startOfWeek, weekdayOf } from './dates';
 import { layOutDay, shareWidth, visibleHours } from './grid';
-import { timetableOf } from './meetings';
+import { spokenOccurrence, timetableOf } from './meetings';
 import { daysOfWeek } from './week';
 
 const day = (...spans) => spans.map((span) => meeting('c', 1, ...span.split('-')));
@@ -130,7 +130,58 @@ test('warnings equal a brute-force check', () => {
 test.each([
   [[1, 1, 1, 1], 200, [50, 50, 50, 50]],
   [[3, 1, 1, 1], 210, [90, 40, 40, 40]],
+  [[1, 1, 3, 1], 210, [40, 40, 90, 40]],
   [[3, 3, 1, 1], 200, [75, 75, 25, 25]],
 ])('days of %j lanes share a width of %d as %j', (lanes, total, widths) => {
   expect(shareWidth(lanes, total, 30)).toEqual(widths);
+});
+
+test('classes that touch share a lane, widen past each other and end a group', () => {
+  expect(places('09:00-12:00', '09:00-10:00', '10:00-11:00')).toEqual(['0+1/2', '1+1/2', '1+1/2']);
+  expect(places('09:00-10:00', '09:30-10:30', '10:30-11:00')).toEqual(['0+1/2', '1+1/2', '0+1/1']);
+  expect(places('08:00-13:00', '09:00-10:00', '10:00-12:00', '10:00-11:00')).toEqual([
+    '0+1/3',
+    '1+2/3',
+    '1+1/3',
+    '2+1/3',
+  ]);
+});
+
+test('of two classes that start together, the longer comes first', () => {
+  const meetings = day('09:00-10:00', '09:00-12:00');
+  expect(occurrences(meetings).map(({ endMinutes }) => endMinutes)).toEqual([720, 600]);
+  expect(layOutDay(meetings, 20, visibleHours([])).map(({ bottom }) => bottom)).toEqual([720, 600]);
+});
+
+test('a short class between two others stays as it is', () => {
+  const meetings = day('08:00-09:00', '09:00-09:05', '09:05-10:00');
+  expect(layOutDay(meetings, 20, visibleHours([]))[1]).toMatchObject({ top: 540, bottom: 545 });
+});
+
+test('a day shows at most 12 classes side by side, and 60 in all', () => {
+  const inARow = Array.from({ length: 61 }, (_, n) => ({
+    startMinutes: 420 + 10 * n,
+    endMinutes: 430 + 10 * n,
+  }));
+  expect(places(...Array(13).fill('09:00-10:00'))).toHaveLength(12);
+  expect(layOutDay(inARow, 20, visibleHours([]))).toHaveLength(60);
+});
+
+test('a cancelled class clashes with nothing, and each class is read out with its day and time', () => {
+  const meetings = [
+    meeting('c', 2, '09:00', '10:00', { skipped: ['2027-01-05'] }),
+    meeting('c', 2, '09:30', '10:30', { location: 'Hall 1' }),
+    meeting('c', 4, '09:00', '10:00'),
+    meeting('c', 4, '09:30', '10:30', { label: 'Lab' }),
+  ];
+  expect(
+    occurrences(meetings, [course({ id: 'c', code: 'CS 1' })]).map((o) =>
+      spokenOccurrence(o, true),
+    ),
+  ).toEqual([
+    'CS 1, Tuesday, 09:00–10:00, not held this week',
+    'CS 1, Tuesday, 09:30–10:30, Hall 1',
+    'CS 1, Thursday, 09:00–10:00, overlaps another class',
+    'CS 1 Lab, Thursday, 09:30–10:30, overlaps another class',
+  ]);
 });

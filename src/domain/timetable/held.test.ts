@@ -8,7 +8,7 @@ import { agendaAt } from './agenda';
 import { calendarFile } from './calendarFile';
 import { clashesWith } from './classEdit';
 import { shiftDate, weekdayOf } from './dates';
-import { firstClashDate, heldDates } from './held';
+import { firstClashDate, heldDates, nextHeldDates } from './held';
 import { timetableOf } from './meetings';
 import { buildSnapshot } from './snapshot';
 import { daysOfWeek, weekRange } from './week';
@@ -220,4 +220,27 @@ test('the next class is found past a break of any length', () => {
     reason: 'Day off',
     next: { date: '9000-01-01' },
   });
+});
+
+const monday = (dates, start = '10:00', end = '11:00') => meeting('c', 1, start, end, dates);
+const fortnightly = (from) => monday({ from, everyWeeks: 2 });
+
+test.each([
+  ['the same weeks', fortnightly('2027-01-18'), '2027-01-18'],
+  ['the other weeks', fortnightly('2027-01-11'), undefined],
+  ['every week, from one of the others', monday({ from: '2027-01-11' }), '2027-01-18'],
+  ['the hour after', monday({}, '11:00', '12:00'), undefined],
+])('a class every two weeks, and one in %s', (_when, other, date) => {
+  const first = fortnightly('2027-01-04');
+  expect(firstClashDate(first, other, semester())).toBe(date);
+  expect(firstClashDate(other, first, semester())).toBe(date);
+});
+
+test('the next few dates of several meetings are the earliest among them', () => {
+  const meetings = [monday(), meeting('c', 3, '10:00', '11:00')];
+  expect(nextHeldDates(meetings, semester(), '2027-01-05', 3)).toEqual([
+    '2027-01-06',
+    '2027-01-11',
+    '2027-01-13',
+  ]);
 });

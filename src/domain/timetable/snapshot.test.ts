@@ -41,3 +41,38 @@ test('wake times are the starts and ends of the coming week, in order', () => {
     '2027-01-13 16:50',
   ]);
 });
+
+test('wake times stay in order when one class lies inside another', () => {
+  const meetings = [meeting('c', 4, '09:00', '12:00'), meeting('c', 4, '10:00', '11:00')];
+  expect(wakeTimes({ ...FIVE, meetings }, at(7))).toEqual(
+    ['09:00', '10:00', '11:00', '12:00'].map((clock) => `2027-01-07 ${clock}`),
+  );
+});
+
+test('with no current semester, the widget never wakes', () => {
+  expect(wakeTimes({ ...FIVE, semesters: [] }, at(7))).toEqual([]);
+});
+
+test('only the class in progress is on', () => {
+  const { rows } = widgetContentAt(buildSnapshot(FIVE, at(7)), at(12));
+  expect(rows.map(({ start, isOn }) => [start, isOn])).toEqual([
+    ['12:00', true],
+    ['14:00', false],
+  ]);
+});
+
+test.each([
+  ['2027-01-01', 'Spring 2027 starts on Jan 4, 2027\nNext: CS 101, Wednesday at 08:00'],
+  ['2027-01-05', 'Next: CS 101, tomorrow at 08:00'],
+  ['2027-05-13', null],
+])('on %s there are no classes, and the note is %j', (date, note) => {
+  const now = at(7, date);
+  expect(widgetContentAt(buildSnapshot(FIVE, now), now)).toEqual({
+    message: 'No classes today',
+    note,
+  });
+});
+
+test('with no snapshot, the widget asks for a refresh', () => {
+  expect(widgetContentAt(null, at(7)).message).toBe('Open the app to refresh');
+});

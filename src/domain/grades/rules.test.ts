@@ -1,0 +1,27 @@
+import { findGrade, pointsText, rulesOf, scaleTable, shareOfMaximum, targetStepsOf } from './rules';
+
+const FOUR = rulesOf({ scale: '4.0' });
+
+test.each([
+  ['B+', 3300],
+  ['b+', 3300],
+  ['A+', undefined],
+])('on the 4.0 scale, %s has %p thousandths', (letter, points) => {
+  expect(findGrade(FOUR, letter)?.points).toBe(points);
+});
+
+test("a grade's share of the maximum is from 0 to 1, also where no grade has points", () => {
+  const pointless = rulesOf({ scale: 'own', ownScale: scaleTable('P 0, F 0') });
+  expect(['A', 'B', 'F'].map((letter) => shareOfMaximum(findGrade(FOUR, letter), FOUR))).toEqual([
+    1, 0.75, 0,
+  ]);
+  expect(shareOfMaximum(findGrade(pointless, 'P'), pointless)).toBe(0);
+});
+
+test('a target has two decimals, or three where the school prints three', () => {
+  expect([1, 2, 3].map((decimals) => targetStepsOf({ decimals }))).toEqual([100, 100, 1000]);
+});
+
+test('points have as many decimals as they need, and at least one', () => {
+  expect([0, 4000, 3700, 3667].map(pointsText)).toEqual(['0.0', '4.0', '3.7', '3.667']);
+});
