@@ -177,3 +177,35 @@ test('a grade that keeps its points and stops earning credit is a change', () =>
     '1 grade will change.\nD (1.0, earns credit) → D (1.0, no credit): 1 course',
   );
 });
+
+test('the preview says so when a single requirement is rounded up', () => {
+  const before = doc({ settings: { ...own('Thirds to 4.0'), requiredCredits: 120.25 } });
+  expect(scaleChangeText(before, { scale: '4.0' })).toEqual([
+    'Your credit requirements are rounded up to the next 0.5.',
+  ]);
+});
+
+const STAYS = 'The GPA of your earlier credits stays as you typed it.';
+
+test.each([
+  [
+    'a new maximum',
+    '',
+    own('5-point'),
+    ['The GPA of your earlier credits becomes 3.75. Check it on Grades.'],
+  ],
+  ['another kind of scale', '', { scale: '4.0' }, [STAYS]],
+  ['a changed grade', 'A-:0', own('4.0 with A+ and D−'), [STAYS]],
+  ['a change that touches nothing', '', own('4.0 with A+ and D−'), []],
+])('what the preview says of an earlier GPA after %s', (_what, marks, to, said) => {
+  const settings = { ...own('Thirds to 4.0'), earlier: earlierOf({ gpa: 3 }) };
+  const paragraphs = scaleChangeText(doc({ settings, courses: graded(marks) }), to);
+  expect(paragraphs.filter((text) => text.includes('earlier'))).toEqual(said);
+});
+
+test('the preview gives an unchanged GPA beside changed grades, and none for transfer credit', () => {
+  const settings = { earlier: earlierOf({ gradedCredits: 0 }) };
+  expect(
+    scaleChangeText(doc({ settings, courses: graded('A:3 A-:0') }), { scale: '4.5' }).slice(1, -1),
+  ).toEqual(['Cumulative GPA: 4.00 → 4.00']);
+});

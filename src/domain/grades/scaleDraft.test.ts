@@ -28,7 +28,7 @@ test('the grades on offer are the pluses and minuses that the table lacks', () =
   );
 });
 
-test.each(['F 0, A 4, B 3, A+ 4', 'A+ 4, F 0, B 3, A 4'])(
+test.each(['A 4, A+ 4, B 3, F 0', 'F 0, A 4, B 3, A+ 4', 'A+ 4, F 0, B 3, A 4'])(
   '"%s" is put best first, a plus before its equal',
   (table) => {
     expect(listed(bestFirst(grades(table)))).toBe('A+ 4, A 4, B 3, F 0');

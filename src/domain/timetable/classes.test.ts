@@ -9,7 +9,9 @@ import {
   repeatText,
   replaceMeetings,
   setDateCancelled,
+  withLocationFollowed,
 } from './classes';
+import { shiftDate } from './dates';
 
 const on = (id, weekday, fields = {}) => meeting('c', weekday, '10:00', '11:00', { id, ...fields });
 const once = (id, weekday, date) => on(id, weekday, { from: date, until: date });
@@ -106,3 +108,28 @@ test('new meetings replace the old ones of their class only', () => {
     added,
   ]);
 });
+
+test('of very many cancelled dates, the latest 60 can be restored', () => {
+  const skipped = Array.from({ length: 61 }, (_, weeks) => shiftDate('2027-01-04', 7 * weeks));
+  const long = semester({ endDate: '2029-12-31' });
+  expect(cancellableDates([on('a', 1, { skipped })], long, '2030-01-01')).toEqual(skipped.slice(1));
+});
+
+test.each([
+  ['Hall 9', [null, 'Lab 2', 'Hall 4']],
+  ['Hall 4', ['Hall 4', 'Lab 2', 'Hall 4']],
+  [null, ['Hall 4', 'Lab 2', 'Hall 4']],
+])(
+  'when a course moves from Hall 4 to %p, only its classes there follow',
+  (location, locations) => {
+    const before = course({ id: 'c', location: 'Hall 4' });
+    const source = withMeetings([
+      on('a', 1, { location: 'Hall 4' }),
+      on('b', 2, { location: 'Lab 2' }),
+      on('other', 3, { courseId: 'd', location: 'Hall 4' }),
+    ]);
+    expect(
+      withLocationFollowed(source, before, { ...before, location }).meetings.map((m) => m.location),
+    ).toEqual(locations);
+  },
+);

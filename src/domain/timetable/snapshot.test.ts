@@ -1,5 +1,7 @@
+import * as v from 'valibot';
 import { course, doc, meeting } from '../../../test/support/builders';
 import { buildSnapshot, wakeTimes, widgetContentAt } from './snapshot';
+import { snapshotSchema } from './snapshotSchema';
 
 const FIVE = doc({
   courses: [course({ id: 'c', code: 'CS 101', location: 'Hall 1', grade: 'A-' })],
@@ -75,4 +77,12 @@ test.each([
 
 test('with no snapshot, the widget asks for a refresh', () => {
   expect(widgetContentAt(null, at(7)).message).toBe('Open the app to refresh');
+});
+
+test('a stored snapshot is read back whole, unless a time in it is malformed', () => {
+  const snapshot = buildSnapshot(FIVE, at(7));
+  const isRead = (start) =>
+    v.is(snapshotSchema, { ...snapshot, items: [{ ...snapshot.items[0], start }] });
+  expect(v.parse(snapshotSchema, JSON.parse(JSON.stringify(snapshot)))).toEqual(snapshot);
+  expect(['08:00', '108:00', '08:000'].map(isRead)).toEqual([true, false, false]);
 });
