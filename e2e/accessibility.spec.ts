@@ -117,7 +117,8 @@ const VIEWS = {
     FULL,
     '/today',
     async (page) => {
-      await page.evaluate(() => (Number.prototype.toFixed = null));
+      // Only the ring on Progress needs a cosine.
+      await page.evaluate(() => (Math.cos = null));
       await follow(page, ['#tab-progress']);
       await page.getByText('Something went wrong').waitFor();
     },
@@ -195,18 +196,17 @@ async function controlsOutOfKeyboardReach(page) {
         element.checkVisibility({ visibilityProperty: true }) &&
         !element.matches('[aria-disabled=true], [aria-hidden=true] *, [aria-hidden=true]'),
     );
-    window.unreached = new Set(controls);
-    window.unreached.delete(document.activeElement);
-    addEventListener('focusin', ({ target }) => window.unreached.delete(target));
+    // By name, since a long list makes its rows anew as they scroll into sight.
+    const nameOf = (element) => element.ariaLabel ?? element.textContent;
+    window.unreached = new Set(controls.map(nameOf));
+    window.unreached.delete(nameOf(document.activeElement));
+    addEventListener('focusin', ({ target }) => window.unreached.delete(nameOf(target)));
     return controls.length;
   });
-  const unreached = () =>
-    page.evaluate(() =>
-      [...window.unreached].map((element) => element.ariaLabel ?? element.textContent),
-    );
-  // A date or a time field takes a press for each of its parts.
-  for (let round = 0; round < 4 && (await unreached()).length > 0; round++)
-    for (let presses = 0; presses <= controlCount; presses++) await page.keyboard.press('Tab');
+  const unreached = () => page.evaluate(() => [...window.unreached]);
+  // A date or a time field takes a press for each of its parts, and a long list needs a human pace.
+  for (let presses = 0; presses < 4 * controlCount && (await unreached()).length > 0; presses++)
+    await page.keyboard.press('Tab', { delay: presses > controlCount ? 150 : 0 });
   return unreached();
 }
 

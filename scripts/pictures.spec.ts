@@ -1,20 +1,44 @@
 /** Takes the pictures in docs/ and the widget picker's preview. Run by `npm run pictures`. */
 import { readFileSync } from 'node:fs';
-import { expect, open, test } from '../e2e/support';
-import { degrees } from '../test/support/builders';
+import { expect, follow, open, test } from '../e2e/support';
+import { cumulativeTotals } from '../src/domain/grades/totals';
+import { degrees, doc } from '../test/support/builders';
+import { printTranscript, SENIOR } from '../test/support/transcripts';
 
 test.use({ deviceScaleFactor: 1.5, viewport: { width: 390, height: 760 } });
 
-for (const [tab, colorScheme] of [
-  ['grades', 'light'],
-  ['schedule', 'light'],
-  ['today', 'dark'],
+const DEGREE = degrees(1);
+DEGREE.semesters.at(-1).daysOff = [
+  { name: 'Holiday', startDate: '2027-01-18', endDate: '2027-01-18' },
+];
+
+for (const [name, colorScheme, storedDoc, steps] of [
+  ['grades', 'light', DEGREE, ['#tab-grades']],
+  ['schedule', 'light', DEGREE, ['#tab-schedule']],
+  ['today', 'dark', DEGREE, []],
+  [
+    'what-if',
+    'dark',
+    DEGREE,
+    [
+      '#tab-progress',
+      '#open-what-if',
+      ['Target cumulative GPA', cumulativeTotals(DEGREE).gpaText],
+      'Fill in what I need',
+    ],
+  ],
+  [
+    'paste',
+    'light',
+    doc({ semesters: [] }),
+    ['#tab-grades', '#open-paste', ['Transcript', printTranscript(SENIOR, 'tabs')], '#paste-read'],
+  ],
 ]) {
-  test(tab, async ({ page }) => {
+  test(name, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
-    await open(page, degrees(1), `/${tab}`, '2027-01-06T10:50:00-05:00');
-    await expect(page.getByTestId(`tab-${tab}`)).toBeVisible();
-    await page.screenshot({ path: `docs/images/${tab}.png` });
+    await open(page, storedDoc, '/today', '2027-01-20T10:50:00-05:00');
+    await follow(page, steps);
+    await page.screenshot({ path: `docs/images/${name}.png` });
   });
 }
 
