@@ -5,7 +5,7 @@ import { syncWidget } from '../../src/state/widgetSync';
 import { launch, openSettings, read, setAppState, tap, tapId, type, wait } from '../support/app';
 import { course, doc, meeting } from '../support/builders';
 import { busyWeek, CLASSES } from '../support/busyWeek';
-import { failAll, phone, store } from '../support/phone';
+import { failAll, phone, store, stored } from '../support/phone';
 
 const ONE_CLASS = doc({
   courses: [course({ id: 'c', code: 'CS 101', location: 'Hall 4' })],
@@ -29,13 +29,20 @@ test('acceptance check 9: the widget lists the class, and none once its course i
 });
 
 test("an edit to a meeting alone redraws it, with the meeting's own location over the course's", async () => {
-  await launch(ONE_CLASS);
+  // A course's only class would take the course's location along with it.
+  await launch({
+    ...ONE_CLASS,
+    meetings: [...ONE_CLASS.meetings, meeting('c', 5, '14:00', '15:00')],
+  });
   await wake();
   await tapId('today-row-m');
   await tap('Wednesday');
   await type('Location', 'Lab 2');
   await tapId('save');
-  expect(widgetTexts().at(-1)).toBe('10:00–11:15 · Lab 2');
+  expect([widgetTexts().at(-1), stored().courses]).toEqual([
+    '10:00–11:15 · Lab 2',
+    ONE_CLASS.courses,
+  ]);
 });
 
 test('it shows only what was saved: not a failed change, nor the empty start after a failed read', async () => {
