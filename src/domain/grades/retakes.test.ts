@@ -57,7 +57,7 @@ test.each([
   ['two rows of transfer credit', [attempt(1, PASSED)], attempt(2, PASSED)],
   ['two attempts with no result', [attempt(1, { grade: null })], attempt(2, { grade: null })],
 ])('nothing is asked about %s', (_what, courses, saved) => {
-  expect(asked(withAttempts(...courses), saved)).toEqual([]);
+  expect(asked(withAttempts(...courses), saved)).toHaveLength(0);
 });
 
 test.each([

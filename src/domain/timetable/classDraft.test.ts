@@ -203,3 +203,32 @@ test.each([
   const { meetings } = saved({ meetingId: 'm' }, changes, only(dates));
   expect(meetings.map((m) => [m.weekday, m.from, m.until, m.everyWeeks])).toEqual([expected]);
 });
+
+test('a new class starts on a new course only where the semester has none', () => {
+  expect([draft({}).courseId, draft({}, {}, doc()).courseId]).toEqual([null, NEW_COURSE]);
+});
+
+test('a chosen course wins over a code typed before', () => {
+  const source = { ...MWF, courses: [...MWF.courses, course({ id: 'd' })] };
+  expect(
+    saved({ courseId: 'd', weekday: 2 }, { code: 'CS 101' }, source).meetings.at(-1).courseId,
+  ).toBe('d');
+});
+
+test.each([
+  ['Hall 9', 'Hall 9'],
+  ['', 'Hall 4'],
+])(
+  "when the last class at a course's location moves to %p, the course is at %s",
+  (location, after) => {
+    const source = doc({
+      courses: [course({ id: 'c', location: 'Hall 4' }), course({ id: 'd' })],
+      meetings: [
+        meeting('c', 1, '09:00', '10:00', { id: 'm', location: 'Hall 4' }),
+        meeting('c', 2, '14:00', '15:00', { location: 'Lab 2' }),
+        meeting('d', 3, '09:00', '10:00'),
+      ],
+    });
+    expect(saved({ meetingId: 'm' }, { location }, source).courses[0].location).toBe(after);
+  },
+);

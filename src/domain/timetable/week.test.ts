@@ -55,3 +55,14 @@ test.each([
 test.each(['2027-01-04', '2027-05-10'])('the full week of %s needs no note', (week) => {
   expect(weekNotes(timetable(), daysOfWeek(timetable(), week))).toEqual([]);
 });
+
+test('a class every two weeks is not on the grid in the weeks between', () => {
+  const fortnightly = timetable([on(6, { from: '2027-01-09', everyWeeks: 2 })]);
+  const dates = (week) =>
+    daysOfWeek(fortnightly, week).flatMap((day) => day.occurrences.map(({ date }) => date));
+  expect(['2027-01-04', '2027-01-11', '2027-01-18'].map(dates)).toEqual([
+    ['2027-01-09'],
+    [],
+    ['2027-01-23'],
+  ]);
+});
