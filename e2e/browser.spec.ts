@@ -206,3 +206,16 @@ test('the timetable downloads as a calendar file', async ({ page }) => {
   expect(download.suggestedFilename()).toBe('timetable-2027-01-04.ics');
   expect(readFileSync(await download.path(), 'utf8').match(/BEGIN:VEVENT/g)).toHaveLength(8);
 });
+
+test('a long list draws only the rows near the window, wherever its edge falls', async ({
+  page,
+}) => {
+  await open(page, degrees(10), '/grades');
+  const cards = page.getByTestId(/^semester-card/);
+  await cards.first().hover();
+  for (let step = 0; step < 12; step++) {
+    await page.mouse.wheel(0, 7);
+    await page.waitForTimeout(300);
+    expect(await cards.count()).toBeLessThan(24);
+  }
+});

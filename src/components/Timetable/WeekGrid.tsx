@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { MAX_WIDTH, radius, space } from '../../constants/metrics';
 import { counted } from '../../domain/document/numbers';
@@ -39,11 +39,18 @@ export const WeekGrid = memo(function WeekGrid({
   const undrawn = occurrences.length - blocksByDay.flat().length;
 
   const scroll = useRef<ScrollView>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const isLaidOut = useRef(false);
   const targetY = heightOf(Math.floor(scrollTarget.minutes / 60) * 60 - range.startMinutes);
-  useLayoutEffect(() => {
+  const scrollToTarget = useCallback(() => {
     scroll.current?.scrollTo({ y: targetY, animated: false });
-  }, [scrollTarget, targetY, isLaidOut]);
+  }, [targetY]);
+  useLayoutEffect(scrollToTarget, [scrollToTarget, scrollTarget]);
+
+  // A scroll has no effect until the grid has a height.
+  function scrollOnceLaidOut(_width: number, height: number): void {
+    if (height > 0 && !isLaidOut.current) scrollToTarget();
+    isLaidOut.current = height > 0;
+  }
 
   return (
     <>
@@ -75,7 +82,7 @@ export const WeekGrid = memo(function WeekGrid({
         ref={scroll}
         testID="week-grid"
         tabIndex={0}
-        onContentSizeChange={(_width, height) => setIsLaidOut(height > 0)}
+        onContentSizeChange={scrollOnceLaidOut}
       >
         <View style={[styles.grid, { height: heightOf(range.endMinutes - range.startMinutes) }]}>
           <HourLines {...range} use24Hour={use24Hour} />

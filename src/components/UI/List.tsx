@@ -1,5 +1,5 @@
 import { Fragment, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/metrics';
 import { bodyStyles, Scroller } from './Scroller';
 import { Column } from './Stack';
@@ -69,14 +69,20 @@ export function List<Item>({
       onLayout={showInLongList}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         list.current?.scrollToOffset({
-          offset: index * (averageItemLength + space.md),
+          offset: index * averageItemLength,
           animated: false,
         })
       }
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={header ? <Column gap="md">{header}</Column> : null}
+      renderItem={({ item }) => <View style={styles.spaced}>{renderRow(item)}</View>}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="md" style={styles.spaced}>
+            {header}
+          </Column>
+        ) : null
+      }
       ListFooterComponent={footer ? <Column gap="md">{footer}</Column> : null}
       initialNumToRender={rowsInSight}
       maxToRenderPerBatch={rowsInSight}
@@ -84,7 +90,10 @@ export function List<Item>({
       // Detaching rows natively saves little here, and can leave them blank on Android.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={bodyStyles.content}
+      contentContainerStyle={[bodyStyles.content, styles.noGap]}
     />
   );
 }
+
+// The space belongs to the rows. When the window's edge falls in a gap, FlatList draws every row.
+const styles = StyleSheet.create({ noGap: { gap: 0 }, spaced: { paddingBottom: space.md } });
