@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
-import { currentDoc, docStore } from '../state/document';
+import { currentDoc, subscribeToDocState } from '../state/document';
 import type { Doc } from '../types/document';
 
 /** A hidden screen skips changes and catches up when it is shown, as `freezeOnBlur` has it on a phone. */
@@ -8,7 +8,7 @@ export function useDoc(): Doc {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (redraw: () => void) => {
-      const stopChanges = docStore.store.subscribe(() => {
+      const stopChanges = subscribeToDocState(() => {
         if (!navigation || navigation.isFocused()) redraw();
       });
       const stopFocus = navigation?.addListener('focus', redraw);

@@ -27,6 +27,9 @@ export const docStore = createDocStore((displaced) => void announceAdoption(disp
 export const useDocState = <Part>(select: (state: DocState) => Part): Part =>
   useStore(docStore.store, select);
 
+export const subscribeToDocState = (listener: () => void): (() => void) =>
+  docStore.store.subscribe(listener);
+
 export const currentDoc = (): Doc => docStore.store.getState().doc;
 
 /** Commits an edit, or tells the student why it was refused. */
