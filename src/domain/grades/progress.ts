@@ -1,6 +1,6 @@
 import type { Doc } from '../../types/document';
 import { creditsShort, readNumber, toHundredths } from '../document/numbers';
-import { categoryTotals, cumulativeTotals, type Totals } from './totals';
+import { categoryTotals, cumulativeTotals } from './totals';
 
 export interface CreditProgress {
   earned: number;
@@ -16,20 +16,21 @@ export interface CreditProgress {
   hasEarlierGpa: boolean;
 }
 
+const sum = (a: number, b = 0): number => (toHundredths(a) + toHundredths(b)) / 100;
+
 /** Electives count toward the total only. */
 export function creditProgress(doc: Doc): CreditProgress {
   const { earned, inProgress } = cumulativeTotals(doc);
   const { earlier } = doc.settings;
   const [major, genEd] = [categoryTotals(doc, 'major'), categoryTotals(doc, 'gened')];
-  const withEarlier = (totals: Totals, earlierCredits = 0): number =>
-    (toHundredths(totals.earned) + toHundredths(earlierCredits)) / 100;
+
   return {
     earned,
     required: doc.settings.requiredCredits,
     inProgress,
-    majorEarned: withEarlier(major, earlier?.majorCredits),
+    majorEarned: sum(major.earned, earlier?.majorCredits),
     majorRequired: doc.settings.requiredMajorCredits,
-    genEdEarned: withEarlier(genEd, earlier?.genEdCredits),
+    genEdEarned: sum(genEd.earned, earlier?.genEdCredits),
     genEdRequired: doc.settings.requiredGenEdCredits,
     majorGpa: major.gpaText,
     genEdGpa: genEd.gpaText,
@@ -46,7 +47,6 @@ interface WayToGraduation {
 }
 
 export function wayToGraduation(progress: CreditProgress): WayToGraduation {
-  const sum = (a: number, b: number): number => (toHundredths(a) + toHundredths(b)) / 100;
   const [majorRequired, genEdRequired] = [progress.majorRequired ?? 0, progress.genEdRequired ?? 0];
   const majorToGo = creditsShort(majorRequired, progress.majorEarned);
   const genEdToGo = creditsShort(genEdRequired, progress.genEdEarned);

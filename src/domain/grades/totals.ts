@@ -107,6 +107,12 @@ export const categoryTotals = (doc: Doc, category: Category): Totals =>
     earlier: undefined,
   });
 
+/** Gives each course's share of the record's earned credits. */
+export function earnedCreditsFinder(doc: Doc): (course: Course) => number {
+  const whole = cumulativeSum(doc);
+  return (course) => addUp({ ...whole, courses: [course], earlier: undefined }).earned;
+}
+
 /** What a plan builds on: a course whose repeat is in progress is already taken as replaced. */
 export function planningTotals(doc: Doc): Totals {
   const whole = cumulativeSum(doc);

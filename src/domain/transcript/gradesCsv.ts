@@ -6,10 +6,10 @@ import { groupBy } from '../document/lookups';
 import { toHundredths } from '../document/numbers';
 import { CATEGORY_NAMES } from '../grades/categories';
 import { isInProgress, markOf, markText } from '../grades/outcome';
-import { standingFinder } from '../grades/retakes';
 import { gradeOf, rulesOf } from '../grades/rules';
 import {
   cumulativeTotals,
+  earnedCreditsFinder,
   qualityPointsOf,
   semestersWithTotals,
   type Totals,
@@ -71,13 +71,11 @@ export function gradesCsv(doc: Doc, today: string): TextFile {
       courseReference(code, names.get(semesterId) ?? ''),
     ]),
   );
-  const standingOf = standingFinder(doc.courses);
+  const earnedCreditsOf = earnedCreditsFinder(doc);
 
   function courseRow(course: Course): CsvRow {
     const grade = course.grade === null ? null : gradeOf(rules, course.grade);
-    const isEarned =
-      (grade?.earnsCredit ?? course.passed) &&
-      ['counts', 'awaitsRepeat'].includes(standingOf(course));
+
     return {
       Code: course.code,
       Title: course.title,
@@ -86,7 +84,7 @@ export function gradesCsv(doc: Doc, today: string): TextFile {
       'Quality points': grade
         ? qualityPointsOf({ qualityUnits: grade.points * toHundredths(course.credits) })
         : '',
-      'Credits earned': isEarned ? course.credits : 0,
+      'Credits earned': earnedCreditsOf(course),
       Category: CATEGORY_NAMES[course.category],
       'Pass/fail': course.passFail ? 'Yes' : '',
       'Replaced by':

@@ -12,17 +12,14 @@ const MAX_BYTES = 500_000;
 const TOO_LONG =
   'That is over 500 KB, far more than any transcript. Paste only the part with your courses.';
 
+const OFFICE_FILE =
+  "This is a spreadsheet's or a document's own file. Save it as CSV, or copy its cells and paste them here.";
+
 /** By how their files begin. */
 const OTHER_FORMATS = [
   ['%PDF', 'This is a PDF file. Open it, select all its text, and paste that here.'],
-  [
-    'PK\x03\x04',
-    "This is a spreadsheet's or a document's own file. Save it as CSV, or copy its cells and paste them here.",
-  ],
-  [
-    '\xd0\xcf\x11\xe0',
-    "This is a spreadsheet's or a document's own file. Save it as CSV, or copy its cells and paste them here.",
-  ],
+  ['PK\x03\x04', OFFICE_FILE],
+  ['\xd0\xcf\x11\xe0', OFFICE_FILE],
 ] as const;
 
 const otherFormatOf = (start: string): string | undefined =>
