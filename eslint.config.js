@@ -18,10 +18,14 @@ const LAYERS = [
   'navigation',
 ];
 
-const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
-  target: `src/${layer}`,
-  from: LAYERS.slice(index + 1).map((above) => `src/${above}`),
-}));
+/** The same holds for the subjects in src/domain. */
+const SUBJECTS = ['values', 'scales', 'document', 'grades', 'timetable', 'transcript'];
+
+const zonesInOrder = (parent, folders) =>
+  folders.slice(0, -1).map((folder, index) => ({
+    target: `${parent}/${folder}`,
+    from: folders.slice(index + 1).map((later) => `${parent}/${later}`),
+  }));
 
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'android', 'ios', '.expo'] },
@@ -40,8 +44,9 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            ...layerZones,
-            { target: 'src/types', from: 'src', except: ['types', 'domain'] },
+            ...zonesInOrder('src', LAYERS),
+            ...zonesInOrder('src/domain', SUBJECTS),
+            { target: 'src/types', from: 'src', except: ['types'] },
             {
               target: 'src/components/UI',
               from: 'src/state',

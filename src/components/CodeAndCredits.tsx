@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
-import { readNumber } from '../domain/document/numbers';
-import { fitsCreditLimits, OWN_CREDITS } from '../domain/document/valueSchemas';
+import { readNumber } from '../domain/values/numbers';
+import { fitsCreditLimits, OWN_CREDITS } from '../domain/values/valueSchemas';
 import type { TextBinding } from '../hooks/useForm';
 import { Button } from './UI/Button';
 import { Field, useInputStyles } from './UI/Field';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dateExists, MINUTES_PER_DAY } from '../domain/document/valueSchemas';
 import { clockMinutes, clockText, dayText, timeText } from '../domain/timetable/timeText';
+import { dateExists, MINUTES_PER_DAY } from '../domain/values/valueSchemas';
 import { useIs24Hour } from '../state/clock';
 import { Labelled } from './UI/Labelled';
 import type { PickerProps } from './UI/picker';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { gradeMark, markText, type Mark } from '../domain/grades/outcome';
-import type { GradingRules } from '../domain/grades/rules';
+import { gradeMark, markText, type Mark } from '../domain/document/marks';
+import type { GradingRules } from '../domain/scales/rules';
 import { ActionChip, Chips } from './UI/Chips';
 
 interface Props {

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { letterText, rulesOf, type ScaleChoice } from '../domain/grades/rules';
 import {
   gradeConversions,
   involvesOwnScale,
@@ -7,6 +6,7 @@ import {
   type Replacements,
 } from '../domain/grades/scaleChange';
 import { scaleChangeText } from '../domain/grades/scaleChangeText';
+import { letterText, rulesOf, type ScaleChoice } from '../domain/scales/rules';
 import { agrees, tell } from '../state/dialog';
 import { currentDoc } from '../state/document';
 import { saveScale } from '../state/settings';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { oldestFirst } from '../domain/document/lookups';
-import { displayName } from '../domain/document/userText';
 import { upcomingSemester } from '../domain/timetable/agenda';
+import { displayName } from '../domain/values/userText';
 import { useDoc } from '../hooks/useDoc';
 import { useToday } from '../state/clock';
 import { ask } from '../state/dialog';

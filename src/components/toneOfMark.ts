@@ -1,6 +1,6 @@
 import type { Tone } from '../constants/palettes';
-import { letterOf, type Mark } from '../domain/grades/outcome';
-import { shareOfMaximum, type GradingRules } from '../domain/grades/rules';
+import { letterOf, type Mark } from '../domain/document/marks';
+import { shareOfMaximum, type GradingRules } from '../domain/scales/rules';
 
 /** By the grade's share of the maximum, which puts the A's, the B's and the rest apart on 4.0. */
 export function toneOfMark(mark: Mark, rules: GradingRules): Tone {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { errorsOf } from '../domain/document/fields';
+import { errorsOf } from '../domain/values/fields';
 import type { FieldErrors, Result } from '../types/result';
 
 export interface TextBinding {

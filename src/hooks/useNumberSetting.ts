@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { checkFields, errorsOf } from '../domain/document/fields';
-import { numberText, readNumber, readPoints } from '../domain/document/numbers';
 import { settingsSchema } from '../domain/document/settingsSchema';
+import { checkFields, errorsOf } from '../domain/values/fields';
+import { numberText, readNumber, readPoints } from '../domain/values/numbers';
 import { currentDoc } from '../state/document';
 import { saveSettings } from '../state/settings';
 import type { Settings } from '../types/document';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { gradeMark, type Mark } from '../domain/grades/outcome';
-import { findGrade, rulesOf } from '../domain/grades/rules';
+import { gradeMark, type Mark } from '../domain/document/marks';
+import { findGrade, rulesOf } from '../domain/scales/rules';
 import { currentDoc } from '../state/document';
 
 /** Opens the grading rules over this screen. If one grade is added there, `onAdded` gets it on return. */

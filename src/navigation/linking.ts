@@ -1,7 +1,7 @@
 import { getActionFromState, StackActions, type LinkingOptions } from '@react-navigation/native';
 import { expo } from '../../app.json';
 import { WEEKDAYS } from '../domain/document/schema';
-import { dateExists } from '../domain/document/valueSchemas';
+import { dateExists } from '../domain/values/valueSchemas';
 import type { StackRoutes } from '../types/routes';
 
 /** An ID is any string, and a URL can't hold half a surrogate pair. JSON's escapes can. */

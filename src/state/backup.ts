@@ -10,7 +10,7 @@ import { agrees, tell } from './dialog';
 import { hasFailedRead, type DocState } from './docState';
 import type { Consent, Ending } from './docStore';
 import { currentDoc, docStore } from './document';
-import { exportDoc, pickBackup } from './transfer';
+import { exportDoc, pickBackup } from './files';
 import { dismissUndo, offerUndo } from './undo';
 
 /** Exports what is on screen, saved or not. */

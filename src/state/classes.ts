@@ -9,7 +9,7 @@ import { deviceTimeZone } from '../utils/deviceClock';
 import { commitCourseEdit } from './courses';
 import { agreesToDelete, tell } from './dialog';
 import { commitEdit, currentDoc } from './document';
-import { exportFiles } from './transfer';
+import { exportFiles } from './files';
 import { commitEditWithUndo } from './undo';
 
 /** The class last saved, which the grid brings into view. */

@@ -1,13 +1,13 @@
 /** Changes to courses, with the questions that go with them. */
 import { putCourse, removeCourses, type Edit } from '../domain/document/edits';
-import { byId, idOf } from '../domain/document/lookups';
-import { counted } from '../domain/document/numbers';
-import { displayName } from '../domain/document/userText';
+import { hasResult, markOf, markText, withMark, type Mark } from '../domain/document/marks';
 import { putCourseWithRetake } from '../domain/grades/courseDraft';
-import { hasResult, markOf, markText, withMark, type Mark } from '../domain/grades/outcome';
 import { attemptText, type RetakeChoice } from '../domain/grades/retakeChoice';
 import { attemptsToAskAbout, replaceAttempts } from '../domain/grades/retakes';
 import { cumulativeTotals } from '../domain/grades/totals';
+import { byId, idOf } from '../domain/values/lists';
+import { displayName } from '../domain/values/userText';
+import { counted } from '../domain/values/wording';
 import type { Course, Doc } from '../types/document';
 import { agreesToDelete, ask } from './dialog';
 import { commitEdit, currentDoc } from './document';

@@ -6,7 +6,7 @@ import type { Doc } from '../types/document';
 import { ask, tell } from './dialog';
 import type { DocState } from './docState';
 import { createDocStore } from './docStore';
-import { exportDoc } from './transfer';
+import { exportDoc } from './files';
 
 async function announceAdoption(displaced: Doc): Promise<void> {
   const title = 'Your saved data is back';

@@ -8,7 +8,7 @@ import { askThenAct, offScreenDataText } from './consent';
 import { tell } from './dialog';
 import { hasFailedRead, mayHaveKeptTexts, unreadableTexts, type DocState } from './docState';
 import { docStore } from './document';
-import { exportFiles } from './transfer';
+import { exportFiles } from './files';
 
 const STILL_UNREADABLE = "Still can't read it";
 

@@ -1,7 +1,8 @@
 import { putSemester, removeSemester } from '../domain/document/edits';
-import { byId, coursesIn } from '../domain/document/lookups';
-import { counted } from '../domain/document/numbers';
-import { displayName } from '../domain/document/userText';
+import { coursesIn } from '../domain/document/lookups';
+import { byId } from '../domain/values/lists';
+import { displayName } from '../domain/values/userText';
+import { counted } from '../domain/values/wording';
 import type { Semester } from '../types/document';
 import { agrees, agreesToDelete } from './dialog';
 import { commitEdit, currentDoc } from './document';

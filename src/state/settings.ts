@@ -1,6 +1,6 @@
 import { changeSettings, type Edit } from '../domain/document/edits';
-import { rulesOf, type ScaleChoice } from '../domain/grades/rules';
 import { changeScale, type Replacements } from '../domain/grades/scaleChange';
+import { rulesOf, type ScaleChoice } from '../domain/scales/rules';
 import type { Settings } from '../types/document';
 import { agreesToDelete } from './dialog';
 import { commitEdit, currentDoc } from './document';

@@ -1,12 +1,12 @@
 /** A pasted transcript and the grades spreadsheet. The pasted text itself is never stored. */
-import { counted } from '../domain/document/numbers';
 import { gradesCsv } from '../domain/transcript/gradesCsv';
 import { mergePaste } from '../domain/transcript/merge';
 import type { PasteDraft } from '../domain/transcript/pasteDraft';
+import { counted } from '../domain/values/wording';
 import { useClock } from './clock';
 import { tell } from './dialog';
 import { currentDoc } from './document';
-import { exportFiles } from './transfer';
+import { exportFiles } from './files';
 import { commitEditWithUndo } from './undo';
 
 export function savePaste(draft: PasteDraft): boolean {

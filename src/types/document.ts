@@ -1,28 +1,96 @@
-/** The data model. Its types are inferred from the schema, so that a field is declared once. */
-import type { InferOutput } from 'valibot';
-import type {
-  courseSchemaFor,
-  dayOffSchema,
-  meetingSchema,
-  SCHEMA_VERSION,
-  semesterSchema,
-} from '../domain/document/schema';
-import type { settingsSchema } from '../domain/document/settingsSchema';
+/** The data model. `domain/document` checks it, and docs/backup.md gives each field's limits. */
 
-export type Settings = Readonly<InferOutput<typeof settingsSchema>>;
-export type Semester = Readonly<InferOutput<typeof semesterSchema>>;
-export type Course = Readonly<InferOutput<ReturnType<typeof courseSchemaFor>>>;
-export type Meeting = Readonly<InferOutput<typeof meetingSchema>>;
-export type DayOff = Readonly<InferOutput<typeof dayOffSchema>>;
-export type Scale = Settings['scale'];
-export type EarlierCredits = NonNullable<Settings['earlier']>;
-export type Category = Course['category'];
-export type Color = Course['color'];
-export type Weekday = Meeting['weekday'];
+export type Scale = '4.0' | '4.3' | '4.5' | 'own';
+export type Category = 'major' | 'gened' | 'elective';
+export type Color = `#${string}`;
+/** 1 is Monday. */
+export type Weekday = 1 | 2 | 3 | 4 | 5 | 6 | 7;
+
+/** A row of a scale as it is stored and edited. */
+export interface TableGrade {
+  letter: string;
+  /** A plain number, such as 3.7. */
+  points: number;
+  earnsCredit: boolean;
+}
+
+export interface ScaleTable {
+  grades: TableGrade[];
+  decimals: 1 | 2 | 3;
+  rounding: 'nearest' | 'down';
+  replacedStaysInTerm: boolean;
+}
+
+export type EarlierCredits = Readonly<{
+  gradedCredits: number;
+  gpa?: number;
+  qualityPoints?: number;
+  earnedCredits: number;
+  majorCredits?: number;
+  genEdCredits?: number;
+}>;
+
+export type Settings = Readonly<{
+  scale: Scale;
+  requiredCredits: number;
+  requiredMajorCredits: number | null;
+  requiredGenEdCredits: number | null;
+  targetGpa: number | null;
+  weekStart: 'mon' | 'sun';
+  onboarded: boolean;
+  ownScale?: ScaleTable;
+  earlier?: EarlierCredits;
+}>;
+
+export type DayOff = Readonly<{ name: string; startDate: string; endDate: string }>;
+
+export type Semester = Readonly<{
+  id: string;
+  name: string;
+  startDate: string;
+  endDate: string;
+  isCurrent: boolean;
+  createdAt: number;
+  daysOff?: DayOff[];
+  /** The dates are the app's suggestion, and the student has yet to check them. */
+  datesAreGuessed?: boolean;
+}>;
+
+export type Course = Readonly<{
+  id: string;
+  semesterId: string;
+  code: string;
+  title: string;
+  credits: number;
+  category: Category;
+  color: Color;
+  professor: string | null;
+  location: string | null;
+  grade: string | null;
+  passFail: boolean;
+  passed: boolean | null;
+  exclusion?: 'withdrawn' | 'retaken';
+  replacedBy?: string;
+  expected?: string;
+}>;
+
+export type Meeting = Readonly<{
+  id: string;
+  courseId: string;
+  weekday: Weekday;
+  startMinutes: number;
+  endMinutes: number;
+  location: string | null;
+  label?: string;
+  from?: string;
+  until?: string;
+  everyWeeks?: 2;
+  skipped?: string[];
+}>;
 
 /** Everything the app knows: the stored value and the backup file alike. Never mutated. */
 export interface Doc {
-  readonly schemaVersion: typeof SCHEMA_VERSION;
+  readonly schemaVersion: 2;
   readonly settings: Settings;
   readonly semesters: readonly Semester[];
   readonly courses: readonly Course[];

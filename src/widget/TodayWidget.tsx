@@ -10,7 +10,6 @@ import {
 } from 'react-native-android-widget';
 import { expo } from '../../app.json';
 import { palettes, type Palette } from '../constants/palettes';
-import { displayText } from '../domain/document/userText';
 import {
   REFRESH_MESSAGE,
   widgetContentAt,
@@ -21,6 +20,7 @@ import {
 import type { WidgetSnapshot } from '../domain/timetable/snapshotSchema';
 import { locationForms, textWidth } from '../domain/timetable/textFit';
 import { longDayText, rangeText, timeText, weekdayAndDayText } from '../domain/timetable/timeText';
+import { displayText } from '../domain/values/userText';
 import { BAR_GAP, BAR_WIDTH, fitRows, PADDING, ROW_GAP, type Fit, type Size } from './fit';
 
 type Part = JSX.Element | false;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { CATEGORIES } from '../../src/domain/document/schema';
 import { STANDARD_SCALES } from '../../src/domain/document/settingsSchema';
-import { rulesOf } from '../../src/domain/grades/rules';
+import { rulesOf } from '../../src/domain/scales/rules';
 import { shiftDate } from '../../src/domain/timetable/dates';
 import { course, doc } from './builders';
 
@@ -82,19 +82,19 @@ const withRetakes = (courses, dice) =>
     };
   });
 
-const anyEarlier = (maxPoints) =>
+const anyEarlier = (maxThousandths) =>
   fc.oneof(
     fc.record({ gradedCredits: fc.constant(0), earnedCredits: hundredths(0, 200) }),
     fc.record({
       gradedCredits: hundredths(1, 200),
-      gpa: fc.nat(maxPoints).map((n) => n / 1000),
+      gpa: fc.nat(maxThousandths).map((n) => n / 1000),
       earnedCredits: hundredths(20, 200),
       majorCredits: orUnset(hundredths(0, 10)),
       genEdCredits: orUnset(hundredths(0, 10)),
     }),
     fc.record({
       gradedCredits: hundredths(10, 200),
-      qualityPoints: fc.nat(maxPoints * 10).map((n) => n / 1000),
+      qualityPoints: fc.nat(maxThousandths * 10).map((n) => n / 1000),
       earnedCredits: hundredths(0, 200),
     }),
   );
@@ -145,7 +145,7 @@ export const anyDaysOff = (anyDate) =>
 
 const anyDocWith = (maxCourses) =>
   anyScaleChoice.chain((choice) => {
-    const { grades, maxPoints, decimals } = rulesOf(choice);
+    const { grades, maxThousandths, decimals } = rulesOf(choice);
     const credits = choice.scale === 'own' ? hundredths : halves;
     const targetSteps = decimals === 3 ? 1000 : 100;
     return fc
@@ -155,10 +155,10 @@ const anyDocWith = (maxCourses) =>
           requiredMajorCredits: fc.option(credits(1, 999)),
           requiredGenEdCredits: fc.option(credits(1, 999)),
           targetGpa: fc.option(
-            fc.nat(Math.floor((maxPoints * targetSteps) / 1000)).map((n) => n / targetSteps),
+            fc.nat(Math.floor((maxThousandths * targetSteps) / 1000)).map((n) => n / targetSteps),
           ),
           weekStart: fc.constantFrom('mon', 'sun'),
-          earlier: orUnset(anyEarlier(maxPoints)),
+          earlier: orUnset(anyEarlier(maxThousandths)),
         }),
         current: fc.nat(4),
         semesters: fc.array(

@@ -1,4 +1,4 @@
-import { TEMPLATES } from '../../src/domain/grades/templates';
+import { TEMPLATES } from '../../src/domain/scales/templates';
 import { course, doc, meeting, pastSemester, semester } from './builders';
 
 const inProgress = (id, code, credits, fields = {}) =>

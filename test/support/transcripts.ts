@@ -1,14 +1,14 @@
 /** Prints a document as portals, PDFs and notes would, with figures from the tests' own arithmetic. */
 import { changeSettings } from '../../src/domain/document/edits';
-import { byId } from '../../src/domain/document/lookups';
-import { markOf } from '../../src/domain/grades/outcome';
-import { rulesOf, scaleTable } from '../../src/domain/grades/rules';
+import { markOf } from '../../src/domain/document/marks';
 import { cumulativeTotals, semestersWithTotals } from '../../src/domain/grades/totals';
+import { rulesOf, scaleTable } from '../../src/domain/scales/rules';
 import { mergePaste } from '../../src/domain/transcript/merge';
 import { startPasteDraft } from '../../src/domain/transcript/pasteDraft';
 import { printedRules, withPrintedTreatment } from '../../src/domain/transcript/printedRules';
 import { readTranscript } from '../../src/domain/transcript/read';
 import { compareOverall, compareTerms } from '../../src/domain/transcript/review';
+import { byId } from '../../src/domain/values/lists';
 import { doc, graded, pastSemester } from './builders';
 import { exactGpa, exactTable } from './exact';
 

@@ -1,11 +1,11 @@
 import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { MAX_WIDTH, radius, space } from '../../constants/metrics';
-import { counted } from '../../domain/document/numbers';
 import { weekdayOf } from '../../domain/timetable/dates';
 import { layOutDay, shareWidth, visibleHours } from '../../domain/timetable/grid';
 import { shortDayName } from '../../domain/timetable/timeText';
 import type { GridDay } from '../../domain/timetable/week';
+import { counted } from '../../domain/values/wording';
 import { paletteStyles } from '../../hooks/usePalette';
 import { useIs24Hour, useToday } from '../../state/clock';
 import { AppText } from '../UI/AppText';

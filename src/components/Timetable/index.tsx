@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/metrics';
-import { MINUTES_PER_DAY } from '../../domain/document/valueSchemas';
 import { shiftDate, startOfWeek } from '../../domain/timetable/dates';
 import { timetableOf, type Timetable } from '../../domain/timetable/meetings';
 import {
@@ -12,6 +11,7 @@ import {
   weekRange,
   weekShowing,
 } from '../../domain/timetable/week';
+import { MINUTES_PER_DAY } from '../../domain/values/valueSchemas';
 import { useDoc } from '../../hooks/useDoc';
 import { useLastSavedClass } from '../../state/classes';
 import { useToday } from '../../state/clock';

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { anyDoc } from '../../../test/support/arbitraries';
 import { course, degrees, doc, graded, meeting, semester } from '../../../test/support/builders';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
-import { scaleTable } from '../grades/rules';
 import { cumulativeTotals } from '../grades/totals';
+import { scaleTable } from '../scales/rules';
 import { backupFile, readBackup } from './backup';
 import { checkDoc } from './checks';
 

@@ -1,9 +1,9 @@
 import type { Doc } from '../../types/document';
 import type { PickedFile, TextFile } from '../../types/files';
 import { refuse, type Result } from '../../types/result';
+import { decodeUtf8 } from '../values/userText';
 import { changeSettings } from './edits';
 import { checkStorable, parseDoc } from './storedText';
-import { decodeUtf8 } from './userText';
 
 const MAX_FILE_BYTES = 5_000_000;
 

@@ -2,9 +2,9 @@
 import * as v from 'valibot';
 import type { Course, Doc } from '../../types/document';
 import { ok, refuse, type Result } from '../../types/result';
-import { withLetters } from '../grades/outcome';
-import { findGrade, rulesOf, type GradingRules } from '../grades/rules';
-import { idOf } from './lookups';
+import { findGrade, rulesOf, type GradingRules } from '../scales/rules';
+import { idOf } from '../values/lists';
+import { withLetters } from './marks';
 import { courseSchemaFor, meetingSchema, SCHEMA_VERSION, semesterSchema } from './schema';
 import { settingsSchema } from './settingsSchema';
 

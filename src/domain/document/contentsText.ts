@@ -1,5 +1,5 @@
 import type { Doc } from '../../types/document';
-import { counted } from './numbers';
+import { counted } from '../values/wording';
 
 export const hasContents = ({ semesters, settings }: Doc): boolean =>
   semesters.length > 0 || settings.earlier !== undefined;

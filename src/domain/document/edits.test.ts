@@ -5,17 +5,17 @@ import { exactGpa, isOutOfCumulative } from '../../../test/support/exact';
 import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
 import { draftOfEarlier, earlierFrom } from '../grades/earlierDraft';
 import { applyRetakeChoice } from '../grades/retakeChoice';
-import { rulesOf } from '../grades/rules';
 import { changeScale, scaleChangeObstacle } from '../grades/scaleChange';
 import { draftOfScale, scaleFrom } from '../grades/scaleDraft';
 import { cumulativeTotals } from '../grades/totals';
+import { rulesOf } from '../scales/rules';
 import { NEW_COURSE, startClassDraft } from '../timetable/classDraft';
 import { classEditFrom } from '../timetable/classEdit';
 import { classWithMeeting, replaceMeetings, setDateCancelled } from '../timetable/classes';
 import { semesterFrom, UNTOUCHED_SEMESTER } from '../timetable/semesterDraft';
+import { byId } from '../values/lists';
 import { backupFile, readBackupText } from './backup';
 import { changeSettings, putCourse, putSemester, removeCourses, removeSemester } from './edits';
-import { byId } from './lookups';
 import { checkStorable } from './storedText';
 
 test('a new current semester clears the old one', () => {

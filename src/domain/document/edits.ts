@@ -1,7 +1,7 @@
 /** Pure edits. Each returns a new document and shares whatever it didn't change. */
 import type { Course, Doc, Semester, Settings } from '../../types/document';
-import { withoutCourses } from '../grades/retakes';
 import { coursesIn } from './lookups';
+import { withoutCourses } from './retakeLinks';
 
 export type Edit = (doc: Doc) => Doc;
 
@@ -44,3 +44,14 @@ export const removeSemester = (doc: Doc, id: string): Doc => ({
   ),
   semesters: doc.semesters.filter((semester) => semester.id !== id),
 });
+
+/** A course's classes that name its old location as their own follow it to the new one. */
+export function withLocationFollowed(doc: Doc, before: Course | undefined, after: Course): Doc {
+  if (!before?.location || !after.location || before.location === after.location) return doc;
+  const meetings = doc.meetings.map((meeting) =>
+    meeting.courseId === after.id && meeting.location === before.location
+      ? { ...meeting, location: null }
+      : meeting,
+  );
+  return { ...doc, meetings };
+}

@@ -23,24 +23,3 @@ export const coursesIn = (courses: readonly Course[], semesterId: string): Cours
 
 export const currentSemester = (semesters: readonly Semester[]): Semester | undefined =>
   semesters.find((semester) => semester.isCurrent);
-
-export const byId = <Item extends { id: string }>(
-  items: readonly Item[],
-  id: string | undefined,
-): Item | undefined => items.find((item) => item.id === id);
-
-export const idOf = ({ id }: { id: string }): string => id;
-
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}

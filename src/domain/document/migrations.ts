@@ -1,9 +1,9 @@
 /** The one way in for a document of any released version: storage, import, recovery and the widget. */
 import type { Course, Doc } from '../../types/document';
 import { ok, refuse, type Result } from '../../types/result';
-import { hasResult } from '../grades/outcome';
 import { checkDoc, describeValue, isFields, type Fields } from './checks';
 import { codeKey, semesterRanker } from './lookups';
+import { hasResult } from './marks';
 import { SCHEMA_VERSION } from './schema';
 
 const withoutKeys = (record: unknown, keys: readonly string[]): unknown =>

@@ -1,7 +1,7 @@
 /** The records of a document. Editors, the stored document and imports are all checked by these. */
 import * as v from 'valibot';
-import type { Doc } from '../../types/document';
-import type { GradingRules } from '../grades/rules';
+import type { Course, DayOff, Doc, Meeting, Semester } from '../../types/document';
+import type { GradingRules } from '../scales/rules';
 import {
   colorSchema,
   creditsSchema,
@@ -18,7 +18,8 @@ import {
   timeSchema,
   wordSchema,
   type CreditLimits,
-} from './valueSchemas';
+  type EntriesFor,
+} from '../values/valueSchemas';
 
 export const SCHEMA_VERSION = 2;
 export const CATEGORIES = ['major', 'gened', 'elective'] as const;
@@ -26,12 +27,12 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 const DATE_ORDER_MESSAGE = "End date can't be before the start date.";
 
-export const dayOffSchema = v.pipe(
+const dayOffSchema = v.pipe(
   v.object({
     name: v.nullish(textSchema('Name'), ''),
     startDate: dateSchema('First day'),
     endDate: dateSchema('Last day'),
-  }),
+  } satisfies EntriesFor<DayOff>),
   v.forward(
     v.check((d) => d.endDate >= d.startDate, "The last day can't be before the first."),
     ['endDate'],
@@ -50,9 +51,8 @@ export const semesterSchema = v.pipe(
       v.finite('"createdAt" is too large.'),
     ),
     daysOff: optional(v.array(dayOffSchema, 'Days off must be a list.')),
-    /** The dates are the app's suggestion, and the student has yet to check them. */
     datesAreGuessed: optional(flagSchema('"datesAreGuessed"')),
-  }),
+  } satisfies EntriesFor<Semester>),
   v.forward(
     v.check((s) => s.endDate >= s.startDate, DATE_ORDER_MESSAGE),
     ['endDate'],
@@ -79,7 +79,7 @@ const courseSchemaWith = (limits: CreditLimits) =>
       ),
       replacedBy: optional(idSchema('"replacedBy"')),
       expected: optional(letterSchema('Expected grade')),
-    }),
+    } satisfies EntriesFor<Course>),
     v.check((c) => !c.passFail || c.grade === null, "A pass/fail course can't have a letter."),
     v.check(
       (c) => c.passFail || c.passed === null,
@@ -122,7 +122,7 @@ export const meetingSchema = v.pipe(
     until: optional(dateSchema('The last date')),
     everyWeeks: optional(v.literal(2, '"everyWeeks" can only be 2.')),
     skipped: optional(v.array(dateSchema('A skipped date'), 'Skipped dates must be a list.')),
-  }),
+  } satisfies EntriesFor<Meeting>),
   v.forward(
     v.partialCheck(
       [['startMinutes'], ['endMinutes']],

@@ -1,8 +1,9 @@
 /** The settings, with the school's own scale and the earlier credits that they can hold. */
 import * as v from 'valibot';
-import { letterKey, letterText, pointsText, rulesOf, targetStepsOf } from '../grades/rules';
-import { earlierQualityUnits } from '../grades/totals';
-import { toHundredths } from './numbers';
+import { type Settings, type EarlierCredits, type ScaleTable } from '../../types/document';
+import { earlierQualityUnits } from '../scales/qualityPoints';
+import { letterKey, letterText, pointsText, rulesOf, targetStepsOf } from '../scales/rules';
+import { toHundredths } from '../values/numbers';
 import {
   creditsSchema,
   creditTotalSchema,
@@ -15,7 +16,8 @@ import {
   steppedSchema,
   wordSchema,
   type CreditLimits,
-} from './valueSchemas';
+  type EntriesFor,
+} from '../values/valueSchemas';
 
 export const STANDARD_SCALES = ['4.0', '4.3', '4.5'] as const;
 export const MAX_GRADES = 40;
@@ -46,7 +48,7 @@ export const ownScaleSchema = v.object({
   decimals: v.picklist([1, 2, 3], 'Decimals must be 1, 2 or 3.'),
   rounding: wordSchema(['nearest', 'down'], 'Rounding must be "nearest" or "down".'),
   replacedStaysInTerm: flagSchema('"replacedStaysInTerm"'),
-});
+} satisfies EntriesFor<ScaleTable>);
 
 // Transfer credit comes in thirds and quarters even at a school that counts in halves.
 const earlierCreditsSchema = (label: string) => creditsSchema(label, 0, 999, OWN_CREDITS);
@@ -63,7 +65,7 @@ const earlierSchema = v.pipe(
     earnedCredits: earlierCreditsSchema('Credits earned'),
     majorCredits: optional(earlierCreditsSchema('Major credits')),
     genEdCredits: optional(earlierCreditsSchema('General education credits')),
-  }),
+  } satisfies EntriesFor<EarlierCredits>),
   v.forward(
     v.check(
       (e) => e.gradedCredits === 0 || (e.gpa === undefined) !== (e.qualityPoints === undefined),
@@ -100,29 +102,27 @@ const settingsFields = (limits: CreditLimits) =>
     onboarded: flagSchema('"onboarded"'),
     ownScale: optional(ownScaleSchema),
     earlier: optional(earlierSchema),
-  });
+  } satisfies EntriesFor<Settings>);
 
-type SettingsFields = v.InferOutput<ReturnType<typeof settingsFields>>;
-
-function targetFits(settings: SettingsFields): boolean {
+function targetFits(settings: Settings): boolean {
   const rules = rulesOf(settings);
   const { targetGpa } = settings;
   return (
     targetGpa === null ||
-    v.is(steppedSchema(0, rules.maxPoints / 1000, targetStepsOf(rules), ''), targetGpa)
+    v.is(steppedSchema(0, rules.maxThousandths / 1000, targetStepsOf(rules), ''), targetGpa)
   );
 }
 
-function targetMessage(settings: SettingsFields): string {
+function targetMessage(settings: Settings): string {
   const rules = rulesOf(settings);
-  return `Target must be from 0 to ${pointsText(rules.maxPoints)}, with up to ${rules.decimals === 3 ? 'three' : 'two'} decimals.`;
+  return `Target must be from 0 to ${pointsText(rules.maxThousandths)}, with up to ${rules.decimals === 3 ? 'three' : 'two'} decimals.`;
 }
 
-function earlierGpaFits({ earlier, ...settings }: SettingsFields): boolean {
+function earlierGpaFits({ earlier, ...settings }: Settings): boolean {
   return (
     !earlier ||
     earlierQualityUnits(earlier) <=
-      rulesOf(settings).maxPoints * toHundredths(earlier.gradedCredits) ||
+      rulesOf(settings).maxThousandths * toHundredths(earlier.gradedCredits) ||
     earlier.gradedCredits === 0
   );
 }
@@ -145,7 +145,7 @@ const settingsSchemaWith = (limits: CreditLimits) =>
       v.check(
         earlierGpaFits,
         ({ input }) =>
-          `The earlier GPA can't be above ${pointsText(rulesOf(input).maxPoints)} on this scale.`,
+          `The earlier GPA can't be above ${pointsText(rulesOf(input).maxThousandths)} on this scale.`,
       ),
       ['earlier'],
     ),

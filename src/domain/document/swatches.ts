@@ -1,5 +1,5 @@
 import type { Color, Course } from '../../types/document';
-import { groupBy } from './lookups';
+import { groupBy } from '../values/lists';
 
 /** In the order they are handed out, so that neighbours differ most. */
 export const SWATCHES = [

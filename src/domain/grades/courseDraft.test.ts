@@ -1,6 +1,6 @@
 import { course, doc, graded } from '../../../test/support/builders';
+import { rulesOf } from '../scales/rules';
 import { blankCourse, draftOfCourse, effectiveMark, previewSave } from './courseDraft';
-import { rulesOf } from './rules';
 import { cumulativeTotals } from './totals';
 
 test.each([

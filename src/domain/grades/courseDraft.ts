@@ -1,16 +1,16 @@
 /** A course as its editor holds it, and what saving it would do. */
 import type { Category, Color, Course, Doc } from '../../types/document';
 import type { FieldErrors, Result } from '../../types/result';
-import { putCourse } from '../document/edits';
-import { checkFields, editedText, editedTextOrNull } from '../document/fields';
-import { byId, codeKey, coursesIn } from '../document/lookups';
-import { numberText, readNumber } from '../document/numbers';
+import { putCourse, withLocationFollowed } from '../document/edits';
+import { codeKey, coursesIn } from '../document/lookups';
+import { letterOf, markOf, withMark, type Mark } from '../document/marks';
 import { courseSchemaFor } from '../document/schema';
 import { nextColor } from '../document/swatches';
-import { withLocationFollowed } from '../timetable/classes';
-import { letterOf, markOf, withMark, type Mark } from './outcome';
+import { rulesOf, type GradingRules } from '../scales/rules';
+import { checkFields, editedText, editedTextOrNull } from '../values/fields';
+import { byId } from '../values/lists';
+import { numberText, readNumber } from '../values/numbers';
 import { applyRetakeChoice, type RetakeChoice } from './retakeChoice';
-import { rulesOf, type GradingRules } from './rules';
 
 export interface CourseDraft {
   /** What the editor started from. Whatever it doesn't edit is saved as it is here. */

@@ -1,9 +1,9 @@
 /** Earlier credits as their editor holds them. */
 import type { EarlierCredits, Settings } from '../../types/document';
 import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
-import { checkFields } from '../document/fields';
-import { numberText, readNumber, readPoints } from '../document/numbers';
 import { settingsSchema } from '../document/settingsSchema';
+import { checkFields } from '../values/fields';
+import { numberText, readNumber, readPoints } from '../values/numbers';
 
 interface EarlierDraft {
   /** Which of the two the student knows. The typed number is in `figure`. */

@@ -13,9 +13,9 @@ import {
   times,
 } from '../../../test/support/exact';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
-import { idOf } from '../document/lookups';
+import { rulesOf } from '../scales/rules';
+import { idOf } from '../values/lists';
 import { coursesAwaitingRepeat, defaultPlannedCredits, planFor } from './planner';
-import { rulesOf } from './rules';
 import { planningTotals } from './totals';
 
 const sumOf = (marks, scale = '4.0') =>
@@ -90,7 +90,7 @@ test('under any rules, the letter shown reaches the target and the next one down
         const { settings } = any;
         const rules = rulesOf(settings);
         const [target, planned] = [
-          Math.floor((rules.maxPoints * percent) / 1000) / 100,
+          Math.floor((rules.maxThousandths * percent) / 1000) / 100,
           hundredths / 100,
         ];
         const awaitsRepeat = (c) =>
@@ -111,7 +111,8 @@ test('under any rules, the letter shown reaches the target and the next one down
         expect(plan.letter ?? plan.verdict).toBe(
           reaches(0) ? 'secured' : (lowest?.letter ?? 'unreachable'),
         );
-        if (plan.best) expect(plan.best).toBe(printed(gpaWith(rules.maxPoints / 1000), settings));
+        if (plan.best)
+          expect(plan.best).toBe(printed(gpaWith(rules.maxThousandths / 1000), settings));
       },
     ),
     { numRuns: 1000 },

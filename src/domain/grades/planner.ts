@@ -1,7 +1,7 @@
 import type { Course, Doc } from '../../types/document';
-import { creditsShort, toHundredths, toThousandths } from '../document/numbers';
+import { gpaText, gradeLadder, roundGpa, type GradingRules } from '../scales/rules';
+import { creditsShort, toHundredths, toThousandths } from '../values/numbers';
 import { standingFinder } from './retakes';
-import { gpaText, gradeLadder, roundGpa, type GradingRules } from './rules';
 import type { Totals } from './totals';
 
 /** Figures are rounded like any GPA; verdicts and letters come from the exact values. */
@@ -23,15 +23,17 @@ export function planFor(
   if (missingUnits <= 0) return { verdict: 'secured' };
 
   const ladder = gradeLadder(rules);
-  const enough = ladder.find(({ points }) => points * planned >= missingUnits);
+  const enough = ladder.find(({ thousandths }) => thousandths * planned >= missingUnits);
   if (!enough) {
-    const best = roundGpa(totals.qualityUnits + rules.maxPoints * planned, allCredits, rules);
+    const best = roundGpa(totals.qualityUnits + rules.maxThousandths * planned, allCredits, rules);
     return { verdict: 'unreachable', best: gpaText(best, rules), justUnder: best >= target };
   }
   const needed = roundGpa(missingUnits, planned, rules);
   const justOver =
-    needed < enough.points &&
-    ladder.some(({ points }) => points === needed && points * planned < missingUnits);
+    needed < enough.thousandths &&
+    ladder.some(
+      ({ thousandths }) => thousandths === needed && thousandths * planned < missingUnits,
+    );
   return { verdict: 'needed', points: gpaText(needed, rules), letter: enough.letter, justOver };
 }
 

@@ -1,5 +1,5 @@
 import type { Doc } from '../../types/document';
-import { creditsShort, readNumber, toHundredths } from '../document/numbers';
+import { creditsShort, readNumber, toHundredths } from '../values/numbers';
 import { categoryTotals, cumulativeTotals } from './totals';
 
 export interface CreditProgress {

@@ -11,9 +11,11 @@ import {
 } from '../../../test/support/exact';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { putCourse } from '../document/edits';
-import { idOf, oldestFirst } from '../document/lookups';
+import { oldestFirst } from '../document/lookups';
+import { gradeMark } from '../document/marks';
+import { gradeLadder, rulesOf } from '../scales/rules';
+import { idOf } from '../values/lists';
 import { courseFrom, draftOfCourse } from './courseDraft';
-import { gradeMark } from './outcome';
 import { creditProgress } from './progress';
 import {
   neededGrades,
@@ -24,7 +26,6 @@ import {
   semesterToPlan,
   withExpected,
 } from './projection';
-import { gradeLadder, rulesOf } from './rules';
 import { cumulativeTotals, planningTotals, semestersWithTotals, semesterTotals } from './totals';
 import { trendPoints } from './trend';
 
@@ -102,7 +103,7 @@ test('the suggested mix reaches the target, and no grade in it can drop a step',
   fc.assert(
     fc.property(anyLongDoc, fc.nat(100), (any, percent) => {
       const { settings } = any;
-      const target = Math.floor((rulesOf(settings).maxPoints * percent) / 1000) / 100;
+      const target = Math.floor((rulesOf(settings).maxThousandths * percent) / 1000) / 100;
       const id = any.semesters[0].id;
       const mix = neededGrades(any, id, target);
       const plan = planForBlanks(any, id, target)?.plan;

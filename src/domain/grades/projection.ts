@@ -1,11 +1,12 @@
 /** What the figures would be if the expected grades came true. The real calculation gives them. */
 import type { Course, Doc, Semester } from '../../types/document';
-import { coursesIn, currentSemester, idOf, oldestFirst } from '../document/lookups';
-import { toHundredths, toThousandths } from '../document/numbers';
-import { awaitsLetter, gradeMark, withMark } from './outcome';
+import { coursesIn, currentSemester, oldestFirst } from '../document/lookups';
+import { awaitsLetter, gradeMark, withMark } from '../document/marks';
+import { withRetakeMark } from '../document/retakeLinks';
+import { gradeLadder, rulesOf } from '../scales/rules';
+import { idOf } from '../values/lists';
+import { toHundredths, toThousandths } from '../values/numbers';
 import { planFor, type Plan } from './planner';
-import { withRetakeMark } from './retakes';
-import { gradeLadder, rulesOf } from './rules';
 import { cumulativeTotals, type Totals } from './totals';
 
 /** Semesters with a course that is waiting for a letter, oldest first. */
@@ -100,10 +101,10 @@ export function neededGrades(doc: Doc, semesterId: string, targetGpa: number): M
   const credits = toHundredths(creditsOf(blanks));
   const missingUnits =
     toThousandths(targetGpa) * (base.gradedHundredths + credits) - base.qualityUnits;
-  const enough = ladder.findIndex(({ points }) => points * credits >= missingUnits);
+  const enough = ladder.findIndex(({ thousandths }) => thousandths * credits >= missingUnits);
   if (enough < 0) return new Map();
 
-  const pointsAt = (step: number): number => ladder[step]?.points ?? -Infinity;
+  const pointsAt = (step: number): number => ladder[step]?.thousandths ?? -Infinity;
   const steps = new Map(blanks.map((course) => [course, enough]));
   let spareUnits = pointsAt(enough) * credits - missingUnits;
   function lowerIfAffordable(course: Course): boolean {

@@ -1,9 +1,11 @@
 /** How a course stands to its other attempts, as its editor offers it. */
 import type { Course, Doc } from '../../types/document';
-import { byId, codeKey } from '../document/lookups';
-import { displayName } from '../document/userText';
-import { isInProgress, markOf, markText } from './outcome';
-import { replaceAttempts, withoutRetakeMark, withRetakeMark } from './retakes';
+import { codeKey } from '../document/lookups';
+import { isInProgress, markOf, markText } from '../document/marks';
+import { withoutRetakeMark, withRetakeMark } from '../document/retakeLinks';
+import { byId } from '../values/lists';
+import { displayName } from '../values/userText';
+import { replaceAttempts } from './retakes';
 
 export type RetakeChoice = 'counts' | 'leftOut' | `replaces:${string}` | `replacedBy:${string}`;
 

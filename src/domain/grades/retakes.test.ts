@@ -1,9 +1,9 @@
 import { course, doc, pastSemester } from '../../../test/support/builders';
 import { checkDoc } from '../document/checks';
 import { putCourse, putSemester, removeCourses, removeSemester } from '../document/edits';
-import { byId, idOf } from '../document/lookups';
+import { withMark } from '../document/marks';
 import { migrateAndCheck } from '../document/migrations';
-import { withMark } from './outcome';
+import { byId, idOf } from '../values/lists';
 import { applyRetakeChoice, attemptText, otherAttempts, retakeChoiceOf } from './retakeChoice';
 import { attemptsToAskAbout, replaceAttempts, whyLeftOut } from './retakes';
 import { cumulativeTotals, planningTotals } from './totals';

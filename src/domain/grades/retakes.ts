@@ -3,9 +3,11 @@
  * result, and is worked out each time, so no edit can leave a figure stale.
  */
 import type { Course, Doc } from '../../types/document';
-import { byId, codeKey, semesterRanker } from '../document/lookups';
-import { hasResult, isInProgress } from './outcome';
-import type { GradingRules } from './rules';
+import { codeKey, semesterRanker } from '../document/lookups';
+import { hasResult, isInProgress } from '../document/marks';
+import { withoutRetakeMark, withRetakeMark } from '../document/retakeLinks';
+import type { GradingRules } from '../scales/rules';
+import { byId } from '../values/lists';
 
 export type Standing =
   | 'counts'
@@ -25,30 +27,6 @@ export function standingFinder(courses: readonly Course[]): (course: Course) => 
     if (repeat && hasResult(repeat)) return 'replaced';
     return repeat && isInProgress(repeat) ? 'awaitsRepeat' : 'counts';
   };
-}
-
-export const withoutRetakeMark = (course: Course): Course =>
-  course.exclusion === 'retaken'
-    ? { ...course, exclusion: undefined, replacedBy: undefined }
-    : course;
-
-/** With no `replacedBy`, the course is left out by choice. Only a course with a result can be marked. */
-export const withRetakeMark = (course: Course, replacedBy?: string): Course =>
-  hasResult(course) ? { ...course, exclusion: 'retaken', replacedBy } : course;
-
-/** Removes courses. A mark that named one of them passes to whatever replaced that one, or goes. */
-export function withoutCourses(courses: readonly Course[], goneIds: ReadonlySet<string>): Course[] {
-  const heirs = new Map(
-    courses.filter(({ id }) => goneIds.has(id)).map(({ id, replacedBy }) => [id, replacedBy]),
-  );
-  return courses
-    .filter(({ id }) => !goneIds.has(id))
-    .map((course) => {
-      let heir = course.replacedBy;
-      while (heir && heirs.has(heir)) heir = heirs.get(heir);
-      if (heir === course.replacedBy) return course;
-      return heir ? withRetakeMark(course, heir) : withoutRetakeMark(course);
-    });
 }
 
 /** Makes one attempt count in place of others. It loses any mark of its own, so no circle can form. */

@@ -4,10 +4,10 @@ import { doc, graded } from '../../../test/support/builders';
 import { exactTable } from '../../../test/support/exact';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { checkDoc } from '../document/checks';
-import { tableOf } from './rules';
+import { tableOf } from '../scales/rules';
+import { TEMPLATES } from '../scales/templates';
 import { altersGrade, changeScale, gradeConversions, scaleChangeObstacle } from './scaleChange';
 import { scaleChangeText } from './scaleChangeText';
-import { TEMPLATES } from './templates';
 
 const own = (name) => ({
   scale: 'own',

@@ -1,10 +1,7 @@
 /** Moves a document from one set of grading rules to another. */
 import type { Doc, EarlierCredits, Settings } from '../../types/document';
-import { groupBy } from '../document/lookups';
-import { counted, toHundredths, toThousandths } from '../document/numbers';
-import { fitsCreditLimits } from '../document/valueSchemas';
-import { withLetters } from './outcome';
-import { attemptText } from './retakeChoice';
+import { withLetters } from '../document/marks';
+import { earlierQualityUnits } from '../scales/qualityPoints';
 import {
   findGrade,
   rulesOf,
@@ -12,21 +9,25 @@ import {
   type Grade,
   type GradingRules,
   type ScaleChoice,
-} from './rules';
-import { earlierQualityUnits } from './totals';
+} from '../scales/rules';
+import { groupBy } from '../values/lists';
+import { toHundredths, toThousandths } from '../values/numbers';
+import { fitsCreditLimits } from '../values/valueSchemas';
+import { counted } from '../values/wording';
+import { attemptText } from './retakeChoice';
 
 /** The student's own picks of a new letter for an old one that goes away. */
 export type Replacements = ReadonlyMap<string, string>;
 
 /** Between the three standard scales, the nearest letter with equal or lower points. */
 const nextLower = (old: Grade, to: GradingRules): Grade | undefined =>
-  to.grades.find(({ points }) => points <= old.points);
+  to.grades.find(({ thousandths }) => thousandths <= old.thousandths);
 
 /** The nearest share of the maximum that keeps a pass a pass, and a fail a fail. */
 function nearestShare(old: Grade, from: GradingRules, to: GradingRules): Grade {
   const alike = to.grades.filter(({ earnsCredit }) => earnsCredit === old.earnsCredit);
-  const distance = ({ points }: Grade): number =>
-    Math.abs(points * from.maxPoints - old.points * to.maxPoints);
+  const distance = ({ thousandths }: Grade): number =>
+    Math.abs(thousandths * from.maxThousandths - old.thousandths * to.maxThousandths);
   return (alike.length > 0 ? alike : to.grades).reduce((best, grade) =>
     distance(grade) <= distance(best) ? grade : best,
   );
@@ -67,7 +68,9 @@ export function gradeConversions(
 }
 
 export const altersGrade = ({ from, to }: GradeChange): boolean =>
-  from.letter !== to.letter || from.points !== to.points || from.earnsCredit !== to.earnsCredit;
+  from.letter !== to.letter ||
+  from.thousandths !== to.thousandths ||
+  from.earnsCredit !== to.earnsCredit;
 
 /** Maximums this close, such as 4.0 and 4.5, give most letters the same points. */
 const SIMILAR_MAXIMUMS = 500;
@@ -81,11 +84,11 @@ function convertEarlier(
   const credits = toHundredths(earlier.gradedCredits);
   if (credits === 0) return earlier;
   const gpa = earlierQualityUnits(earlier) / credits;
-  const isSimilar = Math.abs(from.maxPoints - to.maxPoints) <= SIMILAR_MAXIMUMS;
-  if (isSimilar && gpa <= to.maxPoints) return earlier;
+  const isSimilar = Math.abs(from.maxThousandths - to.maxThousandths) <= SIMILAR_MAXIMUMS;
+  if (isSimilar && gpa <= to.maxThousandths) return earlier;
   const converted = isSimilar
-    ? to.maxPoints
-    : Math.round((gpa * to.maxPoints) / (from.maxPoints || 1));
+    ? to.maxThousandths
+    : Math.round((gpa * to.maxThousandths) / (from.maxThousandths || 1));
   return { ...earlier, gpa: converted / 1000, qualityPoints: undefined };
 }
 
@@ -97,7 +100,7 @@ function convertSettings(settings: Settings, choice: ScaleChoice): Settings {
   const { targetGpa, requiredMajorCredits, requiredGenEdCredits, earlier } = settings;
   const targetSteps = targetStepsOf(rules);
   const fitTarget = (target: number): number =>
-    Math.floor((Math.min(toThousandths(target), rules.maxPoints) * targetSteps) / 1000) /
+    Math.floor((Math.min(toThousandths(target), rules.maxThousandths) * targetSteps) / 1000) /
     targetSteps;
   return {
     ...settings,

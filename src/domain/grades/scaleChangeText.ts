@@ -1,7 +1,8 @@
 /** The preview of a change of scale. */
 import type { Doc, Settings } from '../../types/document';
-import { counted, toThousandths } from '../document/numbers';
-import { letterText, pointsText, rulesOf, type Grade, type ScaleChoice } from './rules';
+import { letterText, pointsText, rulesOf, type Grade, type ScaleChoice } from '../scales/rules';
+import { toThousandths } from '../values/numbers';
+import { counted } from '../values/wording';
 import {
   altersGrade,
   changeScale,
@@ -11,10 +12,10 @@ import {
 } from './scaleChange';
 import { cumulativeTotals } from './totals';
 
-function gradeText({ letter, points, earnsCredit }: Grade, other: Grade): string {
+function gradeText({ letter, thousandths, earnsCredit }: Grade, other: Grade): string {
   const credit =
     earnsCredit === other.earnsCredit ? '' : `, ${earnsCredit ? 'earns' : 'no'} credit`;
-  return `${letterText(letter)} (${pointsText(points)}${credit})`;
+  return `${letterText(letter)} (${pointsText(thousandths)}${credit})`;
 }
 
 const changeText = ({ from, to, count }: GradeChange): string =>
@@ -41,7 +42,7 @@ export function scaleChangeText(
   const roundsRequirements = (
     ['requiredCredits', 'requiredMajorCredits', 'requiredGenEdCredits'] as const
   ).some((key) => old[key] !== next[key]);
-  const isNewMaximum = rulesOf(old).maxPoints !== rulesOf(next).maxPoints;
+  const isNewMaximum = rulesOf(old).maxThousandths !== rulesOf(next).maxThousandths;
   return [
     count > 0
       ? [`${counted(count, 'grade')} will change.`, ...changes.map(changeText)].join('\n')

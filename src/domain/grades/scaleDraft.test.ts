@@ -1,6 +1,6 @@
-import { scaleTable } from './rules';
+import { scaleTable } from '../scales/rules';
+import { bestFirst, missingUsualGrades, usualPoints } from '../scales/templates';
 import { draftOfScale, rowsOf, scaleFrom, withBlankRow, withRowChanged } from './scaleDraft';
-import { bestFirst, missingUsualGrades, usualPoints } from './templates';
 
 const grades = (text) => scaleTable(text).grades;
 const listed = (list) => list.map(({ letter, points }) => `${letter} ${points}`).join(', ');

@@ -1,11 +1,11 @@
 /** The school's own scale as its editor holds it. */
+import type { ScaleTable, TableGrade } from '../../types/document';
 import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
-import { checkFields } from '../document/fields';
-import { numberText, readPoints } from '../document/numbers';
 import { ownScaleSchema } from '../document/settingsSchema';
-import { plainLetter } from '../document/valueSchemas';
-import type { Grade, ScaleTable } from './rules';
-import { bestFirst, usualPoints } from './templates';
+import { bestFirst, usualPoints } from '../scales/templates';
+import { checkFields } from '../values/fields';
+import { numberText, readPoints } from '../values/numbers';
+import { plainLetter } from '../values/valueSchemas';
 
 export interface GradeRow {
   /** Tells rows apart while their letters are being typed. */
@@ -20,7 +20,7 @@ interface ScaleDraft extends Omit<ScaleTable, 'grades'> {
   rows: readonly GradeRow[];
 }
 
-export const rowsOf = (grades: readonly Grade[]): GradeRow[] =>
+export const rowsOf = (grades: readonly TableGrade[]): GradeRow[] =>
   grades.map((grade, key) => ({ ...grade, key, points: numberText(grade.points) }));
 
 export function draftOfScale(table: ScaleTable): ScaleDraft {
@@ -29,7 +29,7 @@ export function draftOfScale(table: ScaleTable): ScaleDraft {
 }
 
 /** The rows as grades, with points that can't be read as NaN. */
-export const gradesOfRows = (rows: readonly GradeRow[]): Grade[] =>
+export const gradesOfRows = (rows: readonly GradeRow[]): TableGrade[] =>
   rows.map(({ letter, points, earnsCredit }) => ({
     letter: plainLetter(letter),
     points: readPoints(points) ?? NaN,

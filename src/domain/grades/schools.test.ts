@@ -2,11 +2,11 @@ import { doc, graded, pastSemester } from '../../../test/support/builders';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { checkDoc } from '../document/checks';
 import { EMPTY_DOC } from '../document/schema';
+import { scaleTable, tableOf } from '../scales/rules';
+import { missingUsualGrades, TEMPLATES } from '../scales/templates';
 import { draftOfEarlier, earlierFrom } from './earlierDraft';
 import { creditProgress } from './progress';
-import { scaleTable, tableOf } from './rules';
 import { draftOfScale, rowsOf, scaleFrom, withBlankRow, withRowChanged } from './scaleDraft';
-import { missingUsualGrades, TEMPLATES } from './templates';
 import { cumulativeTotals, semestersWithTotals } from './totals';
 
 // Each is a source, a table, its options, the semesters, their GPAs, the cumulative GPA and credits

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { anyLongDoc } from '../../../test/support/arbitraries';
 import { doc, graded } from '../../../test/support/builders';
 import { exactGpa, exactTable, isOutOfCumulative } from '../../../test/support/exact';
-import { isInProgress } from './outcome';
+import { isInProgress } from '../document/marks';
+import { rulesOf } from '../scales/rules';
 import { standingFinder, whyLeftOut } from './retakes';
-import { rulesOf } from './rules';
 import { cumulativeTotals, semestersWithTotals, semesterTotals, workingText } from './totals';
 
 const withMarks = (marks, scale = '4.0') => doc({ settings: { scale }, courses: graded(marks) });

@@ -1,9 +1,12 @@
 import type { Category, Course, Doc, EarlierCredits, Semester } from '../../types/document';
-import { coursesIn, groupBy, oldestFirst } from '../document/lookups';
-import { counted, toHundredths, toThousandths } from '../document/numbers';
-import { isInProgress } from './outcome';
+import { coursesIn, oldestFirst } from '../document/lookups';
+import { isInProgress } from '../document/marks';
+import { earlierQualityUnits, qualityPointsOf } from '../scales/qualityPoints';
+import { gpaText, gradeOf, roundGpa, rulesOf, type GradingRules } from '../scales/rules';
+import { groupBy } from '../values/lists';
+import { toHundredths } from '../values/numbers';
+import { counted } from '../values/wording';
 import { standingFinder, type Standing } from './retakes';
-import { gpaText, gradeOf, roundGpa, rulesOf, type GradingRules } from './rules';
 
 export const NO_GPA = '—';
 
@@ -18,22 +21,6 @@ export interface Totals {
   attempted: number;
   earned: number;
   inProgress: number;
-}
-
-const UNITS_PER_QUALITY_POINT = 100_000;
-
-export function earlierQualityUnits({
-  gpa,
-  qualityPoints,
-  gradedCredits,
-}: {
-  gpa?: number;
-  qualityPoints?: number;
-  gradedCredits: number;
-}): number {
-  return gpa === undefined
-    ? Math.round((qualityPoints ?? 0) * UNITS_PER_QUALITY_POINT)
-    : toThousandths(gpa) * toHundredths(gradedCredits);
 }
 
 interface Sum {
@@ -64,7 +51,7 @@ function addUp({ courses, rules, standingOf, keepsReplaced, earlier }: Sum): Tot
     if (counts && (grade ? grade.earnsCredit : course.passed)) earned += credits;
     if (grade && (counts || keepsReplaced)) {
       gradedHundredths += credits;
-      qualityUnits += grade.points * credits;
+      qualityUnits += grade.thousandths * credits;
     }
   }
   const gpa = gradedHundredths === 0 ? null : roundGpa(qualityUnits, gradedHundredths, rules);
@@ -136,9 +123,6 @@ export function semestersWithTotals(doc: Doc): SemesterWithTotals[] {
     totals: addUp(termSum(whole, groups.get(semester.id) ?? [])),
   }));
 }
-
-export const qualityPointsOf = ({ qualityUnits }: Pick<Totals, 'qualityUnits'>): number =>
-  qualityUnits / UNITS_PER_QUALITY_POINT;
 
 export const workingText = ({ qualityUnits, gradedHundredths }: Totals): string =>
   gradedHundredths === 0

@@ -8,7 +8,7 @@ import {
   pastSemester,
   semester,
 } from '../../../test/support/builders';
-import { rulesOf } from './rules';
+import { rulesOf } from '../scales/rules';
 import { cumulativeTotals } from './totals';
 import { MAX_TREND_POINTS, trendAxis, trendPoints } from './trend';
 
@@ -40,7 +40,7 @@ test('the axis has height and holds every point and tick', () => {
   fc.assert(
     fc.property(anyScaleChoice, fc.array(fc.nat(20_000), { minLength: 2 }), (choice, values) => {
       const rules = rulesOf(choice);
-      const gpas = values.map((value) => Math.min(value, rules.maxPoints));
+      const gpas = values.map((value) => Math.min(value, rules.maxThousandths));
       const { low, high, ticks } = trendAxis(gpas, rules);
       expect(ticks.length).toBeLessThanOrEqual(6);
       expect(high - low).toBeGreaterThanOrEqual(1000);
@@ -70,6 +70,9 @@ test.each([
   [4500, [4400], 4500, [3000, 4000]],
   [4350, [4400], 4400, [3000, 4000]],
   [10_000, [5000, 9000], 10_000, [4000, 6000, 8000, 10_000]],
-])('out of %d, the axis for %j rises to %d with ticks at %j', (maxPoints, gpas, high, ticks) => {
-  expect(trendAxis(gpas, { maxPoints })).toEqual({ low: ticks[0], high, ticks });
-});
+])(
+  'out of %d, the axis for %j rises to %d with ticks at %j',
+  (maxThousandths, gpas, high, ticks) => {
+    expect(trendAxis(gpas, { maxThousandths })).toEqual({ low: ticks[0], high, ticks });
+  },
+);

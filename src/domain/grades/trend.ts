@@ -1,8 +1,8 @@
 /** The geometry of the GPA-per-semester chart. */
 import type { Doc } from '../../types/document';
 import { semesterRanker } from '../document/lookups';
-import { displayName } from '../document/userText';
-import type { GradingRules } from './rules';
+import type { GradingRules } from '../scales/rules';
+import { displayName } from '../values/userText';
 import { cumulativeTotals, semestersWithTotals, type Totals } from './totals';
 
 /** A GPA in thousandths, and as it is printed. */
@@ -49,11 +49,11 @@ const MAX_TICKS = 5;
 /** In thousandths: from the tick below the lowest GPA up to the scale's maximum. */
 export function trendAxis(
   gpas: readonly number[],
-  { maxPoints }: GradingRules,
+  { maxThousandths }: GradingRules,
 ): { low: number; high: number; ticks: number[] } {
-  const step = 1000 * Math.max(1, Math.ceil(maxPoints / 1000 / MAX_TICKS));
+  const step = 1000 * Math.max(1, Math.ceil(maxThousandths / 1000 / MAX_TICKS));
   // Rounding to one decimal can put a GPA just above the maximum.
-  const high = Math.max(maxPoints, step, ...gpas);
+  const high = Math.max(maxThousandths, step, ...gpas);
   const lowest = Math.min(...gpas, high - step + 1);
   const low = Math.max(0, Math.ceil(lowest / step) - 1) * step;
   const ticks = Array.from(

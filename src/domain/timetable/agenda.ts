@@ -1,7 +1,7 @@
 import type { DayOff, Doc, Semester } from '../../types/document';
 import { currentSemester, oldestFirst } from '../document/lookups';
-import { listText } from '../document/numbers';
-import { displayName, displayText } from '../document/userText';
+import { displayName, displayText } from '../values/userText';
+import { listText } from '../values/wording';
 import { dateText, daysBetween, shiftDate, type Moment } from './dates';
 import { dayOffOn, nextHeldDates } from './held';
 import {

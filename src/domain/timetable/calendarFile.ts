@@ -11,7 +11,7 @@ import {
 import type { Course, Meeting, Semester } from '../../types/document';
 import type { TextFile } from '../../types/files';
 import { ok, refuse, type Result } from '../../types/result';
-import { cleanText, displayName } from '../document/userText';
+import { cleanText, displayName } from '../values/userText';
 import { daysBetween, shiftDate } from './dates';
 import { heldDates } from './held';
 import { locationOf, type Timetable } from './meetings';

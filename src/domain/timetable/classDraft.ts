@@ -1,11 +1,12 @@
 /** A class as its editor holds it. */
 import type { Category, Course, Doc, Meeting, Semester, Weekday } from '../../types/document';
 import type { ClassStart } from '../../types/routes';
-import { editedTextOrNull } from '../document/fields';
-import { codeKey, idOf } from '../document/lookups';
-import { numberText } from '../document/numbers';
-import { dateExists, MINUTES_PER_DAY } from '../document/valueSchemas';
+import { codeKey } from '../document/lookups';
 import { blankCourse } from '../grades/courseDraft';
+import { editedTextOrNull } from '../values/fields';
+import { idOf } from '../values/lists';
+import { numberText } from '../values/numbers';
+import { dateExists, MINUTES_PER_DAY } from '../values/valueSchemas';
 import { classWithMeeting, weekdaysOf } from './classes';
 import { datesOfWeek, includesDate, laterOf, weekdayOf } from './dates';
 import { isOneOff } from './held';

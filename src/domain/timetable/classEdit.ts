@@ -3,11 +3,11 @@ import * as v from 'valibot';
 import type { Course, Doc, Meeting } from '../../types/document';
 import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
 import { putCourse, putSemester, type Edit } from '../document/edits';
-import { checkFields, errorsOf } from '../document/fields';
-import { byId, idOf } from '../document/lookups';
 import { meetingSchema, semesterSchema } from '../document/schema';
 import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
-import { rulesOf } from '../grades/rules';
+import { rulesOf } from '../scales/rules';
+import { checkFields, errorsOf } from '../values/fields';
+import { byId, idOf } from '../values/lists';
 import {
   courseWithTypedCode,
   meetingsOfDraft,

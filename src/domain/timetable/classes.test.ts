@@ -1,5 +1,6 @@
 import { course, doc, meeting, semester } from '../../../test/support/builders';
-import { idOf } from '../document/lookups';
+import { withLocationFollowed } from '../document/edits';
+import { idOf } from '../values/lists';
 import {
   cancellableDates,
   cancelledDates,
@@ -9,7 +10,6 @@ import {
   repeatText,
   replaceMeetings,
   setDateCancelled,
-  withLocationFollowed,
 } from './classes';
 import { shiftDate } from './dates';
 

@@ -1,8 +1,8 @@
 /** A class is a course's meetings that differ only in weekday and in cancelled dates. */
 import type { Course, Doc, Meeting, Semester, Weekday } from '../../types/document';
-import { byId, groupBy, idOf } from '../document/lookups';
-import { displayText } from '../document/userText';
-import { dateExists } from '../document/valueSchemas';
+import { byId, groupBy, idOf } from '../values/lists';
+import { displayText } from '../values/userText';
+import { dateExists } from '../values/valueSchemas';
 import { weekOrder } from './dates';
 import { isDue, isHeld, isOneOff, nextHeldDates } from './held';
 import { inWeekOrder } from './meetings';
@@ -127,17 +127,6 @@ export function replaceMeetings(
     oldIds.has(meeting.id) ? (newById.get(meeting.id) ?? []) : meeting,
   );
   return { ...doc, meetings: [...kept, ...newMeetings.filter(({ id }) => !oldIds.has(id))] };
-}
-
-/** A course's classes that name its old location as their own follow it to the new one. */
-export function withLocationFollowed(doc: Doc, before: Course | undefined, after: Course): Doc {
-  if (!before?.location || !after.location || before.location === after.location) return doc;
-  const meetings = doc.meetings.map((meeting) =>
-    meeting.courseId === after.id && meeting.location === before.location
-      ? { ...meeting, location: null }
-      : meeting,
-  );
-  return { ...doc, meetings };
 }
 
 /** The locations that a course's classes have of their own, ready to show. */

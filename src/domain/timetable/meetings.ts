@@ -1,6 +1,6 @@
 import type { Course, Doc, Meeting, Semester } from '../../types/document';
 import { coursesIn } from '../document/lookups';
-import { displayName, displayText } from '../document/userText';
+import { displayName, displayText } from '../values/userText';
 import { weekdayOf } from './dates';
 import { isDue, isHeld, timesOverlap } from './held';
 import { DAY_NAMES, rangeText, type Times } from './timeText';

@@ -1,9 +1,9 @@
 /** A semester as its editor holds it. A field that is null is untouched, and follows the others. */
 import type { DayOff, Semester } from '../../types/document';
 import type { FieldErrors, Result } from '../../types/result';
-import { checkFields, editedText } from '../document/fields';
 import { semesterSchema } from '../document/schema';
-import { cleanText } from '../document/userText';
+import { checkFields, editedText } from '../values/fields';
+import { cleanText } from '../values/userText';
 import { termInName } from './termNames';
 import { hasGuessedDates, startsAsCurrent, termCalendar } from './terms';
 

@@ -1,6 +1,6 @@
 import type { Doc } from '../../types/document';
 import { currentSemester } from '../document/lookups';
-import { displayText } from '../document/userText';
+import { displayText } from '../values/userText';
 import { agendaAt, nextClassText, phaseAt } from './agenda';
 import { datesOfWeek, shiftDate, type Moment } from './dates';
 import { heldOn, timetableOf } from './meetings';

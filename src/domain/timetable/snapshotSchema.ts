@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { colorSchema } from '../document/valueSchemas';
+import { colorSchema } from '../values/valueSchemas';
 
 const clock = v.pipe(v.string(), v.regex(/^\d\d:\d\d$/));
 

@@ -1,6 +1,7 @@
 /** Suggested names and dates for new semesters, learnt from the student's own where there are any. */
 import type { Semester } from '../../types/document';
-import { currentSemester, groupBy } from '../document/lookups';
+import { currentSemester } from '../document/lookups';
+import { groupBy } from '../values/lists';
 import { daysBetween, includesDate, laterOf, shiftDate, startOfWeek } from './dates';
 import {
   isLikelyYear,

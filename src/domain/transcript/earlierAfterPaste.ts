@@ -1,16 +1,13 @@
 /** Keeps a paste from counting again what the student's earlier credits already stand for. */
 import type { Course, Doc, EarlierCredits } from '../../types/document';
 import { changeSettings } from '../document/edits';
-import { idOf, semesterRanker } from '../document/lookups';
-import { creditsShort, toHundredths } from '../document/numbers';
-import { hasResult } from '../grades/outcome';
-import { rulesOf, type GradingRules } from '../grades/rules';
-import {
-  cumulativeTotals,
-  earlierQualityUnits,
-  qualityPointsOf,
-  type Totals,
-} from '../grades/totals';
+import { semesterRanker } from '../document/lookups';
+import { hasResult } from '../document/marks';
+import { cumulativeTotals, type Totals } from '../grades/totals';
+import { earlierQualityUnits, qualityPointsOf } from '../scales/qualityPoints';
+import { rulesOf, type GradingRules } from '../scales/rules';
+import { idOf } from '../values/lists';
+import { creditsShort, toHundredths } from '../values/numbers';
 import type { PasteDraft } from './pasteDraft';
 
 /** The new courses with results that come before every graded semester that the student had typed. */
@@ -36,7 +33,7 @@ function withoutTotals(
     0,
     Math.min(
       earlierQualityUnits(earlier) - taken.qualityUnits,
-      rules.maxPoints * toHundredths(gradedCredits),
+      rules.maxThousandths * toHundredths(gradedCredits),
     ),
   );
   return {

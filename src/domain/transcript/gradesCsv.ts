@@ -2,18 +2,18 @@
 import Papa from 'papaparse';
 import type { Course, Doc, EarlierCredits } from '../../types/document';
 import type { TextFile } from '../../types/files';
-import { groupBy } from '../document/lookups';
-import { toHundredths } from '../document/numbers';
+import { isInProgress, markOf, markText } from '../document/marks';
 import { CATEGORY_NAMES } from '../grades/categories';
-import { isInProgress, markOf, markText } from '../grades/outcome';
-import { gradeOf, rulesOf } from '../grades/rules';
 import {
   cumulativeTotals,
   earnedCreditsFinder,
-  qualityPointsOf,
   semestersWithTotals,
   type Totals,
 } from '../grades/totals';
+import { qualityPointsOf } from '../scales/qualityPoints';
+import { gradeOf, rulesOf } from '../scales/rules';
+import { groupBy } from '../values/lists';
+import { toHundredths } from '../values/numbers';
 import { courseReference } from './transcript';
 
 export const EARLIER_ROW = 'Earlier credits';
@@ -82,7 +82,7 @@ export function gradesCsv(doc: Doc, today: string): TextFile {
       Credits: course.credits,
       Grade: course.grade ?? (isInProgress(course) ? '' : markText(markOf(course))),
       'Quality points': grade
-        ? qualityPointsOf({ qualityUnits: grade.points * toHundredths(course.credits) })
+        ? qualityPointsOf({ qualityUnits: grade.thousandths * toHundredths(course.credits) })
         : '',
       'Credits earned': earnedCreditsOf(course),
       Category: CATEGORY_NAMES[course.category],

@@ -1,7 +1,7 @@
 /** Chooses the order of the columns. Where the text prints points or GPAs, they are the judge. */
-import { groupBy } from '../document/lookups';
-import { rulesOf, tableOf, type GradingRules } from '../grades/rules';
-import { TEMPLATES } from '../grades/templates';
+import { rulesOf, tableOf, type GradingRules } from '../scales/rules';
+import { TEMPLATES } from '../scales/templates';
+import { groupBy } from '../values/lists';
 import { printedGrade } from './marks';
 import { LAYOUTS, readRow, type Layout, type ParsedRow, type RowReading } from './rows';
 import type { Word } from './words';
@@ -21,7 +21,7 @@ function pointsFinder(rules: GradingRules): (letter: string) => (number | undefi
     const points =
       known.get(letter) ??
       [rules, ...TEMPLATE_RULES]
-        .map((table) => printedGrade(letter, table)?.points)
+        .map((table) => printedGrade(letter, table)?.thousandths)
         .map((found) => found && found / 1000);
     known.set(letter, points);
     return points;

@@ -1,6 +1,6 @@
 /** What the letters on a transcript mean. */
-import { gradeMark, type Mark } from '../grades/outcome';
-import { findGrade, letterKey, type Grade, type GradingRules } from '../grades/rules';
+import { gradeMark, type Mark } from '../document/marks';
+import { findGrade, letterKey, type Grade, type GradingRules } from '../scales/rules';
 import type { ReadCourse } from './transcript';
 
 const wordsFor = (mark: Mark, words: string): [string, Mark][] =>

@@ -11,11 +11,11 @@ import {
 } from '../../../test/support/transcripts';
 import { checkDoc } from '../document/checks';
 import { putCourse } from '../document/edits';
-import { byId } from '../document/lookups';
 import { EMPTY_DOC } from '../document/schema';
-import { cleanText, cut } from '../document/userText';
 import { creditProgress } from '../grades/progress';
 import { cumulativeTotals } from '../grades/totals';
+import { byId } from '../values/lists';
+import { cleanText, cut } from '../values/userText';
 import { gradesCsv } from './gradesCsv';
 import { rulesChangeText } from './printedRules';
 import { policyOf } from './repeats';

@@ -1,15 +1,16 @@
 /** Adds a reviewed transcript to the document. What the review shows is this same result. */
 import type { Course, Doc } from '../../types/document';
 import { changeSettings, putSemester } from '../document/edits';
-import { byId, codeKey, groupBy } from '../document/lookups';
-import { readNumber } from '../document/numbers';
+import { codeKey } from '../document/lookups';
+import { isInProgress, letterOf, withMark, type Mark } from '../document/marks';
 import { EMPTY_DOC } from '../document/schema';
 import { unusedColorsFirst } from '../document/swatches';
-import { cleanText } from '../document/userText';
 import { blankCourse } from '../grades/courseDraft';
-import { isInProgress, letterOf, withMark, type Mark } from '../grades/outcome';
-import { rulesOf, type GradingRules } from '../grades/rules';
 import { changeScale } from '../grades/scaleChange';
+import { rulesOf, type GradingRules } from '../scales/rules';
+import { byId, groupBy } from '../values/lists';
+import { readNumber } from '../values/numbers';
+import { cleanText } from '../values/userText';
 import { earlierAfterPaste } from './earlierAfterPaste';
 import { printedMark } from './marks';
 import { subjectOf, type PasteCourse, type PasteDraft } from './pasteDraft';

@@ -1,5 +1,5 @@
 /** Sorts a transcript's lines into terms, rows and totals. What a row's words mean comes later. */
-import type { GradingRules } from '../grades/rules';
+import type { GradingRules } from '../scales/rules';
 import type { CodeMatch, CodeStyle } from './codes';
 import {
   closesTransfer,

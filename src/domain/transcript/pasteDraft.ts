@@ -1,13 +1,14 @@
 /** A transcript under review: what was read, with the student's corrections and choices. */
 import type { Category, Doc, Semester } from '../../types/document';
-import { groupBy, oldestFirst } from '../document/lookups';
-import { numberText } from '../document/numbers';
-import { cleanText } from '../document/userText';
-import type { Mark } from '../grades/outcome';
-import type { ScaleChoice } from '../grades/rules';
+import { oldestFirst } from '../document/lookups';
+import type { Mark } from '../document/marks';
+import type { ScaleChoice } from '../scales/rules';
 import { includesDate } from '../timetable/dates';
 import { termInName, termName, termNumber, yearOf } from '../timetable/termNames';
 import { termCalendar } from '../timetable/terms';
+import { groupBy } from '../values/lists';
+import { numberText } from '../values/numbers';
+import { cleanText } from '../values/userText';
 import { isLetter } from './marks';
 import type { ReadCourse, ReadTerm, Transcript } from './transcript';
 

@@ -1,10 +1,8 @@
 /** Finds the grading rules, and the treatment of repeats and earlier credits, that the printed figures show. */
 import * as v from 'valibot';
-import type { Doc, Settings } from '../../types/document';
-import { groupBy } from '../document/lookups';
-import { counted, toThousandths } from '../document/numbers';
+import type { Doc, ScaleTable, Settings, TableGrade } from '../../types/document';
 import { ownScaleSchema, STANDARD_SCALES } from '../document/settingsSchema';
-import { fitsCreditLimits, OWN_CREDITS } from '../document/valueSchemas';
+import { scaleChangeObstacle } from '../grades/scaleChange';
 import {
   findGrade,
   letterKey,
@@ -12,13 +10,14 @@ import {
   pointsText,
   rulesOf,
   tableOf,
-  type Grade,
   type GradingRules,
   type ScaleChoice,
-  type ScaleTable,
-} from '../grades/rules';
-import { scaleChangeObstacle } from '../grades/scaleChange';
-import { bestFirst, missingUsualGrades, TEMPLATES } from '../grades/templates';
+} from '../scales/rules';
+import { bestFirst, missingUsualGrades, TEMPLATES } from '../scales/templates';
+import { groupBy } from '../values/lists';
+import { toThousandths } from '../values/numbers';
+import { fitsCreditLimits, OWN_CREDITS } from '../values/valueSchemas';
+import { counted } from '../values/wording';
 import { isLetter, printedGrade } from './marks';
 import { mergePaste, type Merge } from './merge';
 import type { PasteCourse, PasteDraft } from './pasteDraft';
@@ -58,10 +57,10 @@ function showsItsPoints({ grade, points, credits, mark, passFail }: PasteCourse)
 }
 
 /** The student's table with the points that the transcript prints. If those are thirds, so are the rest. */
-function gradesFromPoints(draft: PasteDraft, rules: GradingRules, table: ScaleTable): Grade[] {
+function gradesFromPoints(draft: PasteDraft, rules: GradingRules, table: ScaleTable): TableGrade[] {
   const telling = draft.terms.flatMap(({ courses }) => courses).filter(showsItsPoints);
   const byLetter = groupBy(telling, ({ grade }) => printedGrade(grade, rules)?.letter ?? grade);
-  const shown = new Map<string, Grade>();
+  const shown = new Map<string, TableGrade>();
   for (const [letter, courses] of byLetter) {
     const old = table.grades.find((grade) => grade.letter === letter);
     const points = pointsThatFit(courses, old?.points);
@@ -76,7 +75,7 @@ function gradesFromPoints(draft: PasteDraft, rules: GradingRules, table: ScaleTa
     .map(({ points }) => toThousandths(points) % 1000)
     .map((part) => Math.min(part, 1000 - part))
     .find((part) => part === 330 || part === 333);
-  const inThirds = (grade: Grade): Grade => {
+  const inThirds = (grade: TableGrade): TableGrade => {
     const part = toThousandths(grade.points) % 1000;
     const whole = toThousandths(grade.points) - part;
     return third && (part === 300 || part === 700)
@@ -136,7 +135,7 @@ function mismatchesUnder(doc: Doc, untreated: PasteDraft, scale: ScaleChoice | n
 }
 
 /** Tables that could give the printed GPAs where no points are printed. Each has every letter in use. */
-function likelyTables(draft: PasteDraft, table: ScaleTable): Grade[][] {
+function likelyTables(draft: PasteDraft, table: ScaleTable): TableGrade[][] {
   const courses = draft.terms.flatMap((term) => term.courses);
   if (printedGpas(draft).length === 0 || courses.some(({ points }) => Number(points) > 0))
     return [];
@@ -208,12 +207,14 @@ export function printedRules(doc: Doc, draft: PasteDraft): ScaleChoice | null {
 /** Such as "A− is 3.67, D− is added at 0.7, and GPAs are cut off". */
 export function rulesChangeText(settings: Settings, choice: ScaleChoice): string {
   const [from, to] = [rulesOf(settings), rulesOf(choice)];
-  const changes = to.grades.flatMap(({ letter, points, earnsCredit }) => {
+  const changes = to.grades.flatMap(({ letter, thousandths, earnsCredit }) => {
     const old = findGrade(from, letter);
-    if (!old) return `${letterText(letter)} is added at ${pointsText(points)}`;
+    if (!old) return `${letterText(letter)} is added at ${pointsText(thousandths)}`;
     if (old.earnsCredit !== earnsCredit)
       return `${letterText(letter)} earns ${earnsCredit ? '' : 'no '}credit`;
-    return old.points === points ? [] : `${letterText(letter)} is ${pointsText(points)}`;
+    return old.thousandths === thousandths
+      ? []
+      : `${letterText(letter)} is ${pointsText(thousandths)}`;
   });
   const gone = from.grades
     .filter(({ letter }) => !findGrade(to, letter))

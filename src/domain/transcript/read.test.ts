@@ -10,9 +10,9 @@ import {
 } from '../../../test/support/transcripts';
 import { checkDoc } from '../document/checks';
 import { changeSettings } from '../document/edits';
-import { markOf, markText } from '../grades/outcome';
-import { rulesOf, scaleTable } from '../grades/rules';
+import { markOf, markText } from '../document/marks';
 import { cumulativeTotals } from '../grades/totals';
+import { rulesOf, scaleTable } from '../scales/rules';
 import { readTranscript, textOfFile } from './read';
 import { countMismatches, unsavableNames } from './review';
 

@@ -1,8 +1,8 @@
 /** The way in for pasted text and picked files, with a refusal that names its cause. */
 import type { PickedFile } from '../../types/files';
 import { ok, refuse, type Result } from '../../types/result';
-import { decodeUtf8 } from '../document/userText';
-import type { GradingRules } from '../grades/rules';
+import type { GradingRules } from '../scales/rules';
+import { decodeUtf8 } from '../values/userText';
 import { readTable, withCellsAsTabs } from './readTable';
 import { readText } from './readText';
 import { MAX_COURSES, type Transcript } from './transcript';

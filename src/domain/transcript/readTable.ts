@@ -1,12 +1,12 @@
 /** Reads a table whose header names its columns, from a CSV file or a spreadsheet's cells. */
 import Papa from 'papaparse';
 import type { EarlierCredits } from '../../types/document';
-import { readPoints } from '../document/numbers';
 import { CATEGORIES } from '../document/schema';
-import { cleanText, cut } from '../document/userText';
-import { dateExists, plainLetter } from '../document/valueSchemas';
 import { CATEGORY_NAMES } from '../grades/categories';
 import { termInName } from '../timetable/termNames';
+import { readPoints } from '../values/numbers';
+import { cleanText, cut } from '../values/userText';
+import { dateExists, plainLetter } from '../values/valueSchemas';
 import { EARLIER_ROW, FORMULA_START, LEFT_OUT } from './gradesCsv';
 import { UNNAMED_TERM, type ReadCourse, type ReadTerm, type Transcript } from './transcript';
 

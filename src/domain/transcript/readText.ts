@@ -1,8 +1,9 @@
 /** Reads a transcript that is prose-like text: from a portal, a PDF or a notes app. */
-import { codeKey, groupBy } from '../document/lookups';
-import { toHundredths } from '../document/numbers';
-import { cleanText, cut } from '../document/userText';
-import type { GradingRules } from '../grades/rules';
+import { codeKey } from '../document/lookups';
+import type { GradingRules } from '../scales/rules';
+import { groupBy } from '../values/lists';
+import { toHundredths } from '../values/numbers';
+import { cleanText, cut } from '../values/userText';
 import {
   breakIntoLines,
   codeStyleOf,

@@ -1,9 +1,11 @@
 /** Settles which attempts at a repeated course count, as part of a paste. */
 import type { Course, Doc } from '../../types/document';
-import { codeKey, groupBy, semesterRanker } from '../document/lookups';
-import { cleanText } from '../document/userText';
-import { isWorthAskingAbout, withoutRetakeMark, withRetakeMark } from '../grades/retakes';
-import { gradeOf, rulesOf, type GradingRules } from '../grades/rules';
+import { codeKey, semesterRanker } from '../document/lookups';
+import { withoutRetakeMark, withRetakeMark } from '../document/retakeLinks';
+import { isWorthAskingAbout } from '../grades/retakes';
+import { gradeOf, rulesOf, type GradingRules } from '../scales/rules';
+import { groupBy } from '../values/lists';
+import { cleanText } from '../values/userText';
 import type { MergedCourse } from './merge';
 import type { PasteDraft, RepeatPolicy } from './pasteDraft';
 import { courseReference } from './transcript';
@@ -14,7 +16,7 @@ function attemptThatCounts(
   rules: GradingRules,
 ): Course | undefined {
   const worth = (course: Course): number =>
-    course.grade === null ? Number(course.passed ?? -1) : gradeOf(rules, course.grade).points;
+    course.grade === null ? Number(course.passed ?? -1) : gradeOf(rules, course.grade).thousandths;
   return policy === 'latest'
     ? attempts.at(-1)
     : attempts.reduce((best, other) => (worth(other) >= worth(best) ? other : best));

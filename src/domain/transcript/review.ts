@@ -1,16 +1,18 @@
 /** Sets our figures beside the printed ones. */
 import type { Course } from '../../types/document';
 import type { FieldErrors } from '../../types/result';
-import { checkFields, errorsOf } from '../document/fields';
 import { semesterRanker } from '../document/lookups';
-import { counted, toThousandths } from '../document/numbers';
+import { isInProgress, markOf, markText } from '../document/marks';
+import { withRetakeMark } from '../document/retakeLinks';
 import { EMPTY_DOC, semesterSchema } from '../document/schema';
-import { cleanText, displayName } from '../document/userText';
 import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
-import { isInProgress, markOf, markText } from '../grades/outcome';
-import { standingFinder, withRetakeMark } from '../grades/retakes';
-import { letterText, rulesOf } from '../grades/rules';
+import { standingFinder } from '../grades/retakes';
 import { cumulativeTotals, semestersWithTotals, type Totals } from '../grades/totals';
+import { letterText, rulesOf } from '../scales/rules';
+import { checkFields, errorsOf } from '../values/fields';
+import { toThousandths } from '../values/numbers';
+import { cleanText, displayName } from '../values/userText';
+import { counted } from '../values/wording';
 import { markOfPasted, type Merge, type MergedCourse } from './merge';
 import type { PasteCourse, PasteDraft, PasteTerm } from './pasteDraft';
 

@@ -1,5 +1,5 @@
 /** Reads a row's grade, credits and points under one guess at the order of the columns. */
-import type { GradingRules } from '../grades/rules';
+import type { GradingRules } from '../scales/rules';
 import { isGradeLike } from './marks';
 import type { OutlineRow } from './outline';
 import {

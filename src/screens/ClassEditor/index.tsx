@@ -9,9 +9,6 @@ import { DeleteButton } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
 import { Chips } from '../../components/UI/Chips';
 import { Field, useInputStyles } from '../../components/UI/Field';
-import { byId } from '../../domain/document/lookups';
-import { displayName, displayText } from '../../domain/document/userText';
-import { MINUTES_PER_DAY } from '../../domain/document/valueSchemas';
 import {
   courseWithTypedCode,
   endOf,
@@ -27,6 +24,9 @@ import {
   shortDayName,
   weekdayAndDayText,
 } from '../../domain/timetable/timeText';
+import { byId } from '../../domain/values/lists';
+import { displayName, displayText } from '../../domain/values/userText';
+import { MINUTES_PER_DAY } from '../../domain/values/valueSchemas';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

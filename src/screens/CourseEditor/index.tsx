@@ -8,9 +8,6 @@ import { Warning } from '../../components/UI/Badge';
 import { Button, DeleteButton } from '../../components/UI/Button';
 import { Field } from '../../components/UI/Field';
 import { Toggle } from '../../components/UI/Toggle';
-import { byId } from '../../domain/document/lookups';
-import { listText } from '../../domain/document/numbers';
-import { displayName } from '../../domain/document/userText';
 import {
   blankCourse,
   courseFrom,
@@ -18,8 +15,11 @@ import {
   effectiveMark,
   hasTwinInSemester,
 } from '../../domain/grades/courseDraft';
-import { rulesOf } from '../../domain/grades/rules';
+import { rulesOf } from '../../domain/scales/rules';
 import { ownLocations } from '../../domain/timetable/classes';
+import { byId } from '../../domain/values/lists';
+import { displayName } from '../../domain/values/userText';
+import { listText } from '../../domain/values/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';

@@ -6,7 +6,7 @@ import { Chips } from '../../components/UI/Chips';
 import { Disclosure } from '../../components/UI/Disclosure';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { draftOfEarlier, earlierFrom } from '../../domain/grades/earlierDraft';
-import { exampleGpaText, rulesOf } from '../../domain/grades/rules';
+import { exampleGpaText, rulesOf } from '../../domain/scales/rules';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

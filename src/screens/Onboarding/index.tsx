@@ -5,18 +5,18 @@ import { Card } from '../../components/UI/Card';
 import { FailedSubmitsContext } from '../../components/UI/Labelled';
 import { ScreenLayout } from '../../components/UI/ScreenLayout';
 import { Scroller } from '../../components/UI/Scroller';
-import { checkFields } from '../../domain/document/fields';
-import { numberText, readNumber } from '../../domain/document/numbers';
 import { settingsSchema } from '../../domain/document/settingsSchema';
+import { checkFields } from '../../domain/values/fields';
+import { numberText, readNumber } from '../../domain/values/numbers';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { importBackup } from '../../state/backup';
+import { useFileSheet } from '../../state/files';
 import { finishOnboarding } from '../../state/settings';
-import { useTransfer } from '../../state/transfer';
 
 export function Onboarding(): ReactNode {
   const { settings } = useDoc();
-  const { busy } = useTransfer();
+  const { busy } = useFileSheet();
   const form = useForm(
     {
       scale: settings.scale,

@@ -6,21 +6,21 @@ import { Input } from '../../components/UI/Field';
 import { Labelled } from '../../components/UI/Labelled';
 import { Scroller } from '../../components/UI/Scroller';
 import { space } from '../../constants/metrics';
-import { rulesOf } from '../../domain/grades/rules';
+import { rulesOf } from '../../domain/scales/rules';
 import { startPasteDraft, type PasteDraft } from '../../domain/transcript/pasteDraft';
 import { withPrintedTreatment } from '../../domain/transcript/printedRules';
 import { readTranscript, textOfFile } from '../../domain/transcript/read';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToday } from '../../state/clock';
 import { currentDoc } from '../../state/document';
+import { pickFile, useFileSheet } from '../../state/files';
 import { savePaste } from '../../state/transcript';
-import { pickFile, useTransfer } from '../../state/transfer';
 import { newId } from '../../utils/newId';
 import { Review } from './components/Review';
 
 export function Paste(): ReactNode {
   const today = useToday();
-  const { busy } = useTransfer();
+  const { busy } = useFileSheet();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
   const [draft, setDraft] = useState<PasteDraft | null>(null);

@@ -4,7 +4,7 @@ import { NoCurrentSemester } from '../../components/SemesterOffer';
 import { AddClassButton, WeekTimetable } from '../../components/Timetable';
 import { Scroller } from '../../components/UI/Scroller';
 import { currentSemester } from '../../domain/document/lookups';
-import { displayName } from '../../domain/document/userText';
+import { displayName } from '../../domain/values/userText';
 import { useDoc } from '../../hooks/useDoc';
 
 export function Schedule(): ReactNode {

@@ -8,8 +8,7 @@ import { IconButton } from '../../components/UI/Button';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { Column, Row } from '../../components/UI/Stack';
 import { Toggle } from '../../components/UI/Toggle';
-import { byId, currentSemester } from '../../domain/document/lookups';
-import { displayName } from '../../domain/document/userText';
+import { currentSemester } from '../../domain/document/lookups';
 import { includesDate } from '../../domain/timetable/dates';
 import {
   hasNamesake,
@@ -22,6 +21,8 @@ import {
 } from '../../domain/timetable/semesterDraft';
 import { termName } from '../../domain/timetable/termNames';
 import { termCalendar } from '../../domain/timetable/terms';
+import { byId } from '../../domain/values/lists';
+import { displayName } from '../../domain/values/userText';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

@@ -3,17 +3,17 @@ import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { AddClassButton, WeekTimetable } from '../../components/Timetable';
 import { IconButton } from '../../components/UI/Button';
 import { Row } from '../../components/UI/Stack';
-import { byId } from '../../domain/document/lookups';
-import { displayName } from '../../domain/document/userText';
+import { byId } from '../../domain/values/lists';
+import { displayName } from '../../domain/values/userText';
 import { useDoc } from '../../hooks/useDoc';
 import { exportTimetable } from '../../state/classes';
-import { useTransfer } from '../../state/transfer';
+import { useFileSheet } from '../../state/files';
 import type { RouteProps } from '../../types/routes';
 
 /** Any semester's timetable, so that next term's can be built while this one is still current. */
 export function SemesterTimetable({ route }: RouteProps<'SemesterTimetable'>): ReactNode {
   const semester = byId(useDoc().semesters, route.params.semesterId);
-  const { busy } = useTransfer();
+  const { busy } = useFileSheet();
   if (!semester) return <MissingRecord />;
   return (
     <DetailScreen

@@ -12,8 +12,8 @@ import { paletteStyles } from '../../hooks/usePalette';
 import { eraseAll } from '../../state/backup';
 import { exportTimetable } from '../../state/classes';
 import { currentDoc } from '../../state/document';
+import { useFileSheet } from '../../state/files';
 import { saveSettings } from '../../state/settings';
-import { useTransfer } from '../../state/transfer';
 import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';
 import { WidgetRow } from './components/WidgetRow';
@@ -26,7 +26,7 @@ const WEEK_STARTS = [
 export function Settings(): ReactNode {
   const styles = useStyles();
   const { scale, weekStart } = useDoc().settings;
-  const { busy } = useTransfer();
+  const { busy } = useFileSheet();
   const total = useNumberSetting('requiredCredits');
   const major = useNumberSetting('requiredMajorCredits');
   const genEd = useNumberSetting('requiredGenEdCredits');

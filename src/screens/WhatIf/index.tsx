@@ -9,15 +9,15 @@ import { Chips } from '../../components/UI/Chips';
 import { Field } from '../../components/UI/Field';
 import { List } from '../../components/UI/List';
 import { space } from '../../constants/metrics';
-import { byId, idOf } from '../../domain/document/lookups';
-import { displayName } from '../../domain/document/userText';
 import {
   coursesAwaitingLetters,
   projectedDoc,
   semestersInProgress,
 } from '../../domain/grades/projection';
-import { rulesOf } from '../../domain/grades/rules';
 import { cumulativeTotals, semesterTotals, type Totals } from '../../domain/grades/totals';
+import { rulesOf } from '../../domain/scales/rules';
+import { byId, idOf } from '../../domain/values/lists';
+import { displayName } from '../../domain/values/userText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useNumberSetting } from '../../hooks/useNumberSetting';

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { CodeAndCredits } from '../../../components/CodeAndCredits';
 import { Warning } from '../../../components/UI/Badge';
 import { Chips } from '../../../components/UI/Chips';
-import { counted } from '../../../domain/document/numbers';
-import { displayName } from '../../../domain/document/userText';
 import {
   courseWithTypedCode,
   NEW_COURSE,
@@ -11,6 +9,8 @@ import {
 } from '../../../domain/timetable/classDraft';
 import type { ClassEdit } from '../../../domain/timetable/classEdit';
 import { attendedCourses } from '../../../domain/timetable/meetings';
+import { displayName } from '../../../domain/values/userText';
+import { counted } from '../../../domain/values/wording';
 import type { Form } from '../../../hooks/useForm';
 import type { Doc } from '../../../types/document';
 

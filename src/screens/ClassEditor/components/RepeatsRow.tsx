@@ -6,11 +6,11 @@ import { Button } from '../../../components/UI/Button';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { useInputStyles } from '../../../components/UI/Field';
-import { dateExists } from '../../../domain/document/valueSchemas';
 import { datesOfDraft, type Repeat } from '../../../domain/timetable/classDraft';
 import { repeatText } from '../../../domain/timetable/classes';
 import { shiftDate } from '../../../domain/timetable/dates';
 import { weekdayAndDayText } from '../../../domain/timetable/timeText';
+import { dateExists } from '../../../domain/values/valueSchemas';
 import type { ClassForm } from './CourseFields';
 
 const REPEAT_OPTIONS = [

@@ -9,9 +9,6 @@ import { Card } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Tap } from '../../../components/UI/Tap';
 import { space, TOUCH } from '../../../constants/metrics';
-import { idOf } from '../../../domain/document/lookups';
-import { listText } from '../../../domain/document/numbers';
-import { displayText } from '../../../domain/document/userText';
 import { clashesWith } from '../../../domain/timetable/classEdit';
 import {
   cancellableDates,
@@ -24,6 +21,9 @@ import {
 import { isOneOff } from '../../../domain/timetable/held';
 import { locationOf, type Timetable } from '../../../domain/timetable/meetings';
 import { rangeText, shortDayText, weekdayAndDayText } from '../../../domain/timetable/timeText';
+import { idOf } from '../../../domain/values/lists';
+import { displayText } from '../../../domain/values/userText';
+import { listText } from '../../../domain/values/wording';
 import { useDoc } from '../../../hooks/useDoc';
 import { setClassCancelled } from '../../../state/classes';
 import { useIs24Hour, useToday } from '../../../state/clock';

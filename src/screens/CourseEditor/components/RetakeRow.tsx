@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { Field } from '../../../components/UI/Field';
+import { hasResult, withMark } from '../../../domain/document/marks';
 import { effectiveMark, type CourseDraft } from '../../../domain/grades/courseDraft';
-import { hasResult, withMark } from '../../../domain/grades/outcome';
 import {
   attemptText,
   otherAttempts,
   retakeChoiceOf,
   type RetakeChoice,
 } from '../../../domain/grades/retakeChoice';
-import { rulesOf } from '../../../domain/grades/rules';
+import { rulesOf } from '../../../domain/scales/rules';
 import type { Doc } from '../../../types/document';
 
 interface Props {

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { oldestFirst } from '../../../domain/document/lookups';
-import { displayName } from '../../../domain/document/userText';
+import { displayName } from '../../../domain/values/userText';
 import type { Semester } from '../../../types/document';
 
 /** The semesters nearest in time are offered, which at a real school is all of them. */

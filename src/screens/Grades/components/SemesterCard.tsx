@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { displayName } from '../../../domain/document/userText';
 import type { Totals } from '../../../domain/grades/totals';
+import { displayName } from '../../../domain/values/userText';
 import type { Semester } from '../../../types/document';
 import { SummaryCard } from './SummaryCard';
 

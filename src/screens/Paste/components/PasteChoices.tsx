@@ -7,13 +7,13 @@ import { Card } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { Toggle } from '../../../components/UI/Toggle';
-import { groupBy } from '../../../domain/document/lookups';
-import { counted, listText } from '../../../domain/document/numbers';
-import { displayName } from '../../../domain/document/userText';
 import { attemptText } from '../../../domain/grades/retakeChoice';
 import type { Merge } from '../../../domain/transcript/merge';
 import { subjectOf, type PasteDraft } from '../../../domain/transcript/pasteDraft';
 import { policyOf } from '../../../domain/transcript/repeats';
+import { groupBy } from '../../../domain/values/lists';
+import { displayName } from '../../../domain/values/userText';
+import { counted, listText } from '../../../domain/values/wording';
 import { useDoc } from '../../../hooks/useDoc';
 
 const MAX_CHOICES = 40;

@@ -6,11 +6,11 @@ import { Card } from '../../../components/UI/Card';
 import { Field } from '../../../components/UI/Field';
 import { Column, Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
-import { listText } from '../../../domain/document/numbers';
-import { displayName } from '../../../domain/document/userText';
 import type { Merge } from '../../../domain/transcript/merge';
 import type { PasteCourse, PasteTerm } from '../../../domain/transcript/pasteDraft';
 import { nameProblemOf, unlistedCourses, type Comparison } from '../../../domain/transcript/review';
+import { displayName } from '../../../domain/values/userText';
+import { listText } from '../../../domain/values/wording';
 import { ComparisonLine } from './ComparisonLine';
 import { PastedCourseRow } from './PastedCourseRow';
 

@@ -7,9 +7,7 @@ import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { List } from '../../../components/UI/List';
 import type { Tone } from '../../../constants/palettes';
-import { counted, listText } from '../../../domain/document/numbers';
-import { displayText } from '../../../domain/document/userText';
-import type { ScaleChoice } from '../../../domain/grades/rules';
+import type { ScaleChoice } from '../../../domain/scales/rules';
 import { mergePaste } from '../../../domain/transcript/merge';
 import {
   withCourseChanged,
@@ -29,6 +27,8 @@ import {
   unsavableNames,
   type Comparison,
 } from '../../../domain/transcript/review';
+import { displayText } from '../../../domain/values/userText';
+import { counted, listText } from '../../../domain/values/wording';
 import { useDoc } from '../../../hooks/useDoc';
 import { tell } from '../../../state/dialog';
 import { announce } from '../../../utils/announce';

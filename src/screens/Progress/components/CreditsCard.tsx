@@ -5,10 +5,10 @@ import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { radius } from '../../../constants/metrics';
-import { counted } from '../../../domain/document/numbers';
 import { CATEGORY_NAMES } from '../../../domain/grades/categories';
 import { percentOf, wayToGraduation, type CreditProgress } from '../../../domain/grades/progress';
 import { NO_GPA } from '../../../domain/grades/totals';
+import { counted } from '../../../domain/values/wording';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 
 interface BarProps {

@@ -3,9 +3,9 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
 import { AnswerBox } from '../../../components/UI/AnswerBox';
 import { useReveal } from '../../../components/UI/Scroller';
-import { counted } from '../../../domain/document/numbers';
 import type { Plan } from '../../../domain/grades/planner';
-import { letterText } from '../../../domain/grades/rules';
+import { letterText } from '../../../domain/scales/rules';
+import { counted } from '../../../domain/values/wording';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 
 const TONES = { needed: 'accent', secured: 'good', unreachable: 'caution' } as const;

@@ -7,9 +7,6 @@ import { Button } from '../../../components/UI/Button';
 import { Card, Section } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Field, useInputStyles } from '../../../components/UI/Field';
-import { checkFields, errorsOf } from '../../../domain/document/fields';
-import { listText, readNumber } from '../../../domain/document/numbers';
-import { creditTotalSchema, OWN_CREDITS } from '../../../domain/document/valueSchemas';
 import {
   coursesAwaitingRepeat,
   defaultPlannedCredits,
@@ -21,8 +18,12 @@ import {
   semesterToPlan,
 } from '../../../domain/grades/projection';
 import { attemptText } from '../../../domain/grades/retakeChoice';
-import { exampleGpaText, rulesOf } from '../../../domain/grades/rules';
 import { cumulativeTotals, planningTotals, workingText } from '../../../domain/grades/totals';
+import { exampleGpaText, rulesOf } from '../../../domain/scales/rules';
+import { checkFields, errorsOf } from '../../../domain/values/fields';
+import { readNumber } from '../../../domain/values/numbers';
+import { creditTotalSchema, OWN_CREDITS } from '../../../domain/values/valueSchemas';
+import { listText } from '../../../domain/values/wording';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';

@@ -4,9 +4,9 @@ import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
 import { ErrorBoundary } from '../../../components/UI/ErrorBoundary';
 import { Column, Row } from '../../../components/UI/Stack';
-import { rulesOf } from '../../../domain/grades/rules';
 import { NO_GPA } from '../../../domain/grades/totals';
 import { trendPoints } from '../../../domain/grades/trend';
+import { rulesOf } from '../../../domain/scales/rules';
 import type { Doc } from '../../../types/document';
 import { TrendChart } from './TrendChart';
 

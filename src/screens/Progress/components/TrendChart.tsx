@@ -1,7 +1,7 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { pointsText, type GradingRules } from '../../../domain/grades/rules';
 import { trendAxis, type TrendPoint } from '../../../domain/grades/trend';
+import { pointsText, type GradingRules } from '../../../domain/scales/rules';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 import { loadCanvas } from './loadCanvas';
 

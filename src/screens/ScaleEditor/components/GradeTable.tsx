@@ -9,8 +9,8 @@ import { Column, Row } from '../../../components/UI/Stack';
 import { Tap } from '../../../components/UI/Tap';
 import { space, TOUCH } from '../../../constants/metrics';
 import { MAX_GRADES } from '../../../domain/document/settingsSchema';
-import { letterText } from '../../../domain/grades/rules';
 import { withBlankRow, withRowChanged, type GradeRow } from '../../../domain/grades/scaleDraft';
+import { letterText } from '../../../domain/scales/rules';
 import type { FieldErrors } from '../../../types/result';
 
 interface RowProps {

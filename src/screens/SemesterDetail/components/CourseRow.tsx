@@ -8,11 +8,11 @@ import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { Tap } from '../../../components/UI/Tap';
 import { space, TOUCH } from '../../../constants/metrics';
-import { counted } from '../../../domain/document/numbers';
-import { displayName, displayText } from '../../../domain/document/userText';
+import { isInProgress } from '../../../domain/document/marks';
 import { CATEGORY_NAMES } from '../../../domain/grades/categories';
-import { isInProgress } from '../../../domain/grades/outcome';
 import { whyLeftOut } from '../../../domain/grades/retakes';
+import { displayName, displayText } from '../../../domain/values/userText';
+import { counted } from '../../../domain/values/wording';
 import { GradeBadge, type GradedCourseProps } from './GradeBadge';
 
 export const CourseRow = memo(function CourseRow(props: GradedCourseProps): ReactNode {

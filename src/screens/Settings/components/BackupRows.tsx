@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { exportBackup, importBackup } from '../../../state/backup';
+import { useFileSheet } from '../../../state/files';
 import { exportGrades } from '../../../state/transcript';
-import { useTransfer } from '../../../state/transfer';
 import { SettingsRow } from './SettingsRow';
 
 export function BackupRows(): ReactNode {
-  const { busy } = useTransfer();
+  const { busy } = useFileSheet();
   return (
     <>
       <SettingsRow

@@ -7,10 +7,10 @@ import { Badge, Note } from '../../../components/UI/Badge';
 import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
-import { displayText } from '../../../domain/document/userText';
 import type { Phase } from '../../../domain/timetable/agenda';
 import type { Occurrence } from '../../../domain/timetable/meetings';
 import { rangeText } from '../../../domain/timetable/timeText';
+import { displayText } from '../../../domain/values/userText';
 import { paletteStyles } from '../../../hooks/usePalette';
 
 const TONES = { over: 'muted', on: 'accent', ahead: 'good' } as const;

@@ -1,7 +1,8 @@
 import type { Tone } from '../../../constants/palettes';
-import { counted, toThousandths } from '../../../domain/document/numbers';
 import { planForBlanks, projectedDoc, reachesTarget } from '../../../domain/grades/projection';
 import { cumulativeTotals } from '../../../domain/grades/totals';
+import { toThousandths } from '../../../domain/values/numbers';
+import { counted } from '../../../domain/values/wording';
 import type { Doc } from '../../../types/document';
 
 interface Verdict {

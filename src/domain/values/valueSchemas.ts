@@ -117,3 +117,6 @@ export const optional = <Value>(
       v.transform((value) => value ?? undefined),
     ),
   );
+
+/** Holds a schema to its type's fields, so that neither can gain one without the other. */
+export type EntriesFor<Item> = Record<keyof Item, unknown>;

@@ -1,21 +1,15 @@
 /** How a school grades, as the one value that every calculation takes. */
-import { roundHalfUp, toThousandths } from '../document/numbers';
-import { displayText } from '../document/userText';
-import { OWN_CREDITS, STANDARD_CREDITS, type CreditLimits } from '../document/valueSchemas';
+import { type Settings, type ScaleTable } from '../../types/document';
+import { roundHalfUp, toThousandths } from '../values/numbers';
+import { displayText } from '../values/userText';
+import { OWN_CREDITS, STANDARD_CREDITS, type CreditLimits } from '../values/valueSchemas';
 
+/** A grade as the calculations take it. */
 export interface Grade {
   letter: string;
-  /** In thousandths. */
-  points: number;
+  /** Its points, in thousandths. */
+  thousandths: number;
   earnsCredit: boolean;
-}
-
-/** A scale as it is stored and edited, with its points as plain numbers. */
-export interface ScaleTable {
-  grades: Grade[];
-  decimals: 1 | 2 | 3;
-  rounding: 'nearest' | 'down';
-  replacedStaysInTerm: boolean;
 }
 
 export interface GradingRules extends Omit<ScaleTable, 'grades'> {
@@ -23,16 +17,12 @@ export interface GradingRules extends Omit<ScaleTable, 'grades'> {
   name: string;
   grades: readonly Grade[];
   byLetter: ReadonlyMap<string, Grade>;
-  /** In thousandths. */
-  maxPoints: number;
+  maxThousandths: number;
   credits: CreditLimits;
 }
 
 /** The part of the settings that decides the rules. */
-export interface ScaleChoice {
-  scale: '4.0' | '4.3' | '4.5' | 'own';
-  ownScale?: ScaleTable;
-}
+export type ScaleChoice = Pick<Settings, 'scale' | 'ownScale'>;
 
 /** Reads "A 4, B 3, F 0". A grade earns credit if it has points, unless it is among `fails`. */
 export function scaleTable(text: string, fails: readonly string[] = []): ScaleTable {
@@ -48,13 +38,16 @@ export function scaleTable(text: string, fails: readonly string[] = []): ScaleTa
 }
 
 function rulesFrom(table: ScaleTable, name: string, credits: CreditLimits): GradingRules {
-  const grades = table.grades.map((grade) => ({ ...grade, points: toThousandths(grade.points) }));
+  const grades = table.grades.map(({ points, ...grade }): Grade => ({
+    ...grade,
+    thousandths: toThousandths(points),
+  }));
   return {
     ...table,
     name,
     grades,
     byLetter: new Map(grades.map((grade) => [grade.letter, grade])),
-    maxPoints: Math.max(...grades.map(({ points }) => points)),
+    maxThousandths: Math.max(...grades.map(({ thousandths }) => thousandths)),
     credits,
   };
 }
@@ -103,13 +96,13 @@ export function gradeOf(rules: GradingRules, letter: string): Grade {
 
 /** One grade for each number of points, lowest first. Of two alike, the later in the table stands. */
 export const gradeLadder = ({ grades }: GradingRules): Grade[] =>
-  [...new Map(grades.map((grade) => [grade.points, grade])).values()].sort(
-    (a, b) => a.points - b.points,
+  [...new Map(grades.map((grade) => [grade.thousandths, grade])).values()].sort(
+    (a, b) => a.thousandths - b.thousandths,
   );
 
 /** From 0 to 1. */
-export const shareOfMaximum = ({ points }: Grade, { maxPoints }: GradingRules): number =>
-  points / (maxPoints || 1);
+export const shareOfMaximum = ({ thousandths }: Grade, { maxThousandths }: GradingRules): number =>
+  thousandths / (maxThousandths || 1);
 
 /** A target has two decimals, or three where the school prints three. */
 export const targetStepsOf = ({ decimals }: GradingRules): number => (decimals === 3 ? 1000 : 100);
@@ -141,5 +134,5 @@ export const gpaText = (gpa: number, { decimals }: GradingRules): string =>
   (gpa / 1000).toFixed(decimals);
 
 /** For an empty field: "e.g. 3.5" on a 4.0 scale, and "e.g. 8.8" on a 10-point one. */
-export const exampleGpaText = ({ maxPoints }: GradingRules): string =>
-  `e.g. ${((maxPoints * 7) / 8000).toFixed(1)}`;
+export const exampleGpaText = ({ maxThousandths }: GradingRules): string =>
+  `e.g. ${((maxThousandths * 7) / 8000).toFixed(1)}`;

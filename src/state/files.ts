@@ -8,14 +8,14 @@ import { useClock } from './clock';
 import { tell } from './dialog';
 
 /** Android throws on a second picker or share sheet while one is open. */
-export const useTransfer = create(() => ({ busy: false }));
+export const useFileSheet = create(() => ({ busy: false }));
 
-async function runOneTransferAtATime<Value>(
+async function withFileSheet<Value>(
   task: () => Promise<Value>,
   failure: string,
 ): Promise<Value | null> {
-  if (useTransfer.getState().busy) return null;
-  useTransfer.setState({ busy: true });
+  if (useFileSheet.getState().busy) return null;
+  useFileSheet.setState({ busy: true });
   try {
     return await task();
   } catch {
@@ -25,12 +25,12 @@ async function runOneTransferAtATime<Value>(
     );
     return null;
   } finally {
-    useTransfer.setState({ busy: false });
+    useFileSheet.setState({ busy: false });
   }
 }
 
 export async function exportFiles(files: readonly TextFile[]): Promise<void> {
-  await runOneTransferAtATime(() => shareFiles(files), "Couldn't export");
+  await withFileSheet(() => shareFiles(files), "Couldn't export");
 }
 
 export const exportDoc = (doc: Doc): Promise<void> =>
@@ -39,8 +39,7 @@ export const exportDoc = (doc: Doc): Promise<void> =>
 /** Null when the student cancels, or the device can't read the file. */
 export const pickFile = <Value>(
   read: (file: PickedFile) => Promise<Value>,
-): Promise<Value | null> =>
-  runOneTransferAtATime(() => withPickedFile(read), "Couldn't open that file");
+): Promise<Value | null> => withFileSheet(() => withPickedFile(read), "Couldn't open that file");
 
 /** Null when the student cancels, or has been told what is wrong with the file. */
 export async function pickBackup(): Promise<Doc | null> {

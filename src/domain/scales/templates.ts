@@ -1,6 +1,7 @@
 /** Tables to start a school's own scale from, and the points that a missing grade usually has. */
-import { toThousandths } from '../document/numbers';
-import { letterKey, scaleTable, type Grade } from './rules';
+import type { TableGrade } from '../../types/document';
+import { toThousandths } from '../values/numbers';
+import { letterKey, scaleTable } from './rules';
 
 const THIRDS =
   'A 4, A- 3.67, B+ 3.33, B 3, B- 2.67, C+ 2.33, C 2, C- 1.67, D+ 1.33, D 1, D- 0.67, F 0';
@@ -25,7 +26,7 @@ export const TEMPLATES = [
 const USUAL_LETTERS = ['A+', 'A-', 'B+', 'B-', 'C+', 'C-', 'D+', 'D-'];
 
 /** A plus or a minus is as far from its letter as the table's B+ or B− is from B, and A+ stops at the top. */
-export function usualPoints(letter: string, grades: readonly Grade[]): number | undefined {
+export function usualPoints(letter: string, grades: readonly TableGrade[]): number | undefined {
   const [, base, sign] = /^([A-D])([+-])$/.exec(letterKey(letter)) ?? [];
   const pointsOf = (wanted?: string): number | undefined =>
     grades.find((grade) => [wanted, `${wanted}0`].includes(letterKey(grade.letter)))?.points;
@@ -37,7 +38,7 @@ export function usualPoints(letter: string, grades: readonly Grade[]): number | 
 }
 
 /** The usual grades that a table with an A and a B lacks, each with its usual points. */
-export const missingUsualGrades = (grades: readonly Grade[]): Grade[] =>
+export const missingUsualGrades = (grades: readonly TableGrade[]): TableGrade[] =>
   USUAL_LETTERS.flatMap((letter) => {
     const points = usualPoints(letter, grades);
     const isPresent = grades.some((grade) => letterKey(grade.letter) === letter);
@@ -45,7 +46,7 @@ export const missingUsualGrades = (grades: readonly Grade[]): Grade[] =>
   });
 
 /** Best first. A plus goes before its equal, so that the planner names A and not A+. */
-export const bestFirst = (grades: readonly Grade[]): Grade[] =>
+export const bestFirst = (grades: readonly TableGrade[]): TableGrade[] =>
   [...grades].sort(
     (a, b) =>
       b.points - a.points || Number(b.letter.endsWith('+')) - Number(a.letter.endsWith('+')),

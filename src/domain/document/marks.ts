@@ -1,5 +1,5 @@
 import type { Course } from '../../types/document';
-import { letterText } from './rules';
+import { letterText } from '../scales/rules';
 
 /** What a course ended with. A letter has a prefix, since a school's own may be "P" or "Pass". */
 export type Mark = 'inProgress' | 'withdrawn' | 'pass' | 'fail' | `grade:${string}`;

@@ -6,8 +6,8 @@ test.each([
   ['B+', 3300],
   ['b+', 3300],
   ['A+', undefined],
-])('on the 4.0 scale, %s has %p thousandths', (letter, points) => {
-  expect(findGrade(FOUR, letter)?.points).toBe(points);
+])('on the 4.0 scale, %s has %p thousandths', (letter, thousandths) => {
+  expect(findGrade(FOUR, letter)?.thousandths).toBe(thousandths);
 });
 
 test("a grade's share of the maximum is from 0 to 1, also where no grade has points", () => {
