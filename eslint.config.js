@@ -67,7 +67,7 @@ module.exports = defineConfig([
           patterns: [
             {
               group: ['**/state/*'],
-              importNames: ['docStore', 'commitEdit', 'commitEditWithUndo'],
+              importNames: ['docStore', 'commitEdit', 'commitEditWithUndo', 'commitSave', 'commitFollowUp'],
               message: 'A change to the document is an action in src/state.',
             },
           ],

@@ -19,7 +19,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const question = useQuestions(({ waiting }) => waiting[0]);
-  const { offer } = useUndoOffer();
+  const offer = useUndoOffer();
   useEffect(() => {
     if (offer) announce(`${offer.message}. Undo is at the foot of the screen.`);
   }, [offer]);

@@ -6,14 +6,9 @@ import { needsNewerApp } from '../domain/document/storedText';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { paletteStyles } from '../hooks/usePalette';
 import { exportBackup } from '../state/backup';
-import { hasFailedRead, unreadableTexts, type DocState } from '../state/docState';
+import { hasFailedRead, hasOffScreenData, unreadableTexts, type DocState } from '../state/docState';
 import { useDocState } from '../state/document';
-import {
-  discardUnreadable,
-  exportUnreadable,
-  hasOffScreenData,
-  retryStorage,
-} from '../state/recovery';
+import { discardUnreadable, exportUnreadable, retryStorage } from '../state/recovery';
 import { announce } from '../utils/announce';
 import { AppText } from './UI/AppText';
 import { Column, Row } from './UI/Stack';

@@ -11,7 +11,7 @@ import { Tap } from './UI/Tap';
 
 /** Takes its own space at the foot of the screen on show, so that it covers nothing. */
 export function UndoBar(): ReactNode {
-  const { offer } = useUndoOffer();
+  const offer = useUndoOffer();
   return offer && <OfferedUndo message={offer.message} />;
 }
 

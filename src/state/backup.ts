@@ -11,7 +11,6 @@ import { hasFailedRead, type DocState } from './docState';
 import type { Consent, Ending } from './docStore';
 import { currentDoc, docStore } from './document';
 import { exportDoc, pickBackup } from './files';
-import { dismissUndo, offerUndo } from './undo';
 
 /** Exports what is on screen, saved or not. */
 export async function exportBackup(): Promise<void> {
@@ -44,12 +43,8 @@ function replacementQuestion(incoming: string, { doc, stored }: DocState): Quest
 /** `recoveredText` is the kept text that the document came from, if it isn't from a file. */
 export async function offerReplacement(doc: Doc, recoveredText?: string): Promise<void> {
   const incoming = `${recoveredText ? 'The recovered data' : 'The backup'} holds\n${summary(doc)}`;
-  let replaced = docStore.store.getState();
   const ending = await askThenAct({
-    questionFor(state) {
-      replaced = state;
-      return replacementQuestion(incoming, state);
-    },
+    questionFor: (state) => replacementQuestion(incoming, state),
     act: (consent) => docStore.replace(doc, consent, recoveredText),
   });
   if (ending === 'refused') {
@@ -57,11 +52,6 @@ export async function offerReplacement(doc: Doc, recoveredText?: string): Promis
       "Couldn't import",
       `It could not be saved, so your data is unchanged. ${FREE_SPACE_ADVICE}`,
     );
-  }
-  // What was never read can't be put back.
-  if (ending === 'done' && replaced.stored.status !== 'unanswered') {
-    const message = recoveredText ? 'Data recovered' : 'Backup imported';
-    offerUndo({ message, before: replaced.doc, recoveredText });
   }
 }
 
@@ -89,7 +79,7 @@ function eraseQuestion(state: DocState): Question {
 async function eraseWithCachedFiles(consent: Consent): Promise<Ending> {
   const ending = await docStore.erase(consent);
   if (ending === 'refused' || ending === 'questionOutdated') return ending;
-  dismissUndo();
+
   try {
     clearCachedFiles();
     return ending;

@@ -7,7 +7,7 @@ import type { Meeting, Semester } from '../types/document';
 import { refuse } from '../types/result';
 import { deviceTimeZone } from '../utils/deviceClock';
 import { commitCourseEdit } from './courses';
-import { agreesToDelete, tell } from './dialog';
+import { confirmThenAct, deleteQuestion, tell } from './dialog';
 import { commitEdit, currentDoc } from './document';
 import { exportFiles } from './files';
 import { commitEditWithUndo } from './undo';
@@ -16,24 +16,24 @@ import { commitEditWithUndo } from './undo';
 export const useLastSavedClass = create<{ meetings: readonly Meeting[] }>(() => ({ meetings: [] }));
 
 export function saveClass({ edit, courseId, meetings }: ClassEdit): boolean {
-  const isSaved = commitCourseEdit(edit, courseId);
+  const isSaved = commitCourseEdit(edit, courseId, 'Class saved');
   if (isSaved) useLastSavedClass.setState({ meetings });
   return isSaved;
 }
 
-export async function deleteClass(meetingId: string): Promise<void> {
-  if (
-    await agreesToDelete(
-      'this class',
-      'It goes from all its days. The course and its other classes stay.',
-    )
-  ) {
-    commitEditWithUndo(
-      (doc) => replaceMeetings(doc, classWithMeeting(doc, meetingId) ?? [], []),
-      'Class deleted',
-    );
-  }
-}
+export const deleteClass = (meetingId: string): Promise<boolean | null> =>
+  confirmThenAct(() => {
+    const courseClass = classWithMeeting(currentDoc(), meetingId);
+    if (!courseClass) return null;
+    return {
+      question: deleteQuestion(
+        'this class',
+        'It goes from all its days. The course and its other classes stay.',
+      ),
+      act: () =>
+        commitEditWithUndo((doc) => replaceMeetings(doc, courseClass, []), 'Class deleted'),
+    };
+  });
 
 export const setClassCancelled = (meetingId: string, date: string, isCancelled: boolean): boolean =>
   commitEdit((doc) => setDateCancelled(doc, meetingId, date, isCancelled));

@@ -1,6 +1,6 @@
 /** Changes to courses, with the questions that go with them. */
 import { putCourse, removeCourses, type Edit } from '../domain/document/edits';
-import { hasResult, markOf, markText, withMark, type Mark } from '../domain/document/marks';
+import { hasResult, markText, withMark, type Mark } from '../domain/document/marks';
 import { putCourseWithRetake } from '../domain/grades/courseDraft';
 import { attemptText, type RetakeChoice } from '../domain/grades/retakeChoice';
 import { attemptsToAskAbout, replaceAttempts } from '../domain/grades/retakes';
@@ -9,9 +9,9 @@ import { byId, idOf } from '../domain/values/lists';
 import { displayName } from '../domain/values/userText';
 import { counted } from '../domain/values/wording';
 import type { Course, Doc } from '../types/document';
-import { agreesToDelete, ask } from './dialog';
-import { commitEdit, currentDoc } from './document';
-import { commitEditWithUndo, offerUndo } from './undo';
+import { ask, confirmThenAct, deleteQuestion } from './dialog';
+import { currentDoc } from './document';
+import { commitEditWithUndo, commitFollowUp, commitSave, currentUndoOffer } from './undo';
 
 /** Asks which attempt at a repeated course counts, with the figures that each answer gives. */
 async function askAboutRepeat(before: Doc, courseId: string): Promise<void> {
@@ -33,6 +33,7 @@ async function askAboutRepeat(before: Doc, courseId: string): Promise<void> {
   const [canKeepLatest, canKeepEarlier] = [hasResult(earlier), hasResult(latest)];
   const all = attempts.length > 2 ? 'All' : 'Both';
 
+  const offer = currentUndoOffer();
   const answer = await ask({
     title: 'Which attempt counts?',
     message: [
@@ -46,13 +47,15 @@ async function askAboutRepeat(before: Doc, courseId: string): Promise<void> {
     other: canKeepEarlier ? 'The earlier' : undefined,
     cancel: `Count ${all.toLowerCase()}`,
   });
-  if (answer !== 'cancel') commitEdit(onlyCounts(answer === 'confirm' ? latest : earlier));
+  if (answer === 'cancel') return;
+  if (currentDoc() !== doc) return askAboutRepeat(before, courseId);
+  commitFollowUp(onlyCounts(answer === 'confirm' ? latest : earlier), offer);
 }
 
 /** Commits an edit that saves a course. The question about a repeat is asked after this returns. */
-export function commitCourseEdit(edit: Edit, courseId: string): boolean {
+export function commitCourseEdit(edit: Edit, courseId: string, message: string): boolean {
   const before = currentDoc();
-  const isSaved = commitEdit(edit);
+  const isSaved = commitSave(edit, message);
   if (isSaved) void askAboutRepeat(before, courseId);
   return isSaved;
 }
@@ -60,20 +63,24 @@ export function commitCourseEdit(edit: Edit, courseId: string): boolean {
 /** A student who has just said how the course stands to its other attempts isn't asked again. */
 export function saveCourse(course: Course, retake: RetakeChoice | null): boolean {
   const edit: Edit = (doc) => putCourseWithRetake(doc, course, retake);
-  return retake ? commitEdit(edit) : commitCourseEdit(edit, course.id);
+  const message = `${displayName(course.code)} saved`;
+  return retake ? commitSave(edit, message) : commitCourseEdit(edit, course.id, message);
 }
 
-export async function setMark(courseId: string, mark: Mark): Promise<void> {
-  const before = currentDoc();
-  const course = byId(before.courses, courseId);
-  if (!course || markOf(course) === mark) return;
-  if (!commitEdit((doc) => putCourse(doc, withMark(course, mark)))) return;
-  await askAboutRepeat(before, courseId);
-  offerUndo({ message: `${displayName(course.code)} set to ${markText(mark)}`, before });
+export function setMark(courseId: string, mark: Mark): void {
+  const course = byId(currentDoc().courses, courseId);
+  if (!course) return;
+  const message = `${displayName(course.code)} set to ${markText(mark)}`;
+  commitCourseEdit((doc) => putCourse(doc, withMark(course, mark)), courseId, message);
 }
 
-export async function deleteCourse({ id, code }: Course): Promise<void> {
-  if (await agreesToDelete(displayName(code), 'Its grade and its classes go with it.')) {
-    commitEditWithUndo((doc) => removeCourses(doc, [id]), `${displayName(code)} deleted`);
-  }
-}
+export const deleteCourse = (id: string): Promise<boolean | null> =>
+  confirmThenAct(() => {
+    const course = byId(currentDoc().courses, id);
+    if (!course) return null;
+    const code = displayName(course.code);
+    return {
+      question: deleteQuestion(code, 'Its grade and its classes go with it.'),
+      act: () => commitEditWithUndo((doc) => removeCourses(doc, [id]), `${code} deleted`),
+    };
+  });

@@ -30,8 +30,39 @@ export function ask(question: Question): Promise<Answer> {
 export const agrees = async (question: Question): Promise<boolean> =>
   (await ask(question)) === 'confirm';
 
-export const agreesToDelete = (what: string, message: string): Promise<boolean> =>
-  agrees({ title: `Delete ${what}?`, message, confirm: 'Delete', destructive: true });
+export interface Proposal<Value> {
+  /** Null when the action needs no question. */
+  question: Question | null;
+  /** Whatever else the answer rests on, besides the question's title and message. */
+  facts?: string;
+  act: () => Value;
+}
+
+/**
+ * Asks, and acts on things as they are once it is answered. If the question would by then read
+ * differently, it is asked again. Gives null when cancelled, or when nothing is left to propose.
+ */
+export async function confirmThenAct<Value>(
+  proposalNow: () => Proposal<Value> | null,
+): Promise<Value | null> {
+  let agreedTo: string | undefined;
+  for (;;) {
+    const proposal = proposalNow();
+    if (!proposal) return null;
+    const { question, facts, act } = proposal;
+    const wording = JSON.stringify([question?.title, question?.message, facts]);
+    if (!question || wording === agreedTo) return act();
+    if (!(await agrees(question))) return null;
+    agreedTo = wording;
+  }
+}
+
+export const deleteQuestion = (what: string, message: string): Question => ({
+  title: `Delete ${what}?`,
+  message,
+  confirm: 'Delete',
+  destructive: true,
+});
 
 export async function tell(title: string, message: string): Promise<void> {
   await ask({ title, message, confirm: 'OK', cancel: null });

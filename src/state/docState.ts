@@ -14,9 +14,19 @@ type StoredValue =
   /** The key holds nothing that the app hasn't read, written or copied, so it may be written. */
   | { status: 'accountedFor' };
 
+export interface UndoOffer {
+  /** What happened, as the bar says it. */
+  message: string;
+  before: Doc;
+  /** The kept text that the change removed, which has to be put back too. */
+  recoveredText?: string;
+}
+
 export interface DocState {
   /** What the screens show. */
   doc: Doc;
+  /** Takes back the change that made `doc`. Whatever sets `doc` sets this in the same step. */
+  undoOffer: UndoOffer | null;
   /** The document last read or written, or null if there has been none. */
   saved: Doc | null;
   stored: StoredValue;
@@ -29,6 +39,7 @@ export interface DocState {
 
 export const OPENING_STATE: DocState = {
   doc: EMPTY_DOC,
+  undoOffer: null,
   saved: null,
   stored: { status: 'opening' },
   saveStatus: 'nothingToSave',
@@ -41,6 +52,9 @@ export const hasFailedRead = ({ stored }: Pick<DocState, 'stored'>): boolean =>
 
 export const mayHaveKeptTexts = ({ keptTexts }: Pick<DocState, 'keptTexts'>): boolean =>
   keptTexts === null || keptTexts.length > 0;
+
+export const hasOffScreenData = (state: DocState): boolean =>
+  hasFailedRead(state) || mayHaveKeptTexts(state);
 
 /** Every text that is known and not in use as the document, each once. */
 export function unreadableTexts({ stored, keptTexts }: DocState): string[] {

@@ -11,7 +11,13 @@ import { createQueue } from '../storage/queue';
 import { readStored, writeStored } from '../storage/storedDoc';
 import type { Doc } from '../types/document';
 import type { Result } from '../types/result';
-import { hasFailedRead, mayHaveKeptTexts, OPENING_STATE, type DocState } from './docState';
+import {
+  hasFailedRead,
+  mayHaveKeptTexts,
+  OPENING_STATE,
+  type DocState,
+  type UndoOffer,
+} from './docState';
 import { createTextKeeper } from './textKeeper';
 
 /** How an import, an erase or a discard ended. */
@@ -27,11 +33,16 @@ export type Ending =
 /** Says whether the question that the student answered is still true of a state. */
 export type Consent = (state: DocState) => boolean;
 
+export type UndoOfferFor = (before: DocState, after: Doc) => UndoOffer | null;
+
 interface DocStore {
   store: StoreApi<DocState>;
   open: () => Promise<void>;
-  /** Applies an edit if the result is a valid document, and saves it in the background. */
-  commit: (edit: Edit) => Result<Doc>;
+  /**
+   * Applies an edit if the result is a valid document, and saves it in the background. One that
+   * changes nothing leaves Undo as it was.
+   */
+  commit: (edit: Edit, undoOfferFor?: UndoOfferFor) => Result<Doc>;
   /** Tries a failed save again. */
   save: () => Promise<void>;
   /** Reads whatever couldn't be read before, and adopts a document that reads well now. */
@@ -58,9 +69,10 @@ export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
   /** How many writes timed out and may yet land. */
   let overdueWrites = 0;
 
-  const showAsSaved = (doc: Doc): void =>
+  const showAsSaved = (doc: Doc, undoOffer: UndoOffer | null = null): void =>
     set({
       doc,
+      undoOffer,
       saved: doc,
       stored: ACCOUNTED_FOR,
       saveStatus: 'nothingToSave',
@@ -143,15 +155,17 @@ export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
   }
 
   /** Writes first and shows afterwards, so that a failure leaves the old document in place. */
-  async function overwrite(doc: Doc): Promise<Ending> {
+  async function overwrite(doc: Doc, undo?: Omit<UndoOffer, 'before'>): Promise<Ending> {
     const result = await write(doc);
     if (result === 'written') {
-      showAsSaved(doc);
+      const { doc: before, stored } = get();
+      // What was never read can't be put back.
+      showAsSaved(doc, undo && stored.status !== 'unanswered' ? { ...undo, before } : null);
       return 'done';
     }
     if (result === 'refused' || !hasFailedRead(get())) return 'refused';
     // The write may still land, and what it replaces can't be put back, so the change stands.
-    set({ doc, stored: ACCOUNTED_FOR, saveStatus: 'failed' });
+    set({ doc, undoOffer: null, stored: ACCOUNTED_FOR, saveStatus: 'failed' });
     return 'unfinished';
   }
 
@@ -175,13 +189,16 @@ export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
 
     reload: () => enqueue(async () => void (await Promise.all([readDocument(), keeper.read()]))),
 
-    commit(edit) {
-      const checked = checkStorable(edit(get().doc));
-      if (checked.ok) {
-        const saveStatus = get().saveStatus === 'failed' ? 'failed' : 'saving';
-        set({ doc: checked.value, saveStatus });
-        void save();
+    commit(edit, undoOfferFor) {
+      const before = get();
+      const checked = checkStorable(edit(before.doc));
+      if (!checked.ok) return checked;
+      const doc = checked.value;
+      if (storedText(doc) !== storedText(before.doc)) {
+        const saveStatus = before.saveStatus === 'failed' ? 'failed' : 'saving';
+        set({ doc, undoOffer: undoOfferFor?.(before, doc) ?? null, saveStatus });
       }
+      if (get().saveStatus !== 'nothingToSave') void save();
       return checked;
     },
 
@@ -190,7 +207,8 @@ export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
         const checked = checkStorable(doc);
         if (!checked.ok) return 'refused';
         await keepUnreadableText();
-        const ending = await overwrite(checked.value);
+        const message = recoveredText ? 'Data recovered' : 'Backup imported';
+        const ending = await overwrite(checked.value, { message, recoveredText });
         // The text stays, with its notice, if it can't be removed or a late write could undo this one.
         if (ending === 'done' && recoveredText && overdueWrites === 0) {
           await keeper.remove(recoveredText).catch(() => {});

@@ -5,7 +5,7 @@ import type { Edit } from '../domain/document/edits';
 import type { Doc } from '../types/document';
 import { ask, tell } from './dialog';
 import type { DocState } from './docState';
-import { createDocStore } from './docStore';
+import { createDocStore, type UndoOfferFor } from './docStore';
 import { exportDoc } from './files';
 
 async function announceAdoption(displaced: Doc): Promise<void> {
@@ -33,8 +33,8 @@ export const subscribeToDocState = (listener: () => void): (() => void) =>
 export const currentDoc = (): Doc => docStore.store.getState().doc;
 
 /** Commits an edit, or tells the student why it was refused. */
-export function commitEdit(edit: Edit): boolean {
-  const result = docStore.commit(edit);
+export function commitEdit(edit: Edit, undoOfferFor?: UndoOfferFor): boolean {
+  const result = docStore.commit(edit, undoOfferFor);
   if (!result.ok) void tell("That change wasn't made", result.problem);
   return result.ok;
 }

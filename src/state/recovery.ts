@@ -6,7 +6,7 @@ import { offerReplacement } from './backup';
 import { useClock } from './clock';
 import { askThenAct, offScreenDataText } from './consent';
 import { tell } from './dialog';
-import { hasFailedRead, mayHaveKeptTexts, unreadableTexts, type DocState } from './docState';
+import { hasOffScreenData, unreadableTexts, type DocState } from './docState';
 import { docStore } from './document';
 import { exportFiles } from './files';
 
@@ -14,9 +14,6 @@ const STILL_UNREADABLE = "Still can't read it";
 
 const tellStorageIsSilent = (): Promise<void> =>
   tell(STILL_UNREADABLE, "The device's storage isn't answering. Restarting the app may help.");
-
-export const hasOffScreenData = (state: DocState): boolean =>
-  hasFailedRead(state) || mayHaveKeptTexts(state);
 
 async function recoverOrExplain(state: DocState): Promise<void> {
   let problem: string | null = null;

@@ -1,40 +1,63 @@
 import { putSemester, removeSemester } from '../domain/document/edits';
-import { coursesIn } from '../domain/document/lookups';
+import { coursesIn, currentSemester } from '../domain/document/lookups';
+import { includesDate } from '../domain/timetable/dates';
+import { dayOffOn } from '../domain/timetable/held';
+import { longDayText, weekdayAndDayText } from '../domain/timetable/timeText';
 import { byId } from '../domain/values/lists';
 import { displayName } from '../domain/values/userText';
 import { counted } from '../domain/values/wording';
 import type { Semester } from '../types/document';
-import { agrees, agreesToDelete } from './dialog';
-import { commitEdit, currentDoc } from './document';
-import { commitEditWithUndo } from './undo';
+import { readClock } from '../utils/deviceClock';
+import { confirmThenAct, deleteQuestion } from './dialog';
+import { currentDoc } from './document';
+import { commitEditWithUndo, commitSave } from './undo';
 
 export const saveSemester = (semester: Semester): boolean =>
-  commitEdit((doc) => putSemester(doc, semester));
+  commitSave((doc) => putSemester(doc, semester), `${displayName(semester.name)} saved`);
 
 export function makeCurrent(semesterId: string): void {
   const semester = byId(currentDoc().semesters, semesterId);
-  if (semester) saveSemester({ ...semester, isCurrent: true });
+  if (!semester) return;
+  commitSave(
+    (doc) => putSemester(doc, { ...semester, isCurrent: true }),
+    `${displayName(semester.name)} is current`,
+  );
 }
 
-export async function takeDayOff(semesterId: string, date: string): Promise<void> {
-  const isAgreed = await agrees({
-    title: 'Make today a day off?',
-    message: 'Its classes leave Today and the widget. A one-off, such as an exam, stays.',
-    confirm: 'Day off',
+export const takeTodayOff = (): Promise<boolean | null> =>
+  confirmThenAct(() => {
+    const { date } = readClock();
+    const semester = currentSemester(currentDoc().semesters);
+    if (!semester || !includesDate(semester, date) || dayOffOn(semester, date)) return null;
+    const daysOff = [...(semester.daysOff ?? []), { name: '', startDate: date, endDate: date }];
+    return {
+      question: {
+        title: 'Make today a day off?',
+        message: `The classes of ${longDayText(date)} leave Today and the widget. A one-off, such as an exam, stays.`,
+        confirm: 'Day off',
+      },
+      facts: semester.id,
+      act: () =>
+        commitEditWithUndo(
+          (doc) => putSemester(doc, { ...semester, daysOff }),
+          `${weekdayAndDayText(date)} is a day off`,
+        ),
+    };
   });
-  const semester = byId(currentDoc().semesters, semesterId);
-  if (!isAgreed || !semester) return;
-  const daysOff = [...(semester.daysOff ?? []), { name: '', startDate: date, endDate: date }];
-  commitEditWithUndo((doc) => putSemester(doc, { ...semester, daysOff }), 'Today is a day off');
-}
 
-export async function deleteSemester({ id, name }: Semester): Promise<void> {
-  const count = coursesIn(currentDoc().courses, id).length;
-  const message =
-    count === 0
-      ? 'It has no courses.'
-      : `This also deletes its ${counted(count, 'course')}, with all grades and classes.`;
-  if (await agreesToDelete(displayName(name), message)) {
-    commitEditWithUndo((doc) => removeSemester(doc, id), `${displayName(name)} deleted`);
-  }
-}
+export const deleteSemester = (id: string): Promise<boolean | null> =>
+  confirmThenAct(() => {
+    const { semesters, courses } = currentDoc();
+    const semester = byId(semesters, id);
+    if (!semester) return null;
+    const name = displayName(semester.name);
+    const count = coursesIn(courses, id).length;
+    const message =
+      count === 0
+        ? 'It has no courses.'
+        : `This also deletes its ${counted(count, 'course')}, with all grades and classes.`;
+    return {
+      question: deleteQuestion(name, message),
+      act: () => commitEditWithUndo((doc) => removeSemester(doc, id), `${name} deleted`),
+    };
+  });

@@ -1,10 +1,10 @@
 import { changeSettings, type Edit } from '../domain/document/edits';
 import { changeScale, type Replacements } from '../domain/grades/scaleChange';
 import { rulesOf, type ScaleChoice } from '../domain/scales/rules';
-import type { Settings } from '../types/document';
-import { agreesToDelete } from './dialog';
+import type { EarlierCredits, Settings } from '../types/document';
+import { confirmThenAct, deleteQuestion } from './dialog';
 import { commitEdit, currentDoc } from './document';
-import { commitEditWithUndo } from './undo';
+import { commitEditWithUndo, commitSave } from './undo';
 
 export const saveSettings = (changes: Partial<Settings>): boolean =>
   commitEdit((doc) => changeSettings(doc, changes));
@@ -20,12 +20,16 @@ export function saveScale(choice: ScaleChoice, replacements?: Replacements): boo
   return onboarded ? commitEditWithUndo(edit, message) : commitEdit(edit);
 }
 
-export async function deleteEarlierCredits(): Promise<boolean> {
-  return (
-    (await agreesToDelete('earlier credits', 'They leave your GPA and your credits earned.')) &&
-    commitEditWithUndo(
-      (doc) => changeSettings(doc, { earlier: undefined }),
-      'Earlier credits deleted',
-    )
-  );
-}
+export const saveEarlierCredits = (earlier: EarlierCredits): boolean =>
+  commitSave((doc) => changeSettings(doc, { earlier }), 'Earlier credits saved');
+
+export const deleteEarlierCredits = (): Promise<boolean | null> =>
+  confirmThenAct(() => ({
+    question: deleteQuestion('earlier credits', 'They leave your GPA and your credits earned.'),
+    facts: JSON.stringify(currentDoc().settings.earlier),
+    act: () =>
+      commitEditWithUndo(
+        (doc) => changeSettings(doc, { earlier: undefined }),
+        'Earlier credits deleted',
+      ),
+  }));

@@ -1,40 +1,30 @@
 /** One level of undo, held in memory until the next change. */
-import { create } from 'zustand';
 import { FREE_SPACE_ADVICE } from '../constants/messages';
-import type { Edit } from '../domain/document/edits';
-import type { Doc } from '../types/document';
+import { onlyAdds, type Edit } from '../domain/document/edits';
 import { announce } from '../utils/announce';
 import { tell } from './dialog';
-import { commitEdit, currentDoc, docStore } from './document';
+import type { UndoOffer } from './docState';
+import { commitEdit, docStore, useDocState } from './document';
 
-interface UndoOffer {
-  /** What happened, as the bar says it. */
-  message: string;
-  before: Doc;
-  /** The kept text that the change removed, which has to be put back too. */
-  recoveredText?: string;
-}
+export const currentUndoOffer = (): UndoOffer | null => docStore.store.getState().undoOffer;
 
-export const useUndoOffer = create<{ offer: UndoOffer | null }>(() => ({ offer: null }));
+export const useUndoOffer = (): UndoOffer | null => useDocState(({ undoOffer }) => undoOffer);
 
-export const offerUndo = (offer: UndoOffer): void => useUndoOffer.setState({ offer });
+export const dismissUndo = (): void => docStore.store.setState({ undoOffer: null });
 
-export const dismissUndo = (): void => useUndoOffer.setState({ offer: null });
+export const commitEditWithUndo = (edit: Edit, message: string): boolean =>
+  commitEdit(edit, ({ doc }) => ({ message, before: doc }));
 
-docStore.store.subscribe(({ doc }, previous) => {
-  if (doc !== previous.doc) dismissUndo();
-});
+/** For an editor's Save, which can be undone unless it only added something. */
+export const commitSave = (edit: Edit, message: string): boolean =>
+  commitEdit(edit, ({ doc }, after) => (onlyAdds(doc, after) ? null : { message, before: doc }));
 
-/** Commits an edit, as `change` does, and offers to take it back. */
-export function commitEditWithUndo(edit: Edit, message: string): boolean {
-  const before = currentDoc();
-  const changed = commitEdit(edit);
-  if (changed) offerUndo({ message, before });
-  return changed;
-}
+/** For the answer to a question that a change raised. While its `offer` stands, one Undo takes back both. */
+export const commitFollowUp = (edit: Edit, offer: UndoOffer | null): boolean =>
+  commitEdit(edit, ({ undoOffer }) => (undoOffer === offer ? offer : null));
 
 export async function undo(): Promise<void> {
-  const { offer } = useUndoOffer.getState();
+  const offer = currentUndoOffer();
   if (!offer) return;
   if (offer.recoveredText) {
     try {
@@ -42,7 +32,11 @@ export async function undo(): Promise<void> {
     } catch {
       return tell("Couldn't undo", `Nothing has changed. ${FREE_SPACE_ADVICE}`);
     }
-    if (useUndoOffer.getState().offer !== offer) return;
+    if (currentUndoOffer() !== offer) return;
   }
-  if (commitEdit(() => offer.before)) announce('Undone');
+  if (commitEdit(() => offer.before)) {
+    // An import of what was already there is undone by an edit that changes nothing.
+    dismissUndo();
+    announce('Undone');
+  }
 }

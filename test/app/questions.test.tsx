@@ -90,7 +90,7 @@ const QUESTIONS = [
   ],
   [
     'take a day off',
-    'Today is a day off',
+    'Wed, Jan 6 is a day off',
     () => launch(DEGREE).then(() => tap('Make today a day off')),
   ],
   ['import', 'Backup imported', openImport],

@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { App } from '../../App';
 import { useQuestions } from '../../src/state/dialog';
 import { docStore } from '../../src/state/document';
-import { phone, store } from './phone';
+import { phone, store, stored } from './phone';
 
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -114,3 +114,10 @@ const filesIn = (folder) =>
   folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : [entry.name]));
 
 export const filesOnPhone = () => [Paths.cache, Paths.document].flatMap(filesIn);
+
+/** What a browser does when another of its tabs saves an edit. */
+export async function changeInAnotherTab(edit) {
+  store(edit(stored()));
+  await act(() => docStore.reload());
+  await wait();
+}

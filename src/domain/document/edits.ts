@@ -55,3 +55,18 @@ export function withLocationFollowed(doc: Doc, before: Course | undefined, after
   );
   return { ...doc, meetings };
 }
+
+/** Every record of `before`, and its earlier credits, are in `after` untouched. */
+export function onlyAdds(before: Doc, after: Doc): boolean {
+  const recordsOf = ({ semesters, courses, meetings }: Doc): object[] => [
+    ...semesters,
+    ...courses,
+    ...meetings,
+  ];
+  const kept = new Set(recordsOf(after));
+  const { earlier } = before.settings;
+  return (
+    (!earlier || earlier === after.settings.earlier) &&
+    recordsOf(before).every((record) => kept.has(record))
+  );
+}

@@ -97,7 +97,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
               label="Add class"
               onPress={() => navigation.navigate('ClassEditor', { semesterId, courseId })}
             />
-            <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />
+            <DeleteButton label="Delete course" onPress={() => deleteCourse(course.id)} />
           </>
         }
       />

@@ -149,7 +149,7 @@ function CourseForm({
           onChoose={setter('semesterId')}
         />
       )}
-      {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course)} />}
+      {course && <DeleteButton label="Delete course" onPress={() => deleteCourse(course.id)} />}
     </EditorScreen>
   );
 }

@@ -10,7 +10,7 @@ import { exampleGpaText, rulesOf } from '../../domain/scales/rules';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { deleteEarlierCredits, saveSettings } from '../../state/settings';
+import { deleteEarlierCredits, saveEarlierCredits } from '../../state/settings';
 
 const FIGURE_OPTIONS = [
   { value: 'gpa', label: 'My GPA' },
@@ -28,7 +28,7 @@ export function EarlierEditor(): ReactNode {
   const save = (): void =>
     finish(() => {
       const earlier = form.submit();
-      return earlier ? saveSettings({ earlier }) : false;
+      return earlier ? saveEarlierCredits(earlier) : false;
     });
 
   async function remove(): Promise<void> {

@@ -86,7 +86,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
               label="Timetable"
               onPress={() => navigation.navigate('SemesterTimetable', { semesterId })}
             />
-            <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester)} />
+            <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester.id)} />
           </>
         }
       />

@@ -11,7 +11,7 @@ import { durationText, longDayText, type Times } from '../../domain/timetable/ti
 import { idOf } from '../../domain/values/lists';
 import { useDoc } from '../../hooks/useDoc';
 import { useClock } from '../../state/clock';
-import { takeDayOff } from '../../state/semesters';
+import { takeTodayOff } from '../../state/semesters';
 import { FreeDay } from './components/FreeDay';
 import { MeetingRow } from './components/MeetingRow';
 
@@ -66,7 +66,7 @@ export function Today(): ReactNode {
                 look="cancel"
                 icon="cafe-outline"
                 label="Make today a day off"
-                onPress={() => takeDayOff(semester.id, now.date)}
+                onPress={takeTodayOff}
               />
             )}
           </>
