@@ -5,10 +5,10 @@ import { radius, space, TOUCH } from '../constants/metrics';
 import { needsNewerApp } from '../domain/document/storedText';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { paletteStyles } from '../hooks/usePalette';
-import { exportBackup } from '../state/backup';
 import { hasFailedRead, hasOffScreenData, unreadableTexts, type DocState } from '../state/docState';
 import { useDocState } from '../state/document';
-import { discardUnreadable, exportUnreadable, retryStorage } from '../state/recovery';
+import { discardUnreadable, retryStorage } from '../state/recovery';
+import { exportEverything, exportUnreadable } from '../state/rescue';
 import { announce } from '../utils/announce';
 import { AppText } from './UI/AppText';
 import { Column, Row } from './UI/Stack';
@@ -55,7 +55,7 @@ function Banner(): ReactNode {
   useEffect(() => announce(title), [title]);
 
   const actions: [string, () => Promise<void>][] = [['Try again', retryStorage]];
-  if (saveFailed) actions.push(['Export backup', exportBackup]);
+  if (saveFailed) actions.push(['Export backup', exportEverything]);
   if (unreadable) actions.push(['Export text', exportUnreadable], ['Discard', discardUnreadable]);
 
   return (

@@ -1,4 +1,4 @@
-/** Export, import and erase, with the questions that go with them. */
+/** Import and erase, with the questions that go with them. */
 import { FREE_SPACE_ADVICE } from '../constants/messages';
 import { contentsText, hasContents } from '../domain/document/contentsText';
 import { cumulativeTotals } from '../domain/grades/totals';
@@ -7,17 +7,11 @@ import type { Doc } from '../types/document';
 import type { Question } from '../types/question';
 import { askThenAct, offScreenDataText, UNANSWERED_DATA } from './consent';
 import { agrees, tell } from './dialog';
-import { hasFailedRead, type DocState } from './docState';
+import type { DocState } from './docState';
 import type { Consent, Ending } from './docStore';
-import { currentDoc, docStore } from './document';
-import { exportDoc, pickBackup } from './files';
-
-/** Exports what is on screen, saved or not. */
-export async function exportBackup(): Promise<void> {
-  // Without a failed read there is nothing to wait for, not even a save that hangs.
-  if (hasFailedRead(docStore.store.getState())) await docStore.readAgain();
-  await exportDoc(currentDoc());
-}
+import { docStore } from './document';
+import { pickBackup } from './files';
+import { exportEverything } from './rescue';
 
 const summary = (doc: Doc): string => `${contentsText(doc)}\nGPA ${cumulativeTotals(doc).gpaText}`;
 
@@ -90,7 +84,7 @@ async function eraseWithCachedFiles(consent: Consent): Promise<Ending> {
 
 export async function eraseAll(): Promise<void> {
   const ending = await askThenAct({ questionFor: eraseQuestion, act: eraseWithCachedFiles });
-  if (ending === 'other') await exportBackup();
+  if (ending === 'other') await exportEverything();
   if (ending !== 'refused' && ending !== 'unfinished') return;
   const triesAgain = await agrees({
     title: "Couldn't erase everything",

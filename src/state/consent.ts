@@ -3,7 +3,7 @@ import { contentsText } from '../domain/document/contentsText';
 import { needsNewerApp, parseDoc } from '../domain/document/storedText';
 import type { Question } from '../types/question';
 import { ask } from './dialog';
-import type { DocState } from './docState';
+import { unreadableTexts, type DocState } from './docState';
 import type { Consent, Ending } from './docStore';
 import { docStore } from './document';
 
@@ -34,8 +34,7 @@ export async function askThenAct({
 export const UNANSWERED_DATA =
   "whatever is saved on this device, which couldn't be read and may be all your grades and classes";
 
-function describeText(text: string | null): string {
-  if (text === null) return "a kept copy that can't be read now, and may be intact";
+export function describeKeptText(text: string): string {
   if (needsNewerApp(text)) return 'data saved by a newer version of this app';
   const parsed = parseDoc(text);
   return parsed.ok
@@ -43,12 +42,18 @@ function describeText(text: string | null): string {
     : "saved text that couldn't be read";
 }
 
+const eachOnce = (parts: readonly (string | false | undefined)[]): string =>
+  [...new Set(parts)].filter(Boolean).join('; and ');
+
+/** Names what storage may hold and won't hand over, or is empty when there is nothing. */
+export const unreachableDataText = ({ stored, keptTexts }: DocState): string =>
+  eachOnce([
+    stored.status === 'unanswered' && UNANSWERED_DATA,
+    keptTexts === null && "any earlier copy, which storage won't list",
+    keptTexts?.some(({ text }) => text === null) &&
+      "a kept copy that can't be read now, and may be intact",
+  ]);
+
 /** Names everything in storage that is not on screen, or is empty when there is nothing. */
-export function offScreenDataText({ stored, keptTexts }: DocState): string {
-  const parts = keptTexts?.map(({ text }) => describeText(text)) ?? [
-    "any earlier copy, which storage won't list",
-  ];
-  if (stored.status === 'unanswered') parts.unshift(UNANSWERED_DATA);
-  if (stored.status === 'unreadable') parts.unshift(describeText(stored.text));
-  return [...new Set(parts)].join('; and ');
-}
+export const offScreenDataText = (state: DocState): string =>
+  eachOnce([unreachableDataText(state), ...unreadableTexts(state).map(describeKeptText)]);

@@ -1,19 +1,12 @@
 /** What the notice about a failed read or save offers. */
-import { FREE_SPACE_ADVICE } from '../constants/messages';
+import { FREE_SPACE_ADVICE, SILENT_STORAGE_ADVICE } from '../constants/messages';
 import { readBackupText } from '../domain/document/backup';
 import type { Question } from '../types/question';
 import { offerReplacement } from './backup';
-import { useClock } from './clock';
 import { askThenAct, offScreenDataText } from './consent';
 import { tell } from './dialog';
 import { hasOffScreenData, unreadableTexts, type DocState } from './docState';
 import { docStore } from './document';
-import { exportFiles } from './files';
-
-const STILL_UNREADABLE = "Still can't read it";
-
-const tellStorageIsSilent = (): Promise<void> =>
-  tell(STILL_UNREADABLE, "The device's storage isn't answering. Restarting the app may help.");
 
 async function recoverOrExplain(state: DocState): Promise<void> {
   let problem: string | null = null;
@@ -22,9 +15,8 @@ async function recoverOrExplain(state: DocState): Promise<void> {
     if (parsed.ok) return offerReplacement(parsed.value, text);
     problem = parsed.problem;
   }
-  return problem && state.stored.status !== 'unanswered'
-    ? tell(STILL_UNREADABLE, problem)
-    : tellStorageIsSilent();
+  const cause = state.stored.status === 'unanswered' ? null : problem;
+  return tell("Still can't read it", cause ?? SILENT_STORAGE_ADVICE);
 }
 
 export async function retryStorage(): Promise<void> {
@@ -37,20 +29,6 @@ export async function retryStorage(): Promise<void> {
   }
   const hasJustSaved = hadFailedSave && state.saveStatus !== 'failed';
   if (hasOffScreenData(state) && !hasJustSaved) await recoverOrExplain(state);
-}
-
-/** The notice stays, because a cancelled share looks like a finished one. */
-export async function exportUnreadable(): Promise<void> {
-  await docStore.readAgain();
-  const state = docStore.store.getState();
-  const { date } = useClock.getState();
-  const files = unreadableTexts(state).map((text, index) => ({
-    name: `gpa-unreadable-${date}-${index + 1}.json`,
-    format: 'json' as const,
-    text,
-  }));
-  if (files.length > 0) await exportFiles(files);
-  else if (hasOffScreenData(state)) await tellStorageIsSilent();
 }
 
 function discardQuestion(state: DocState): Question | null {

@@ -3,10 +3,11 @@ import * as fc from 'fast-check';
 import { course, doc, semester } from '../../test/support/builders';
 import { heal, phone, resetPhone, stored } from '../../test/support/phone';
 import { changeSettings, putSemester } from '../domain/document/edits';
-import { eraseAll, exportBackup, offerReplacement } from './backup';
+import { eraseAll, offerReplacement } from './backup';
 import { useQuestions } from './dialog';
 import { commitEdit, docStore } from './document';
-import { discardUnreadable, exportUnreadable, retryStorage } from './recovery';
+import { discardUnreadable, retryStorage } from './recovery';
+import { exportEverything, exportUnreadable } from './rescue';
 import { undo } from './undo';
 
 const withCourses = (count) =>
@@ -44,7 +45,7 @@ const ACTIONS = {
   discard: discardUnreadable,
   retry: retryStorage,
   exportText: exportUnreadable,
-  exportBackup,
+  exportEverything,
   undo,
   relaunch,
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { exportBackup, importBackup } from '../../../state/backup';
+import { importBackup } from '../../../state/backup';
 import { useFileSheet } from '../../../state/files';
+import { exportEverything } from '../../../state/rescue';
 import { exportGrades } from '../../../state/transcript';
 import { SettingsRow } from './SettingsRow';
 
@@ -14,7 +15,7 @@ export function BackupRows(): ReactNode {
         detail="Your data is in no cloud backup. This file is how it reaches a new phone."
         testID="export-backup"
         disabled={busy}
-        onPress={exportBackup}
+        onPress={exportEverything}
       />
       <SettingsRow
         icon="download-outline"
