@@ -6,9 +6,10 @@ import { checkFields } from '../values/fields';
 import { numberText, readNumber, readPoints } from '../values/numbers';
 
 interface EarlierDraft {
-  /** Which of the two the student knows. The typed number is in `figure`. */
+  /** Which of the next two the student knows. */
   figureKind: 'gpa' | 'qualityPoints';
-  figure: string;
+  gpa: string;
+  qualityPoints: string;
   gradedCredits: string;
   earnedCredits: string;
   majorCredits: string;
@@ -17,9 +18,11 @@ interface EarlierDraft {
 
 export const draftOfEarlier = (earlier?: EarlierCredits): EarlierDraft => ({
   figureKind: earlier?.qualityPoints === undefined ? 'gpa' : 'qualityPoints',
-  figure: numberText(earlier?.gpa ?? earlier?.qualityPoints),
+  gpa: numberText(earlier?.gpa),
+  qualityPoints: numberText(earlier?.qualityPoints),
   gradedCredits: numberText(earlier?.gradedCredits),
-  earnedCredits: numberText(earlier?.earnedCredits),
+  earnedCredits:
+    earlier?.earnedCredits === earlier?.gradedCredits ? '' : numberText(earlier?.earnedCredits),
   majorCredits: numberText(earlier?.majorCredits),
   genEdCredits: numberText(earlier?.genEdCredits),
 });
@@ -36,8 +39,8 @@ export function earlierFrom(
   const earlier = {
     ...settings.earlier,
     gradedCredits: gradedCredits ?? 0,
-    gpa: draft.figureKind === 'gpa' ? readPoints(draft.figure) : null,
-    qualityPoints: draft.figureKind === 'qualityPoints' ? readNumber(draft.figure) : null,
+    gpa: draft.figureKind === 'gpa' ? readPoints(draft.gpa) : null,
+    qualityPoints: draft.figureKind === 'qualityPoints' ? readNumber(draft.qualityPoints) : null,
     earnedCredits,
     majorCredits: readNumber(draft.majorCredits),
     genEdCredits: readNumber(draft.genEdCredits),
@@ -46,7 +49,7 @@ export function earlierFrom(
   if (checked.ok) return ok(checked.value.earlier);
   const errors = checked.problem;
   return refuse({
-    figure: errors['earlier.gpa'] ?? errors['earlier.qualityPoints'] ?? errors.earlier,
+    [draft.figureKind]: errors['earlier.gpa'] ?? errors['earlier.qualityPoints'] ?? errors.earlier,
     gradedCredits: errors['earlier.gradedCredits'],
     earnedCredits:
       draft.earnedCredits.trim() === '' && errors['earlier.gradedCredits']

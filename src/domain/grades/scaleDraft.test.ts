@@ -1,6 +1,13 @@
 import { scaleTable } from '../scales/rules';
 import { bestFirst, missingUsualGrades, usualPoints } from '../scales/templates';
-import { draftOfScale, rowsOf, scaleFrom, withBlankRow, withRowChanged } from './scaleDraft';
+import {
+  draftOfScale,
+  gradesOfRows,
+  rowsOf,
+  scaleFrom,
+  withBlankRow,
+  withRowChanged,
+} from './scaleDraft';
 
 const grades = (text) => scaleTable(text).grades;
 const listed = (list) => list.map(({ letter, points }) => `${letter} ${points}`).join(', ');
@@ -67,4 +74,19 @@ test.each([
   ],
 ])('a scale or a grade without points is refused', (rows, wrong) => {
   expect(Object.keys(scaleFrom({ ...draftOfScale(PLAIN), rows }).problem)).toEqual(wrong);
+});
+
+test.each([
+  [3, [{ letter: 'WF' }, { points: '0' }], { points: 0, earnsCredit: false }],
+  [3, [{ letter: 'E' }, { points: '0' }, { points: '0.5' }], { points: 0.5, earnsCredit: true }],
+  [3, [{ points: '0' }, { earnsCredit: true }, { letter: 'S' }], { points: 0, earnsCredit: true }],
+  [3, [{ letter: 'B+' }, { letter: 'B' }, { letter: 'B-' }], { points: 2.7, earnsCredit: true }],
+  [3, [{ points: '3.5' }, { letter: 'B+' }], { points: 3.5, earnsCredit: true }],
+  [2, [{ points: '1.5' }], { letter: 'F', earnsCredit: false }],
+])('what is not chosen for a row follows what is: row %p after %j is %j', (key, changes, grade) => {
+  const rows = changes.reduce(
+    (old, change) => withRowChanged(old, key, change),
+    withBlankRow(rowsOf(PLAIN.grades)),
+  );
+  expect(gradesOfRows(rows)[key]).toMatchObject(grade);
 });

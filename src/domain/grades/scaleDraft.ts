@@ -12,7 +12,10 @@ export interface GradeRow {
   key: number;
   letter: string;
   points: string;
-  earnsCredit: boolean;
+  /** Until they are typed, the points are the usual ones for the letter. */
+  arePointsTyped: boolean;
+  /** Null until it is ticked or unticked: the grade then earns credit unless it has 0 points. */
+  earnsCredit: boolean | null;
 }
 
 interface ScaleDraft extends Omit<ScaleTable, 'grades'> {
@@ -21,7 +24,16 @@ interface ScaleDraft extends Omit<ScaleTable, 'grades'> {
 }
 
 export const rowsOf = (grades: readonly TableGrade[]): GradeRow[] =>
-  grades.map((grade, key) => ({ ...grade, key, points: numberText(grade.points) }));
+  grades.map(({ letter, points, earnsCredit }, key) => ({
+    key,
+    letter,
+    points: numberText(points),
+    arePointsTyped: true,
+    earnsCredit: earnsCredit && points !== 0 ? null : earnsCredit,
+  }));
+
+export const rowEarnsCredit = ({ earnsCredit, points }: GradeRow): boolean =>
+  earnsCredit ?? readPoints(points) !== 0;
 
 export function draftOfScale(table: ScaleTable): ScaleDraft {
   const { grades, ...options } = table;
@@ -30,10 +42,10 @@ export function draftOfScale(table: ScaleTable): ScaleDraft {
 
 /** The rows as grades, with points that can't be read as NaN. */
 export const gradesOfRows = (rows: readonly GradeRow[]): TableGrade[] =>
-  rows.map(({ letter, points, earnsCredit }) => ({
-    letter: plainLetter(letter),
-    points: readPoints(points) ?? NaN,
-    earnsCredit,
+  rows.map((row) => ({
+    letter: plainLetter(row.letter),
+    points: readPoints(row.points) ?? NaN,
+    earnsCredit: rowEarnsCredit(row),
   }));
 
 export const withBlankRow = (rows: readonly GradeRow[]): GradeRow[] => [
@@ -42,24 +54,25 @@ export const withBlankRow = (rows: readonly GradeRow[]): GradeRow[] => [
     key: Math.max(-1, ...rows.map(({ key }) => key)) + 1,
     letter: '',
     points: '',
-    earnsCredit: true,
+    arePointsTyped: false,
+    earnsCredit: null,
   },
 ];
 
-/** A letter typed into a row that has no points yet brings its usual points with it. */
 export function withRowChanged(
   rows: readonly GradeRow[],
   key: number,
   changes: Partial<GradeRow>,
 ): GradeRow[] {
-  const others = gradesOfRows(rows).filter(({ points }) => !Number.isNaN(points));
+  const others = gradesOfRows(rows.filter((row) => row.key !== key)).filter(
+    ({ points }) => !Number.isNaN(points),
+  );
   return rows.map((row) => {
     if (row.key !== key) return row;
-    const usual =
-      changes.letter && row.points === ''
-        ? usualPoints(plainLetter(changes.letter), others)
-        : undefined;
-    return { ...row, ...changes, ...(usual === undefined ? {} : { points: numberText(usual) }) };
+    const changed = { ...row, ...changes };
+    return row.arePointsTyped || changes.points !== undefined
+      ? { ...changed, arePointsTyped: true }
+      : { ...changed, points: numberText(usualPoints(plainLetter(changed.letter), others)) };
   });
 }
 

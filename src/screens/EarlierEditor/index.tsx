@@ -51,7 +51,7 @@ export function EarlierEditor(): ReactNode {
       />
       <View style={input.pair}>
         <Field
-          {...form.text('figure')}
+          {...form.text(draft.figureKind)}
           label={isGpa ? 'GPA' : 'Quality points'}
           placeholder={isGpa ? exampleGpaText(rulesOf(settings)) : 'e.g. 211.4'}
           numeric

@@ -9,7 +9,12 @@ import { Column, Row } from '../../../components/UI/Stack';
 import { Tap } from '../../../components/UI/Tap';
 import { space, TOUCH } from '../../../constants/metrics';
 import { MAX_GRADES } from '../../../domain/document/settingsSchema';
-import { withBlankRow, withRowChanged, type GradeRow } from '../../../domain/grades/scaleDraft';
+import {
+  rowEarnsCredit,
+  withBlankRow,
+  withRowChanged,
+  type GradeRow,
+} from '../../../domain/grades/scaleDraft';
 import { letterText } from '../../../domain/scales/rules';
 import type { FieldErrors } from '../../../types/result';
 
@@ -31,6 +36,7 @@ const TableRow = memo(function TableRow({
   onRemove,
 }: RowProps): ReactNode {
   const name = letterText(row.letter) || `grade ${position}`;
+  const earnsCredit = rowEarnsCredit(row);
   const error = letterError ?? pointsError;
   return (
     <>
@@ -53,15 +59,15 @@ const TableRow = memo(function TableRow({
         />
         <Tap
           role="checkbox"
-          aria-checked={row.earnsCredit}
+          aria-checked={earnsCredit}
           aria-label={`${name} earns credit`}
-          onPress={() => onChange(row.key, { earnsCredit: !row.earnsCredit })}
+          onPress={() => onChange(row.key, { earnsCredit: !earnsCredit })}
           style={styles.control}
         >
           <Icon
-            name={row.earnsCredit ? 'checkbox' : 'square-outline'}
+            name={earnsCredit ? 'checkbox' : 'square-outline'}
             size={26}
-            ink={row.earnsCredit ? 'accent' : 'muted'}
+            ink={earnsCredit ? 'accent' : 'muted'}
           />
         </Tap>
         <Tap aria-label={`Remove ${name}`} onPress={() => onRemove(row.key)} style={styles.control}>
