@@ -1,11 +1,15 @@
-/** Every action, mixed with storage that fails or answers late, through the real questions. */
+/** Every action, mixed with storage that fails or answers late, through the real questions, and with a second tab. */
 import * as fc from 'fast-check';
 import { course, doc, semester } from '../../test/support/builders';
-import { heal, phone, resetPhone, stored } from '../../test/support/phone';
-import { changeSettings, putSemester } from '../domain/document/edits';
+import { heal, phone, resetPhone, store, stored } from '../../test/support/phone';
+import { contentsText } from '../domain/document/contentsText';
+import { changeSettings, putCourse, putSemester } from '../domain/document/edits';
+import { storedText } from '../domain/document/storedText';
 import { eraseAll, offerReplacement } from './backup';
+import { setMark } from './courses';
 import { useQuestions } from './dialog';
-import { commitEdit, docStore } from './document';
+import { hasFailedRead } from './docState';
+import { commitEdit, currentDoc, docStore } from './document';
 import { discardUnreadable, retryStorage } from './recovery';
 import { exportEverything, exportUnreadable } from './rescue';
 import { undo } from './undo';
@@ -18,6 +22,7 @@ const TREASURES = {
   intact: { text: JSON.stringify(withCourses(7)), mark: 'has-7-', words: '7 courses' },
   intactCopy: { text: JSON.stringify(withCourses(9)), mark: 'has-9-', words: '9 courses' },
   damaged: { text: '{"damaged', mark: 'damaged', words: "text that couldn't be read" },
+  otherTab: { text: JSON.stringify(withCourses(11)), mark: 'has-11-', words: '11 courses' },
   newer: { text: '{"schemaVersion":99,"later":1}', mark: 'later', words: 'newer version' },
 };
 const ADMITS_IGNORANCE = {
@@ -40,6 +45,14 @@ const ACTIONS = {
     commitEdit((d) =>
       changeSettings(putSemester(d, semester({ id: `n${(serial += 1)}` })), { onboarded: true }),
     ),
+  gradeRepeat() {
+    const [first, second] = [(serial += 1), (serial += 1)].map((n) =>
+      course({ code: `CS ${serial}`, semesterId: `n${n}` }),
+    );
+    for (const attempt of [first, second])
+      commitEdit((d) => putCourse(putSemester(d, semester({ id: attempt.semesterId })), attempt));
+    setMark(first.id, 'grade:F');
+  },
   import: () => offerReplacement(withCourses(2)),
   erase: eraseAll,
   discard: discardUnreadable,
@@ -47,12 +60,14 @@ const ACTIONS = {
   exportText: exportUnreadable,
   exportEverything,
   undo,
+  otherTab: () => docStore.reload(),
   relaunch,
 };
 
 const anyStep = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS)),
-  confirms: fc.constantFrom(true, true, false),
+  answer: fc.constantFrom('confirm', 'confirm', 'cancel', 'leaveOpen'),
+  thenUndoes: fc.boolean(),
   pause: fc.constantFrom(0, 1000, 5500, 12_000),
 });
 const anyFault = fc.constantFrom(
@@ -85,14 +100,17 @@ test('what was stored is lost only after a question that described it truly', as
             .filter(([, text]) => text.includes(TREASURES[name].mark))
             .map(([key]) => key);
 
-        function answerQuestions(confirms) {
+        function answerQuestions(choice) {
+          if (choice === 'leaveOpen') return;
+          const confirms = choice === 'confirm';
           for (const { title, message = '', answer } of useQuestions.getState().waiting) {
             const [, losses = ''] = /(?:It replaces|This removes)(.*)/s.exec(message) ?? [];
             const lost = losses.replace("The text that couldn't be read is kept.", '');
             for (const name of confirms ? guarded : []) {
               const keys = keysHolding(name).map((key) => key.replace(/\.\d$/, ''));
+              const isOnScreen = storedText(currentDoc()).includes(TREASURES[name].mark);
               const isNamed =
-                lost.includes(TREASURES[name].words) ||
+                lost.includes(isOnScreen ? contentsText(currentDoc()) : TREASURES[name].words) ||
                 keys.every((key) => ADMITS_IGNORANCE[key].test(lost));
               if (isNamed) guarded.delete(name);
             }
@@ -100,26 +118,43 @@ test('what was stored is lost only after a question that described it truly', as
           }
         }
 
-        async function passChecking(ms, confirms) {
+        async function passChecking(ms, answer) {
           for (let left = ms; left >= 0; left -= 1000) {
             await pass(Math.min(left, 1000));
             expect([...guarded].filter((name) => keysHolding(name).length === 0)).toEqual([]);
-            answerQuestions(confirms);
+            answerQuestions(answer);
           }
         }
 
         await relaunch();
-        for (const { action, confirms, pause } of steps) {
+        for (const { action, answer, thenUndoes, pause } of steps) {
           // A restart leaves no task of the old process running.
-          if (action === 'relaunch') await passChecking(150_000, false);
+          if (action === 'relaunch') await passChecking(150_000, 'cancel');
+          if (action === 'otherTab') {
+            // A browser's storage leaves no write pending. What that tab replaces is its own to ask about.
+            await passChecking(150_000, 'leaveOpen');
+            store(TREASURES.otherTab.text);
+            for (const name of guarded) if (keysHolding(name).length === 0) guarded.delete(name);
+            guarded.add('otherTab');
+          }
           const acting = ACTIONS[action]();
           if (action === 'relaunch') await acting;
-          await passChecking(pause, confirms);
+          await passChecking(pause, answer);
+          if (thenUndoes) {
+            await pass(0);
+            void undo();
+          }
         }
         heal();
-        await passChecking(150_000, false);
-        const { doc: shown, saved, saveStatus } = docStore.store.getState();
-        if (saved && saveStatus === 'nothingToSave' && shown.settings.onboarded) {
+        await passChecking(150_000, 'cancel');
+        const state = docStore.store.getState();
+        const { doc: shown, saved, saveStatus } = state;
+        if (
+          saved &&
+          !hasFailedRead(state) &&
+          saveStatus === 'nothingToSave' &&
+          shown.settings.onboarded
+        ) {
           expect(stored()).toEqual(shown);
         }
         outcomes.add(`${main} ${keysHolding(main).length > 0 ? 'kept' : 'given up'}`);
