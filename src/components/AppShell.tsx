@@ -7,7 +7,7 @@ import { useQuestions } from '../state/dialog';
 import { useUndoOffer } from '../state/undo';
 import { announce } from '../utils/announce';
 import { Notice } from './Notice';
-import { Dialog } from './UI/Dialog';
+import { QuestionDialog } from './QuestionDialog';
 import { DoubleTapShield } from './UI/DoubleTapShield';
 import { ErrorBoundary } from './UI/ErrorBoundary';
 
@@ -47,7 +47,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
           fallback={() => null}
           onError={() => question.answer('cancel')}
         >
-          <Dialog question={question} />
+          <QuestionDialog question={question} />
         </ErrorBoundary>
       )}
       <DoubleTapShield />

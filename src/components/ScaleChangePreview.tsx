@@ -1,29 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import {
-  gradeConversions,
-  involvesOwnScale,
-  scaleChangeObstacle,
-  type Replacements,
-} from '../domain/grades/scaleChange';
+import { gradeConversions, involvesOwnScale } from '../domain/grades/scaleChange';
 import { scaleChangeText } from '../domain/grades/scaleChangeText';
-import { letterText, rulesOf, type ScaleChoice } from '../domain/scales/rules';
-import { agrees, tell } from '../state/dialog';
-import { currentDoc } from '../state/document';
-import { saveScale } from '../state/settings';
-import type { Doc } from '../types/document';
+import { letterText, rulesOf } from '../domain/scales/rules';
+import type { ScaleChangeView } from '../state/dialog';
 import { AppText } from './UI/AppText';
 import { Chips } from './UI/Chips';
 import { Disclosure } from './UI/Disclosure';
 
-interface Props {
-  doc: Doc;
-  choice: ScaleChoice;
-  onPick: (replacements: Replacements) => void;
-}
-
 /** What a change of scale does, and a choice of new letter for each that goes away. */
-function ScaleChangePreview({ doc, choice, onPick }: Props): ReactNode {
-  const [replacements, setReplacements] = useState<Replacements>(new Map());
+export function ScaleChangePreview({
+  doc,
+  choice,
+  picked,
+  onReplace,
+  ...view
+}: ScaleChangeView): ReactNode {
+  const [replacements, setReplacements] = useState(view.replacements);
   const options = rulesOf(choice).grades.map(({ letter }) => ({
     value: letter,
     label: letterText(letter),
@@ -33,14 +25,14 @@ function ScaleChangePreview({ doc, choice, onPick }: Props): ReactNode {
     : [];
 
   function pick(oldLetter: string, newLetter: string): void {
-    const picked = new Map(replacements).set(oldLetter, newLetter);
-    setReplacements(picked);
-    onPick(picked);
+    const chosen = new Map(replacements).set(oldLetter, newLetter);
+    setReplacements(chosen);
+    onReplace(chosen);
   }
 
   return (
     <>
-      <AppText centered>{scaleChangeText(doc, choice, replacements).join('\n\n')}</AppText>
+      <AppText centered>{scaleChangeText(doc, choice, replacements, picked).join('\n\n')}</AppText>
       {toPick.map(({ from, to }) => (
         <Disclosure
           key={from.letter}
@@ -57,31 +49,4 @@ function ScaleChangePreview({ doc, choice, onPick }: Props): ReactNode {
       ))}
     </>
   );
-}
-
-/** Previews a change of scale if it alters anything, and makes it once agreed. */
-export async function previewAndSaveScale(choice: ScaleChoice): Promise<boolean> {
-  const doc = currentDoc();
-  const { name } = rulesOf(choice);
-  const obstacle = scaleChangeObstacle(doc, choice);
-  if (obstacle) {
-    await tell(`Can't switch to the ${name}`, obstacle);
-    return false;
-  }
-  let replacements: Replacements | undefined;
-  const isEdit = doc.settings.scale === choice.scale;
-  const isAgreed =
-    scaleChangeText(doc, choice).length === 0 ||
-    (await agrees({
-      title: isEdit ? 'Change your grading rules?' : `Switch to the ${name}?`,
-      body: () => (
-        <ScaleChangePreview
-          doc={doc}
-          choice={choice}
-          onPick={(picked) => (replacements = picked)}
-        />
-      ),
-      confirm: isEdit ? 'Change' : 'Switch',
-    }));
-  return isAgreed && saveScale(choice, replacements);
 }

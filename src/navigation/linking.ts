@@ -32,7 +32,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         screens: { Today: 'today', Schedule: 'schedule', Grades: 'grades', Progress: 'progress' },
       },
       Settings: 'settings',
-      ScaleEditor: 'edit-scale',
+      ScaleEditor: pathWithIds('edit-scale'),
       EarlierEditor: 'edit-earlier',
       SemesterDetail: pathWithIds('semester/:semesterId'),
       SemesterEditor: pathWithIds('edit-semester'),

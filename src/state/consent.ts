@@ -1,8 +1,7 @@
 /** Questions about losing stored data, which have to be true at the moment that it goes. */
 import { contentsText } from '../domain/document/contentsText';
 import { needsNewerApp, parseDoc } from '../domain/document/storedText';
-import type { Question } from '../types/question';
-import { ask } from './dialog';
+import { ask, type Question } from './dialog';
 import { unreadableTexts, type DocState } from './docState';
 import type { Consent, Ending } from './docStore';
 import { docStore } from './document';

@@ -1,6 +1,6 @@
 /** Changes to courses, with the questions that go with them. */
-import { putCourse, removeCourses, type Edit } from '../domain/document/edits';
-import { hasResult, markText, withMark, type Mark } from '../domain/document/marks';
+import { putMark, removeCourses, type Edit } from '../domain/document/edits';
+import { hasResult, markText, type Mark } from '../domain/document/marks';
 import { putCourseWithRetake } from '../domain/grades/courseDraft';
 import { attemptText, type RetakeChoice } from '../domain/grades/retakeChoice';
 import { attemptsToAskAbout, replaceAttempts } from '../domain/grades/retakes';
@@ -67,12 +67,15 @@ export function saveCourse(course: Course, retake: RetakeChoice | null): boolean
   return retake ? commitSave(edit, message) : commitCourseEdit(edit, course.id, message);
 }
 
-export function setMark(courseId: string, mark: Mark): void {
-  const course = byId(currentDoc().courses, courseId);
-  if (!course) return;
-  const message = `${displayName(course.code)} set to ${markText(mark)}`;
-  commitCourseEdit((doc) => putCourse(doc, withMark(course, mark)), courseId, message);
-}
+export const markSetText = ({ courses }: Doc, courseId: string, mark: Mark): string =>
+  `${displayName(byId(courses, courseId)?.code ?? '')} set to ${markText(mark)}`;
+
+export const setMark = (courseId: string, mark: Mark): boolean =>
+  commitCourseEdit(
+    (doc) => putMark(doc, courseId, mark),
+    courseId,
+    markSetText(currentDoc(), courseId, mark),
+  );
 
 export const deleteCourse = (id: string): Promise<boolean | null> =>
   confirmThenAct(() => {

@@ -1,5 +1,27 @@
 import { create } from 'zustand';
-import type { Answer, OpenQuestion, Question } from '../types/question';
+import type { PickedGrade, Replacements } from '../domain/grades/scaleChange';
+import type { ScaleChoice } from '../domain/scales/rules';
+import type { Doc } from '../types/document';
+import type { Answer, DialogContent } from '../types/question';
+
+export interface ScaleChangeView {
+  kind: 'scaleChange';
+  doc: Doc;
+  choice: ScaleChoice;
+  picked?: PickedGrade;
+  replacements: Replacements;
+  onReplace: (replacements: Replacements) => void;
+}
+
+export interface Question extends DialogContent {
+  /** What an action shows in place of a `body`, since it knows no components. */
+  view?: ScaleChangeView;
+}
+
+export interface OpenQuestion extends Question {
+  id: number;
+  answer: (answer: Answer) => void;
+}
 
 /** Questions wait their turn; the first is on screen. */
 export const useQuestions = create<{ waiting: readonly OpenQuestion[] }>(() => ({ waiting: [] }));

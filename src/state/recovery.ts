@@ -1,10 +1,9 @@
 /** What the notice about a failed read or save offers. */
 import { FREE_SPACE_ADVICE, SILENT_STORAGE_ADVICE } from '../constants/messages';
 import { readBackupText } from '../domain/document/backup';
-import type { Question } from '../types/question';
 import { offerReplacement } from './backup';
 import { askThenAct, offScreenDataText } from './consent';
-import { tell } from './dialog';
+import { tell, type Question } from './dialog';
 import { hasOffScreenData, unreadableTexts, type DocState } from './docState';
 import { docStore } from './document';
 

@@ -1,6 +1,5 @@
-import { changeSettings, type Edit } from '../domain/document/edits';
-import { changeScale, type Replacements } from '../domain/grades/scaleChange';
-import { rulesOf, type ScaleChoice } from '../domain/scales/rules';
+import { changeSettings } from '../domain/document/edits';
+import { changeScale } from '../domain/grades/scaleChange';
 import type { EarlierCredits, Settings } from '../types/document';
 import { confirmThenAct, deleteQuestion } from './dialog';
 import { commitEdit, currentDoc } from './document';
@@ -11,14 +10,6 @@ export const saveSettings = (changes: Partial<Settings>): boolean =>
 
 export const finishOnboarding = (settings: Settings): boolean =>
   commitEdit((doc) => changeSettings(changeScale(doc, settings), settings));
-
-export function saveScale(choice: ScaleChoice, replacements?: Replacements): boolean {
-  const edit: Edit = (doc) => changeScale(doc, choice, replacements);
-  const { onboarded, scale } = currentDoc().settings;
-  const message =
-    scale === choice.scale ? 'Grading rules changed' : `Switched to the ${rulesOf(choice).name}`;
-  return onboarded ? commitEditWithUndo(edit, message) : commitEdit(edit);
-}
 
 export const saveEarlierCredits = (earlier: EarlierCredits): boolean =>
   commitSave((doc) => changeSettings(doc, { earlier }), 'Earlier credits saved');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 export type Answer = 'confirm' | 'other' | 'cancel';
 
-export interface Question {
+export interface DialogContent {
   title: string;
   message?: string;
   /** Content under the message. It can close the dialog itself. */
@@ -13,9 +13,4 @@ export interface Question {
   /** Null leaves out the Cancel button. */
   cancel?: string | null;
   destructive?: boolean;
-}
-
-export interface OpenQuestion extends Question {
-  id: number;
-  answer: (answer: Answer) => void;
 }

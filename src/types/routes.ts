@@ -11,6 +11,15 @@ export interface ClassStart {
   date?: string;
 }
 
+interface ScaleStart {
+  /** Extends the scale in use, even if a school's table is kept from before. */
+  startsFromCurrent?: boolean;
+  /** The course that a new grade can be picked for. */
+  courseId?: string;
+  /** A new grade can be picked for the course in the editor underneath. */
+  forDraft?: boolean;
+}
+
 export type TabRoutes = {
   Today: undefined;
   Schedule: undefined;
@@ -22,8 +31,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Onboarding: undefined;
   Settings: undefined;
-  /** `startsFromCurrent` extends the scale in use, even if a school's table is kept from before. */
-  ScaleEditor: { startsFromCurrent?: boolean } | undefined;
+  ScaleEditor: ScaleStart | undefined;
   EarlierEditor: undefined;
   Paste: undefined;
   SemesterDetail: { semesterId: string };

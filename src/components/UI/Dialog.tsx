@@ -3,16 +3,16 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/metrics';
 import { paletteStyles } from '../../hooks/usePalette';
-import type { OpenQuestion } from '../../types/question';
+import type { Answer, DialogContent } from '../../types/question';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
 
-export function Dialog({ question }: { question: OpenQuestion }): ReactNode {
+export function Dialog(props: DialogContent & { answer: (answer: Answer) => void }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { title, message, body, confirm, other, cancel = 'Cancel', destructive, answer } = question;
+  const { title, message, body, confirm, other, cancel = 'Cancel', destructive, answer } = props;
   const dismiss = useCallback(() => answer('cancel'), [answer]);
   return (
     <Overlay label={title} onDismiss={dismiss}>

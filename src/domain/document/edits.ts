@@ -1,6 +1,8 @@
 /** Pure edits. Each returns a new document and shares whatever it didn't change. */
 import type { Course, Doc, Semester, Settings } from '../../types/document';
+import { byId } from '../values/lists';
 import { coursesIn } from './lookups';
+import { withMark, type Mark } from './marks';
 import { withoutCourses } from './retakeLinks';
 
 export type Edit = (doc: Doc) => Doc;
@@ -27,6 +29,11 @@ export const putCourse = (doc: Doc, course: Course): Doc => ({
   ...doc,
   courses: upsert(doc.courses, course),
 });
+
+export function putMark(doc: Doc, courseId: string, mark: Mark): Doc {
+  const course = byId(doc.courses, courseId);
+  return course ? putCourse(doc, withMark(course, mark)) : doc;
+}
 
 export function removeCourses(doc: Doc, ids: readonly string[]): Doc {
   const gone = new Set(ids);

@@ -1,6 +1,7 @@
 /** Moves a document from one set of grading rules to another. */
 import type { Doc, EarlierCredits, Settings } from '../../types/document';
-import { withLetters } from '../document/marks';
+import { putMark } from '../document/edits';
+import { gradeMark, withLetters } from '../document/marks';
 import { earlierQualityUnits } from '../scales/qualityPoints';
 import {
   findGrade,
@@ -135,3 +136,12 @@ export function scaleChangeObstacle(doc: Doc, choice: ScaleChoice): string | nul
   if (!course) return null;
   return `${attemptText(doc, course)} has ${counted(course.credits, 'credit')}. The ${name} allows 0 to 12, in steps of 0.5.`;
 }
+
+/** A grade that comes with the new rules, and the course that the student picked it for. */
+export interface PickedGrade {
+  courseId: string;
+  letter: string;
+}
+
+export const withPickedGrade = (doc: Doc, picked?: PickedGrade): Doc =>
+  picked ? putMark(doc, picked.courseId, gradeMark(picked.letter)) : doc;

@@ -1,13 +1,17 @@
 /** The preview of a change of scale. */
 import type { Doc, Settings } from '../../types/document';
 import { letterText, pointsText, rulesOf, type Grade, type ScaleChoice } from '../scales/rules';
+import { byId } from '../values/lists';
 import { toThousandths } from '../values/numbers';
+import { displayName } from '../values/userText';
 import { counted } from '../values/wording';
 import {
   altersGrade,
   changeScale,
   gradeConversions,
+  withPickedGrade,
   type GradeChange,
+  type PickedGrade,
   type Replacements,
 } from './scaleChange';
 import { cumulativeTotals } from './totals';
@@ -28,16 +32,32 @@ function earlierText({ earlier }: Settings, after: Settings): string {
     : `The GPA of your earlier credits becomes ${after.earlier?.gpa}. Check it on Grades.`;
 }
 
+/** A school's table is kept, out of sight, while a standard scale is in use. */
+function replacesKeptTable({ scale, ownScale }: Settings, after: Settings): boolean {
+  const rows = new Set(after.ownScale?.grades.map((grade) => JSON.stringify(grade)));
+  return (
+    scale !== 'own' && (ownScale?.grades ?? []).some((grade) => !rows.has(JSON.stringify(grade)))
+  );
+}
+
 /** Paragraphs, or none when the switch would change nothing that the student has entered. */
 export function scaleChangeText(
   doc: Doc,
   choice: ScaleChoice,
   replacements?: Replacements,
+  picked?: PickedGrade,
 ): string[] {
   const after = changeScale(doc, choice, replacements);
   const changes = gradeConversions(doc, choice, replacements).filter(altersGrade);
   const count = changes.reduce((sum, change) => sum + change.count, 0);
-  const [oldGpa, newGpa] = [doc, after].map((version) => cumulativeTotals(version).gpaText);
+  const [oldGpa, newGpa, finalGpa] = [doc, after, withPickedGrade(after, picked)].map(
+    (version) => cumulativeTotals(version).gpaText,
+  );
+  const pickedFor = byId(doc.courses, picked?.courseId);
+  const pickedText =
+    picked && pickedFor
+      ? `, with ${letterText(picked.letter)} for ${displayName(pickedFor.code)}`
+      : '';
   const [old, next] = [doc.settings, after.settings];
   const roundsRequirements = (
     ['requiredCredits', 'requiredMajorCredits', 'requiredGenEdCredits'] as const
@@ -47,12 +67,15 @@ export function scaleChangeText(
     count > 0
       ? [`${counted(count, 'grade')} will change.`, ...changes.map(changeText)].join('\n')
       : '',
-    count > 0 || oldGpa !== newGpa ? `Cumulative GPA: ${oldGpa} → ${newGpa}` : '',
+    count > 0 || oldGpa !== newGpa ? `Cumulative GPA: ${oldGpa} → ${finalGpa}${pickedText}` : '',
     count > 0 || isNewMaximum || old.scale !== next.scale ? earlierText(old, next) : '',
     next.targetGpa === old.targetGpa
       ? ''
       : `Your target drops from ${old.targetGpa} to ${pointsText(toThousandths(next.targetGpa ?? 0))}.`,
     roundsRequirements ? 'Your credit requirements are rounded up to the next 0.5.' : '',
+    replacesKeptTable(old, next)
+      ? "These grades take the place of the school's table that you saved before."
+      : '',
     count > 0 ? "Switching back won't restore changed letters." : '',
   ].filter(Boolean);
 }

@@ -2,6 +2,7 @@
 import type { ScaleTable, TableGrade } from '../../types/document';
 import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
 import { ownScaleSchema } from '../document/settingsSchema';
+import { tableOf, type ScaleChoice } from '../scales/rules';
 import { bestFirst, usualPoints } from '../scales/templates';
 import { checkFields } from '../values/fields';
 import { numberText, readPoints } from '../values/numbers';
@@ -92,4 +93,11 @@ export function scaleFrom({
   if (grades.every(({ points }) => points === 0))
     return refuse({ grades: 'At least one grade must have points.' });
   return ok({ ...checked.value, grades: bestFirst(grades) });
+}
+
+/** The grades in use can be extended while a school's table is kept. Its decimals and other options stay. */
+export function tableToEdit(choice: ScaleChoice, startsFromCurrent: boolean): ScaleTable {
+  const current = tableOf(choice);
+  const own = choice.ownScale ?? current;
+  return startsFromCurrent ? { ...own, grades: current.grades } : own;
 }

@@ -1,25 +1,31 @@
-import type { ReactNode } from 'react';
-import { previewAndSaveScale } from '../../components/ScaleChangePreview';
+import { useState, type ReactNode } from 'react';
 import { EditorScreen } from '../../components/ScreenKinds';
-import { ActionChip, Chips } from '../../components/UI/Chips';
-import { Disclosure } from '../../components/UI/Disclosure';
-import { Labelled } from '../../components/UI/Labelled';
-import { Row } from '../../components/UI/Stack';
+import { Chips } from '../../components/UI/Chips';
 import { Toggle } from '../../components/UI/Toggle';
-import { changeScale } from '../../domain/grades/scaleChange';
-import { draftOfScale, gradesOfRows, rowsOf, scaleFrom } from '../../domain/grades/scaleDraft';
+import { changeScale, withPickedGrade } from '../../domain/grades/scaleChange';
+import {
+  draftOfScale,
+  gradesOfRows,
+  rowsOf,
+  scaleFrom,
+  tableToEdit,
+} from '../../domain/grades/scaleDraft';
 import { cumulativeTotals } from '../../domain/grades/totals';
-import { letterText, pointsText, tableOf } from '../../domain/scales/rules';
-import { bestFirst, missingUsualGrades, TEMPLATES } from '../../domain/scales/templates';
-import { toThousandths } from '../../domain/values/numbers';
+import { findGrade, letterText, rulesOf } from '../../domain/scales/rules';
+import { bestFirst } from '../../domain/scales/templates';
+import { byId } from '../../domain/values/lists';
+import { displayName } from '../../domain/values/userText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { handOverGrade } from '../../hooks/useOtherGrade';
+import { previewAndSaveScale } from '../../state/scale';
+import type { TableGrade } from '../../types/document';
 import type { RouteProps } from '../../types/routes';
 import { GradeTable } from './components/GradeTable';
-
-const TEMPLATE_OPTIONS = TEMPLATES.map(({ name }) => ({ value: name, label: name }));
+import { Templates } from './components/Templates';
+import { UsualGrades } from './components/UsualGrades';
 
 const DECIMALS_OPTIONS = [
   { value: 1, label: '1', spoken: 'One decimal' },
@@ -35,72 +41,87 @@ const ROUNDING_OPTIONS = [
 export function ScaleEditor({ route }: RouteProps<'ScaleEditor'>): ReactNode {
   const doc = useDoc();
   const { settings } = doc;
-  const startsFromCurrent = route.params?.startsFromCurrent ?? false;
-  const table = (!startsFromCurrent && settings.ownScale) || tableOf(settings);
-  const form = useForm(draftOfScale(table), scaleFrom);
+  const { startsFromCurrent = false, courseId, forDraft } = route.params ?? {};
+  const form = useForm(draftOfScale(tableToEdit(settings, startsFromCurrent)), scaleFrom);
   const finish = useLeaveGuard(form.changed);
   const { draft, setter } = form;
-
   const grades = gradesOfRows(draft.rows);
-  const missingGrades = grades.some(({ points }) => Number.isNaN(points))
-    ? []
-    : missingUsualGrades(grades);
-  const template = TEMPLATES.find(
-    (known) => JSON.stringify(known.grades) === JSON.stringify(grades),
+
+  const course = byId(doc.courses, courseId);
+  const courseName = course ? displayName(course.code) : forDraft && 'the course';
+  const [lastPicked, setLastPicked] = useState<string>();
+  const newLetters = [...new Set(grades.map(({ letter }) => letter))].filter(
+    (letter) => letter && !findGrade(rulesOf(settings), letter),
   );
+  const pickedLetter = newLetters.find((letter) => letter === lastPicked);
+  const picked = course && pickedLetter ? { courseId: course.id, letter: pickedLetter } : undefined;
+
   const checked = scaleFrom(draft);
   const totals = checked.ok
-    ? cumulativeTotals(changeScale(doc, { scale: 'own', ownScale: checked.value }))
+    ? cumulativeTotals(
+        withPickedGrade(changeScale(doc, { scale: 'own', ownScale: checked.value }), picked),
+      )
     : null;
-  const gpaLine = totals && totals.gpa !== null ? `Your GPA with these: ${totals.gpaText}` : null;
-  useAnnouncement(gpaLine);
+  const news = [
+    pickedLetter && `${letterText(pickedLetter)} for ${courseName}`,
+    totals &&
+      totals.gpa !== null &&
+      !(forDraft && pickedLetter) &&
+      `Your GPA with these: ${totals.gpaText}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  useAnnouncement(news || null);
 
   async function save(): Promise<void> {
     const ownScale = form.submit();
     if (!ownScale) return;
     const isUnchanged = settings.scale === 'own' && settings.onboarded && !form.changed;
-    if (isUnchanged || (await previewAndSaveScale({ scale: 'own', ownScale }))) finish(() => true);
+    if (!isUnchanged && !(await previewAndSaveScale({ scale: 'own', ownScale }, picked))) return;
+    handOverGrade(pickedLetter);
+    finish(() => true);
   }
 
-  const templates = (
-    <Chips
-      label="Start from a template"
-      options={TEMPLATE_OPTIONS}
-      chosen={template ? [template.name] : []}
-      onPress={(name) =>
-        form.set({ rows: rowsOf(TEMPLATES.find((known) => known.name === name)?.grades ?? []) })
-      }
-    />
-  );
+  const addingPicks = courseName && !pickedLetter;
+  function addUsual(grade: TableGrade): void {
+    form.set({ rows: rowsOf(bestFirst([...grades, grade])) });
+    if (addingPicks) setLastPicked(grade.letter);
+  }
+
   return (
     <EditorScreen
       title="Your school's rules"
-      subtitle={gpaLine ?? 'As your transcript explains them'}
+      subtitle={news || 'As your transcript explains them'}
       failedSubmits={form.failedSubmits}
       onSave={save}
     >
-      {startsFromCurrent ? (
-        <Disclosure label="Templates" summary={template?.name ?? '10-point, thirds and more'}>
-          {templates}
-        </Disclosure>
-      ) : (
-        templates
-      )}
-      {missingGrades.length > 0 && (
-        <Labelled label="Add a usual grade">
-          <Row wrap>
-            {missingGrades.map((grade) => (
-              <ActionChip
-                key={grade.letter}
-                label={`${letterText(grade.letter)} (${pointsText(toThousandths(grade.points))})`}
-                spoken={`Add ${letterText(grade.letter)}`}
-                onPress={() => form.set({ rows: rowsOf(bestFirst([...grades, grade])) })}
-              />
-            ))}
-          </Row>
-        </Labelled>
-      )}
+      <Templates
+        grades={grades}
+        keptTable={startsFromCurrent && settings.scale !== 'own' ? settings.ownScale : undefined}
+        isFolded={startsFromCurrent}
+        onChoose={(chosen) => form.set({ rows: rowsOf(chosen) })}
+      />
+      <UsualGrades
+        label={addingPicks ? `Add a grade, and give it to ${courseName}` : 'Add a usual grade'}
+        grades={grades}
+        onAdd={addUsual}
+      />
       <GradeTable rows={draft.rows} errors={form.errors} onChange={setter('rows')} />
+      {courseName && newLetters.length > 0 && (
+        <Chips
+          label={`New grade for ${courseName}`}
+          options={[
+            { value: undefined, label: 'No change' },
+            ...newLetters.map((value) => ({
+              value,
+              label: letterText(value),
+              spoken: `Give it ${letterText(value)}`,
+            })),
+          ]}
+          chosen={[pickedLetter]}
+          onPress={setLastPicked}
+        />
+      )}
       <Chips
         label="Decimals in a GPA"
         options={DECIMALS_OPTIONS}

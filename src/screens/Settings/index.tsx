@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { previewAndSaveScale } from '../../components/ScaleChangePreview';
 import { DetailScreen } from '../../components/ScreenKinds';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Card, Section } from '../../components/UI/Card';
@@ -13,6 +12,7 @@ import { eraseAll } from '../../state/backup';
 import { exportTimetable } from '../../state/classes';
 import { currentDoc } from '../../state/document';
 import { useFileSheet } from '../../state/files';
+import { previewAndSaveScale } from '../../state/scale';
 import { saveSettings } from '../../state/settings';
 import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';

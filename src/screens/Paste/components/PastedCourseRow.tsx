@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CodeAndCredits } from '../../../components/CodeAndCredits';
@@ -16,7 +17,6 @@ import type { PasteCourse } from '../../../domain/transcript/pasteDraft';
 import { overwriteText, problemsOfPasted } from '../../../domain/transcript/review';
 import { displayName, displayText } from '../../../domain/values/userText';
 import type { TextBinding } from '../../../hooks/useForm';
-import { useOtherGrade } from '../../../hooks/useOtherGrade';
 import type { FieldErrors } from '../../../types/result';
 
 interface Props {
@@ -35,7 +35,7 @@ function Corrections({
   const change = (changes: Partial<PasteCourse>): void => onChange(pasted.id, changes);
   const mark = markOfPasted(pasted, rules);
   const passFail = mark === 'pass' || mark === 'fail';
-  const chooseOther = useOtherGrade(() => undefined);
+  const navigation = useNavigation();
   const binding = (key: 'code' | 'title' | 'credits'): TextBinding => ({
     value: pasted[key],
     error: errors[key],
@@ -49,7 +49,7 @@ function Corrections({
         mark={mark}
         passFail={passFail}
         onChoose={(chosen) => change({ mark: chosen })}
-        onOther={chooseOther}
+        onOther={() => navigation.navigate('ScaleEditor', { startsFromCurrent: true })}
       />
       <Toggle
         label="Pass/fail"

@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { GradeChips } from '../../../components/GradeChips';
 import { toneOfMark } from '../../../components/toneOfMark';
 import { BadgeButton } from '../../../components/UI/BadgeButton';
-import { markOf, markText } from '../../../domain/document/marks';
+import { markOf, markText, type Mark } from '../../../domain/document/marks';
 import type { Standing } from '../../../domain/grades/retakes';
-import type { GradingRules } from '../../../domain/scales/rules';
+import { rulesOf, type GradingRules } from '../../../domain/scales/rules';
+import { byId } from '../../../domain/values/lists';
 import { displayName } from '../../../domain/values/userText';
-import { useOtherGrade } from '../../../hooks/useOtherGrade';
+import { useDoc } from '../../../hooks/useDoc';
 import { setMark } from '../../../state/courses';
 import { ask } from '../../../state/dialog';
 import type { Course } from '../../../types/document';
@@ -19,28 +21,48 @@ export interface GradedCourseProps {
 
 const CAPTIONS: Partial<Record<Standing, string>> = { replaced: 'retaken', leftOut: 'left out' };
 
+interface CourseGradesProps {
+  courseId: string;
+  onChoose: (mark: Mark) => void;
+  onOther: () => void;
+}
+
+/** Follows the document, so that it offers only the marks that the course can have now. */
+function CourseGrades({ courseId, ...actions }: CourseGradesProps): ReactNode {
+  const { settings, courses } = useDoc();
+  const course = byId(courses, courseId);
+  return (
+    course && (
+      <GradeChips
+        rules={rulesOf(settings)}
+        mark={markOf(course)}
+        passFail={course.passFail}
+        {...actions}
+      />
+    )
+  );
+}
+
 /** Shows the grade, and opens the grades directly. */
 export function GradeBadge({ course, standing, rules }: GradedCourseProps): ReactNode {
   const mark = markOf(course);
   const code = displayName(course.code);
   const caption = CAPTIONS[standing];
-  const chooseOther = useOtherGrade((added) => void setMark(course.id, added));
+  const navigation = useNavigation();
 
   function choose(): void {
     void ask({
       title: code,
       body: (close) => (
-        <GradeChips
-          rules={rules}
-          mark={mark}
-          passFail={course.passFail}
+        <CourseGrades
+          courseId={course.id}
           onChoose={(chosen) => {
             close();
-            void setMark(course.id, chosen);
+            setMark(course.id, chosen);
           }}
           onOther={() => {
             close();
-            chooseOther();
+            navigation.navigate('ScaleEditor', { startsFromCurrent: true, courseId: course.id });
           }}
         />
       ),
