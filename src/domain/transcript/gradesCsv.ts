@@ -14,13 +14,11 @@ import { qualityPointsOf } from '../scales/qualityPoints';
 import { gradeOf, rulesOf } from '../scales/rules';
 import { groupBy } from '../values/lists';
 import { toHundredths } from '../values/numbers';
+import { guardCell } from './formulaGuard';
 import { courseReference } from './transcript';
 
 export const EARLIER_ROW = 'Earlier credits';
 export const LEFT_OUT = 'Left out';
-
-/** A spreadsheet would run a cell that starts so, unless an apostrophe goes before it. */
-export const FORMULA_START = /^['=+\-@\t\r]/;
 
 const COLUMNS = [
   'Semester',
@@ -103,9 +101,10 @@ export function gradesCsv(doc: Doc, today: string): TextFile {
   );
   if (doc.settings.earlier) rows.unshift(earlierRow(doc, doc.settings.earlier));
   Object.assign(rows.at(-1) ?? {}, { 'Cumulative GPA': gpaCell(cumulativeTotals(doc)) });
+  const data = rows.map((row) => COLUMNS.map((column) => guardCell(String(row[column] ?? ''))));
   const text = Papa.unparse(
-    { fields: [...COLUMNS], data: rows },
-    { escapeFormulae: FORMULA_START },
+    { fields: [...COLUMNS], data },
+    { quotes: (cell: string) => cell.startsWith("'") },
   );
   // Excel takes a file without a byte-order mark for the system's old code page.
   return { name: `grades-${today}.csv`, format: 'csv', text: `\ufeff${text}\r\n` };

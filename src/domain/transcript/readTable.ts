@@ -7,7 +7,8 @@ import { termInName } from '../timetable/termNames';
 import { readPoints } from '../values/numbers';
 import { cleanText, cut } from '../values/userText';
 import { dateExists, plainLetter } from '../values/valueSchemas';
-import { EARLIER_ROW, FORMULA_START, LEFT_OUT } from './gradesCsv';
+import { unguardCell } from './formulaGuard';
+import { EARLIER_ROW, LEFT_OUT } from './gradesCsv';
 import { UNNAMED_TERM, type ReadCourse, type ReadTerm, type Transcript } from './transcript';
 
 const COLUMN_NAMES = {
@@ -104,12 +105,8 @@ function transcriptOfRows(
   const terms = new Map<string, ReadTerm>();
   let name = UNNAMED_TERM;
   for (const row of rows) {
-    const cell: Cells = (column) => {
-      const text = (row[columns.get(column) ?? -1] ?? '').slice(0, MAX_CELL_LENGTH);
-      return cleanText(
-        text.startsWith("'") && FORMULA_START.test(text.slice(1)) ? text.slice(1) : text,
-      );
-    };
+    const cell: Cells = (column) =>
+      cleanText(unguardCell((row[columns.get(column) ?? -1] ?? '').slice(0, MAX_CELL_LENGTH)));
     if (cell('term') === EARLIER_ROW && cell('code') === '') {
       transcript.earlier = earlierOfRow(cell);
       continue;
