@@ -1,4 +1,5 @@
 /** The geometry of the weekly grid, in minutes and in fractions of a day's width. */
+import { firstIndexWhere } from '../values/lists';
 import type { Times } from './timeText';
 
 export interface Block<Item> {
@@ -24,15 +25,10 @@ export const visibleHours = (meetings: readonly Times[]): Times =>
     { startMinutes: 7 * 60, endMinutes: 22 * 60 },
   );
 
-/** Binary search: a lane's blocks are in order and apart. */
+/** A lane's blocks are in order and apart. */
 function isFree<Item>(lane: readonly Block<Item>[], { top, bottom }: Block<Item>): boolean {
-  let [low, high] = [0, lane.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((lane[middle]?.bottom ?? 0) <= top) low = middle + 1;
-    else high = middle;
-  }
-  return (lane[low]?.top ?? Infinity) >= bottom;
+  const next = lane[firstIndexWhere(lane, (block) => block.bottom > top)];
+  return (next?.top ?? Infinity) >= bottom;
 }
 
 function widen<Item>(lanes: readonly Block<Item>[][]): void {

@@ -11,6 +11,7 @@ import {
   startOfWeek,
   weekdayOf,
 } from './dates';
+import { firstDayNotOff, isDateOff } from './datesOff';
 import type { Times } from './timeText';
 
 type MeetingDates = Pick<Meeting, 'weekday' | 'from' | 'until' | 'everyWeeks' | 'skipped'>;
@@ -29,13 +30,14 @@ export function isDue({ weekday, from, until, everyWeeks }: MeetingDates, date: 
   );
 }
 
+/** Searches the whole list, so it is only for the few dates on a screen. */
 export const dayOffOn = ({ daysOff }: SemesterDates, date: string): DayOff | undefined =>
   daysOff?.find((dayOff) => includesDate(dayOff, date));
 
 /** A one-off, such as an exam, is held even on a day off or outside the semester. */
 export function isHeld(meeting: MeetingDates, semester: SemesterDates, date: string): boolean {
-  if (!isDue(meeting, date) || meeting.skipped?.includes(date)) return false;
-  return isOneOff(meeting) || (includesDate(semester, date) && !dayOffOn(semester, date));
+  if (!isDue(meeting, date) || isDateOff(meeting.skipped, date)) return false;
+  return isOneOff(meeting) || (includesDate(semester, date) && !isDateOff(semester.daysOff, date));
 }
 
 /** The first and last date on which the meeting could be held. */
@@ -46,25 +48,34 @@ function boundsOf(meeting: MeetingDates, semester: SemesterDates): [first: strin
     : [laterOf(from, semester.startDate), earlierOf(until, semester.endDate)];
 }
 
-/** Every date on which the meeting is held, in order, within the dates given. */
-export function* heldDates(
+/** Every date on which all the meetings are held, in order. */
+function* sharedDates(
+  meetings: readonly [MeetingDates, ...MeetingDates[]],
+  semester: SemesterDates,
+  from = '',
+): Generator<string, undefined> {
+  const bounds = meetings.map((meeting) => boundsOf(meeting, semester));
+  const start = bounds.map(([first]) => first).reduce(laterOf, from);
+  const lastDay = dayNumberOf(bounds.map(([, last]) => last).reduce(earlierOf));
+  const fortnightly = meetings.find((meeting) => meeting.everyWeeks && meeting.from);
+  const step = 7 * (fortnightly?.everyWeeks ?? 1);
+  const lists = [semester.daysOff, ...meetings.map(({ skipped }) => skipped)];
+  let day = dayNumberOf(start) + daysUntilWeekday(weekdayOf(start), meetings[0].weekday);
+  while (day <= lastDay) {
+    const date = dateOfDayNumber(day);
+    if (meetings.every((meeting) => isHeld(meeting, semester, date))) yield date;
+    day += fortnightly && isDue(fortnightly, date) ? step : 7;
+    // A run of days off or cancelled dates is crossed at once.
+    for (const list of lists) day = firstDayNotOff(list, day, step);
+  }
+}
+
+/** Every date on which the meeting is held, in order. */
+export const heldDates = (
   meeting: MeetingDates,
   semester: SemesterDates,
   from?: string,
-  until?: string,
-): Generator<string> {
-  const [first, last] = boundsOf(meeting, semester);
-  const start = laterOf(first, from ?? first);
-  const lastDay = dayNumberOf(earlierOf(last, until ?? last));
-  let day = dayNumberOf(start) + daysUntilWeekday(weekdayOf(start), meeting.weekday);
-  while (day <= lastDay) {
-    const date = dateOfDayNumber(day);
-    if (isHeld(meeting, semester, date)) yield date;
-    // A long break is crossed in one step.
-    const breakEnd = dayNumberOf(dayOffOn(semester, date)?.endDate ?? date);
-    day += 7 * (Math.floor((breakEnd - day) / 7) + 1);
-  }
-}
+): Generator<string> => sharedDates([meeting], semester, from);
 
 /** The first few dates on which any of the meetings is held. */
 export function nextHeldDates(
@@ -101,8 +112,5 @@ export function firstClashDate(
   semester: SemesterDates,
 ): string | undefined {
   if (a.weekday !== b.weekday || !timesOverlap(a, b) || areInAlternateWeeks(a, b)) return undefined;
-  for (const date of heldDates(a, semester, ...boundsOf(b, semester))) {
-    if (isHeld(b, semester, date)) return date;
-  }
-  return undefined;
+  return sharedDates([a, b], semester).next().value;
 }

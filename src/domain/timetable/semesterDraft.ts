@@ -80,8 +80,9 @@ export function semesterFrom(
 ): Result<Semester, FieldErrors> {
   const shown = shownSemester(draft, context);
   const { original } = context;
+  const untouched = new Set(original.daysOff);
   const daysOff = draft.daysOff?.map((dayOff) =>
-    original.daysOff?.includes(dayOff) ? dayOff : { ...dayOff, name: cleanText(dayOff.name) },
+    untouched.has(dayOff) ? dayOff : { ...dayOff, name: cleanText(dayOff.name) },
   );
   return checkFields(semesterSchema, {
     ...shown,

@@ -18,3 +18,17 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** Binary search, where the items that pass all follow those that don't. The length if none passes. */
+export function firstIndexWhere<Item>(
+  items: readonly Item[],
+  passes: (item: Item) => boolean,
+): number {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (passes(items[middle] as Item)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

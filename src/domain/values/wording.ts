@@ -5,11 +5,14 @@ export const counted = (count: number, noun: string, plural = `${noun}s`): strin
 
 const MAX_LISTED = 4;
 
-/** "A, B and C". A long list ends with a count of the rest. */
-export function listText(items: readonly string[]): string {
+/** "A, B and C". A long list ends with a count of the rest, which are never worded. */
+export function listText(
+  items: readonly string[],
+  textOf = (item: string): string => item,
+): string {
   const shown =
     items.length > MAX_LISTED
-      ? [...items.slice(0, MAX_LISTED - 1), `${items.length - MAX_LISTED + 1} more`]
-      : items;
+      ? [...items.slice(0, MAX_LISTED - 1).map(textOf), `${items.length - MAX_LISTED + 1} more`]
+      : items.map(textOf);
   return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : shown.join('');
 }

@@ -38,7 +38,7 @@ function ClassDates({ meetingId, semester }: { meetingId: string; semester: Seme
   const [dates] = useState(() =>
     courseClass ? cancellableDates(courseClass, semester, today) : [],
   );
-  const cancelled = courseClass ? cancelledDates(courseClass, semester) : [];
+  const cancelled = new Set(courseClass && cancelledDates(courseClass, semester));
   if (dates.length === 0) return <AppText centered>This class has no dates left.</AppText>;
   return (
     <Chips
@@ -46,11 +46,11 @@ function ClassDates({ meetingId, semester }: { meetingId: string; semester: Seme
       label="Tap a date to cancel it, or to restore it"
       options={dates.map((date) => ({
         value: date,
-        label: `${weekdayAndDayText(date)}${cancelled.includes(date) ? ' ✕' : ''}`,
+        label: `${weekdayAndDayText(date)}${cancelled.has(date) ? ' ✕' : ''}`,
         spoken: `Cancel ${weekdayAndDayText(date)}`,
       }))}
-      chosen={cancelled}
-      onPress={(date) => setClassCancelled(meetingId, date, !cancelled.includes(date))}
+      chosen={dates.filter((date) => cancelled.has(date))}
+      onPress={(date) => setClassCancelled(meetingId, date, !cancelled.has(date))}
     />
   );
 }
@@ -99,7 +99,7 @@ export function ClassRow({ courseClass, course, timetable }: Props): ReactNode {
           <Note icon="repeat">{repeatText(first)}</Note>
         )}
         {cancelled.length > 0 && (
-          <Note icon="close-circle-outline">{`Cancelled: ${listText(cancelled.map(shortDayText))}`}</Note>
+          <Note icon="close-circle-outline">{`Cancelled: ${listText(cancelled, shortDayText)}`}</Note>
         )}
         {clashes && <OverlapNote />}
       </Tap>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../../components/DateTimeFields';
 import { Button, IconButton } from '../../../components/UI/Button';
@@ -14,6 +14,9 @@ import { useToday } from '../../../state/clock';
 import type { DayOff, Semester } from '../../../types/document';
 import type { FieldErrors } from '../../../types/result';
 
+/** An imported semester can have thousands, and each is three fields. */
+const SHOWN_AT_A_TIME = 30;
+
 interface Props {
   semester: Semester;
   errors: FieldErrors;
@@ -25,6 +28,7 @@ export function DaysOffRow({ semester, errors, startsOpen, onChange }: Props): R
   const input = useInputStyles();
   const today = useToday();
   const { daysOff = [] } = semester;
+  const [firstShown, setFirstShown] = useState(daysOff.length - SHOWN_AT_A_TIME);
   const suggested = includesDate(semester, today) ? today : semester.startDate;
   const replace = (index: number, dayOff: DayOff): void =>
     onChange(daysOff.map((old, at) => (at === index ? dayOff : old)));
@@ -36,41 +40,51 @@ export function DaysOffRow({ semester, errors, startsOpen, onChange }: Props): R
       startsOpen={startsOpen}
       isHeldOpen={Object.keys(errors).some((key) => key.startsWith('daysOff'))}
     >
-      {daysOff.map((dayOff, index) => (
-        <Card key={index}>
-          <Row style={styles.name}>
-            <Field
-              label={`Day off ${index + 1}`}
-              placeholder="e.g. Spring break"
-              value={dayOff.name}
-              error={errors[`daysOff.${index}.name`]}
-              onChangeText={(name) => replace(index, { ...dayOff, name })}
-              style={styles.grow}
-            />
-            <IconButton
-              icon="trash-outline"
-              label={`Remove day off ${index + 1}`}
-              onPress={() => onChange(daysOff.filter((_, at) => at !== index))}
-            />
-          </Row>
-          <View style={input.pair}>
-            <DateField
-              label="First day"
-              spoken={`First day of day off ${index + 1}`}
-              value={dayOff.startDate}
-              error={errors[`daysOff.${index}.startDate`]}
-              onChange={(date) => replace(index, withFirstDay(dayOff, date))}
-            />
-            <DateField
-              label="Last day"
-              spoken={`Last day of day off ${index + 1}`}
-              value={dayOff.endDate}
-              error={errors[`daysOff.${index}.endDate`]}
-              onChange={(endDate) => replace(index, { ...dayOff, endDate })}
-            />
-          </View>
-        </Card>
-      ))}
+      {firstShown > 0 && (
+        <Button
+          look="plain"
+          label={`Show more days off (${firstShown})`}
+          onPress={() => setFirstShown(firstShown - SHOWN_AT_A_TIME)}
+        />
+      )}
+      {daysOff.map(
+        (dayOff, index) =>
+          index >= firstShown && (
+            <Card key={index}>
+              <Row style={styles.name}>
+                <Field
+                  label={`Day off ${index + 1}`}
+                  placeholder="e.g. Spring break"
+                  value={dayOff.name}
+                  error={errors[`daysOff.${index}.name`]}
+                  onChangeText={(name) => replace(index, { ...dayOff, name })}
+                  style={styles.grow}
+                />
+                <IconButton
+                  icon="trash-outline"
+                  label={`Remove day off ${index + 1}`}
+                  onPress={() => onChange(daysOff.filter((_, at) => at !== index))}
+                />
+              </Row>
+              <View style={input.pair}>
+                <DateField
+                  label="First day"
+                  spoken={`First day of day off ${index + 1}`}
+                  value={dayOff.startDate}
+                  error={errors[`daysOff.${index}.startDate`]}
+                  onChange={(date) => replace(index, withFirstDay(dayOff, date))}
+                />
+                <DateField
+                  label="Last day"
+                  spoken={`Last day of day off ${index + 1}`}
+                  value={dayOff.endDate}
+                  error={errors[`daysOff.${index}.endDate`]}
+                  onChange={(endDate) => replace(index, { ...dayOff, endDate })}
+                />
+              </View>
+            </Card>
+          ),
+      )}
       <Button
         look="add"
         label="Add a day off or a break"
