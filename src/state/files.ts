@@ -13,16 +13,14 @@ export const useFileSheet = create(() => ({ busy: false }));
 async function withFileSheet<Value>(
   task: () => Promise<Value>,
   failure: string,
+  advice: string,
 ): Promise<Value | null> {
   if (useFileSheet.getState().busy) return null;
   useFileSheet.setState({ busy: true });
   try {
     return await task();
   } catch {
-    void tell(
-      failure,
-      'Nothing has changed. Check that the device has free space, then try again.',
-    );
+    void tell(failure, `Nothing has changed. ${advice}`);
     return null;
   } finally {
     useFileSheet.setState({ busy: false });
@@ -30,7 +28,11 @@ async function withFileSheet<Value>(
 }
 
 export async function exportFiles(files: readonly TextFile[]): Promise<void> {
-  await withFileSheet(() => shareFiles(files), "Couldn't export");
+  await withFileSheet(
+    () => shareFiles(files),
+    "Couldn't export",
+    'Check that the device has free space, then try again.',
+  );
 }
 
 export const exportDoc = (doc: Doc): Promise<void> =>
@@ -39,7 +41,12 @@ export const exportDoc = (doc: Doc): Promise<void> =>
 /** Null when the student cancels, or the device can't read the file. */
 export const pickFile = <Value>(
   read: (file: PickedFile) => Promise<Value>,
-): Promise<Value | null> => withFileSheet(() => withPickedFile(read), "Couldn't open that file");
+): Promise<Value | null> =>
+  withFileSheet(
+    () => withPickedFile(read),
+    "Couldn't open that file",
+    'If the file is in a cloud drive, download it to this device, then choose it again.',
+  );
 
 /** Null when the student cancels, or has been told what is wrong with the file. */
 export async function pickBackup(): Promise<Doc | null> {

@@ -28,11 +28,14 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 const DATE_ORDER_MESSAGE = "End date can't be before the start date.";
 
 const dayOffSchema = v.pipe(
-  v.object({
-    name: v.nullish(textSchema('Name'), ''),
-    startDate: dateSchema('First day'),
-    endDate: dateSchema('Last day'),
-  } satisfies EntriesFor<DayOff>),
+  v.object(
+    {
+      name: v.nullish(textSchema('Name'), ''),
+      startDate: dateSchema('First day'),
+      endDate: dateSchema('Last day'),
+    } satisfies EntriesFor<DayOff>,
+    'A day off needs a first and a last day.',
+  ),
   v.forward(
     v.check((d) => d.endDate >= d.startDate, "The last day can't be before the first."),
     ['endDate'],

@@ -22,50 +22,63 @@ import {
 export const STANDARD_SCALES = ['4.0', '4.3', '4.5'] as const;
 export const MAX_GRADES = 40;
 
+const NO_TABLE_MESSAGE = 'The own scale needs its table.';
 const TABLE_SIZE_MESSAGE = `A scale needs from 2 to ${MAX_GRADES} grades.`;
 
-const ownGradeSchema = v.object({
-  letter: v.pipe(
-    letterSchema('Grade'),
-    v.check((letter) => letter !== '' && [...letter].length <= 4, 'A grade is 1 to 4 characters.'),
-    v.check((letter) => letterKey(letter) !== 'W', 'W is kept for a withdrawn course.'),
-  ),
-  points: steppedSchema(0, 20, 1000, 'Points must be from 0 to 20, with up to three decimals.'),
-  earnsCredit: flagSchema('"earnsCredit"'),
-});
-
-export const ownScaleSchema = v.object({
-  grades: v.pipe(
-    v.array(ownGradeSchema, 'The grades must be a list.'),
-    v.minLength(2, TABLE_SIZE_MESSAGE),
-    v.maxLength(MAX_GRADES, TABLE_SIZE_MESSAGE),
-    v.checkItems(
-      ({ letter }, index, grades) =>
-        grades.findIndex((other) => letterKey(other.letter) === letterKey(letter)) === index,
-      ({ input }) => `${letterText(input.letter)} is listed twice.`,
+const ownGradeSchema = v.object(
+  {
+    letter: v.pipe(
+      letterSchema('Grade'),
+      v.check(
+        (letter) => letter !== '' && [...letter].length <= 4,
+        'A grade is 1 to 4 characters.',
+      ),
+      v.check((letter) => letterKey(letter) !== 'W', 'W is kept for a withdrawn course.'),
     ),
-  ),
-  decimals: v.picklist([1, 2, 3], 'Decimals must be 1, 2 or 3.'),
-  rounding: wordSchema(['nearest', 'down'], 'Rounding must be "nearest" or "down".'),
-  replacedStaysInTerm: flagSchema('"replacedStaysInTerm"'),
-} satisfies EntriesFor<ScaleTable>);
+    points: steppedSchema(0, 20, 1000, 'Points must be from 0 to 20, with up to three decimals.'),
+    earnsCredit: flagSchema('"earnsCredit"'),
+  },
+  'A grade needs a letter and its points.',
+);
+
+export const ownScaleSchema = v.object(
+  {
+    grades: v.pipe(
+      v.array(ownGradeSchema, 'The grades must be a list.'),
+      v.minLength(2, TABLE_SIZE_MESSAGE),
+      v.maxLength(MAX_GRADES, TABLE_SIZE_MESSAGE),
+      v.checkItems(
+        ({ letter }, index, grades) =>
+          grades.findIndex((other) => letterKey(other.letter) === letterKey(letter)) === index,
+        ({ input }) => `${letterText(input.letter)} is listed twice.`,
+      ),
+    ),
+    decimals: v.picklist([1, 2, 3], 'Decimals must be 1, 2 or 3.'),
+    rounding: wordSchema(['nearest', 'down'], 'Rounding must be "nearest" or "down".'),
+    replacedStaysInTerm: flagSchema('"replacedStaysInTerm"'),
+  } satisfies EntriesFor<ScaleTable>,
+  NO_TABLE_MESSAGE,
+);
 
 // Transfer credit comes in thirds and quarters even at a school that counts in halves.
 const earlierCreditsSchema = (label: string) => creditsSchema(label, 0, 999, OWN_CREDITS);
 
 const earlierSchema = v.pipe(
-  v.object({
-    gradedCredits: earlierCreditsSchema('Graded credits'),
-    gpa: optional(
-      steppedSchema(0, Infinity, 1000, 'GPA must be a number with up to three decimals.'),
-    ),
-    qualityPoints: optional(
-      steppedSchema(0, Infinity, 100_000, 'Quality points must be a number, such as 211.4.'),
-    ),
-    earnedCredits: earlierCreditsSchema('Credits earned'),
-    majorCredits: optional(earlierCreditsSchema('Major credits')),
-    genEdCredits: optional(earlierCreditsSchema('General education credits')),
-  } satisfies EntriesFor<EarlierCredits>),
+  v.object(
+    {
+      gradedCredits: earlierCreditsSchema('Graded credits'),
+      gpa: optional(
+        steppedSchema(0, Infinity, 1000, 'GPA must be a number with up to three decimals.'),
+      ),
+      qualityPoints: optional(
+        steppedSchema(0, Infinity, 100_000, 'Quality points must be a number, such as 211.4.'),
+      ),
+      earnedCredits: earlierCreditsSchema('Credits earned'),
+      majorCredits: optional(earlierCreditsSchema('Major credits')),
+      genEdCredits: optional(earlierCreditsSchema('General education credits')),
+    } satisfies EntriesFor<EarlierCredits>,
+    'Earlier credits need their graded and earned credits.',
+  ),
   v.forward(
     v.check(
       (e) => e.gradedCredits === 0 || (e.gpa === undefined) !== (e.qualityPoints === undefined),
@@ -131,10 +144,7 @@ const settingsSchemaWith = (limits: CreditLimits) =>
   v.pipe(
     settingsFields(limits),
     v.forward(
-      v.check(
-        (s) => s.scale !== 'own' || s.ownScale !== undefined,
-        'The own scale needs its table.',
-      ),
+      v.check((s) => s.scale !== 'own' || s.ownScale !== undefined, NO_TABLE_MESSAGE),
       ['ownScale'],
     ),
     v.forward(

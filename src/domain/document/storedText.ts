@@ -20,9 +20,8 @@ export function parseDoc(text: string): Result<Doc> {
   let json: unknown;
   try {
     json = JSON.parse(text);
-  } catch (error) {
-    // The engine's own words say where, which someone who edited the file needs.
-    return refuse(`It isn't JSON, or it was cut short.\n${(error as Error).message}`);
+  } catch {
+    return refuse('It is damaged, or it was cut short.');
   }
   return migrateAndCheck(json);
 }

@@ -1,6 +1,7 @@
 /** The way in for pasted text and picked files, with a refusal that names its cause. */
 import type { PickedFile } from '../../types/files';
 import { ok, refuse, type Result } from '../../types/result';
+import { fileKindText, kindOfBytes, kindOfText, type FileKind } from '../document/fileKinds';
 import type { GradingRules } from '../scales/rules';
 import { decodeUtf8 } from '../values/userText';
 import { readTable, withCellsAsTabs } from './readTable';
@@ -12,18 +13,17 @@ const MAX_BYTES = 500_000;
 const TOO_LONG =
   'That is over 500 KB, far more than any transcript. Paste only the part with your courses.';
 
-const OFFICE_FILE =
-  "This is a spreadsheet's or a document's own file. Save it as CSV, or copy its cells and paste them here.";
+const ADVICE: Record<Exclude<FileKind, 'grades'>, string> = {
+  backup: 'To restore it, open Settings, tap "Import backup" and choose the file there.',
+  calendar: 'It holds no grades. Open it with your calendar app.',
+  picture:
+    "The app can't read text in pictures. Copy the text from your portal, and paste that here.",
+  pdf: 'Open it, select all its text, and paste that here.',
+  office: 'Save it as CSV, or open it, copy your courses and paste them here.',
+};
 
-/** By how their files begin. */
-const OTHER_FORMATS = [
-  ['%PDF', 'This is a PDF file. Open it, select all its text, and paste that here.'],
-  ['PK\x03\x04', OFFICE_FILE],
-  ['\xd0\xcf\x11\xe0', OFFICE_FILE],
-] as const;
-
-const otherFormatOf = (start: string): string | undefined =>
-  OTHER_FORMATS.find(([magic]) => start.startsWith(magic))?.[1];
+const problemWith = (kind: FileKind | undefined): string | undefined =>
+  kind && kind !== 'grades' ? `${fileKindText(kind)} ${ADVICE[kind]}` : undefined;
 
 const NOT_UTF_8 =
   "This file isn't UTF-8 text. Save it again as UTF-8, or open it and paste its text here.";
@@ -32,8 +32,7 @@ const NOT_UTF_8 =
 export async function textOfFile(file: PickedFile): Promise<Result<string>> {
   const bytes = await file.read(MAX_BYTES + 1);
   const problem =
-    otherFormatOf(String.fromCharCode(...bytes.slice(0, 4))) ??
-    (bytes.length > MAX_BYTES ? TOO_LONG : undefined);
+    problemWith(kindOfBytes(bytes)) ?? (bytes.length > MAX_BYTES ? TOO_LONG : undefined);
   if (problem) return refuse(problem);
   const text = decodeUtf8(bytes);
   return text === null ? refuse(NOT_UTF_8) : ok(text);
@@ -44,10 +43,11 @@ export function readTranscript(
   rules: GradingRules,
   today: string,
 ): Result<Transcript> {
+  const problem = problemWith(kindOfText(text));
+  if (problem) return refuse(problem);
   if (text.length > MAX_BYTES || new TextEncoder().encode(text).length > MAX_BYTES)
     return refuse(TOO_LONG);
-  const problem = otherFormatOf(text) ?? (text.includes('\0') ? NOT_UTF_8 : undefined);
-  if (problem) return refuse(problem);
+  if (text.includes('\0')) return refuse(NOT_UTF_8);
   if (text.trim() === '') return refuse('Paste your transcript first, or choose a file.');
 
   const transcript = readTable(text, today) ?? readText(withCellsAsTabs(text), rules, today);
