@@ -29,6 +29,10 @@ test.each([
   expect([guardCell(text), unguardCell(cell)]).toEqual([cell, text]);
 });
 
+test('a guarded cell copied with a no-break space reads back', () => {
+  expect(unguardCell("'\xa0a;'=1")).toBe('a;=1');
+});
+
 test('any text reads back from the CSV, and is no formula under any list separator', () => {
   fc.assert(
     fc.property(anyName, anyName, anyText, (name, code, title) => {

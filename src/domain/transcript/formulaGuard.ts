@@ -26,7 +26,8 @@ export function guardCell(text: string): string {
 }
 
 export function unguardCell(cell: string): string {
-  if (cell.startsWith(GUARDED_THROUGHOUT))
+  // Cells copied from a web page may have no-break spaces.
+  if (cell.replace('\xa0', ' ').startsWith(GUARDED_THROUGHOUT))
     return cell.slice(GUARDED_THROUGHOUT.length).replace(GUARDED_BREAKS, '$1');
   return cell.startsWith("'") && GUARDED_START.test(cell.slice(1)) ? cell.slice(1) : cell;
 }

@@ -6,7 +6,8 @@ import { CATEGORY_NAMES } from '../grades/categories';
 import { termInName } from '../timetable/termNames';
 import { readPoints } from '../values/numbers';
 import { cleanText, cut } from '../values/userText';
-import { dateExists, plainLetter } from '../values/valueSchemas';
+import { plainLetter } from '../values/valueSchemas';
+import { dateReaderFor } from './cellDates';
 import { unguardCell } from './formulaGuard';
 import { EARLIER_ROW, LEFT_OUT } from './gradesCsv';
 import { UNNAMED_TERM, type ReadCourse, type ReadTerm, type Transcript } from './transcript';
@@ -55,10 +56,14 @@ const isHeader = (columns: ReadonlyMap<Column, number>): boolean =>
   (columns.has('code') || columns.has('title'));
 
 const printedNumber = (cell: string): string | undefined =>
-  /^\d{1,4}([.,]\d{1,5})?$/.test(cell) ? cell.replace(',', '.') : undefined;
+  /^\d{1,4}([.,]\d{1,5})?$/.exec(cell.normalize('NFKC'))?.[0].replace(',', '.');
 
-function earlierOfRow(cell: Cells): EarlierCredits {
-  const gradedCredits = readPoints(cell('credits')) || 0;
+/** Null when a figure that it needs isn't a number. */
+function earlierOfRow(cell: Cells): EarlierCredits | null {
+  const figure = (column: Column): number => readPoints(cell(column).normalize('NFKC')) ?? NaN;
+  const [gradedCredits, earnedCredits] = [figure('credits'), figure('earned')];
+  const qualityPoints = gradedCredits > 0 ? figure('points') : undefined;
+  if ([gradedCredits, earnedCredits, qualityPoints].some(Number.isNaN)) return null;
   const creditsIn = (word: string): number | undefined => {
     const part = cell('category')
       .split(', ')
@@ -67,8 +72,8 @@ function earlierOfRow(cell: Cells): EarlierCredits {
   };
   return {
     gradedCredits,
-    qualityPoints: gradedCredits > 0 ? readPoints(cell('points')) || 0 : undefined,
-    earnedCredits: readPoints(cell('earned')) || 0,
+    qualityPoints,
+    earnedCredits,
     majorCredits: creditsIn('major'),
     genEdCredits: creditsIn('general'),
   };
@@ -96,6 +101,9 @@ function courseOfRow(cell: Cells, credits: number): ReadCourse {
   };
 }
 
+const lineOfRow = (row: readonly string[]): string =>
+  cut(cleanText(row.join(' ').slice(0, 200)), 120);
+
 function transcriptOfRows(
   rows: readonly string[][],
   columns: ReadonlyMap<Column, number>,
@@ -104,11 +112,19 @@ function transcriptOfRows(
   const transcript: Transcript = { terms: [], unreadLines: [] };
   const terms = new Map<string, ReadTerm>();
   let name = UNNAMED_TERM;
-  for (const row of rows) {
-    const cell: Cells = (column) =>
+  const cellsOf =
+    (row: readonly string[]): Cells =>
+    (column) =>
       cleanText(unguardCell((row[columns.get(column) ?? -1] ?? '').slice(0, MAX_CELL_LENGTH)));
+  const readDate = dateReaderFor(
+    rows.map(cellsOf).flatMap((cell) => [cell('startDate'), cell('endDate')]),
+  );
+  for (const row of rows) {
+    const cell = cellsOf(row);
     if (cell('term') === EARLIER_ROW && cell('code') === '') {
-      transcript.earlier = earlierOfRow(cell);
+      const earlier = earlierOfRow(cell);
+      if (earlier) transcript.earlier = earlier;
+      else transcript.unreadLines.push(lineOfRow(row));
       continue;
     }
     // A term that is written once stands for the rows under it.
@@ -116,15 +132,11 @@ function transcriptOfRows(
     const credits = printedNumber(cell('credits'));
     const isNamed = cell('code') !== '' || cell('title') !== '';
     if (credits === undefined || !isNamed) {
-      if (isNamed && !isHeader(columnsOf(row)))
-        transcript.unreadLines.push(cut(cleanText(row.join(' ').slice(0, 200)), 120));
+      if (isNamed && !isHeader(columnsOf(row))) transcript.unreadLines.push(lineOfRow(row));
       continue;
     }
-    const [startDate, endDate] = [cell('startDate'), cell('endDate')];
-    const dates =
-      dateExists(startDate) && dateExists(endDate) && startDate <= endDate
-        ? { startDate, endDate }
-        : {};
+    const [startDate, endDate] = [readDate(cell('startDate')), readDate(cell('endDate'))];
+    const dates = startDate && endDate && startDate <= endDate ? { startDate, endDate } : {};
     const key = `${name.toUpperCase()} ${dates.startDate} ${dates.endDate}`;
     const term = terms.get(key) ?? { name, term: termInName(name, today), ...dates, courses: [] };
     terms.set(key, term);
