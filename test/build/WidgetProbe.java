@@ -5,6 +5,7 @@ import android.content.Intent;
 import android.graphics.Bitmap;
 import android.net.Uri;
 import java.io.FileNotFoundException;
+import java.io.IOException;
 import widget.Today;
 
 /** Runs one command against the widget's Java. System properties describe the phone. */
@@ -13,8 +14,9 @@ public class WidgetProbe {
         Context context = new Context();
         switch (args[0]) {
             case "start" -> new RNWidgetImageProvider().onCreate();
-            case "save" -> System.out.println(RNWidgetImageProvider
-                .replaceImage(context, Integer.parseInt(args[1]), args[2], new Bitmap()).getLastPathSegment());
+            case "save" -> System.out.println(save(context, Integer.parseInt(args[1]), args[2]));
+            case "keep" -> RNWidgetImageProvider
+                .keepOnlyImages(context, Integer.parseInt(args[1]), uriOf(args[2]), uriOf(args[3]));
             case "open" -> System.out.println(open(args[1]));
             case "remove" -> RNWidgetImageProvider.deleteWidgetImages(context, Integer.parseInt(args[1]));
             case "size" -> System.out.println(
@@ -24,9 +26,21 @@ public class WidgetProbe {
         }
     }
 
+    private static Uri uriOf(String name) {
+        return new Uri.Builder().appendPath(name).build();
+    }
+
+    private static String save(Context context, int widgetId, String mode) {
+        try {
+            return RNWidgetImageProvider.addImage(context, widgetId, mode, new Bitmap()).getLastPathSegment();
+        } catch (IOException error) {
+            return "failed";
+        }
+    }
+
     private static String open(String name) {
         try {
-            new RNWidgetImageProvider().openFile(new Uri.Builder().appendPath(name).build(), "r");
+            new RNWidgetImageProvider().openFile(uriOf(name), "r");
             return "served";
         } catch (FileNotFoundException error) {
             return "refused";

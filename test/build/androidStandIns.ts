@@ -72,7 +72,11 @@ export const STAND_INS = {
   'android.database.Cursor': 'interface Cursor {}',
   'android.graphics.Bitmap': `class Bitmap {
     public enum CompressFormat { PNG }
-    public void compress(CompressFormat format, int quality, java.io.OutputStream out) {}
+    public boolean compress(CompressFormat format, int quality, java.io.OutputStream out) {
+      boolean fits = !Boolean.getBoolean("diskIsFull");
+      new java.io.PrintStream(out).print(fits ? "whole" : "part");
+      return fits;
+    }
   }`,
   'android.net.Uri': `class Uri {
     private String last;

@@ -40,7 +40,9 @@ beforeAll(() => {
 });
 
 describe("the widget's pictures", () => {
-  const save = (id, mode) => run(`save ${id} ${mode}`).split('?')[0];
+  const nameIn = (address) => address.split('?')[0];
+  const save = (id, mode, phone = {}) => nameIn(run(`save ${id} ${mode}`, phone));
+  const drawing = readFileSync(path.join(LIBRARY, 'RNWidget.java'), 'utf8');
   const pictures = () => readdirSync(PICTURES).sort();
 
   beforeEach(() => rmSync(PICTURES, { recursive: true, force: true }));
@@ -49,10 +51,7 @@ describe("the widget's pictures", () => {
     expect(save(1, 'light')).toMatch(
       /^widget_1_mode_light_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\.png$/,
     );
-    const drawing = readFileSync(path.join(LIBRARY, 'RNWidget.java'), 'utf8');
-    expect(drawing).toContain(
-      'RNWidgetImageProvider.replaceImage(appContext, widgetId, mode, bitmap)',
-    );
+    expect(drawing).toContain('RNWidgetImageProvider.addImage(appContext, widgetId, mode, bitmap)');
     expect(drawing).not.toContain('writeImage');
   });
 
@@ -67,13 +66,39 @@ describe("the widget's pictures", () => {
     ]);
   });
 
-  test("replace the same widget's last picture, and go with their widget", () => {
-    const [first, dark, other] = [save(1, 'light'), save(1, 'dark'), save(11, 'light')];
-    const second = save(1, 'light');
-    expect(second).not.toBe(first);
-    expect(pictures()).toEqual([second, dark, other].sort());
+  test("replace the same widget's last pictures, and go with their widget", () => {
+    const [, , other] = [save(1, 'light'), save(1, 'dark'), save(11, 'light')];
+    const [light, dark] = [run('save 1 light'), run('save 1 dark')];
+    run(`keep 1 ${light} ${dark}`);
+    expect(pictures()).toEqual([nameIn(light), nameIn(dark), other].sort());
     run('remove 1');
     expect(pictures()).toEqual([other]);
+  });
+
+  test.each([
+    ['light', []],
+    ['dark', ['light']],
+  ])('stay whole when the next %s one is cut short', (mode, writtenFirst) => {
+    const whole = ['light', 'dark', ...writtenFirst].map((written) => save(1, written));
+    expect(save(1, mode, { diskIsFull: true })).toBe('failed');
+    expect(pictures()).toEqual(whole.sort());
+    for (const name of whole) expect(readFileSync(path.join(PICTURES, name), 'utf8')).toBe('whole');
+  });
+
+  test("get no address when their file can't be made", () => {
+    writeFileSync(PICTURES, 'not a folder');
+    expect(save(1, 'light')).toBe('failed');
+  });
+
+  test('go only after the launcher has been given both new ones', () => {
+    expect(drawing.match(/(\w+ = saveBitmapToDisk|updateAppWidget|keepOnlyImages)\(.*\)/g)).toEqual(
+      [
+        'bitmapUri = saveBitmapToDisk(widgetId, "light", bitmap)',
+        'darkBitmapUri = saveBitmapToDisk(widgetId, "dark", darkBitmap)',
+        'updateAppWidget(widgetId, remoteWidgetView)',
+        'keepOnlyImages(appContext, widgetId, bitmapUri, darkBitmapUri)',
+      ],
+    );
   });
 
   test('of version 1.0.0 are removed at the start, even those of a widget that is gone', () => {
