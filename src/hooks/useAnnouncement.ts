@@ -1,11 +1,14 @@
-import { useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef } from 'react';
 import { announce } from '../utils/announce';
 
-/** Speaks a message each time that it changes, but not the one that a screen opens with. */
+/** Speaks a message each time that it changes on the screen on show, but not the one it opens with. */
 export function useAnnouncement(message: string | null): void {
+  const navigation = useContext(NavigationContext);
   const previous = useRef(message);
   useEffect(() => {
-    if (message !== null && message !== previous.current) announce(message);
+    const isOnShow = navigation?.isFocused() ?? true;
+    if (isOnShow && message !== null && message !== previous.current) announce(message);
     previous.current = message;
-  }, [message]);
+  }, [message, navigation]);
 }

@@ -34,7 +34,8 @@ const ON_GRADES = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Grades' 
 
 const ON_TODAY = { routes: [{ name: 'Tabs' }] };
 
-const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
+// No `freezeOnBlur`: it can leave the wrong tab showing, and scrolls the grid back.
+const TAB_OPTIONS = { headerShown: false };
 
 const hideWhenUnfocused = ({ children }: { children: ReactNode }): ReactElement => (
   <HiddenWhenUnfocused>{children}</HiddenWhenUnfocused>
@@ -72,12 +73,7 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
   );
 
   const common = { theme, documentTitle: { formatter: () => expo.name } };
-  const screenOptions = {
-    headerShown: false,
-    animation,
-    presentation: PRESENTATION,
-    freezeOnBlur: true,
-  } as const;
+  const screenOptions = { headerShown: false, animation, presentation: PRESENTATION } as const;
 
   if (!onboarded) {
     if (!sawOnboarding) setSawOnboarding(true);

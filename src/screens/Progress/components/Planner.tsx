@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
@@ -70,7 +70,7 @@ export function Planner(): ReactNode {
           credits: credits.value,
         }
       : null;
-  useAnnouncement(useIsFocused() && answer ? planText(answer.plan, answer.credits) : null);
+  useAnnouncement(answer ? planText(answer.plan, answer.credits) : null);
 
   return (
     <Section title="Target GPA planner" icon="flag-outline">
