@@ -1,7 +1,7 @@
 import { Fragment, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { space } from '../../constants/metrics';
-import { bodyStyles, Scroller } from './Scroller';
+import { Scroller } from './Scroller';
 import { Column } from './Stack';
 
 /** A list that fills up to this many windows is all near the window, so windowing it would be waste. */
@@ -21,6 +21,10 @@ interface Props<Item> {
   /** How many rows fill a tall phone's window. */
   rowsInSight?: number;
 }
+
+const renderScroller = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <Scroller {...props} />
+);
 
 /** A screen's scrolling body, for rows that have no limit. It draws only those near the window. */
 export function List<Item>({
@@ -43,7 +47,7 @@ export function List<Item>({
 
   if (items.length <= SHORT_LIST_WINDOWS * rowsInSight) {
     return (
-      <Scroller scrollRef={scroll}>
+      <Scroller ref={scroll}>
         {header}
         {items.map((item, index) =>
           index > 0 && index === indexToShow ? (
@@ -89,8 +93,8 @@ export function List<Item>({
       windowSize={3}
       // Detaching rows natively saves little here, and can leave them blank on Android.
       removeClippedSubviews={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[bodyStyles.content, styles.noGap]}
+      renderScrollComponent={renderScroller}
+      contentContainerStyle={styles.noGap}
     />
   );
 }
