@@ -123,6 +123,24 @@ const VIEWS = {
       await page.getByText('Something went wrong').waitFor();
     },
   ],
+  'a new grade for a course': [
+    FULL,
+    '/semester/s8',
+    (page) => follow(page, ['Grade for BIO 311: In progress', 'Other…', 'Add A+']),
+  ],
+  'the dialog for an export of two files': [
+    'broken',
+    '/',
+    (page) =>
+      follow(page, [
+        '#onboarding-save',
+        '#add-semester',
+        '#save',
+        'Back',
+        '#open-settings',
+        '#export-backup',
+      ]),
+  ],
   'the discard dialog': ['broken', '/', (page) => tap(page, 'Discard')],
   'the erase dialog': [FULL, '/settings', (page) => tapId(page, 'erase-data')],
   'a refused import': [

@@ -40,6 +40,19 @@ describe.each([
       'WF',
     ],
     ['a usual grade', ['Add D−', '#save'], 'D-'],
+    [
+      'a usual grade after a template',
+      [
+        'Templates: 10-point, thirds and more',
+        'Korean 4.5',
+        'Add B−',
+        ['Grade 2', 'A'],
+        '#save',
+        '#dialog-confirm',
+      ],
+      'B-',
+    ],
+    ['a usual grade that is undone', ['Add D−', '#save', '#undo'], 'A-'],
     ['a usual grade that is taken back', ['Add D−', 'No change', '#save'], 'A-'],
     ['a usual grade that is not saved', ['Add D−', 'Back', '#dialog-confirm'], 'A-'],
   ])('%s leaves the right grade', async (_what, steps, letter) => {

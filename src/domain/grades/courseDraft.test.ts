@@ -14,7 +14,9 @@ test.each([
   ['fail', false, 'inProgress'],
   ['withdrawn', false, 'withdrawn'],
 ])('the mark %s, with pass/fail %p, is saved as %s', (mark, passFail, saved) => {
-  expect(effectiveMark({ mark, passFail }, rulesOf({ scale: '4.0' }))).toBe(saved);
+  expect(effectiveMark({ mark, passFail, original: course() }, rulesOf({ scale: '4.0' }))).toBe(
+    saved,
+  );
 });
 
 test('a new course has the credits and category of the last one, and no result', () => {

@@ -6,7 +6,7 @@ import { codeKey, coursesIn } from '../document/lookups';
 import { letterOf, markOf, withMark, type Mark } from '../document/marks';
 import { courseSchemaFor } from '../document/schema';
 import { nextColor } from '../document/swatches';
-import { rulesOf, type GradingRules } from '../scales/rules';
+import { gradeOf, rulesOf, type GradingRules } from '../scales/rules';
 import { checkFields, editedText, editedTextOrNull } from '../values/fields';
 import { byId } from '../values/lists';
 import { numberText, readNumber } from '../values/numbers';
@@ -67,15 +67,17 @@ export function blankCourse({ courses }: Doc, semesterId: string, id: string): C
 }
 
 /** The mark that would be saved. A letter becomes a pass or a fail while the course is pass/fail. */
-export function effectiveMark({ mark, passFail }: CourseDraft, rules: GradingRules): Mark {
+export function effectiveMark(draft: CourseDraft, rules: GradingRules): Mark {
+  const { passFail, original } = draft;
+  // The scale can lose the chosen letter under an open editor.
+  const chosen = letterOf(draft.mark);
+  const mark = chosen === null || rules.byLetter.has(chosen) ? draft.mark : markOf(original);
   const letter = letterOf(mark);
   if (letter === null)
     return !passFail && (mark === 'pass' || mark === 'fail') ? 'inProgress' : mark;
-  // The scale can change under an open editor.
-  const grade = rules.byLetter.get(letter);
-  if (!grade) return 'inProgress';
+
   if (!passFail) return mark;
-  return grade.earnsCredit ? 'pass' : 'fail';
+  return gradeOf(rules, letter).earnsCredit ? 'pass' : 'fail';
 }
 
 export function courseFrom(draft: CourseDraft, rules: GradingRules): Result<Course, FieldErrors> {

@@ -51,7 +51,7 @@ export function ScaleEditor({ route }: RouteProps<'ScaleEditor'>): ReactNode {
   const courseName = course ? displayName(course.code) : forDraft && 'the course';
   const [lastPicked, setLastPicked] = useState<string>();
   const newLetters = [...new Set(grades.map(({ letter }) => letter))].filter(
-    (letter) => letter && !findGrade(rulesOf(settings), letter),
+    (letter) => letter === lastPicked || (letter && !findGrade(rulesOf(settings), letter)),
   );
   const pickedLetter = newLetters.find((letter) => letter === lastPicked);
   const picked = course && pickedLetter ? { courseId: course.id, letter: pickedLetter } : undefined;
