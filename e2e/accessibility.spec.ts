@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { changeSettings } from '../src/domain/document/edits';
-import { degrees, doc, meeting, pastSemester } from '../test/support/builders';
+import { degrees, doc, meeting, pastSemester, termsDoc } from '../test/support/builders';
 import { FIRST_YEAR } from '../test/support/firstYear';
 import { THIRDS_TRANSCRIPT } from '../test/support/transcripts';
 import { choose, expect, follow, open, stored, tap, tapId, test, upload } from './support';
@@ -60,16 +60,13 @@ const VIEWS = {
   ],
   'earlier credits': [FIRST_YEAR, '/edit-earlier', (page) => tap(page, 'By category: Set')],
   'grades with earlier credits': [FIRST_YEAR, '/grades'],
-  'a retake and a move': [
+  'a repeat and a move': [
     FIRST_YEAR,
     '/edit-course/s1?courseId=c1',
-    (page) =>
-      follow(page, [
-        'Semester: Fall 2026',
-        'Retake: Replaced by MATH 151 (in progress, Spring 2027)',
-      ]),
+    (page) => follow(page, ['Semester: Fall 2026', 'Repeat: The latest']),
   ],
-  'the retake dialog': [
+  'an unsettled repeat': [termsDoc(['F:3@MATH101', 'B:3@MATH101']), '/grades'],
+  'the repeat dialog': [
     FULL,
     '/semester/s8',
     (page) => follow(page, ['Add course', ['Code', 'MATH 101'], 'A', '#save']),

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { PickedGrade, Replacements } from '../domain/grades/scaleChange';
 import type { ScaleChoice } from '../domain/scales/rules';
-import type { Doc } from '../types/document';
+import type { Doc, RepeatRule } from '../types/document';
 import type { Answer, DialogContent } from '../types/question';
 
 export interface ScaleChangeView {
@@ -13,9 +13,16 @@ export interface ScaleChangeView {
   onReplace: (replacements: Replacements) => void;
 }
 
+export interface RepeatView {
+  kind: 'repeat';
+  code: string;
+  chosen: RepeatRule;
+  onChoose: (rule: RepeatRule) => void;
+}
+
 export interface Question extends DialogContent {
   /** What an action shows in place of a `body`, since it knows no components. */
-  view?: ScaleChangeView;
+  view?: ScaleChangeView | RepeatView;
 }
 
 export interface OpenQuestion extends Question {

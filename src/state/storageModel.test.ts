@@ -4,6 +4,7 @@ import { course, doc, semester } from '../../test/support/builders';
 import { heal, phone, resetPhone, store, stored } from '../../test/support/phone';
 import { contentsText } from '../domain/document/contentsText';
 import { changeSettings, putCourse, putSemester } from '../domain/document/edits';
+import { withMark } from '../domain/document/marks';
 import { storedText } from '../domain/document/storedText';
 import { eraseAll, offerReplacement } from './backup';
 import { setMark } from './courses';
@@ -49,7 +50,7 @@ const ACTIONS = {
     const [first, second] = [(serial += 1), (serial += 1)].map((n) =>
       course({ code: `CS ${serial}`, semesterId: `n${n}` }),
     );
-    for (const attempt of [first, second])
+    for (const attempt of [withMark(first, 'withdrawn'), second])
       commitEdit((d) => putCourse(putSemester(d, semester({ id: attempt.semesterId })), attempt));
     setMark(first.id, 'grade:F');
   },

@@ -69,8 +69,8 @@ export type Course = Readonly<{
   grade: string | null;
   passFail: boolean;
   passed: boolean | null;
+  /** "retaken" is a grade that the student has left out, whatever any repeat says. */
   exclusion?: 'withdrawn' | 'retaken';
-  replacedBy?: string;
   expected?: string;
 }>;
 
@@ -88,11 +88,24 @@ export type Meeting = Readonly<{
   skipped?: string[];
 }>;
 
+/** Which attempts at a repeated course count. */
+export type RepeatRule = 'latest' | 'best' | 'average' | 'each';
+
+/** The school's rule for the courses with these codes, which are its attempts. */
+export type Repeat = Readonly<{
+  codes: string[];
+  counts: RepeatRule;
+  /** The grade of a first attempt that is inside the earlier credits. */
+  earlierGrade?: string;
+}>;
+
 /** Everything the app knows: the stored value and the backup file alike. Never mutated. */
 export interface Doc {
-  readonly schemaVersion: 2;
+  readonly schemaVersion: 3;
   readonly settings: Settings;
   readonly semesters: readonly Semester[];
   readonly courses: readonly Course[];
   readonly meetings: readonly Meeting[];
+  /** In the order that they were chosen. */
+  readonly repeats?: readonly Repeat[];
 }

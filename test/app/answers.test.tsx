@@ -25,7 +25,7 @@ const everyQuestionDismissed = async () => {
 const TWICE = doc({
   semesters: [semester(), pastSemester('old', 2026)],
   courses: [
-    course({ id: 'first', semesterId: 'old', code: 'CS 101' }),
+    course({ id: 'first', semesterId: 'old', code: 'CS 101', exclusion: 'withdrawn' }),
     course({ id: 'second', code: 'CS 101' }),
   ],
 });
@@ -37,14 +37,14 @@ test('a quick grade whose save brings the stored record back leaves no Undo that
   await wait();
   await tapId('semester-card-old');
   heal();
-  await follow(['Grade for CS 101: In progress', 'F']);
+  await follow(['Grade for CS 101: W', 'F']);
   await everyQuestionDismissed();
   expect([screen.queryByTestId('undo'), stored().courses.length]).toEqual([null, 40]);
 });
 
 test('a change from another tab while a question is open ends the Undo', async () => {
   await openSemester(TWICE, 'old');
-  await follow(['Grade for CS 101: In progress', 'F']);
+  await follow(['Grade for CS 101: W', 'F']);
   await changeInAnotherTab((d) => putCourse(d, course({ code: 'ART 1' })));
   await everyQuestionDismissed();
   expect([screen.queryByTestId('undo'), stored().courses.length]).toEqual([null, 3]);

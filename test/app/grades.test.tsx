@@ -144,21 +144,22 @@ test('a repeat is offered as a replacement, and deleting it counts the first aga
   const first = course({ semesterId: 'old', code: 'CS 101', grade: 'D' });
   await openSemester(doc({ semesters: [semester(), pastSemester('old', 2026)], courses: [first] }));
   await addCourse('cs101', '3', 'B');
-  expect(read('dialog')).toMatch(
-    /Latest.*GPA 3.00, 3 credits earned.*Earlier.*GPA 1.00, 3 credits.*Both\nGPA 2.00, 6 credits/s,
-  );
   await tapId('dialog-confirm');
-  expect(stored().courses[0].exclusion).toBe('retaken');
+  expect(stored().repeats).toEqual([{ codes: ['cs101'], counts: 'latest' }]);
   await tap('cs101');
   await tap('Edit course');
   await type('Title', 'Unsaved');
   await tap('Delete course');
   await tapId('dialog-confirm');
 
-  expect([title(), stored().courses]).toEqual(['Spring 2027', [first]]);
+  expect([title(), stored().courses, stored().repeats]).toEqual([
+    'Spring 2027',
+    [first],
+    undefined,
+  ]);
 });
 
-test('a retaken course leaves the headline, stays in its term, and stays retaken when edited', async () => {
+test('a course that is left out leaves the headline, stays in its term, and stays out when edited', async () => {
   const first = course({ semesterId: 'old', code: 'CS 1', grade: 'D', exclusion: 'retaken' });
   const courses = [first, course({ code: 'CS 1', grade: 'A' })];
   await openSemester(doc({ semesters: [semester(), pastSemester('old', 2026)], courses }), 'old');

@@ -1,10 +1,12 @@
 /** Every question that the app asks, and what taking an answer back does. */
 import { screen } from '@testing-library/react-native';
+import { putMark } from '../../src/domain/document/edits';
 import { parseDoc } from '../../src/domain/document/storedText';
 import { currentDoc } from '../../src/state/document';
 import {
   addCourse,
   announced,
+  follow,
   launch,
   openSemester,
   openSettings,
@@ -170,13 +172,12 @@ test.each(QUESTIONS.filter(([, message]) => message))(
 );
 
 test('Undo takes back a quick grade, with the answer to its question', async () => {
-  await openSemester(REPEATED, 'old');
-  await tap('Grade for CS 1: In progress');
-  await tap('A');
-  await tapId('dialog-confirm');
+  const withdrawn = putMark(REPEATED, 'first', 'withdrawn');
+  await openSemester(withdrawn, 'old');
+  await follow(['Grade for CS 1: W', 'A', '#repeat-best']);
   expect(screen.getByText('CS 1 set to A')).toBeOnTheScreen();
   await tapId('undo');
-  expect(stored()).toEqual(REPEATED);
+  expect(stored()).toEqual(withdrawn);
 });
 
 test.each([

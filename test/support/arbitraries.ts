@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
-import { CATEGORIES } from '../../src/domain/document/schema';
+import { hasResult } from '../../src/domain/document/marks';
+import { earlierAttemptsProblem, withoutSpentRepeats } from '../../src/domain/document/repeats';
+import { CATEGORIES, REPEAT_RULES } from '../../src/domain/document/schema';
 import { STANDARD_SCALES } from '../../src/domain/document/settingsSchema';
 import { rulesOf } from '../../src/domain/scales/rules';
 import { shiftDate } from '../../src/domain/timetable/dates';
@@ -69,18 +71,38 @@ const anyOutcome = (letters) =>
     },
   );
 
-/** Marks some courses as retaken. A link goes to a higher rank, so that none forms a circle. */
-const withRetakes = (courses, dice) =>
-  courses.map((attempt, n) => {
-    const [roll, rank] = dice[n];
-    if (roll % 4 > 0 || (attempt.grade ?? attempt.passed) === null) return attempt;
-    const higher = courses.filter((_, other) => dice[other][1] > rank);
-    return {
-      ...attempt,
-      exclusion: 'retaken',
-      replacedBy: higher[(roll / 4) % (higher.length + 1)]?.id,
-    };
+/** Gives about half the courses a code that others have too, and leaves a few grades out. */
+const withSharedCodes = (courses, dice) =>
+  courses.map((attempt, n) => ({
+    ...attempt,
+    code: ['CS 1', 'cs-1', 'CS 1', 'MA 2', 'MA 3'][dice[n][0] % 9] ?? attempt.code,
+    ...(dice[n][1] % 10 === 9 && hasResult(attempt) && { exclusion: 'retaken' }),
+  }));
+
+const anyRepeats = (letters) =>
+  fc
+    .tuple(
+      ...[['CS 1'], ['MA 2', 'MA 3']].map((codes) =>
+        fc.option(
+          fc.record({
+            codes: fc.constant(codes),
+            counts: fc.constantFrom(...REPEAT_RULES),
+            earlierGrade: orUnset(fc.constantFrom(...letters)),
+          }),
+        ),
+      ),
+    )
+    .map((repeats) => repeats.filter(Boolean));
+
+/** Drops the earlier grades if the earlier credits can't contain them. */
+export function withValidRepeats(source) {
+  const whole = withoutSpentRepeats(source);
+  if (!earlierAttemptsProblem(whole)) return whole;
+  return withoutSpentRepeats({
+    ...whole,
+    repeats: whole.repeats.map(({ codes, counts }) => ({ codes, counts })),
   });
+}
 
 const anyEarlier = (maxThousandths) =>
   fc.oneof(
@@ -115,7 +137,7 @@ export const anyTimes = fc
 export const anyColor = fc.nat(0xffffff).map((n) => `#${n.toString(16).padStart(6, '0')}`);
 
 /** The dates of a meeting, drawn from `anyDate`: weekly, every two weeks, or once. */
-export const anyRepeat = (anyDate) =>
+export const anyRecurrence = (anyDate) =>
   fc
     .tuple(fc.nat(5), anyDate, anyDate, orUnset(fc.array(anyDate, { minLength: 1, maxLength: 4 })))
     .map(([kind, a, b, skipped]) => {
@@ -161,6 +183,7 @@ const anyDocWith = (maxCourses) =>
           earlier: orUnset(anyEarlier(maxThousandths)),
         }),
         current: fc.nat(4),
+        repeats: anyRepeats(grades.map(({ letter }) => letter)),
         semesters: fc.array(
           fc.tuple(filled(120), day, day, fc.nat(), anyDaysOff(day), orUnset(fc.constant(true))),
           { minLength: 1, maxLength: 4 },
@@ -189,12 +212,12 @@ const anyDocWith = (maxCourses) =>
             anyTimes,
             fc.option(text(120)),
             orUnset(text(20)),
-            anyRepeat(day),
+            anyRecurrence(day),
           ),
           { maxLength: 6 },
         ),
       })
-      .map(({ settings, current, semesters, courses, meetings }) =>
+      .map(({ settings, current, semesters, courses, meetings, repeats }) =>
         doc({
           settings: { ...choice, ...settings },
           semesters: semesters.map(([name, a, b, createdAt, daysOff, datesAreGuessed], n) => {
@@ -210,7 +233,8 @@ const anyDocWith = (maxCourses) =>
               datesAreGuessed,
             };
           }),
-          courses: withRetakes(
+          repeats,
+          courses: withSharedCodes(
             courses.map(([parent, outcome, fields], n) =>
               course({
                 id: `c${n}`,
@@ -231,7 +255,8 @@ const anyDocWith = (maxCourses) =>
             ...repeat,
           })),
         }),
-      );
+      )
+      .map(withValidRepeats);
   });
 
 /** Any valid document, with every field that the format has. */

@@ -49,16 +49,16 @@ const WORDED_OUTCOMES = {
 
 /**
  * Courses from marks and credits: "A:3 Pass:2 W:3". "?" is in progress, "D*:3" is left out by
- * choice, and "D:3>c2" is replaced by the course c2.
+ * choice, and "D:3@CS1" has the code CS1.
  */
 export const graded = (text, fields = {}) =>
   (text.match(/\S+/g) ?? []).map((item) => {
-    const [, mark, leftOut, credits, replacedBy] = /^(.+?)(\*)?:([\d.]+)(?:>(.+))?$/.exec(item);
+    const [, mark, leftOut, credits, code] = /^(.+?)(\*)?:([\d.]+)(?:@(.+))?$/.exec(item);
     return course({
       credits: Number(credits),
       ...(WORDED_OUTCOMES[mark] ?? { grade: mark }),
-      ...((leftOut || replacedBy) && { exclusion: 'retaken' }),
-      ...(replacedBy && { replacedBy }),
+      ...(leftOut && { exclusion: 'retaken' }),
+      ...(code && { code }),
       ...fields,
     });
   });
@@ -79,6 +79,27 @@ export const doc = ({ settings = {}, ...lists } = {}) => ({
   semesters: [semester()],
   ...lists,
 });
+
+/**
+ * A semester for each text of marks, as `graded` takes them: s1, s2 and so on, oldest first, and the
+ * last is current. `rules` gives the repeats by their codes: `{ CS1: 'latest', 'MA1 MA2': 'best' }`.
+ */
+export const termsDoc = (terms, rules = {}, settings = {}) =>
+  doc({
+    settings,
+    semesters: terms.map((_, n) =>
+      n === terms.length - 1
+        ? semester({ id: `s${n + 1}` })
+        : pastSemester(`s${n + 1}`, 2028 - terms.length + n),
+    ),
+    courses: terms.flatMap((marks, n) => graded(marks, { semesterId: `s${n + 1}` })),
+    ...(Object.keys(rules).length > 0 && {
+      repeats: Object.entries(rules).map(([codes, counts]) => ({
+        codes: codes.split(' '),
+        counts,
+      })),
+    }),
+  });
 
 const SUBJECTS = [
   ['BIO', 'Cell Biology', 'major', 4, 'Science 214', [1, 3, 5], '09:00', '09:50'],

@@ -40,10 +40,67 @@ export function printed([a, b], { scale, ownScale }) {
   return `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
 }
 
-export function isOutOfCumulative({ courses }, { exclusion, replacedBy }) {
-  if (exclusion !== 'retaken') return false;
-  const repeat = courses.find(({ id }) => id === replacedBy);
-  return !repeat || repeat.grade !== null || repeat.passed !== null;
+/**
+ * The courses that are in the cumulative GPA, those that earn credit, and those that continue. An
+ * attempt that leaves the earlier credits is listed with its credits negated.
+ */
+export function exactCounting({ settings, semesters, courses, repeats = [] }) {
+  const table = exactTable(settings);
+  const rowOf = (c) => table.find(({ letter }) => letter === c.grade);
+  const passes = (c) => Boolean(c.passed ?? rowOf(c)?.earnsCredit);
+  const most = Math.max(...table.map(({ points }) => points));
+  const earning = table.filter(({ earnsCredit }) => earnsCredit);
+  const sign = earning.length > 0 && !earning.some(({ points }) => points === most) ? -1 : 1;
+  const worth = (c) => [+passes(c), +(c.grade !== null), sign * (rowOf(c)?.points ?? 0)];
+  const time = (c) => {
+    const at = semesters.findIndex(({ id }) => id === c.semesterId);
+    return [Date.parse(semesters[at].startDate), semesters[at].createdAt, at];
+  };
+  const sorted = (list, keyOf) =>
+    [...list].sort(
+      (a, b) =>
+        keyOf(a)
+          .map((part, n) => part - keyOf(b)[n])
+          .find(Boolean) ?? 0,
+    );
+  const key = (code) => code.replace(/[\s-]/g, '').toUpperCase();
+  const isRival = (c) => !c.exclusion && (c.grade ?? c.passed) !== null;
+
+  const inGpa = new Set(courses.filter(isRival));
+  const earns = new Set(courses.filter((c) => isRival(c) && passes(c)));
+  const continuing = [];
+  for (const { codes, counts, earlierGrade } of repeats.filter((r) => r.counts !== 'each')) {
+    const attempts = sorted(
+      courses.filter((c) => codes.map(key).includes(key(c.code))),
+      (c) => [
+        ...time(c),
+        ...worth(c),
+        c.credits,
+        ['elective', 'gened', 'major'].indexOf(c.category),
+      ],
+    );
+    const first = earlierGrade && {
+      grade: earlierGrade,
+      passed: null,
+      credits: -attempts[0].credits,
+    };
+    const rivals = [first, ...attempts.filter(isRival)].filter(Boolean);
+    const winner = { latest: rivals, best: sorted(rivals, worth), average: rivals.filter(passes) }[
+      counts
+    ].at(-1);
+    for (const loser of rivals.filter((c) => c !== winner)) {
+      const takeFrom = (set) => (loser === first ? set.add(loser) : set.delete(loser));
+      if (passes(loser)) takeFrom(earns);
+      if (counts !== 'average') takeFrom(inGpa);
+    }
+    const live = attempts.filter((c) => c.exclusion !== 'withdrawn');
+    continuing.push(
+      ...live.filter(
+        (c) => (c.grade ?? c.passed) === null && c.semesterId !== live.at(-1).semesterId,
+      ),
+    );
+  }
+  return { inGpa: [...inGpa], earns: [...earns], continuing };
 }
 
 export function exactSums(courses, settings, earlier) {

@@ -4,7 +4,7 @@ import { course, doc, meeting, pastSemester, semester } from './builders';
 const inProgress = (id, code, credits, fields = {}) =>
   course({ id, code, credits, semesterId: 's2', category: 'elective', ...fields });
 
-/** A made-up first-year, whose document uses what version 2 of the format added. */
+/** A made-up first-year, whose document uses most of the format. */
 export const FIRST_YEAR = doc({
   settings: {
     scale: 'own',
@@ -34,8 +34,6 @@ export const FIRST_YEAR = doc({
       code: 'MATH 151',
       credits: 4,
       grade: 'D-',
-      exclusion: 'retaken',
-      replacedBy: 'c3',
     }),
     course({ id: 'c2', code: 'MUS 110', credits: 0.25, grade: 'A+', category: 'elective' }),
     inProgress('c3', 'MATH 151', 4, { category: 'major', location: 'North 305', expected: 'B+' }),
@@ -44,6 +42,7 @@ export const FIRST_YEAR = doc({
     inProgress('c6', 'ART 100', 1.5),
     inProgress('c7', 'PE 105', 1),
   ],
+  repeats: [{ codes: ['MATH 151'], counts: 'latest' }],
   meetings: [
     meeting('c3', 1, '09:00', '09:50', { id: 'm1' }),
     meeting('c3', 3, '09:00', '09:50', { id: 'm2', skipped: ['2027-02-10'] }),

@@ -1,19 +1,23 @@
 /** Checks a whole document: every record against the schema, then the rules between records. */
 import * as v from 'valibot';
-import type { Course, Doc } from '../../types/document';
+import type { Course, Doc, Repeat } from '../../types/document';
 import { ok, refuse, type Result } from '../../types/result';
 import { findGrade, rulesOf, type GradingRules } from '../scales/rules';
+import { isFields, type Fields } from '../values/fields';
 import { idOf } from '../values/lists';
+import { codeKey } from './lookups';
 import { withLetters } from './marks';
-import { courseSchemaFor, meetingSchema, SCHEMA_VERSION, semesterSchema } from './schema';
+import { earlierAttemptsProblem, withoutSpentRepeats } from './repeats';
+import {
+  courseSchemaFor,
+  meetingSchema,
+  repeatSchema,
+  SCHEMA_VERSION,
+  semesterSchema,
+} from './schema';
 import { settingsSchema } from './settingsSchema';
 
 class Fault extends Error {}
-
-export type Fields = Record<string, unknown>;
-
-export const isFields = (value: unknown): value is Fields =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 
 function quote(value: unknown): string {
   if (typeof value !== 'string')
@@ -60,7 +64,7 @@ function checkRecord<Item extends object>(
   );
 }
 
-function checkList<Item extends { id: string }>(
+function checkList<Item extends object>(
   schema: v.GenericSchema<unknown, Item>,
   input: unknown,
   kind: string,
@@ -70,8 +74,10 @@ function checkList<Item extends { id: string }>(
   const items = input.map((item, index) =>
     checkRecord(schema, item, () => describeRecord(kind, index, item)),
   );
-  const seenIds = new Set<string>();
-  throwAtFirstFault(items, kind, ({ id }) => {
+  const seenIds = new Set<unknown>();
+  throwAtFirstFault(items, kind, (item) => {
+    if (!('id' in item)) return false;
+    const { id } = item;
     if (seenIds.has(id)) return `The ID ${quote(id)} is used twice.`;
     seenIds.add(id);
     return false;
@@ -91,41 +97,39 @@ function throwAtFirstFault<Item>(
   });
 }
 
-/** Spells each letter as the scale does, since a file may have it in either case. */
+/** Spells a letter as the scale does, since a file may have it in either case. */
+function scaleSpelling(letter: string, rules: GradingRules, recordName: string): string {
+  const grade = findGrade(rules, letter);
+  if (grade) return grade.letter;
+  throw new Fault(`${recordName}: The ${rules.name} has no grade ${quote(letter)}.`);
+}
+
 function withScaleSpelling(courses: readonly Course[], rules: GradingRules): readonly Course[] {
   const isMisspelt = (letter?: string | null): letter is string =>
     typeof letter === 'string' && !rules.byLetter.has(letter);
   if (!courses.some(({ grade, expected }) => isMisspelt(grade) || isMisspelt(expected)))
     return courses;
   return courses.map((course, index) =>
-    withLetters(course, (letter) => {
-      const grade = findGrade(rules, letter);
-      if (grade) return grade.letter;
-      throw new Fault(
-        `${describeRecord('Course', index, course)}: The ${rules.name} has no grade ${quote(letter)}.`,
-      );
-    }),
+    withLetters(course, (letter) =>
+      scaleSpelling(letter, rules, describeRecord('Course', index, course)),
+    ),
   );
 }
 
-function checkRetakeLinks(courses: readonly Course[]): void {
-  const replacements = new Map(courses.map(({ id, replacedBy }) => [id, replacedBy]));
-  const leadsToAnEnd = new Set<string>();
-  throwAtFirstFault(courses, 'Course', ({ id, replacedBy }) => {
-    if (!replacedBy) return false;
-    if (!replacements.has(replacedBy))
-      return `The course that replaces it, ${quote(replacedBy)}, is missing.`;
-    const chain = new Set<string>();
-    for (
-      let link: string | undefined = id;
-      link && !leadsToAnEnd.has(link);
-      link = replacements.get(link)
-    ) {
-      if (chain.has(link)) return "Retaken courses can't replace each other in a circle.";
-      chain.add(link);
+function checkRepeats(input: unknown, rules: GradingRules): readonly Repeat[] | undefined {
+  if (input === undefined || input === null) return undefined;
+  const seenCodes = new Set<string>();
+  return checkList<Repeat>(repeatSchema, input, 'Repeat').map((repeat, index) => {
+    const name = describeRecord('Repeat', index, { code: repeat.codes[0] });
+    for (const code of repeat.codes) {
+      if (seenCodes.has(codeKey(code)))
+        throw new Fault(`${name}: The code ${quote(code)} is listed twice.`);
+      seenCodes.add(codeKey(code));
     }
-    chain.forEach((link) => leadsToAnEnd.add(link));
-    return false;
+    const letter = repeat.earlierGrade;
+    return letter === undefined || rules.byLetter.has(letter)
+      ? repeat
+      : { ...repeat, earlierGrade: scaleSpelling(letter, rules, name) };
   });
 }
 
@@ -144,7 +148,7 @@ function checkLinks({ semesters, courses, meetings }: Doc): void {
     ({ semesterId }) =>
       !semesterIds.has(semesterId) && `Its semester, ${quote(semesterId)}, is missing.`,
   );
-  checkRetakeLinks(courses);
+
   const courseIds = new Set(courses.map(idOf));
   throwAtFirstFault(
     meetings,
@@ -164,9 +168,12 @@ export function checkDoc(input: Fields | Doc): Result<Doc> {
       semesters: checkList(semesterSchema, input.semesters, 'Semester'),
       courses: withScaleSpelling(checkList(courseSchemaFor(rules), input.courses, 'Course'), rules),
       meetings: checkList(meetingSchema, input.meetings, 'Meeting'),
+      repeats: checkRepeats(input.repeats, rules),
     };
     checkLinks(doc);
-    return ok(doc);
+    const clean = withoutSpentRepeats(doc);
+    const problem = earlierAttemptsProblem(clean);
+    return problem ? refuse(problem) : ok(clean);
   } catch (error) {
     if (error instanceof Fault) return refuse(error.message);
     throw error;

@@ -1,10 +1,14 @@
 import * as fc from 'fast-check';
-import { anyDoc, anyScaleChoice, anyTimes } from '../../../test/support/arbitraries';
+import {
+  anyDoc,
+  anyScaleChoice,
+  anyTimes,
+  withValidRepeats,
+} from '../../../test/support/arbitraries';
 import { degrees, semester } from '../../../test/support/builders';
-import { exactGpa, isOutOfCumulative } from '../../../test/support/exact';
+import { exactCounting, exactGpa } from '../../../test/support/exact';
 import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
 import { draftOfEarlier, earlierFrom } from '../grades/earlierDraft';
-import { applyRetakeChoice } from '../grades/retakeChoice';
 import { changeScale, scaleChangeObstacle } from '../grades/scaleChange';
 import { draftOfScale, scaleFrom } from '../grades/scaleDraft';
 import { cumulativeTotals } from '../grades/totals';
@@ -16,6 +20,8 @@ import { semesterFrom, UNTOUCHED_SEMESTER } from '../timetable/semesterDraft';
 import { byId } from '../values/lists';
 import { backupFile, readBackupText } from './backup';
 import { changeSettings, putCourse, putSemester, removeCourses, removeSemester } from './edits';
+import { changeRepeat } from './repeats';
+import { REPEAT_RULES } from './schema';
 import { checkStorable } from './storedText';
 
 test('a new current semester clears the old one', () => {
@@ -85,10 +91,9 @@ test('any sequence of edits leaves a document that the reader accepts, with the 
   const EDITS = [
     (d, _n, { flag }) => putSemester(d, semester({ id: newId(), isCurrent: flag })),
     (d, _n, { scale }) => (scaleChangeObstacle(d, scale) ? d : changeScale(d, scale)),
-    ifAny('courses', (d, c, { other, kind }) => {
-      const choice = kind.endsWith(':') ? `${kind}${pick(d.courses, other).id}` : kind;
-      return applyRetakeChoice(d, c.id, choice);
-    }),
+    ifAny('courses', (d, c, { other, counts, flag }) =>
+      changeRepeat(d, c.code, flag ? { counts } : { otherCode: pick(d.courses, other).code }),
+    ),
     ifAny('courses', (d, c, { mark, flag, other }) => {
       const draft = {
         ...draftOfCourse(c),
@@ -127,7 +132,7 @@ test('any sequence of edits leaves a document that the reader accepts, with the 
   const extras = fc.record({
     flag: fc.boolean(),
     other: fc.nat(),
-    kind: fc.constantFrom('counts', 'leftOut', 'replaces:', 'replacedBy:'),
+    counts: fc.constantFrom(...REPEAT_RULES),
     scale: anyScaleChoice,
     times: anyTimes,
     mark,
@@ -140,12 +145,15 @@ test('any sequence of edits leaves a document that the reader accepts, with the 
         size: 'max',
       }),
       (start, steps) => {
-        const end = steps.reduce((d, [kind, n, extra]) => EDITS[kind](d, n, extra), start);
+        const end = steps.reduce(
+          (d, [kind, n, extra]) => withValidRepeats(EDITS[kind](d, n, extra)),
+          start,
+        );
         expect(readBackupText(backupFile(end, '2027-01-06').text)).toEqual({
           ok: true,
           value: end,
         });
-        const counting = end.courses.filter((c) => !isOutOfCumulative(end, c));
+        const counting = exactCounting(end).inGpa;
         expect(cumulativeTotals(end).gpaText).toBe(
           exactGpa(counting, end.settings, end.settings.earlier),
         );

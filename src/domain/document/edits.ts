@@ -3,7 +3,6 @@ import type { Course, Doc, Semester, Settings } from '../../types/document';
 import { byId } from '../values/lists';
 import { coursesIn } from './lookups';
 import { withMark, type Mark } from './marks';
-import { withoutCourses } from './retakeLinks';
 
 export type Edit = (doc: Doc) => Doc;
 
@@ -39,7 +38,7 @@ export function removeCourses(doc: Doc, ids: readonly string[]): Doc {
   const gone = new Set(ids);
   return {
     ...doc,
-    courses: withoutCourses(doc.courses, gone),
+    courses: doc.courses.filter(({ id }) => !gone.has(id)),
     meetings: doc.meetings.filter(({ courseId }) => !gone.has(courseId)),
   };
 }
@@ -65,7 +64,8 @@ export function withLocationFollowed(doc: Doc, before: Course | undefined, after
 
 /** Every record of `before`, and its earlier credits, are in `after` untouched. */
 export function onlyAdds(before: Doc, after: Doc): boolean {
-  const recordsOf = ({ semesters, courses, meetings }: Doc): object[] => [
+  const recordsOf = ({ semesters, courses, meetings, repeats = [] }: Doc): object[] => [
+    ...repeats,
     ...semesters,
     ...courses,
     ...meetings,

@@ -1,5 +1,5 @@
 import type { Course } from '../../types/document';
-import { letterText } from '../scales/rules';
+import { gradeOf, letterText, type GradingRules } from '../scales/rules';
 
 /** What a course ended with. A letter has a prefix, since a school's own may be "P" or "Pass". */
 export type Mark = 'inProgress' | 'withdrawn' | 'pass' | 'fail' | `grade:${string}`;
@@ -21,6 +21,14 @@ export function markOf({ grade, passed, exclusion }: Outcome): Mark {
 export const hasResult = ({ grade, passed }: Pick<Outcome, 'grade' | 'passed'>): boolean =>
   grade !== null || passed !== null;
 
+export const isLeftOut = ({ exclusion }: Outcome): boolean => exclusion === 'retaken';
+
+export const isWithdrawn = ({ exclusion }: Outcome): boolean => exclusion === 'withdrawn';
+
+/** Its mark is one that earns credit, whether or not a repeat takes that away. */
+export const isPassing = ({ grade, passed }: Outcome, rules: GradingRules): boolean =>
+  grade === null ? passed === true : gradeOf(rules, grade).earnsCredit;
+
 export const isInProgress = (course: Outcome): boolean => markOf(course) === 'inProgress';
 
 /** In progress, and not pass/fail. */
@@ -32,14 +40,12 @@ export function withMark(course: Course, mark: Mark, passFail = course.passFail)
     grade: passFail ? null : letterOf(mark),
     passed: passFail && (mark === 'pass' || mark === 'fail') ? mark === 'pass' : null,
   };
-  const staysRetaken = course.exclusion === 'retaken' && hasResult(result);
-  const retaken = staysRetaken ? 'retaken' : undefined;
+  const leftOut = isLeftOut(course) && hasResult(result) ? 'retaken' : undefined;
   const marked: Course = {
     ...course,
     ...result,
     passFail,
-    exclusion: mark === 'withdrawn' ? mark : retaken,
-    replacedBy: staysRetaken ? course.replacedBy : undefined,
+    exclusion: mark === 'withdrawn' ? mark : leftOut,
   };
   return awaitsLetter(marked) ? marked : { ...marked, expected: undefined };
 }

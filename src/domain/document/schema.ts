@@ -1,6 +1,6 @@
 /** The records of a document. Editors, the stored document and imports are all checked by these. */
 import * as v from 'valibot';
-import type { Course, DayOff, Doc, Meeting, Semester } from '../../types/document';
+import type { Course, DayOff, Doc, Meeting, Repeat, Semester } from '../../types/document';
 import type { GradingRules } from '../scales/rules';
 import {
   colorSchema,
@@ -21,8 +21,9 @@ import {
   type EntriesFor,
 } from '../values/valueSchemas';
 
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 export const CATEGORIES = ['major', 'gened', 'elective'] as const;
+export const REPEAT_RULES = ['latest', 'best', 'average', 'each'] as const;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 const DATE_ORDER_MESSAGE = "End date can't be before the start date.";
@@ -80,7 +81,7 @@ const courseSchemaWith = (limits: CreditLimits) =>
       exclusion: optional(
         wordSchema(['withdrawn', 'retaken'], 'Exclusion must be "withdrawn" or "retaken".'),
       ),
-      replacedBy: optional(idSchema('"replacedBy"')),
+
       expected: optional(letterSchema('Expected grade')),
     } satisfies EntriesFor<Course>),
     v.check((c) => !c.passFail || c.grade === null, "A pass/fail course can't have a letter."),
@@ -96,10 +97,7 @@ const courseSchemaWith = (limits: CreditLimits) =>
       (c) => c.exclusion !== 'retaken' || (c.grade ?? c.passed) !== null,
       'A retaken course must have a grade.',
     ),
-    v.check(
-      (c) => !c.replacedBy || c.exclusion === 'retaken',
-      'Only a retaken course can have "replacedBy" set.',
-    ),
+
     v.check(
       (c) => c.expected === undefined || (c.grade === null && !c.passFail && !c.exclusion),
       'Only a course that is waiting for a letter can have an expected grade.',
@@ -146,6 +144,15 @@ export const meetingSchema = v.pipe(
     'A class every two weeks needs a first date.',
   ),
 );
+
+export const repeatSchema = v.object({
+  codes: v.pipe(
+    v.array(filledTextSchema('Code', 20), 'Its codes must be a list.'),
+    v.nonEmpty('It needs a code.'),
+  ),
+  counts: wordSchema(REPEAT_RULES, '"counts" must be "latest", "best", "average" or "each".'),
+  earlierGrade: optional(letterSchema('Earlier grade')),
+} satisfies EntriesFor<Repeat>);
 
 export const EMPTY_DOC: Doc = {
   schemaVersion: SCHEMA_VERSION,

@@ -1,19 +1,14 @@
 /** The document as the text that storage holds. */
 import type { Doc } from '../../types/document';
 import { refuse, type Result } from '../../types/result';
+import { oncePerObject } from '../values/oncePerObject';
 import { checkDoc } from './checks';
 import { isNewerVersion, migrateAndCheck } from './migrations';
 
 /** Android saves a larger value without complaint, and may then fail to read it. */
 const MAX_STORED_BYTES = 900_000;
 
-const texts = new WeakMap<Doc, string>();
-
-export function storedText(doc: Doc): string {
-  const text = texts.get(doc) ?? JSON.stringify(doc);
-  texts.set(doc, text);
-  return text;
-}
+export const storedText = oncePerObject((doc: Doc): string => JSON.stringify(doc));
 
 export function parseDoc(text: string): Result<Doc> {
   if (text.trim() === '') return refuse('It is empty.');

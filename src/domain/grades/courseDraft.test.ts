@@ -37,9 +37,10 @@ test.each([
   [{}, '2.50'],
   [{ credits: '9' }, '3.25'],
   [{ credits: 'x' }, '1.00'],
-  [{ retake: 'replaces:old' }, '4.00'],
+  [{ repeat: { otherCode: 'OLD 1' } }, '4.00'],
+  [{ isLeftOut: true }, '1.00'],
 ])('beside a D, an A with no code yet and %j would give %s', (changes, gpa) => {
-  const source = doc({ courses: [course({ id: 'old', grade: 'D' })] });
+  const source = doc({ courses: [course({ code: 'OLD 1', grade: 'D' })] });
   const draft = { ...draftOfCourse(blankCourse(source, 's1', 'new')), mark: 'grade:A', ...changes };
   expect(cumulativeTotals(previewSave(source, draft)).gpaText).toBe(gpa);
 });

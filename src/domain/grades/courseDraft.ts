@@ -1,16 +1,23 @@
 /** A course as its editor holds it, and what saving it would do. */
 import type { Category, Color, Course, Doc } from '../../types/document';
-import type { FieldErrors, Result } from '../../types/result';
+import { refuse, type FieldErrors, type Result } from '../../types/result';
 import { putCourse, withLocationFollowed } from '../document/edits';
 import { codeKey, coursesIn } from '../document/lookups';
-import { letterOf, markOf, withMark, type Mark } from '../document/marks';
+import { hasResult, isLeftOut, letterOf, markOf, withMark, type Mark } from '../document/marks';
+import {
+  changeRepeat,
+  compareResults,
+  earlierAttemptsProblem,
+  repeatOf,
+  withoutSpentRepeats,
+  type RepeatChanges,
+} from '../document/repeats';
 import { courseSchemaFor } from '../document/schema';
 import { nextColor } from '../document/swatches';
 import { gradeOf, rulesOf, type GradingRules } from '../scales/rules';
 import { checkFields, editedText, editedTextOrNull } from '../values/fields';
-import { byId } from '../values/lists';
+import { byId, groupBy } from '../values/lists';
 import { numberText, readNumber } from '../values/numbers';
-import { applyRetakeChoice, type RetakeChoice } from './retakeChoice';
 
 export interface CourseDraft {
   /** What the editor started from. Whatever it doesn't edit is saved as it is here. */
@@ -25,8 +32,8 @@ export interface CourseDraft {
   location: string;
   mark: Mark;
   passFail: boolean;
-  /** Null until the student changes how the course stands to its other attempts. */
-  retake: RetakeChoice | null;
+  isLeftOut: boolean;
+  repeat: RepeatChanges;
 }
 
 export const draftOfCourse = (course: Course): CourseDraft => ({
@@ -41,7 +48,8 @@ export const draftOfCourse = (course: Course): CourseDraft => ({
   location: course.location ?? '',
   mark: markOf(course),
   passFail: course.passFail,
-  retake: null,
+  isLeftOut: isLeftOut(course),
+  repeat: {},
 });
 
 /**
@@ -82,8 +90,9 @@ export function effectiveMark(draft: CourseDraft, rules: GradingRules): Mark {
 
 export function courseFrom(draft: CourseDraft, rules: GradingRules): Result<Course, FieldErrors> {
   const { original } = draft;
+  const exclusion = draft.isLeftOut ? 'retaken' : undefined;
   return checkFields(courseSchemaFor(rules), {
-    ...withMark(original, effectiveMark(draft, rules), draft.passFail),
+    ...withMark({ ...original, exclusion }, effectiveMark(draft, rules), draft.passFail),
     semesterId: draft.semesterId,
     code: editedText(draft.code, original.code),
     title: editedText(draft.title, original.title),
@@ -95,9 +104,9 @@ export function courseFrom(draft: CourseDraft, rules: GradingRules): Result<Cour
   });
 }
 
-export function putCourseWithRetake(doc: Doc, course: Course, retake: RetakeChoice | null): Doc {
+export function putCourseWithRepeat(doc: Doc, course: Course, repeat: RepeatChanges): Doc {
   const saved = withLocationFollowed(putCourse(doc, course), byId(doc.courses, course.id), course);
-  return retake ? applyRetakeChoice(saved, course.id, retake) : saved;
+  return withoutSpentRepeats(changeRepeat(saved, course.code, repeat));
 }
 
 /** The document after saving. Only the credits have to be valid, so it answers before the rest is typed. */
@@ -106,7 +115,37 @@ export function previewSave(doc: Doc, draft: CourseDraft): Doc {
     { ...draft, code: '?', title: '', professor: '', location: '' },
     rulesOf(doc.settings),
   );
-  return checked.ok ? putCourseWithRetake(doc, checked.value, draft.retake) : doc;
+  return checked.ok
+    ? putCourseWithRepeat(doc, { ...checked.value, code: draft.code }, draft.repeat)
+    : doc;
+}
+
+/** As `courseFrom`, and also refuses a first attempt that the earlier credits can't contain. */
+export function courseToSave(doc: Doc, draft: CourseDraft): Result<Course, FieldErrors> {
+  const course = courseFrom(draft, rulesOf(doc.settings));
+  const repeat = course.ok && earlierAttemptsProblem(previewSave(doc, draft));
+  return repeat ? refuse({ repeat }) : course;
+}
+
+const MAX_CODES_OFFERED = 6;
+
+/** Courses that this one could repeat under another code: the poorest that match a search, and those that it does. */
+export function coursesToRepeat(doc: Doc, code: string, search: string): Course[] {
+  const rules = rulesOf(doc.settings);
+  const linked = new Set(repeatOf(doc, code)?.codes.map(codeKey));
+  const isLinked = (course: Course): boolean => linked.has(codeKey(course.code));
+  const matches = (course: Course): boolean =>
+    search.trim() === ''
+      ? hasResult(course)
+      : codeKey(course.code + course.title).includes(codeKey(search));
+  const others = doc.courses
+    .filter(
+      (course) => codeKey(course.code) !== codeKey(code) && (isLinked(course) || matches(course)),
+    )
+    .sort((a, b) => compareResults(a, b, rules));
+  return [...groupBy(others, (course) => codeKey(course.code)).values()]
+    .flatMap((attempts) => attempts.slice(0, 1))
+    .filter((course, index) => index < MAX_CODES_OFFERED || isLinked(course));
 }
 
 export function hasTwinInSemester(

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { anyDoc } from '../../../test/support/arbitraries';
-import { doc, graded } from '../../../test/support/builders';
+import { doc, graded, termsDoc } from '../../../test/support/builders';
 import {
   atLeast,
+  exactCounting,
   exactSums,
   exactTable,
   fraction,
-  isOutOfCumulative,
   over,
   plus,
   printed,
@@ -15,8 +15,8 @@ import {
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { rulesOf } from '../scales/rules';
 import { idOf } from '../values/lists';
-import { coursesAwaitingRepeat, defaultPlannedCredits, planFor } from './planner';
-import { planningTotals } from './totals';
+import { coursesAwaitingRepeat, defaultPlannedCredits, planFor, planningTotals } from './planner';
+import { cumulativeTotals } from './totals';
 
 const sumOf = (marks, scale = '4.0') =>
   planningTotals(doc({ settings: { scale }, courses: graded(marks) }));
@@ -93,9 +93,7 @@ test('under any rules, the letter shown reaches the target and the next one down
           Math.floor((rules.maxThousandths * percent) / 1000) / 100,
           hundredths / 100,
         ];
-        const awaitsRepeat = (c) =>
-          any.courses.some((r) => r.id === c.replacedBy && r.exclusion !== 'withdrawn');
-        const counting = any.courses.filter((c) => !isOutOfCumulative(any, c) && !awaitsRepeat(c));
+        const counting = exactCounting(any).inGpa;
         const { credits, quality } = exactSums(counting, settings, settings.earlier);
         const gpaWith = (points) =>
           over(
@@ -107,7 +105,7 @@ test('under any rules, the letter shown reaches the target and the next one down
         const lowest = enough.findLast(({ points }) =>
           enough.every((other) => other.points >= points),
         );
-        const plan = planFor(planningTotals(any), rules, target, planned);
+        const plan = planFor(cumulativeTotals(any), rules, target, planned);
         expect(plan.letter ?? plan.verdict).toBe(
           reaches(0) ? 'secured' : (lowest?.letter ?? 'unreachable'),
         );
@@ -120,6 +118,5 @@ test('under any rules, the letter shown reaches the target and the next one down
 });
 
 test('a failed pass/fail course whose repeat is in progress has no grade to leave out', () => {
-  const courses = [...graded('Fail:3>again'), ...graded('?:3', { id: 'again' })];
-  expect(coursesAwaitingRepeat(doc({ courses }))).toEqual([]);
+  expect(coursesAwaitingRepeat(termsDoc(['Fail:3@X', '?:3@X'], { X: 'latest' }))).toEqual([]);
 });

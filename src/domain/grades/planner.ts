@@ -1,8 +1,12 @@
 import type { Course, Doc } from '../../types/document';
+import { removeCourses } from '../document/edits';
+import { isInProgress } from '../document/marks';
+import { repeatsWithAttempts } from '../document/repeats';
 import { gpaText, gradeLadder, roundGpa, type GradingRules } from '../scales/rules';
+import { idOf } from '../values/lists';
 import { creditsShort, toHundredths, toThousandths } from '../values/numbers';
-import { standingFinder } from './retakes';
-import type { Totals } from './totals';
+import { takesPart } from './standing';
+import { cumulativeTotals, type Totals } from './totals';
 
 /** Figures are rounded like any GPA; verdicts and letters come from the exact values. */
 export type Plan =
@@ -40,7 +44,23 @@ export function planFor(
 export const defaultPlannedCredits = (totals: Totals, requiredCredits: number): number =>
   Math.max(creditsShort(requiredCredits, totals.earned), totals.inProgress);
 
-export function coursesAwaitingRepeat({ courses }: Doc): Course[] {
-  const standingOf = standingFinder(courses);
-  return courses.filter((course) => course.grade !== null && standingOf(course) === 'awaitsRepeat');
+/** The attempts that count now, and that one of the planned courses repeats. */
+export function coursesAwaitingRepeat(
+  doc: Doc,
+  planned = doc.courses.filter(isInProgress),
+): Course[] {
+  return repeatsWithAttempts(doc)
+    .filter(
+      ({ repeat, attempts }) =>
+        ['latest', 'best'].includes(repeat.counts) &&
+        attempts.some((attempt) => planned.includes(attempt)),
+    )
+    .flatMap(({ attempts }) =>
+      attempts.filter((attempt) => takesPart(attempt) && attempt.grade !== null),
+    );
+}
+
+/** What a plan builds on: a course whose repeat is planned is already taken as replaced. */
+export function planningTotals(doc: Doc, planned?: Course[]): Totals {
+  return cumulativeTotals(removeCourses(doc, coursesAwaitingRepeat(doc, planned).map(idOf)));
 }

@@ -1,6 +1,8 @@
-import type { Doc } from '../../types/document';
+import type { Category, Doc } from '../../types/document';
+import { rulesOf } from '../scales/rules';
 import { creditsShort, readNumber, toHundredths } from '../values/numbers';
-import { categoryTotals, cumulativeTotals } from './totals';
+import { standingsOf } from './standing';
+import { categoryTotals, cumulativeTotals, earlierCreditsLost } from './totals';
 
 export interface CreditProgress {
   earned: number;
@@ -22,15 +24,20 @@ const sum = (a: number, b = 0): number => (toHundredths(a) + toHundredths(b)) / 
 export function creditProgress(doc: Doc): CreditProgress {
   const { earned, inProgress } = cumulativeTotals(doc);
   const { earlier } = doc.settings;
+  const earlierIn = (category: Category, typed = 0): number =>
+    creditsShort(
+      typed,
+      earlierCreditsLost(standingsOf(doc), rulesOf(doc.settings), category) / 100,
+    );
   const [major, genEd] = [categoryTotals(doc, 'major'), categoryTotals(doc, 'gened')];
 
   return {
     earned,
     required: doc.settings.requiredCredits,
     inProgress,
-    majorEarned: sum(major.earned, earlier?.majorCredits),
+    majorEarned: sum(major.earned, earlierIn('major', earlier?.majorCredits)),
     majorRequired: doc.settings.requiredMajorCredits,
-    genEdEarned: sum(genEd.earned, earlier?.genEdCredits),
+    genEdEarned: sum(genEd.earned, earlierIn('gened', earlier?.genEdCredits)),
     genEdRequired: doc.settings.requiredGenEdCredits,
     majorGpa: major.gpaText,
     genEdGpa: genEd.gpaText,

@@ -3,10 +3,10 @@ import { anyLongDoc } from '../../../test/support/arbitraries';
 import { course, doc, graded, pastSemester, semester } from '../../../test/support/builders';
 import {
   atLeast,
+  exactCounting,
   exactSums,
   exactTable,
   fraction,
-  isOutOfCumulative,
   over,
 } from '../../../test/support/exact';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
@@ -16,6 +16,7 @@ import { gradeMark } from '../document/marks';
 import { gradeLadder, rulesOf } from '../scales/rules';
 import { idOf } from '../values/lists';
 import { courseFrom, draftOfCourse } from './courseDraft';
+import { planningTotals } from './planner';
 import { creditProgress } from './progress';
 import {
   neededGrades,
@@ -26,7 +27,7 @@ import {
   semesterToPlan,
   withExpected,
 } from './projection';
-import { cumulativeTotals, planningTotals, semestersWithTotals, semesterTotals } from './totals';
+import { cumulativeTotals, semestersWithTotals, semesterTotals } from './totals';
 import { trendPoints } from './trend';
 
 const junior = (marks) =>
@@ -114,7 +115,7 @@ test('the suggested mix reaches the target, and no grade in it can drop a step',
       function reaches(letters) {
         const after = projectedDoc(withExpected(any, letters), id);
         const { credits, quality } = exactSums(
-          after.courses.filter((c) => !isOutOfCumulative(after, c)),
+          exactCounting(after).inGpa,
           settings,
           settings.earlier,
         );
@@ -161,7 +162,10 @@ test.each([
 });
 
 test('the attempt that a blank course repeats is out of the average that it needs', () => {
-  const source = doc({ courses: [...graded('F:3>again A:3'), course({ id: 'again' })] });
+  const source = doc({
+    courses: [...graded('F:3@X A:3'), course({ id: 'again', code: 'X' })],
+    repeats: [{ codes: ['X'], counts: 'latest' }],
+  });
   expect(planForBlanks(source, 's1', 3.5).plan).toMatchObject({ points: '3.00', letter: 'B' });
 });
 

@@ -2,12 +2,11 @@
 import type { Course, Doc, Semester } from '../../types/document';
 import { coursesIn, currentSemester, oldestFirst } from '../document/lookups';
 import { awaitsLetter, gradeMark, withMark } from '../document/marks';
-import { withRetakeMark } from '../document/retakeLinks';
 import { gradeLadder, rulesOf } from '../scales/rules';
 import { idOf } from '../values/lists';
 import { toHundredths, toThousandths } from '../values/numbers';
-import { planFor, type Plan } from './planner';
-import { cumulativeTotals, type Totals } from './totals';
+import { planFor, planningTotals, type Plan } from './planner';
+import type { Totals } from './totals';
 
 /** Semesters with a course that is waiting for a letter, oldest first. */
 export function semestersInProgress({ semesters, courses }: Doc): Semester[] {
@@ -56,11 +55,7 @@ export const reachesTarget = (
 function blanksAndBase(doc: Doc, semesterId: string): { blanks: Course[]; base: Totals } {
   const projected = projectedDoc(doc, semesterId);
   const blanks = coursesAwaitingLetters(projected, semesterId).filter(({ credits }) => credits > 0);
-  const blankIds = new Set(blanks.map(idOf));
-  const courses = projected.courses.map((course) =>
-    blankIds.has(course.replacedBy ?? '') ? withRetakeMark(course) : course,
-  );
-  return { blanks, base: cumulativeTotals({ ...projected, courses }) };
+  return { blanks, base: planningTotals(projected, blanks) };
 }
 
 /** What the courses still blank must average, or null when none is blank. */

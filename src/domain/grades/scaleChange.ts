@@ -15,7 +15,7 @@ import { groupBy } from '../values/lists';
 import { toHundredths, toThousandths } from '../values/numbers';
 import { fitsCreditLimits } from '../values/valueSchemas';
 import { counted } from '../values/wording';
-import { attemptText } from './retakeChoice';
+import { attemptText } from './standingText';
 
 /** The student's own picks of a new letter for an old one that goes away. */
 export type Replacements = ReadonlyMap<string, string>;
@@ -52,7 +52,13 @@ export function gradeConversions(
   replacements?: Replacements,
 ): GradeChange[] {
   const [oldRules, newRules] = [rulesOf(doc.settings), rulesOf(choice)];
-  const uses = groupBy(doc.courses, ({ grade, expected }) => grade ?? expected);
+  const uses = groupBy(
+    [
+      ...doc.courses.map(({ grade, expected }) => grade ?? expected),
+      ...(doc.repeats ?? []).map(({ earlierGrade }) => earlierGrade),
+    ],
+    (letter) => letter,
+  );
   return oldRules.grades.flatMap((from) => {
     const count = uses.get(from.letter)?.length;
     if (!count) return [];
@@ -123,6 +129,10 @@ export function changeScale(doc: Doc, choice: ScaleChoice, replacements?: Replac
   return {
     ...doc,
     settings: convertSettings(doc.settings, choice),
+    repeats: doc.repeats?.map((repeat) => ({
+      ...repeat,
+      earlierGrade: letters.get(repeat.earlierGrade ?? ''),
+    })),
     courses: doc.courses.map((course) =>
       withLetters(course, (letter) => letters.get(letter) ?? letter),
     ),

@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 import { anyLongDoc } from '../../../test/support/arbitraries';
 import { doc, graded } from '../../../test/support/builders';
-import { exactGpa, exactTable, isOutOfCumulative } from '../../../test/support/exact';
+import { exactCounting, exactGpa } from '../../../test/support/exact';
 import { isInProgress } from '../document/marks';
-import { rulesOf } from '../scales/rules';
-import { standingFinder, whyLeftOut } from './retakes';
+import { standingText } from './standingText';
 import { cumulativeTotals, semestersWithTotals, semesterTotals, workingText } from './totals';
 
 const withMarks = (marks, scale = '4.0') => doc({ settings: { scale }, courses: graded(marks) });
@@ -63,7 +62,7 @@ test('under any rules, both GPAs equal the exact fraction, rounded once, in any 
   fc.assert(
     fc.property(anyLongDoc, (any) => {
       const { settings, courses } = any;
-      const counting = courses.filter((c) => !isOutOfCumulative(any, c));
+      const counting = exactCounting(any).inGpa;
       expect(cumulativeTotals(any).gpaText).toBe(exactGpa(counting, settings, settings.earlier));
       const inTerms = settings.ownScale?.replacedStaysInTerm === false ? counting : courses;
       for (const { semester, totals } of semestersWithTotals(any)) {
@@ -88,25 +87,16 @@ test('every credit is attempted or in progress, a pass earns it, and a course le
       const { settings, courses } = any;
       const { earnedCredits = 0, gradedCredits = 0 } = settings.earlier ?? {};
       const sumOf = (list, start) => list.reduce((n, c) => n + c.credits, start);
-      const passes = (c) =>
-        c.passed ?? exactTable(settings).find(({ letter }) => letter === c.grade)?.earnsCredit;
+      const { inGpa, earns, continuing } = exactCounting(any);
       const totals = cumulativeTotals(any);
-      expect(totals.attempted + totals.inProgress).toBeCloseTo(
+      expect(sumOf(continuing, totals.attempted + totals.inProgress)).toBeCloseTo(
         sumOf(courses, Math.max(earnedCredits, gradedCredits)),
       );
-      expect(totals.earned).toBeCloseTo(
-        sumOf(
-          courses.filter((c) => passes(c) && !isOutOfCumulative(any, c)),
-          earnedCredits,
-        ),
+      expect(totals.earned).toBeCloseTo(sumOf(earns, earnedCredits));
+      const outOfGpa = courses.filter(
+        (c) => !isInProgress(c) && !(c.grade !== null && c.credits > 0 && inGpa.includes(c)),
       );
-      for (const c of courses.filter((attempt) => !isInProgress(attempt))) {
-        const standing = standingFinder(courses)(c);
-        const isInGpa = c.grade !== null && c.credits > 0 && !isOutOfCumulative(any, c);
-        expect(whyLeftOut(c, standing, rulesOf(settings)) === null).toBe(
-          isInGpa && standing === 'counts',
-        );
-      }
+      expect(outOfGpa.filter((c) => standingText(any, c) === null)).toEqual([]);
     }),
   );
 });

@@ -1,12 +1,19 @@
-import type { Category, Course, Doc, EarlierCredits, Semester } from '../../types/document';
-import { coursesIn, oldestFirst } from '../document/lookups';
-import { isInProgress } from '../document/marks';
+import type {
+  Category,
+  Course,
+  Doc,
+  EarlierCredits,
+  Semester,
+  Settings,
+} from '../../types/document';
+import { coursesIn, oldestFirst, semesterRanker } from '../document/lookups';
+import { isInProgress, isPassing } from '../document/marks';
 import { earlierQualityUnits, qualityPointsOf } from '../scales/qualityPoints';
 import { gpaText, gradeOf, roundGpa, rulesOf, type GradingRules } from '../scales/rules';
 import { groupBy } from '../values/lists';
 import { toHundredths } from '../values/numbers';
 import { counted } from '../values/wording';
-import { standingFinder, type Standing } from './retakes';
+import { standingsOf, type Standings } from './standing';
 
 export const NO_GPA = '—';
 
@@ -23,41 +30,92 @@ export interface Totals {
   inProgress: number;
 }
 
+/** Credits in hundredths, and quality points in units. */
+interface Tally {
+  graded: number;
+  units: number;
+  attempted: number;
+  earned: number;
+}
+
+const NOTHING: Tally = { graded: 0, units: 0, attempted: 0, earned: 0 };
+
+function earlierAsTyped(earlier?: EarlierCredits): Tally {
+  if (!earlier) return NOTHING;
+  const [graded, earned] = [
+    toHundredths(earlier.gradedCredits),
+    toHundredths(earlier.earnedCredits),
+  ];
+  return {
+    graded,
+    earned,
+    units: earlierQualityUnits(earlier),
+    attempted: Math.max(graded, earned),
+  };
+}
+
+/** The credits that attempts inside the earlier credits no longer earn, in hundredths. */
+export function earlierCreditsLost(
+  standings: Standings,
+  rules: GradingRules,
+  category?: Category,
+): number {
+  return standings.earlierAttempts
+    .filter((attempt) => standings.of(attempt) !== 'counts' && isPassing(attempt, rules))
+    .filter((attempt) => !category || attempt.category === category)
+    .reduce((sum, { credits }) => sum + toHundredths(credits), 0);
+}
+
+function earlierAfterRepeats(settings: Settings, standings: Standings): Tally {
+  const rules = rulesOf(settings);
+  const tally = { ...earlierAsTyped(settings.earlier) };
+  if (tally.graded === 0) return tally;
+  tally.earned -= earlierCreditsLost(standings, rules);
+  for (const attempt of standings.earlierAttempts) {
+    if (attempt.grade === null || standings.of(attempt) !== 'replaced') continue;
+    tally.graded -= toHundredths(attempt.credits);
+    tally.units -= toHundredths(attempt.credits) * gradeOf(rules, attempt.grade).thousandths;
+  }
+  // A typed GPA is rounded, which can leave the rest just outside the scale.
+  return {
+    ...tally,
+    units: Math.max(0, Math.min(tally.units, rules.maxThousandths * tally.graded)),
+  };
+}
+
 interface Sum {
   courses: readonly Course[];
   rules: GradingRules;
-  standingOf: (course: Course) => Standing;
+  standings: Standings;
   /** Whether a course that is replaced or left out stays in this GPA. It never earns credit. */
   keepsReplaced?: boolean;
-  earlier?: EarlierCredits;
+  start?: Tally;
 }
 
-function addUp({ courses, rules, standingOf, keepsReplaced, earlier }: Sum): Totals {
-  let gradedHundredths = toHundredths(earlier?.gradedCredits ?? 0);
-  let qualityUnits = earlier ? earlierQualityUnits(earlier) : 0;
-  let earned = toHundredths(earlier?.earnedCredits ?? 0);
-  let attempted = Math.max(gradedHundredths, earned);
+function addUp({ courses, rules, standings, keepsReplaced, start = NOTHING }: Sum): Totals {
+  let { graded, units, attempted, earned } = start;
   let inProgress = 0;
   for (const course of courses) {
     const credits = toHundredths(course.credits);
+    const standing = standings.of(course);
     if (isInProgress(course)) {
-      inProgress += credits;
+      if (standing !== 'continues') inProgress += credits;
       continue;
     }
     attempted += credits;
-    const standing = standingOf(course);
-    const counts = standing === 'counts' || standing === 'awaitsRepeat';
-    const grade = course.grade === null ? null : gradeOf(rules, course.grade);
-    if (counts && (grade ? grade.earnsCredit : course.passed)) earned += credits;
-    if (grade && (counts || keepsReplaced)) {
-      gradedHundredths += credits;
-      qualityUnits += grade.thousandths * credits;
+    if (standing === 'counts' && isPassing(course, rules)) earned += credits;
+    if (
+      course.grade !== null &&
+      (standing === 'counts' || standing === 'averaged' || keepsReplaced)
+    ) {
+      graded += credits;
+      units += gradeOf(rules, course.grade).thousandths * credits;
     }
   }
-  const gpa = gradedHundredths === 0 ? null : roundGpa(qualityUnits, gradedHundredths, rules);
+  const gpa = graded === 0 ? null : roundGpa(units, graded, rules);
   return {
-    gradedHundredths,
-    qualityUnits,
+    gradedHundredths: graded,
+    qualityUnits: units,
     gpa,
     gpaText: gpa === null ? NO_GPA : gpaText(gpa, rules),
     attempted: attempted / 100,
@@ -66,48 +124,56 @@ function addUp({ courses, rules, standingOf, keepsReplaced, earlier }: Sum): Tot
   };
 }
 
+const sumOver = (doc: Doc, courses: readonly Course[]): Sum => ({
+  courses,
+  rules: rulesOf(doc.settings),
+  standings: standingsOf(doc),
+});
+
+const termTotals = (doc: Doc, courses: readonly Course[]): Totals =>
+  addUp({ ...sumOver(doc, courses), keepsReplaced: rulesOf(doc.settings).replacedStaysInTerm });
+
+const withEarlierCredits = (doc: Doc, courses: readonly Course[]): Totals =>
+  addUp({ ...sumOver(doc, courses), start: earlierAfterRepeats(doc.settings, standingsOf(doc)) });
+
 /** The whole record, with earlier credits and without replaced attempts. */
-const cumulativeSum = ({ courses, settings }: Doc): Sum => ({
-  courses,
-  rules: rulesOf(settings),
-  standingOf: standingFinder(courses),
-  earlier: settings.earlier,
-});
+export const cumulativeTotals = (doc: Doc): Totals => withEarlierCredits(doc, doc.courses);
 
-const termSum = (whole: Sum, courses: readonly Course[]): Sum => ({
-  ...whole,
-  courses,
-  keepsReplaced: whole.rules.replacedStaysInTerm,
-  earlier: undefined,
-});
-
-export const cumulativeTotals = (doc: Doc): Totals => addUp(cumulativeSum(doc));
+/**
+ * As it stood at the end of a semester. An attempt counts until it is replaced, unless the school
+ * takes replaced attempts out of their terms too.
+ */
+export function cumulativeTotalsAfter(doc: Doc, semesterId: string): Totals {
+  const rankOf = semesterRanker(doc.semesters);
+  const rank = rankOf({ semesterId });
+  const courses = doc.courses.filter((course) => rankOf(course) <= rank);
+  return withEarlierCredits(
+    rulesOf(doc.settings).replacedStaysInTerm ? { ...doc, courses } : doc,
+    courses,
+  );
+}
 
 export const semesterTotals = (doc: Doc, semesterId: string): Totals =>
-  addUp(termSum(cumulativeSum(doc), coursesIn(doc.courses, semesterId)));
+  termTotals(doc, coursesIn(doc.courses, semesterId));
+
+/** Like a semester's: the GPA is as it was typed, and a replaced attempt earns nothing. */
+export function earlierTotals(doc: Doc): Totals {
+  const { earned } = earlierAfterRepeats(doc.settings, standingsOf(doc));
+  return addUp({ ...sumOver(doc, []), start: { ...earlierAsTyped(doc.settings.earlier), earned } });
+}
 
 /** Typed courses only: earlier credits have no GPA by category. */
 export const categoryTotals = (doc: Doc, category: Category): Totals =>
-  addUp({
-    ...cumulativeSum(doc),
-    courses: doc.courses.filter((course) => course.category === category),
-    earlier: undefined,
-  });
+  addUp(
+    sumOver(
+      doc,
+      doc.courses.filter((course) => course.category === category),
+    ),
+  );
 
-/** Gives each course's share of the record's earned credits. */
-export function earnedCreditsFinder(doc: Doc): (course: Course) => number {
-  const whole = cumulativeSum(doc);
-  return (course) => addUp({ ...whole, courses: [course], earlier: undefined }).earned;
-}
-
-/** What a plan builds on: a course whose repeat is in progress is already taken as replaced. */
-export function planningTotals(doc: Doc): Totals {
-  const whole = cumulativeSum(doc);
-  return addUp({
-    ...whole,
-    standingOf: (course) => (whole.standingOf(course) === 'counts' ? 'counts' : 'replaced'),
-  });
-}
+/** A course's share of the record's earned credits. */
+export const earnedCreditsOf = (doc: Doc, course: Course): number =>
+  addUp(sumOver(doc, [course])).earned;
 
 interface SemesterWithTotals {
   semester: Semester;
@@ -116,11 +182,10 @@ interface SemesterWithTotals {
 
 /** Every semester with its figures, oldest first. */
 export function semestersWithTotals(doc: Doc): SemesterWithTotals[] {
-  const whole = cumulativeSum(doc);
   const groups = groupBy(doc.courses, ({ semesterId }) => semesterId);
   return oldestFirst(doc.semesters).map((semester) => ({
     semester,
-    totals: addUp(termSum(whole, groups.get(semester.id) ?? [])),
+    totals: termTotals(doc, groups.get(semester.id) ?? []),
   }));
 }
 

@@ -1,25 +1,12 @@
 import * as fc from 'fast-check';
 import { anyScaleChoice } from '../../../test/support/arbitraries';
-import {
-  course,
-  degrees,
-  doc,
-  graded,
-  pastSemester,
-  semester,
-} from '../../../test/support/builders';
-import { rulesOf } from '../scales/rules';
+import { degrees, termsDoc } from '../../../test/support/builders';
+import { rulesOf, tableOf } from '../scales/rules';
 import { cumulativeTotals } from './totals';
 import { MAX_TREND_POINTS, trendAxis, trendPoints } from './trend';
 
 test('the second line is the cumulative GPA as it stood, with a failed course in it until its repeat', () => {
-  const courses = [
-    ...graded('F:3>again A:3', { semesterId: 'old' }),
-    course({ id: 'again', grade: 'B' }),
-  ];
-  const { points } = trendPoints(
-    doc({ semesters: [semester(), pastSemester('old', 2026)], courses }),
-  );
+  const { points } = trendPoints(termsDoc(['F:3@X A:3', 'B:3@X'], { X: 'latest' }));
   expect(points.map(({ term, cumulative }) => [term.text, cumulative.text])).toEqual([
     ['2.00', '2.00'],
     ['3.00', '3.50'],
@@ -50,13 +37,7 @@ test('the axis has height and holds every point and tick', () => {
 });
 
 test('the last point counts a repeat that was passed in a later semester with no GPA', () => {
-  const courses = [
-    ...graded('F:3>again A:3', { semesterId: 'old' }),
-    ...graded('Pass:3', { id: 'again' }),
-  ];
-  const { points } = trendPoints(
-    doc({ semesters: [semester(), pastSemester('old', 2026)], courses }),
-  );
+  const { points } = trendPoints(termsDoc(['F:3@X A:3', 'Pass:3@X'], { X: 'latest' }));
   expect(points.map(({ term, cumulative }) => [term.value, cumulative.value])).toEqual([
     [2000, 4000],
   ]);
@@ -76,3 +57,22 @@ test.each([
     expect(trendAxis(gpas, { maxThousandths })).toEqual({ low: ticks[0], high, ticks });
   },
 );
+
+test.each([
+  [true, ['2.29', '2.71', '3.57']],
+  [false, ['4.00', '3.57']],
+])(
+  'each of three attempts counts until the next, if a replaced one stays in its term: %p',
+  (replacedStaysInTerm, line) => {
+    const ownScale = { ...tableOf({ scale: '4.0' }), replacedStaysInTerm };
+    const { points } = trendPoints(
+      termsDoc(['F:3@X A:4', 'D:3@X', 'B:3@X'], { X: 'latest' }, { scale: 'own', ownScale }),
+    );
+    expect(points.map(({ cumulative }) => cumulative.text)).toEqual(line);
+  },
+);
+
+test('beside an A, the second of F, D and B gives 2.50', () => {
+  const { points } = trendPoints(termsDoc(['F:4@X A:4', 'D:4@X', 'B:4@X'], { X: 'latest' }));
+  expect(points[1].cumulative.text).toBe('2.50');
+});

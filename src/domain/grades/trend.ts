@@ -1,9 +1,13 @@
 /** The geometry of the GPA-per-semester chart. */
 import type { Doc } from '../../types/document';
-import { semesterRanker } from '../document/lookups';
 import type { GradingRules } from '../scales/rules';
 import { displayName } from '../values/userText';
-import { cumulativeTotals, semestersWithTotals, type Totals } from './totals';
+import {
+  cumulativeTotals,
+  cumulativeTotalsAfter,
+  semestersWithTotals,
+  type Totals,
+} from './totals';
 
 /** A GPA in thousandths, and as it is printed. */
 interface ChartedGpa {
@@ -26,21 +30,21 @@ const charted = ({ gpa, gpaText: text }: Totals): ChartedGpa | null =>
   gpa === null ? null : { value: gpa, text };
 
 export function trendPoints(doc: Doc): { points: TrendPoint[]; gradedSemesters: number } {
-  const rankOf = semesterRanker(doc.semesters);
-  const graded = semestersWithTotals(doc).flatMap(({ semester, totals }, rank) => {
+  const graded = semestersWithTotals(doc).flatMap(({ semester, totals }) => {
     const term = charted(totals);
-    return term ? { semester, term, rank } : [];
+    return term ? { semester, term } : [];
   });
-  const points = graded.slice(-MAX_TREND_POINTS).map(({ semester, term, rank }) => {
-    const isLast = rank === graded.at(-1)?.rank;
-    const courses = isLast ? doc.courses : doc.courses.filter((course) => rankOf(course) <= rank);
-    return {
-      id: semester.id,
-      name: displayName(semester.name),
-      term,
-      cumulative: charted(cumulativeTotals({ ...doc, courses })),
-    };
-  });
+  const points = graded.slice(-MAX_TREND_POINTS).map(({ semester, term }) => ({
+    id: semester.id,
+    name: displayName(semester.name),
+    term,
+    // The line ends on today's figure, which a pass in a later semester with no GPA can have changed.
+    cumulative: charted(
+      semester === graded.at(-1)?.semester
+        ? cumulativeTotals(doc)
+        : cumulativeTotalsAfter(doc, semester.id),
+    ),
+  }));
   return { points, gradedSemesters: graded.length };
 }
 

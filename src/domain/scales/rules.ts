@@ -18,6 +18,8 @@ export interface GradingRules extends Omit<ScaleTable, 'grades'> {
   grades: readonly Grade[];
   byLetter: ReadonlyMap<string, Grade>;
   maxThousandths: number;
+  /** The grade with the most points earns no credit, as Germany's 5.0 doesn't. */
+  lowerIsBetter: boolean;
   credits: CreditLimits;
 }
 
@@ -42,12 +44,16 @@ function rulesFrom(table: ScaleTable, name: string, credits: CreditLimits): Grad
     ...grade,
     thousandths: toThousandths(points),
   }));
+  const maxThousandths = Math.max(...grades.map(({ thousandths }) => thousandths));
+  const passes = grades.filter(({ earnsCredit }) => earnsCredit);
   return {
     ...table,
     name,
     grades,
     byLetter: new Map(grades.map((grade) => [grade.letter, grade])),
-    maxThousandths: Math.max(...grades.map(({ thousandths }) => thousandths)),
+    maxThousandths,
+    lowerIsBetter:
+      passes.length > 0 && passes.every(({ thousandths }) => thousandths < maxThousandths),
     credits,
   };
 }
@@ -93,6 +99,10 @@ export function gradeOf(rules: GradingRules, letter: string): Grade {
   if (!grade) throw new Error(`The ${rules.name} has no ${letter}`);
   return grade;
 }
+
+/** Points, turned so that more is better on any scale. */
+export const meritOf = (points: number, { lowerIsBetter }: GradingRules): number =>
+  lowerIsBetter ? -points : points;
 
 /** One grade for each number of points, lowest first. Of two alike, the later in the table stands. */
 export const gradeLadder = ({ grades }: GradingRules): Grade[] =>

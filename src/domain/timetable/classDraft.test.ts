@@ -1,6 +1,6 @@
 import { course, doc, meeting, semester } from '../../../test/support/builders';
 import { checkDoc } from '../document/checks';
-import { putCourseWithRetake } from '../grades/courseDraft';
+import { putCourseWithRepeat } from '../grades/courseDraft';
 import { datesOfDraft, endOf, NEW_COURSE, startClassDraft } from './classDraft';
 import { classEditFrom, previewClass } from './classEdit';
 import { cancelledDates, classesOf, setDateCancelled } from './classes';
@@ -70,7 +70,7 @@ test('after a change of location, the old one stays only where another class is 
     'Hall 9',
   );
   expect(
-    JSON.stringify(putCourseWithRetake(moved, { ...moved.courses[0], location: 'Hall 2' }, null)),
+    JSON.stringify(putCourseWithRepeat(moved, { ...moved.courses[0], location: 'Hall 2' }, {})),
   ).not.toContain('Hall 9');
   const withTutorial = {
     ...atHall,

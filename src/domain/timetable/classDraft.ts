@@ -11,7 +11,6 @@ import { classWithMeeting, weekdaysOf } from './classes';
 import { datesOfWeek, includesDate, laterOf, weekdayOf } from './dates';
 import { isOneOff } from './held';
 import { attendedCourses, timetableOf } from './meetings';
-import { hasGuessedDates } from './terms';
 
 const USUAL_START = 9 * 60;
 const USUAL_MINUTES = 50;
@@ -19,7 +18,7 @@ const USUAL_MINUTES = 50;
 /** Stands for "a new course" among the course IDs, none of which is empty. */
 export const NEW_COURSE = '';
 
-export type Repeat = 'weekly' | 'fortnightly' | 'once';
+export type Recurrence = 'weekly' | 'fortnightly' | 'once';
 
 export interface ClassDraft {
   /** The meetings being edited, if any. Whatever the editor doesn't edit is saved as it is here. */
@@ -44,13 +43,13 @@ export interface ClassDraft {
   endMinutes: number | null;
   location: string;
   label: string;
-  repeat: Repeat;
+  repeat: Recurrence;
   /** Null where the semester's own date, or a suggested one, applies. */
   from: string | null;
   until: string | null;
 }
 
-function repeatOf(meeting: Meeting | undefined): Repeat {
+function repeatOf(meeting: Meeting | undefined): Recurrence {
   if (meeting && isOneOff(meeting)) return 'once';
   return meeting?.everyWeeks ? 'fortnightly' : 'weekly';
 }
@@ -71,7 +70,9 @@ export function startClassDraft(
     semester,
     nearDate: start.date ?? (includesDate(semester, today) ? today : semester.startDate),
     checksDates:
-      !first && hasGuessedDates(semester) && timetableOf(doc, semester).entries.length === 0,
+      !first &&
+      Boolean(semester.datesAreGuessed) &&
+      timetableOf(doc, semester).entries.length === 0,
     semesterStart: semester.startDate,
     semesterEnd: semester.endDate,
     courseId: first?.courseId ?? start.courseId ?? (hasCourses ? null : NEW_COURSE),

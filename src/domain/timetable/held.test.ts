@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import ICAL from 'ical.js';
-import { anyDaysOff, anyRepeat, anyTimes } from '../../../test/support/arbitraries';
+import { anyDaysOff, anyRecurrence, anyTimes } from '../../../test/support/arbitraries';
 import { course, doc, meeting, semester } from '../../../test/support/builders';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { currentSemester } from '../document/lookups';
@@ -91,7 +91,7 @@ const anyTerm = fc.constantFrom('2027-02-08', '2026-10-28').chain((first) => {
   const anyMeeting = fc.tuple(
     fc.integer({ min: 1, max: 7 }),
     anyTimes,
-    anyRepeat(anyDate),
+    anyRecurrence(anyDate),
     fc.boolean(),
   );
   return fc

@@ -5,7 +5,7 @@ import { semesterSchema } from '../document/schema';
 import { checkFields, editedText } from '../values/fields';
 import { cleanText } from '../values/userText';
 import { termInName } from './termNames';
-import { hasGuessedDates, startsAsCurrent, termCalendar } from './terms';
+import { startsAsCurrent, termCalendar } from './terms';
 
 export interface SemesterDraft {
   /** The term that the stepper is on, for a new semester. */
@@ -47,7 +47,7 @@ export function shownSemester(
   const isNew = draft.term !== null;
   const followsTerm =
     term !== null &&
-    hasGuessedDates(original) &&
+    Boolean(original.datesAreGuessed) &&
     (isNew || term !== termInName(original.name, today));
   const suggested = followsTerm ? termCalendar(others, today).termAt(term) : original;
   const isTouched = draft.startDate !== null || draft.endDate !== null;

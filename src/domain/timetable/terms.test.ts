@@ -3,7 +3,7 @@ import { semester } from '../../../test/support/builders';
 import { includesDate, shiftDate } from './dates';
 import { shownSemester, steppedDraft, UNTOUCHED_SEMESTER } from './semesterDraft';
 import { SEASONS, termInName, termName, termNumber } from './termNames';
-import { hasGuessedDates, startsAsCurrent, termCalendar } from './terms';
+import { startsAsCurrent, termCalendar } from './terms';
 
 const TODAY = '2027-01-06';
 const added = (...names) =>
@@ -133,17 +133,6 @@ describe('a new semester', () => {
     expect(stepped('Year abroad')).toMatchObject({ name: 'Year abroad', startDate: '2027-08-24' });
   });
 });
-
-test.each([
-  ['2026-08-15', '2026-12-31', undefined, true],
-  ['2026-08-15', '2026-12-31', false, false],
-  ['2026-08-15', '2026-12-18', undefined, false],
-])(
-  '%s to %s, marked as guessed: %p, is a guess: %p',
-  (startDate, endDate, datesAreGuessed, isGuess) => {
-    expect(hasGuessedDates({ startDate, endDate, datesAreGuessed })).toBe(isGuess);
-  },
-);
 
 test.each([
   ['2025-05-21', '2025-06-10', 'Spring'],

@@ -26,15 +26,9 @@ const USUAL_DATES: Record<Season, [string, string]> = {
 /** At a school that has a Winter term. */
 const SPRING_AFTER_WINTER: [string, string] = ['03-29', '06-11'];
 
-/** Release 1.0.0 suggested dates that tile the whole year, and stored no sign that they were a guess. */
-const WHOLE_YEAR_GUESSES = ['01-01 05-31', '06-01 08-14', '08-15 12-31'];
-
 /** A term further off than this is less likely to be wanted than a past one. */
 const LOOK_AHEAD_DAYS = 90;
 const DAYS_IN_52_WEEKS = 364;
-
-export const hasGuessedDates = ({ datesAreGuessed, startDate, endDate }: Semester): boolean =>
-  datesAreGuessed ?? WHOLE_YEAR_GUESSES.includes(`${startDate.slice(5)} ${endDate.slice(5)}`);
 
 /** The term that a semester's name says, or else the one that holds its middle day. */
 function termOf({ name, startDate, endDate }: Term, today: string): number {
@@ -82,7 +76,7 @@ export function termCalendar(semesters: readonly Semester[], today: string): Ter
 
     const dated = nearestFirst.find(
       (model) =>
-        !hasGuessedDates(model.semester) &&
+        !model.semester.datesAreGuessed &&
         Math.abs(yearOf(model.semester.endDate) - yearOfTerm(model.term)) <=
           Number(season === 'Fall'),
     );

@@ -3,10 +3,13 @@ import Papa from 'papaparse';
 import type { Course, Doc, EarlierCredits } from '../../types/document';
 import type { TextFile } from '../../types/files';
 import { isInProgress, markOf, markText } from '../document/marks';
+import { repeatsWithAttempts } from '../document/repeats';
 import { CATEGORY_NAMES } from '../grades/categories';
+import { countingAttempt, standingsOf } from '../grades/standing';
 import {
   cumulativeTotals,
-  earnedCreditsFinder,
+  earlierTotals,
+  earnedCreditsOf,
   semestersWithTotals,
   type Totals,
 } from '../grades/totals';
@@ -35,6 +38,9 @@ const COLUMNS = [
   'Cumulative GPA',
   'Start date',
   'End date',
+  'Repeat rule',
+  'Repeat of',
+  'Earlier grade',
 ] as const;
 
 type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number>>;
@@ -48,7 +54,7 @@ function earlierRow(
   return {
     Semester: EARLIER_ROW,
     Credits: gradedCredits,
-    'Quality points': qualityPointsOf(cumulativeTotals({ ...doc, courses: [] })),
+    'Quality points': qualityPointsOf(earlierTotals(doc)),
     'Credits earned': earnedCredits,
     Category: [
       majorCredits !== undefined && `${majorCredits} major`,
@@ -69,7 +75,25 @@ export function gradesCsv(doc: Doc, today: string): TextFile {
       courseReference(code, names.get(semesterId) ?? ''),
     ]),
   );
-  const earnedCreditsOf = earnedCreditsFinder(doc);
+  const repeatsByCourse = new Map(
+    repeatsWithAttempts(doc).flatMap((group) => {
+      const shared = { ...group.repeat, counting: countingAttempt(group, rules) };
+      return group.attempts.map((attempt) => [attempt, shared] as const);
+    }),
+  );
+
+  function repeatCells(course: Course): CsvRow {
+    const { codes = [], counts, earlierGrade, counting } = repeatsByCourse.get(course) ?? {};
+    const standing = standingsOf(doc).of(course);
+    const replacement =
+      standing === 'replaced' ? (references.get(counting?.id ?? '') ?? EARLIER_ROW) : '';
+    return {
+      'Replaced by': standing === 'leftOut' ? LEFT_OUT : replacement,
+      'Repeat rule': counts,
+      'Repeat of': codes.length > 1 ? codes[0] : '',
+      'Earlier grade': earlierGrade,
+    };
+  }
 
   function courseRow(course: Course): CsvRow {
     const grade = course.grade === null ? null : gradeOf(rules, course.grade);
@@ -82,11 +106,10 @@ export function gradesCsv(doc: Doc, today: string): TextFile {
       'Quality points': grade
         ? qualityPointsOf({ qualityUnits: grade.thousandths * toHundredths(course.credits) })
         : '',
-      'Credits earned': earnedCreditsOf(course),
+      'Credits earned': earnedCreditsOf(doc, course),
       Category: CATEGORY_NAMES[course.category],
       'Pass/fail': course.passFail ? 'Yes' : '',
-      'Replaced by':
-        course.exclusion === 'retaken' ? (references.get(course.replacedBy ?? '') ?? LEFT_OUT) : '',
+      ...repeatCells(course),
     };
   }
 

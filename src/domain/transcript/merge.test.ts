@@ -11,14 +11,15 @@ import {
 } from '../../../test/support/transcripts';
 import { checkDoc } from '../document/checks';
 import { putCourse } from '../document/edits';
+import { repeatOf } from '../document/repeats';
 import { EMPTY_DOC } from '../document/schema';
 import { creditProgress } from '../grades/progress';
 import { cumulativeTotals } from '../grades/totals';
+import { trendPoints } from '../grades/trend';
 import { byId } from '../values/lists';
 import { cleanText, cut } from '../values/userText';
 import { gradesCsv } from './gradesCsv';
 import { rulesChangeText } from './printedRules';
-import { policyOf } from './repeats';
 import { compareCumulativeAt, overwriteText } from './review';
 
 const TEXT = printTranscript(SENIOR, 'tabs');
@@ -94,37 +95,39 @@ const REPEATED = (first, second, ending = '') =>
   `Fall 2024\nCS 110 Logic 3.00 ${first}\nART 100 Clay 3.00 A\nSpring 2025\nCS 110 Logic 3.00 ${second}\n${ending}`;
 
 test.each([
-  ['nothing said', REPEATED('D', 'B'), 'all', '2.67'],
+  ['nothing said', REPEATED('D', 'B'), undefined, '2.67'],
   ['a flag', REPEATED('D E', 'B'), 'latest', '3.50'],
+  ['a flag on the later one', REPEATED('B', 'D E'), 'best', '3.50'],
+  ['a flag that no rule explains', REPEATED('D', 'B E'), undefined, '2.50'],
   ['brackets', REPEATED('(D)', 'B'), 'latest', '3.50'],
   ['a line of its own', REPEATED('D\nRepeated: Excluded from GPA', 'B'), 'latest', '3.50'],
   ['the printed GPA', REPEATED('D', 'B', 'Cumulative GPA 3.50'), 'latest', '3.50'],
   ['a printed GPA that keeps the best', REPEATED('B', 'D', 'Cumulative GPA 3.50'), 'best', '3.50'],
-])('a repeat is settled by %s', (_by, text, policy, gpa) => {
-  const { merge, doc: result } = paste(text);
+])('a repeat is settled by %s', (_by, text, rule, gpa) => {
+  const { doc: result } = paste(text);
   expect([
-    policyOf(merge.repeats.get('CS110')),
+    repeatOf(result, 'CS 110')?.counts,
     cumulativeTotals(checkDoc(result).value).gpaText,
-  ]).toEqual([policy, gpa]);
+  ]).toEqual([rule, gpa]);
 });
 
 test("the student's own answers win: a repeat, and a category for a subject", () => {
-  const changes = { repeats: new Map([['CS110', 'all']]), categories: new Map([['CS', 'major']]) };
-  const { courses } = paste(REPEATED('D E', 'B'), undefined, changes).doc;
-  expect(courses.map((c) => [c.category, c.exclusion])).toEqual([
-    ['major', undefined],
-    ['elective', undefined],
-    ['major', undefined],
+  const changes = { repeats: new Map([['CS110', 'each']]), categories: new Map([['CS', 'major']]) };
+  const { courses, repeats } = paste(REPEATED('D E', 'B'), undefined, changes).doc;
+  expect([courses.map((c) => c.category), repeats]).toEqual([
+    ['major', 'elective', 'major'],
+    [{ codes: ['CS 110'], counts: 'each' }],
   ]);
 });
 
-test('an earlier cumulative GPA matches whether or not a later repeat reaches back into it', () => {
-  for (const printed of ['2.50', '4.00']) {
-    const { draft, merge } = paste(
-      REPEATED('D E', 'B').replace('Spring', `Cumulative GPA ${printed}\nSpring`),
-    );
-    expect(compareCumulativeAt(draft, merge, 0).matches).toBe(true);
-  }
+test("an earlier cumulative GPA is the chart's", () => {
+  const { draft, merge } = paste(
+    REPEATED('D E', 'B').replace('Spring', 'Cumulative GPA 2.50\nSpring'),
+  );
+  expect(compareCumulativeAt(draft, merge, 0)).toMatchObject({
+    matches: true,
+    ours: trendPoints(merge.doc).points[0].cumulative.text,
+  });
 });
 
 test.each([
@@ -166,7 +169,7 @@ test('any record exported as CSV reads back to the same courses and figures', ()
       .map((s, n) => ({ ...s, name: `${cut(cleanText(s.name), 100)} ${n}`.trim(), createdAt: n })),
     courses: any.courses.map((c, n) => ({
       ...c,
-      code: `${cut(cleanText(c.code), 15)}${n}`,
+      code: repeatOf(any, c.code) ? c.code : `${cut(cleanText(c.code), 15)}${n}`,
       title: cleanText(c.title),
     })),
   });
@@ -191,4 +194,18 @@ test('any record exported as CSV reads back to the same courses and figures', ()
       expect(figuresOf(paste(text, source).doc)).toEqual(figuresOf(source));
     }),
   );
+});
+
+test.each([
+  ['the latest', ['X,,3,F,X (Fall 2025)', 'X,,3,B,'], '3.00', 'latest'],
+  ['the best, under another code', ['X,,3,B,', 'Y,,3,D,X (Fall 2024)'], '3.00', 'best'],
+  ['the worse', ['X,,3,D,', 'X,,3,B,X (Fall 2024)'], '1.00', undefined],
+  ['a repeat in progress', ['X,,3,D,X (Fall 2025)', 'X,,3,,'], '1.00', 'latest'],
+  ['one of two', ['X,,3,C,', 'X,,3,F,X (Fall 2026)', 'X,,3,A,'], '3.00', undefined],
+])('a CSV of 1.1.0 that counts %s reads with the same figures', (_what, rows, gpa, rule) => {
+  const lines = rows.map((row, n) => `Fall ${2024 + n},${row}`);
+  const { value } = checkDoc(
+    paste(['Semester,Code,Title,Credits,Grade,Replaced by', ...lines].join('\r\n')).doc,
+  );
+  expect([cumulativeTotals(value).gpaText, value.repeats?.[0].counts]).toEqual([gpa, rule]);
 });

@@ -1,5 +1,5 @@
 /** A transcript under review: what was read, with the student's corrections and choices. */
-import type { Category, Doc, Semester } from '../../types/document';
+import type { Category, Doc, RepeatRule, Semester } from '../../types/document';
 import { oldestFirst } from '../document/lookups';
 import type { Mark } from '../document/marks';
 import type { ScaleChoice } from '../scales/rules';
@@ -26,17 +26,15 @@ export interface PasteTerm extends Pick<ReadTerm, 'gpa' | 'cumulativeGpa'> {
   courses: readonly PasteCourse[];
 }
 
-/** Which attempts at a repeated course count. "As marked" keeps what the transcript and the record say. */
-export type RepeatPolicy = 'asMarked' | 'all' | 'latest' | 'best';
-
 export interface PasteDraft extends Omit<Transcript, 'terms'> {
   /** Oldest first. */
   terms: readonly PasteTerm[];
   /** The rules that the student has adopted from the transcript, if any. */
   scale: ScaleChoice | null;
-  repeatPolicy: RepeatPolicy;
+  /** The rule for repeats that gives the printed GPA, where the transcript's marks don't. */
+  printedRule: RepeatRule | null;
   /** The student's own answers, by code and by subject. */
-  repeats: ReadonlyMap<string, RepeatPolicy>;
+  repeats: ReadonlyMap<string, RepeatRule>;
   categories: ReadonlyMap<string, Category>;
   /** The pasted terms are part of what the earlier credits stand for, and so come off them. */
   isWithinEarlier: boolean;
@@ -137,7 +135,7 @@ export function startPasteDraft(
       (semester) => bySemester.get(semester) ?? [],
     ),
     scale: null,
-    repeatPolicy: 'asMarked',
+    printedRule: null,
     repeats: new Map(),
     categories: new Map(),
     isWithinEarlier: true,

@@ -1,6 +1,8 @@
 /** Finds the grading rules, and the treatment of repeats and earlier credits, that the printed figures show. */
 import * as v from 'valibot';
 import type { Doc, ScaleTable, Settings, TableGrade } from '../../types/document';
+import { isLeftOut } from '../document/marks';
+import { REPEAT_RULES } from '../document/schema';
 import { ownScaleSchema, STANDARD_SCALES } from '../document/settingsSchema';
 import { scaleChangeObstacle } from '../grades/scaleChange';
 import {
@@ -107,17 +109,16 @@ function choiceFor(table: ScaleTable, doc: Doc, draft: PasteDraft): ScaleChoice 
   return standard ?? { scale: 'own', ownScale: table };
 }
 
-const REPEAT_POLICIES = ['asMarked', 'latest', 'best', 'all'] as const;
-
 /** The first treatment of repeats and earlier credits that gives the printed cumulative GPA, or else the draft's own. */
 function treatmentThatMatches(doc: Doc, draft: PasteDraft): { draft: PasteDraft; merge: Merge } {
   const merge = mergePaste(doc, draft);
   if (countMismatches([compareOverall(draft, merge)]) === 0) return { draft, merge };
   for (const isWithinEarlier of merge.meetsEarlier ? [true, false] : [draft.isWithinEarlier]) {
-    for (const repeatPolicy of merge.repeats.size > 0 ? REPEAT_POLICIES : [draft.repeatPolicy]) {
-      if (isWithinEarlier === draft.isWithinEarlier && repeatPolicy === draft.repeatPolicy)
-        continue;
-      const variant = { ...draft, isWithinEarlier, repeatPolicy };
+    for (const printedRule of merge.repeats.size > 0
+      ? [null, ...REPEAT_RULES]
+      : [draft.printedRule]) {
+      if (isWithinEarlier === draft.isWithinEarlier && printedRule === draft.printedRule) continue;
+      const variant = { ...draft, isWithinEarlier, printedRule };
       const variantMerge = mergePaste(doc, variant);
       if (compareOverall(variant, variantMerge).matches)
         return { draft: variant, merge: variantMerge };
@@ -165,12 +166,10 @@ function likelyOptions(
   ]);
   const roundings = new Set([table.rounding, 'nearest', 'down'] as const);
   const merge = mergePaste(doc, draft);
-  const hasRetakes =
-    merge.repeats.size > 0 ||
-    draft.terms.some(({ courses }) => courses.some(({ replacedBy }) => replacedBy));
-  const stays = hasRetakes
-    ? [table.replacedStaysInTerm, !table.replacedStaysInTerm]
-    : [table.replacedStaysInTerm];
+  const stays =
+    merge.repeats.size > 0 || merge.doc.courses.some(isLeftOut)
+      ? [table.replacedStaysInTerm, !table.replacedStaysInTerm]
+      : [table.replacedStaysInTerm];
   return stays.flatMap((replacedStaysInTerm) =>
     [...roundings].flatMap((rounding) =>
       [...allDecimals].map((decimals) => ({ decimals, rounding, replacedStaysInTerm })),

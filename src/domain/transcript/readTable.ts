@@ -1,7 +1,7 @@
 /** Reads a table whose header names its columns, from a CSV file or a spreadsheet's cells. */
 import Papa from 'papaparse';
 import type { EarlierCredits } from '../../types/document';
-import { CATEGORIES } from '../document/schema';
+import { CATEGORIES, REPEAT_RULES } from '../document/schema';
 import { CATEGORY_NAMES } from '../grades/categories';
 import { termInName } from '../timetable/termNames';
 import { readPoints } from '../values/numbers';
@@ -25,6 +25,9 @@ const COLUMN_NAMES = {
   category: /^category$/,
   passFail: /^pass\/fail$/,
   replacedBy: /^replaced by$/,
+  repeatRule: /^repeat rule$/,
+  repeatOf: /^repeat of$/,
+  earlierGrade: /^earlier grade$/,
   gpa: /^(term|semester) gpa$/,
   cumulativeGpa: /^cumulative gpa$/,
   startDate: /^start date$/,
@@ -89,7 +92,7 @@ function courseOfRow(cell: Cells, credits: number): ReadCourse {
     grade: plainLetter(cell('grade')),
     points: printedNumber(cell('points')),
     earnsCredit:
-      earned === undefined || credits === 0 || cell('replacedBy') !== ''
+      earned === undefined || credits === 0 || cell('replacedBy') || cell('repeatRule')
         ? undefined
         : Number(earned) > 0,
     category: CATEGORIES.find((category) =>
@@ -98,6 +101,9 @@ function courseOfRow(cell: Cells, credits: number): ReadCourse {
     passFail: /^(yes|true)$/i.test(cell('passFail')) || undefined,
     isLeftOut: cell('replacedBy') === LEFT_OUT,
     replacedBy: cell('replacedBy') || undefined,
+    repeatRule: REPEAT_RULES.find((rule) => rule === cell('repeatRule').toLowerCase()),
+    repeatOf: cell('repeatOf') || undefined,
+    earlierGrade: plainLetter(cell('earlierGrade')) || undefined,
   };
 }
 

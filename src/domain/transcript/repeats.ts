@@ -1,101 +1,127 @@
-/** Settles which attempts at a repeated course count, as part of a paste. */
 import type { Course, Doc } from '../../types/document';
-import { codeKey, semesterRanker } from '../document/lookups';
-import { withoutRetakeMark, withRetakeMark } from '../document/retakeLinks';
-import { isWorthAskingAbout } from '../grades/retakes';
-import { gradeOf, rulesOf, type GradingRules } from '../scales/rules';
+import { codeKey } from '../document/lookups';
+import { hasResult, isLeftOut, isWithdrawn } from '../document/marks';
+import { attemptSorter, changeRepeat, putRepeat, repeatOf } from '../document/repeats';
+import { needRule, standingsOf, takesPart } from '../grades/standing';
+import { findGrade, rulesOf } from '../scales/rules';
 import { groupBy } from '../values/lists';
 import { cleanText } from '../values/userText';
 import type { MergedCourse } from './merge';
-import type { PasteDraft, RepeatPolicy } from './pasteDraft';
+import type { PasteCourse, PasteDraft } from './pasteDraft';
 import { courseReference } from './transcript';
 
-function attemptThatCounts(
-  attempts: readonly Course[],
-  policy: 'latest' | 'best',
-  rules: GradingRules,
-): Course | undefined {
-  const worth = (course: Course): number =>
-    course.grade === null ? Number(course.passed ?? -1) : gradeOf(rules, course.grade).thousandths;
-  return policy === 'latest'
-    ? attempts.at(-1)
-    : attempts.reduce((best, other) => (worth(other) >= worth(best) ? other : best));
+/** Finds the rule for each repeated course in a paste. */
+
+interface Pasted {
+  row: PasteCourse;
+  course: Course;
+  isNew: boolean;
+  /** The course that the row's "Replaced by" names. */
+  replacement?: Course;
 }
 
-/** What the attempts' marks amount to, for showing as the chosen answer. */
-export function policyOf(attempts: readonly Course[]): RepeatPolicy {
-  if (!attempts.some(({ exclusion }) => exclusion)) return 'all';
-  return attempts.at(-1)?.exclusion ? 'best' : 'latest';
+function pastedCourses(draft: PasteDraft, merged: ReadonlyMap<string, MergedCourse>): Pasted[] {
+  const listed = draft.terms.flatMap(({ semester, courses }) =>
+    courses.flatMap((row) => {
+      const { course, old } = merged.get(row.id) ?? {};
+      const reference = courseReference(cleanText(row.code), semester.name);
+      return course ? { row, course, isNew: !old, reference } : [];
+    }),
+  );
+  const byReference = new Map(listed.map(({ reference, course }) => [reference, course]));
+  return listed.map((item) => ({
+    ...item,
+    replacement: byReference.get(item.row.replacedBy ?? ''),
+  }));
 }
 
-export function settleRepeats(
+/** The codes that are one course: each alone, or several that the text joins. */
+function codeGroups(pasted: readonly Pasted[]): string[][] {
+  const groups = new Map(pasted.map(({ course }) => [codeKey(course.code), [course.code]]));
+  for (const { row, course, replacement } of pasted) {
+    const own = groups.get(codeKey(course.code));
+    const other = groups.get(codeKey(row.repeatOf ?? replacement?.code ?? course.code));
+    if (!own || !other || own === other) continue;
+    other.push(...own);
+    own.forEach((code) => groups.set(codeKey(code), other));
+  }
+  return [...new Set(groups.values())];
+}
+
+function withLeftOut(doc: Doc, ids: ReadonlySet<string>): Doc {
+  if (ids.size === 0) return doc;
+  const courses = doc.courses.map((course): Course =>
+    ids.has(course.id) && hasResult(course) ? { ...course, exclusion: 'retaken' } : course,
+  );
+  return { ...doc, courses };
+}
+
+/** The rule that takes out just the attempts that the text marks. If none does, they are left out. */
+function withMarksFollowed(
   doc: Doc,
+  codes: string[],
+  own: readonly Pasted[],
+  attempts: readonly Course[],
+): Doc {
+  const marked = own.filter(({ row, replacement }) => row.isMarkedReplaced || replacement);
+  if (marked.length === 0) return doc;
+  const outIds = new Set(
+    marked
+      .filter(({ replacement }) => !replacement || hasResult(replacement))
+      .map(({ course }) => course.id),
+  );
+  const rivals = attempts.filter(takesPart);
+  // Where every attempt carries the mark, it only says that the course was repeated.
+  if (rivals.every(({ id }) => outIds.has(id)) && marked.every(({ replacement }) => !replacement))
+    return putRepeat(doc, { codes, counts: 'latest' });
+  for (const counts of ['latest', 'best'] as const) {
+    const standings = standingsOf({ ...doc, courses: attempts, repeats: [{ codes, counts }] });
+    const isAsMarked = (attempt: Course): boolean =>
+      isLeftOut(attempt) ||
+      standings.of(attempt) ===
+        (outIds.has(attempt.id) && hasResult(attempt) ? 'replaced' : 'counts');
+    if (attempts.every(isAsMarked)) return putRepeat(doc, { codes, counts });
+  }
+  return withLeftOut(doc, outIds);
+}
+
+/** The student's answer comes first, then the record's rule, the text's, its printed GPA, and its marks. */
+export function settleRepeats(
+  unsettled: Doc,
   draft: PasteDraft,
   merged: ReadonlyMap<string, MergedCourse>,
 ): { doc: Doc; repeats: Map<string, Course[]> } {
-  const rules = rulesOf(doc.settings);
-  const rankOf = semesterRanker(doc.semesters);
-  const pasted = draft.terms.flatMap(({ semester, courses }) =>
-    courses.flatMap((row) => {
-      const { course, old } = merged.get(row.id) ?? {};
-      return course
-        ? {
-            row,
-            course,
-            isNew: !old,
-            reference: courseReference(cleanText(row.code), semester.name),
-          }
-        : [];
-    }),
-  );
-  const coursesById = new Map(doc.courses.map((course) => [course.id, course]));
-  const update = (id: string, change: (course: Course) => Course): void => {
-    const course = coursesById.get(id);
-    if (course) coursesById.set(id, change(course));
-  };
-  function replace(id: string, countingId: string): void {
-    // A link that would lead back to its own course isn't made.
-    let link: string | undefined = countingId;
-    while (link && link !== id) link = coursesById.get(link)?.replacedBy;
-    if (!link) update(id, (course) => withRetakeMark(course, countingId));
-  }
-
-  const idsByReference = new Map(pasted.map(({ reference, course }) => [reference, course.id]));
-  for (const { row, course } of pasted) {
-    const countingId = idsByReference.get(row.replacedBy ?? '');
-    if (countingId) replace(course.id, countingId);
-    if (row.isLeftOut) update(course.id, (attempt) => withRetakeMark(attempt));
-  }
-
-  const markedIds = new Set(
-    pasted.filter(({ row }) => row.isMarkedReplaced).map(({ course }) => course.id),
+  const pasted = pastedCourses(draft, merged);
+  let doc = withLeftOut(
+    unsettled,
+    new Set(pasted.filter(({ row }) => row.isLeftOut).map(({ course }) => course.id)),
   );
   const pastedByCode = groupBy(pasted, ({ course }) => codeKey(course.code));
-  const attemptsByCode = groupBy(
-    doc.courses.filter(({ exclusion }) => exclusion !== 'withdrawn'),
-    ({ code }) => codeKey(code),
-  );
+  const coursesByCode = groupBy(doc.courses, ({ code }) => codeKey(code));
+  const inOrder = attemptSorter(doc);
   const repeats = new Map<string, Course[]>();
-  for (const [key, own] of pastedByCode) {
-    const attempts = (attemptsByCode.get(key) ?? []).sort((a, b) => rankOf(a) - rankOf(b));
-    if (!isWorthAskingAbout(attempts)) continue;
-    const policy =
-      draft.repeats.get(key) ?? (own.some(({ isNew }) => isNew) ? draft.repeatPolicy : 'asMarked');
-    const unmarked = attempts.filter(({ id }) => !markedIds.has(id));
-    // Where every attempt carries the mark, it only says that the course was repeated.
-    const counting =
-      policy === 'asMarked'
-        ? (unmarked.at(-1) ?? attempts.at(-1))
-        : policy !== 'all' && attemptThatCounts(attempts, policy, rules);
-    if (policy !== 'asMarked') attempts.forEach(({ id }) => update(id, withoutRetakeMark));
-    for (const { id } of attempts) {
-      if (counting && id !== counting.id && (policy !== 'asMarked' || markedIds.has(id)))
-        replace(id, counting.id);
+
+  for (const codes of codeGroups(pasted)) {
+    const [code = ''] = codes;
+    const own = codes.flatMap((each) => pastedByCode.get(codeKey(each)) ?? []);
+    const attempts = inOrder(codes.flatMap((each) => coursesByCode.get(codeKey(each)) ?? []));
+    const stated = own.find(({ row }) => row.repeatRule)?.row;
+    const isLinked = own.some(({ replacement }) => replacement);
+    if (!stated && !isLinked && !needRule(attempts.filter((attempt) => !isWithdrawn(attempt))))
+      continue;
+
+    const answer = draft.repeats.get(codeKey(code));
+    const counts =
+      answer ?? stated?.repeatRule ?? (own.some(({ isNew }) => isNew) ? draft.printedRule : null);
+    const earlierGrade = findGrade(rulesOf(doc.settings), stated?.earlierGrade ?? '')?.letter;
+    if (!repeatOf(doc, code)) {
+      doc = counts
+        ? putRepeat(doc, { codes, counts, earlierGrade })
+        : withMarksFollowed(doc, codes, own, attempts);
+    } else if (answer) {
+      doc = changeRepeat(doc, code, { counts: answer });
     }
-    repeats.set(
-      key,
-      attempts.flatMap(({ id }) => coursesById.get(id) ?? []),
-    );
+    repeats.set(codeKey(code), attempts);
   }
-  return { doc: { ...doc, courses: [...coursesById.values()] }, repeats };
+  return { doc, repeats };
 }

@@ -1,14 +1,16 @@
 /** Sets our figures beside the printed ones. */
 import type { Course } from '../../types/document';
 import type { FieldErrors } from '../../types/result';
-import { semesterRanker } from '../document/lookups';
 import { isInProgress, markOf, markText } from '../document/marks';
-import { withRetakeMark } from '../document/retakeLinks';
 import { EMPTY_DOC, semesterSchema } from '../document/schema';
 import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
-import { standingFinder } from '../grades/retakes';
-import { cumulativeTotals, semestersWithTotals, type Totals } from '../grades/totals';
-import { letterText, rulesOf } from '../scales/rules';
+import {
+  cumulativeTotals,
+  cumulativeTotalsAfter,
+  semestersWithTotals,
+  type Totals,
+} from '../grades/totals';
+import { findGrade, letterText, rulesOf } from '../scales/rules';
 import { checkFields, errorsOf } from '../values/fields';
 import { toThousandths } from '../values/numbers';
 import { cleanText, displayName } from '../values/userText';
@@ -48,22 +50,15 @@ export function compareTerms(draft: PasteDraft, merge: Merge): Comparison[] {
   );
 }
 
-/** The cumulative GPA at the end of a term. Schools differ on whether a later repeat reaches back into it. */
+/** The cumulative GPA at the end of a term. */
 export function compareCumulativeAt(draft: PasteDraft, merge: Merge, index: number): Comparison {
-  const { doc } = merge;
   const term = draft.terms[index];
-  const rankOf = semesterRanker(doc.semesters);
-  const rank = rankOf({ semesterId: term?.semester.id ?? '' });
-  const standingOf = standingFinder(doc.courses);
-  const asItStood = doc.courses.filter((course) => rankOf(course) <= rank);
-  const asItStands = asItStood.map((course) =>
-    standingOf(course) === 'replaced' ? withRetakeMark(course) : course,
-  );
   const isWhole = draft.terms.slice(0, index + 1).every((earlier) => isComplete(earlier, merge));
-  const compareWith = (courses: readonly Course[]): Comparison =>
-    compare(cumulativeTotals({ ...doc, courses }), term?.cumulativeGpa, isWhole);
-  const later = compareWith(asItStands);
-  return later.matches ? later : compareWith(asItStood);
+  return compare(
+    cumulativeTotalsAfter(merge.doc, term?.semester.id ?? ''),
+    term?.cumulativeGpa,
+    isWhole,
+  );
 }
 
 /** The cumulative GPA that Grades will show, beside the printed one that covers every graded term. */
@@ -92,9 +87,13 @@ export function problemsOfPasted(pasted: PasteCourse, merge: Merge): FieldErrors
   const errors = errorsOf(
     courseFrom({ ...draftOfCourse(blankCourse(EMPTY_DOC, '?', '?')), code, title, credits }, rules),
   );
-  return markOfPasted(pasted, rules) === null
-    ? { ...errors, grade: `The ${rules.name} has no grade ${letterText(pasted.grade)}.` }
-    : errors;
+  const { earlierGrade } = pasted;
+  const lacksEarlierGrade = earlierGrade && !findGrade(rules, earlierGrade);
+  const lacking =
+    markOfPasted(pasted, rules) === null ? pasted.grade : lacksEarlierGrade ? earlierGrade : null;
+  return lacking === null
+    ? errors
+    : { ...errors, grade: `The ${rules.name} has no grade ${letterText(lacking)}.` };
 }
 
 export const nameProblemOf = ({ semester }: PasteTerm): string | undefined =>

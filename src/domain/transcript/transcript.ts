@@ -1,5 +1,5 @@
 /** A transcript as it was read, before any grading rules or the student's own record come into it. */
-import type { Category, EarlierCredits } from '../../types/document';
+import type { Category, EarlierCredits, RepeatRule } from '../../types/document';
 
 export const MAX_COURSES = 1000;
 
@@ -24,6 +24,10 @@ export interface ReadCourse {
   passFail?: boolean;
   isLeftOut?: boolean;
   replacedBy?: string;
+  repeatRule?: RepeatRule;
+  /** Another code of the same course. */
+  repeatOf?: string;
+  earlierGrade?: string;
 }
 
 export interface ReadTerm {

@@ -23,3 +23,9 @@ export const editedText = (typed: string, stored: string): string =>
 
 export const editedTextOrNull = (typed: string, stored: string | null): string | null =>
   typed === (stored ?? '') ? stored : cleanText(typed) || null;
+
+/** A record as JSON gives it, before any check. */
+export type Fields = Record<string, unknown>;
+
+export const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);

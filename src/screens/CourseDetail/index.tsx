@@ -10,9 +10,6 @@ import { List } from '../../components/UI/List';
 import { Column, Row } from '../../components/UI/Stack';
 import { markOf, markText } from '../../domain/document/marks';
 import { CATEGORY_NAMES } from '../../domain/grades/categories';
-import { attemptText } from '../../domain/grades/retakeChoice';
-import { standingFinder, whyLeftOut } from '../../domain/grades/retakes';
-import { rulesOf } from '../../domain/scales/rules';
 import { classesOf } from '../../domain/timetable/classes';
 import { timetableOf } from '../../domain/timetable/meetings';
 import { byId } from '../../domain/values/lists';
@@ -21,6 +18,7 @@ import { useDoc } from '../../hooks/useDoc';
 import { deleteCourse } from '../../state/courses';
 import type { RouteProps } from '../../types/routes';
 import { ClassRow } from './components/ClassRow';
+import { StandingNote } from './components/StandingNote';
 
 export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>): ReactNode {
   const doc = useDoc();
@@ -30,14 +28,13 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
   if (!course || !semester) return <MissingRecord />;
 
   const { id: courseId, semesterId } = course;
-  const leftOut = whyLeftOut(course, standingFinder(doc.courses)(course), rulesOf(doc.settings));
-  const repeat = byId(doc.courses, course.replacedBy);
+
   const timetable = timetableOf(doc, semester);
   const facts = [
     ['Grade', markText(markOf(course))],
     ['Credits', String(course.credits)],
     ['Category', CATEGORY_NAMES[course.category]],
-    ['Retaken as', repeat && attemptText(doc, repeat)],
+
     ['Professor', displayText(course.professor)],
     ['Location', displayText(course.location)],
   ].filter(([, value]) => value);
@@ -78,7 +75,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
                   </View>
                 ))}
               </Row>
-              {leftOut && <Note icon="information-circle-outline">{leftOut}</Note>}
+              <StandingNote doc={doc} course={course} />
             </Card>
             <Section title="Classes" icon="time-outline">
               {course.exclusion === 'withdrawn' && (

@@ -8,12 +8,14 @@ import { Warning } from '../../components/UI/Badge';
 import { Button, DeleteButton } from '../../components/UI/Button';
 import { Field } from '../../components/UI/Field';
 import { Toggle } from '../../components/UI/Toggle';
+import { earlierAttemptsProblem } from '../../domain/document/repeats';
 import {
   blankCourse,
-  courseFrom,
+  courseToSave,
   draftOfCourse,
   effectiveMark,
   hasTwinInSemester,
+  previewSave,
 } from '../../domain/grades/courseDraft';
 import { rulesOf } from '../../domain/scales/rules';
 import { ownLocations } from '../../domain/timetable/classes';
@@ -31,7 +33,7 @@ import type { Course, Doc, Semester } from '../../types/document';
 import type { RouteProps } from '../../types/routes';
 import { newId } from '../../utils/newId';
 import { GpaEffect } from './components/GpaEffect';
-import { RetakeRow } from './components/RetakeRow';
+import { RepeatRow } from './components/RepeatRow';
 import { SemesterRow } from './components/SemesterRow';
 import { Swatches } from './components/Swatches';
 
@@ -48,7 +50,7 @@ function CourseForm({
   const codeInput = useRef<TextInput>(null);
   const rules = rulesOf(doc.settings);
   const form = useForm(draftOfCourse(course ?? blankCourse(doc, semester.id, entry.id)), (edited) =>
-    courseFrom(edited, rules),
+    courseToSave(doc, edited),
   );
   const chooseOtherGrade = useOtherGrade(form.setter('mark'));
   const finish = useLeaveGuard(form.changed);
@@ -56,6 +58,8 @@ function CourseForm({
   /** Nothing typed since "Save and add another": there is no course to save or to complain of. */
   const idle = entry.lastSaved !== '' && !form.changed;
 
+  const after = previewSave(doc, draft);
+  const couldBeRepeat = course || doc.semesters.length > 1 || doc.settings.earlier;
   const mark = effectiveMark(draft, rules);
   const elsewhere = course ? ownLocations(doc, course) : [];
   const saveStatus = useDocState((state) => state.saveStatus);
@@ -71,14 +75,14 @@ function CourseForm({
   function save(): void {
     finish(() => {
       const checked = idle ? null : form.submit();
-      return checked ? saveCourse(checked, draft.retake) : idle;
+      return checked ? saveCourse(checked, draft.repeat) : idle;
     });
   }
 
   function saveAndAddAnother(): void {
     if (idle || byId(currentDoc().courses, entry.id)) return codeInput.current?.focus();
     const checked = form.submit();
-    if (!checked || !saveCourse(checked, null)) return;
+    if (!checked || !saveCourse(checked, draft.repeat)) return;
     form.reset();
     setEntry({ id: newId(), lastSaved: checked.code });
 
@@ -118,7 +122,11 @@ function CourseForm({
         onChoose={setter('mark')}
         onOther={chooseOtherGrade}
       />
-      <GpaEffect doc={doc} draft={draft} />
+      <GpaEffect
+        doc={doc}
+        after={earlierAttemptsProblem(after) ? doc : after}
+        semesterId={draft.semesterId}
+      />
 
       <Toggle
         label="Pass/fail"
@@ -141,7 +149,7 @@ function CourseForm({
             : undefined
         }
       />
-      {course && <RetakeRow doc={doc} draft={draft} onChoose={setter('retake')} />}
+      {couldBeRepeat && <RepeatRow after={after} form={form} />}
       {course && doc.semesters.length > 1 && (
         <SemesterRow
           semesters={doc.semesters}

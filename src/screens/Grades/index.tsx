@@ -7,11 +7,12 @@ import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
 import { Row } from '../../components/UI/Stack';
 import { hasContents } from '../../domain/document/contentsText';
-import { cumulativeTotals, semestersWithTotals } from '../../domain/grades/totals';
+import { cumulativeTotals, earlierTotals, semestersWithTotals } from '../../domain/grades/totals';
 import { rulesOf } from '../../domain/scales/rules';
 import { useDoc } from '../../hooks/useDoc';
 import { SemesterCard } from './components/SemesterCard';
 import { SummaryCard } from './components/SummaryCard';
+import { UnsettledRepeat } from './components/UnsettledRepeat';
 
 export function Grades(): ReactNode {
   const navigation = useNavigation();
@@ -55,6 +56,7 @@ export function Grades(): ReactNode {
               gpaTestID="cumulative-gpa"
               earnedTestID="earned-credits"
             />
+            <UnsettledRepeat doc={doc} />
             {hasContents(doc) ? (
               waysToAdd
             ) : (
@@ -72,7 +74,7 @@ export function Grades(): ReactNode {
           doc.settings.earlier ? (
             <SummaryCard
               name="Earlier credits"
-              totals={cumulativeTotals({ ...doc, courses: [] })}
+              totals={earlierTotals(doc)}
               testID="earlier-card"
               figureID="earlier"
               onPress={editEarlier}

@@ -7,7 +7,8 @@ import { List } from '../../components/UI/List';
 import { Row } from '../../components/UI/Stack';
 import { coursesIn } from '../../domain/document/lookups';
 import { awaitsLetter } from '../../domain/document/marks';
-import { standingFinder } from '../../domain/grades/retakes';
+import { standingsOf } from '../../domain/grades/standing';
+import { standingText } from '../../domain/grades/standingText';
 import { cumulativeTotals, semesterTotals } from '../../domain/grades/totals';
 import { rulesOf } from '../../domain/scales/rules';
 import { spanText } from '../../domain/timetable/timeText';
@@ -26,7 +27,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
   if (!semester) return <MissingRecord />;
 
   const rules = rulesOf(doc.settings);
-  const standingOf = standingFinder(doc.courses);
+
   const addCourse = (): void => navigation.navigate('CourseEditor', { semesterId });
   return (
     <DetailScreen
@@ -44,7 +45,12 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
         items={courses}
         keyOf={idOf}
         renderRow={(course) => (
-          <CourseRow course={course} standing={standingOf(course)} rules={rules} />
+          <CourseRow
+            course={course}
+            standing={standingsOf(doc).of(course)}
+            note={standingText(doc, course)}
+            rules={rules}
+          />
         )}
         header={
           courses.length > 0 ? (

@@ -6,7 +6,7 @@ import { Button } from '../../../components/UI/Button';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { useInputStyles } from '../../../components/UI/Field';
-import { datesOfDraft, type Repeat } from '../../../domain/timetable/classDraft';
+import { datesOfDraft, type Recurrence } from '../../../domain/timetable/classDraft';
 import { repeatText } from '../../../domain/timetable/classes';
 import { shiftDate } from '../../../domain/timetable/dates';
 import { weekdayAndDayText } from '../../../domain/timetable/timeText';
@@ -35,7 +35,7 @@ export function RepeatsRow({
   // A date that equals the semester's own isn't stored, so that it follows a change to the semester.
   const chooseFrom = (date: string): void =>
     set({ from: draft.repeat === 'weekly' && date === draft.semesterStart ? null : date });
-  const chooseRepeat = (repeat: Repeat): void =>
+  const chooseRepeat = (repeat: Recurrence): void =>
     set(isOnce && repeat !== 'once' ? { repeat, from: null } : { repeat });
 
   function switchWeeks(): void {

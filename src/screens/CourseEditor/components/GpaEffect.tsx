@@ -4,7 +4,6 @@ import { AppText } from '../../../components/UI/AppText';
 import { Card } from '../../../components/UI/Card';
 import { Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
-import { previewSave, type CourseDraft } from '../../../domain/grades/courseDraft';
 import { cumulativeTotals, semesterTotals, type Totals } from '../../../domain/grades/totals';
 import type { Doc } from '../../../types/document';
 
@@ -36,9 +35,15 @@ function Shift({
 }
 
 /** What saving would do to both GPAs, which makes the editor a what-if as well. */
-export function GpaEffect({ doc, draft }: { doc: Doc; draft: CourseDraft }): ReactNode {
-  const after = previewSave(doc, draft);
-  const { semesterId } = draft;
+export function GpaEffect({
+  doc,
+  after,
+  semesterId,
+}: {
+  doc: Doc;
+  after: Doc;
+  semesterId: string;
+}): ReactNode {
   return (
     <Card style={styles.snug}>
       <Shift

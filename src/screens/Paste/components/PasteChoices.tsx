@@ -7,10 +7,11 @@ import { Card } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { Toggle } from '../../../components/UI/Toggle';
-import { attemptText } from '../../../domain/grades/retakeChoice';
+import { repeatOf } from '../../../domain/document/repeats';
+import { REPEAT_RULES } from '../../../domain/document/schema';
+import { attemptText, RULE_NAMES } from '../../../domain/grades/standingText';
 import type { Merge } from '../../../domain/transcript/merge';
 import { subjectOf, type PasteDraft } from '../../../domain/transcript/pasteDraft';
-import { policyOf } from '../../../domain/transcript/repeats';
 import { groupBy } from '../../../domain/values/lists';
 import { displayName } from '../../../domain/values/userText';
 import { counted, listText } from '../../../domain/values/wording';
@@ -18,11 +19,7 @@ import { useDoc } from '../../../hooks/useDoc';
 
 const MAX_CHOICES = 40;
 
-const REPEAT_OPTIONS = [
-  { value: 'latest', label: 'The latest' },
-  { value: 'best', label: 'The best' },
-  { value: 'all', label: 'All' },
-] as const;
+const REPEAT_OPTIONS = REPEAT_RULES.map((value) => ({ value, label: RULE_NAMES[value] }));
 
 interface Props {
   draft: PasteDraft;
@@ -83,10 +80,8 @@ export function PasteChoices({ draft, merge, onChange }: Props): ReactNode {
           label={`Which ${displayName(attempts[0]?.code ?? '')} counts?`}
           hint={listText(attempts.map((attempt) => attemptText(merge.doc, attempt)))}
           options={REPEAT_OPTIONS}
-          chosen={[draft.repeats.get(key) ?? policyOf(attempts)]}
-          onPress={(policy) =>
-            onChange({ ...draft, repeats: new Map(draft.repeats).set(key, policy) })
-          }
+          chosen={REPEAT_RULES.filter((rule) => rule === repeatOf(merge.doc, key)?.counts)}
+          onPress={(rule) => onChange({ ...draft, repeats: new Map(draft.repeats).set(key, rule) })}
         />
       ))}
       <Disclosure

@@ -11,14 +11,15 @@ import {
   coursesAwaitingRepeat,
   defaultPlannedCredits,
   planFor,
+  planningTotals,
 } from '../../../domain/grades/planner';
 import {
   coursesAwaitingLetters,
   creditsOf,
   semesterToPlan,
 } from '../../../domain/grades/projection';
-import { attemptText } from '../../../domain/grades/retakeChoice';
-import { cumulativeTotals, planningTotals, workingText } from '../../../domain/grades/totals';
+import { attemptText } from '../../../domain/grades/standingText';
+import { cumulativeTotals, workingText } from '../../../domain/grades/totals';
 import { exampleGpaText, rulesOf } from '../../../domain/scales/rules';
 import { checkFields, errorsOf } from '../../../domain/values/fields';
 import { readNumber } from '../../../domain/values/numbers';

@@ -10,15 +10,17 @@ import { Tap } from '../../../components/UI/Tap';
 import { space, TOUCH } from '../../../constants/metrics';
 import { isInProgress } from '../../../domain/document/marks';
 import { CATEGORY_NAMES } from '../../../domain/grades/categories';
-import { whyLeftOut } from '../../../domain/grades/retakes';
 import { displayName, displayText } from '../../../domain/values/userText';
 import { counted } from '../../../domain/values/wording';
 import { GradeBadge, type GradedCourseProps } from './GradeBadge';
 
-export const CourseRow = memo(function CourseRow(props: GradedCourseProps): ReactNode {
-  const { course, standing, rules } = props;
+export const CourseRow = memo(function CourseRow({
+  note,
+  ...props
+}: GradedCourseProps & { note: string | null }): ReactNode {
+  const { course, standing } = props;
   const navigation = useNavigation();
-  const leftOut = whyLeftOut(course, standing, rules);
+
   const code = displayName(course.code);
   const title = displayText(course.title);
   return (
@@ -37,9 +39,12 @@ export const CourseRow = memo(function CourseRow(props: GradedCourseProps): Reac
             </AppText>
             <Badge label={CATEGORY_NAMES[course.category]} />
           </Row>
-          {leftOut && (
-            <AppText kind="tiny" ink={isInProgress(course) ? 'muted' : 'caution'}>
-              {leftOut}
+          {note && (
+            <AppText
+              kind="tiny"
+              ink={isInProgress(course) || standing === 'counts' ? 'muted' : 'caution'}
+            >
+              {note}
             </AppText>
           )}
         </Column>

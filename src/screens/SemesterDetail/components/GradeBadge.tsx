@@ -4,7 +4,7 @@ import { GradeChips } from '../../../components/GradeChips';
 import { toneOfMark } from '../../../components/toneOfMark';
 import { BadgeButton } from '../../../components/UI/BadgeButton';
 import { markOf, markText, type Mark } from '../../../domain/document/marks';
-import type { Standing } from '../../../domain/grades/retakes';
+import type { Standing } from '../../../domain/grades/standing';
 import { rulesOf, type GradingRules } from '../../../domain/scales/rules';
 import { byId } from '../../../domain/values/lists';
 import { displayName } from '../../../domain/values/userText';
@@ -19,7 +19,7 @@ export interface GradedCourseProps {
   rules: GradingRules;
 }
 
-const CAPTIONS: Partial<Record<Standing, string>> = { replaced: 'retaken', leftOut: 'left out' };
+const CAPTIONS: Partial<Record<Standing, string>> = { replaced: 'replaced', leftOut: 'left out' };
 
 interface CourseGradesProps {
   courseId: string;
