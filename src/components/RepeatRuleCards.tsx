@@ -7,7 +7,6 @@ import { standingsOf } from '../domain/grades/standing';
 import { attemptsAt, attemptText, RULE_NAMES } from '../domain/grades/standingText';
 import { cumulativeTotals } from '../domain/grades/totals';
 import { displayName } from '../domain/values/userText';
-import { listText } from '../domain/values/wording';
 import { paletteStyles } from '../hooks/usePalette';
 import type { Doc, RepeatRule } from '../types/document';
 import { AppText } from './UI/AppText';
@@ -21,6 +20,8 @@ const DETAILS: Record<RepeatRule, string> = {
   average: 'All are in the GPA. Credit comes once.',
   each: 'All are in the GPA, and all earn credit.',
 };
+
+const MAX_ATTEMPTS_LISTED = 8;
 
 interface Props {
   doc: Doc;
@@ -36,7 +37,10 @@ export function RepeatRuleCards({ doc, code, chosen, onChoose }: Props): ReactNo
   return (
     <Column role="radiogroup" aria-label={`Which ${displayName(code)} counts`}>
       <AppText kind="small" ink="muted">
-        {listText(attempts.map((attempt) => attemptText(doc, attempt)))}
+        {attempts
+          .slice(-MAX_ATTEMPTS_LISTED)
+          .map((attempt) => attemptText(doc, attempt))
+          .join('\n')}
       </AppText>
       {REPEAT_RULES.map((rule) => {
         const ruled = changeRepeat(doc, code, { counts: rule });

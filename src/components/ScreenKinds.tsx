@@ -50,7 +50,8 @@ export function DetailScreen({ children, ...props }: Omit<ScreenLayoutProps, 'le
       left={<IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
     >
       {children}
-      <UndoBar />
+      {/* Above a form's buttons, an older Undo would seem to be about the form. */}
+      <UndoBar onlyNewOffers={props.footer !== undefined} />
     </ScreenLayout>
   );
 }

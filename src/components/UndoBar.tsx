@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { radius, space, TOUCH } from '../constants/metrics';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { paletteStyles } from '../hooks/usePalette';
@@ -10,9 +10,10 @@ import { Row } from './UI/Stack';
 import { Tap } from './UI/Tap';
 
 /** Takes its own space at the foot of the screen on show, so that it covers nothing. */
-export function UndoBar(): ReactNode {
+export function UndoBar({ onlyNewOffers }: { onlyNewOffers?: boolean }): ReactNode {
   const offer = useUndoOffer();
-  return offer && <OfferedUndo message={offer.message} />;
+  const [hiddenOffer] = useState(onlyNewOffers ? offer : null);
+  return offer && offer !== hiddenOffer && <OfferedUndo message={offer.message} />;
 }
 
 function OfferedUndo({ message }: { message: string }): ReactNode {

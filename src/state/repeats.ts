@@ -20,7 +20,11 @@ export async function askAboutRepeat(code: string, raisedBy?: UndoOffer | null):
     if (repeatOf(currentDoc(), code)?.counts === counts) return;
     const edit: Edit = (doc) => changeRepeat(doc, code, { counts });
     if (raisedBy) commitFollowUp(edit, raisedBy);
-    else commitEditWithUndo(edit, `${displayName(code)}: ${RULE_NAMES[counts].toLowerCase()}`);
+    else
+      commitEditWithUndo(
+        edit,
+        `Rule for ${displayName(code)}: ${RULE_NAMES[counts].toLowerCase()}`,
+      );
   }
 
   const isConfirmed = await agrees({

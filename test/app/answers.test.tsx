@@ -91,6 +91,18 @@ describe('Undo', () => {
     expect(stored()).toEqual(DEGREE);
   });
 
+  test('stays out of a form that is opened afterwards', async () => {
+    await openSemester(DEGREE, 's8');
+    await follow([
+      'Grade for BIO 311: In progress',
+      'B',
+      'Add course',
+      { undo: [] },
+      'Back',
+      { undo: 'Undo' },
+    ]);
+  });
+
   test('is not offered for a save that only adds', async () => {
     await openSemester(DEGREE, 's8');
     await addCourse('NEW 1', '3', 'A');

@@ -12,11 +12,13 @@ import { parseDoc } from './storedText';
 
 const fixture = (name) => readFileSync(require.resolve(`../../../test/fixtures/${name}`), 'utf8');
 
-test('the version 1 fixture opens whole, with its suggested dates marked as guesses', () => {
+test('the version 1 fixture opens whole, with its retake as a rule and its suggested dates marked as guesses', () => {
   const old = JSON.parse(fixture('backup-v1.json'));
   const { value } = migrateAndCheck(old);
   const semesters = value.semesters.map((s) => ({ ...s, datesAreGuessed: undefined }));
-  expect({ ...value, schemaVersion: 1, semesters }).toEqual(old);
+  const courses = old.courses.map((c) => (c.id === 'c3' ? { ...c, exclusion: undefined } : c));
+  const repeats = [{ codes: ['CHEM 101'], counts: 'latest' }];
+  expect({ ...value, semesters }).toEqual({ ...old, schemaVersion: 3, courses, repeats });
   // A+ 4.3×4, B− 2.7×1.5, F 0×3 and B 3.0×4: 33.25 ÷ 12.5.
   expect([cumulativeTotals(value).gpaText, value.semesters[0].datesAreGuessed]).toEqual([
     '2.66',
