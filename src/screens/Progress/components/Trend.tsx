@@ -13,6 +13,7 @@ import { TrendChart } from './TrendChart';
 const hasSameGrades = ({ doc: a }: { doc: Doc }, { doc: b }: { doc: Doc }): boolean =>
   a.semesters === b.semesters &&
   a.courses === b.courses &&
+  JSON.stringify(a.repeats) === JSON.stringify(b.repeats) &&
   rulesOf(a.settings) === rulesOf(b.settings) &&
   JSON.stringify(a.settings.earlier) === JSON.stringify(b.settings.earlier);
 
