@@ -56,7 +56,7 @@ const VIEWS = {
   "the rules' preview": [
     FULL,
     '/edit-scale',
-    (page) => follow(page, ['10-point', '#save', 'A− becomes: A+']),
+    (page) => follow(page, ['10-point', '#save', 'A− becomes: A']),
   ],
   'earlier credits': [FIRST_YEAR, '/edit-earlier', (page) => tap(page, 'By category: Set')],
   'grades with earlier credits': [FIRST_YEAR, '/grades'],

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { gradeConversions, involvesOwnScale } from '../domain/grades/scaleChange';
+import { gradeConversions, scaleChangeObstacle } from '../domain/grades/scaleChange';
 import { scaleChangeText } from '../domain/grades/scaleChangeText';
 import { letterText, rulesOf } from '../domain/scales/rules';
 import type { ScaleChangeView } from '../state/dialog';
 import { AppText } from './UI/AppText';
 import { Chips } from './UI/Chips';
 import { Disclosure } from './UI/Disclosure';
+import { FieldError } from './UI/Labelled';
 
-/** What a change of scale does, and a choice of new letter for each that goes away. */
+/** What a change of scale does, and a choice of new letter for each that goes away or changes its meaning. */
 export function ScaleChangePreview({
   doc,
   choice,
@@ -20,9 +21,8 @@ export function ScaleChangePreview({
     value: letter,
     label: letterText(letter),
   }));
-  const toPick = involvesOwnScale(doc, choice)
-    ? gradeConversions(doc, choice, replacements).filter(({ goesAway }) => goesAway)
-    : [];
+  const toPick = gradeConversions(doc, choice, replacements).filter(({ canPick }) => canPick);
+  const obstacle = scaleChangeObstacle(doc, choice, replacements);
 
   function pick(oldLetter: string, newLetter: string): void {
     const chosen = new Map(replacements).set(oldLetter, newLetter);
@@ -47,6 +47,7 @@ export function ScaleChangePreview({
           />
         </Disclosure>
       ))}
+      {obstacle && <FieldError message={obstacle} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '../domain/grades/scaleChange';
 import { scaleChangeText } from '../domain/grades/scaleChangeText';
 import { rulesOf, type ScaleChoice } from '../domain/scales/rules';
+import type { Doc } from '../types/document';
 import { commitCourseEdit, markSetText } from './courses';
 import { confirmThenAct, tell, type Question } from './dialog';
 import { commitEdit, currentDoc } from './document';
@@ -23,13 +24,15 @@ export function previewAndSaveScale(
   let replacements: Replacements = new Map();
   const edit: Edit = (doc) => withPickedGrade(changeScale(doc, choice, replacements), picked);
 
+  function tellObstacle(doc: Doc): boolean {
+    const obstacle = scaleChangeObstacle(doc, choice, replacements);
+    if (obstacle) void tell(`Can't switch to the ${name}`, obstacle);
+    return obstacle !== null;
+  }
+
   return confirmThenAct(() => {
     const doc = currentDoc();
-    const obstacle = scaleChangeObstacle(doc, choice);
-    if (obstacle) {
-      void tell(`Can't switch to the ${name}`, obstacle);
-      return null;
-    }
+    if (tellObstacle(doc)) return null;
     const isEdit = doc.settings.scale === choice.scale;
     const facts = scaleChangeText(doc, choice).join();
     const question: Question = {
@@ -49,6 +52,8 @@ export function previewAndSaveScale(
       question: facts ? question : null,
       facts,
       act() {
+        // The letters picked in the question can raise an obstacle that the presets didn't.
+        if (tellObstacle(doc)) return false;
         if (picked)
           return commitCourseEdit(
             edit,

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { addCourse, announced, follow, launch, openSemester, openSettings } from '../support/app';
+import {
+  addCourse,
+  announced,
+  follow,
+  launch,
+  openSemester,
+  openSettings,
+  read,
+} from '../support/app';
 import { course, doc, graded, meeting, pastSemester, semester } from '../support/builders';
 import { stored } from '../support/phone';
 
@@ -57,11 +65,27 @@ test('the rules show the GPA as they are edited, and a letter that goes can be g
     { 'field-error': 'B is listed twice.' },
     '10-point',
     '#save',
-    'A− becomes: A+',
-    'A',
+    'A− becomes: A',
+    'B+',
     '#dialog-confirm',
   ]);
-  expect(stored().courses.map((c) => c.grade)).toEqual(['A', 'B']);
+  expect(stored().courses.map((c) => c.grade)).toEqual(['B+', 'B']);
+});
+
+test("a picked letter that the earlier credits can't contain is explained, and nothing is switched", async () => {
+  const before = doc({
+    settings: { earlier: { gpa: 1, gradedCredits: 3, earnedCredits: 3 } },
+    courses: graded('A:3@X'),
+    repeats: [{ codes: ['X'], counts: 'latest', earlierGrade: 'D' }],
+  });
+  await openSettings(before);
+  await follow(['#scale-own', 'German 1.0 to 5.0']);
+  expect(screen.getByText(/^Lower is better here/)).toBeOnTheScreen();
+  await follow(['#save', 'D becomes: 4.0', '1.3']);
+  expect(read('dialog')).toMatch("can't contain X as 1.3");
+  await follow(['#dialog-confirm']);
+  expect(read('dialog')).toMatch("Can't switch");
+  expect(stored()).toEqual(before);
 });
 
 test('a twin code, a twin semester and minimums above the total are warned of', async () => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { anyDoc, anyScaleChoice } from '../../../test/support/arbitraries';
-import { doc, graded } from '../../../test/support/builders';
+import { doc, graded, termsDoc } from '../../../test/support/builders';
 import { exactTable } from '../../../test/support/exact';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { checkDoc } from '../document/checks';
@@ -33,9 +33,9 @@ test("with a school's scale, a letter that goes takes the nearest share that kee
     'D',
   ]);
   expect(lettersAfter(own('7-point'), { scale: '4.0' }, 'HD:3 P:3 N:3')).toEqual(['A', 'C+', 'F']);
-  expect(lettersAfter({ scale: '4.0' }, own('10-point'), 'A-:3 D:3')).toEqual(['A+', 'P']);
-  expect(lettersAfter({ scale: '4.0' }, own('10-point'), 'A-:3', new Map([['A-', 'A']]))).toEqual([
-    'A',
+  expect(lettersAfter({ scale: '4.0' }, own('10-point'), 'A-:3 D:3')).toEqual(['A', 'P']);
+  expect(lettersAfter({ scale: '4.0' }, own('10-point'), 'A-:3', new Map([['A-', 'B+']]))).toEqual([
+    'B+',
   ]);
 });
 
@@ -64,13 +64,12 @@ test('the result is valid, and the preview counts exactly the grades that change
   fc.assert(
     fc.property(anyDoc, anyScaleChoice, (before, choice) => {
       const after = changeScale(before, choice);
-      const worth = ({ settings, courses }, n) =>
-        JSON.stringify(
-          exactTable(settings).find(
-            ({ letter }) => letter === (courses[n].grade ?? courses[n].expected),
-          ),
-        );
-      const changed = before.courses.filter((_, n) => worth(before, n) !== worth(after, n));
+      const [old, next] = [before, after].map(({ settings, courses, repeats = [] }) =>
+        [...courses.map((c) => c.grade ?? c.expected), ...repeats.map((r) => r.earlierGrade)].map(
+          (used) => JSON.stringify(exactTable(settings).find(({ letter }) => letter === used)),
+        ),
+      );
+      const changed = old.filter((worth, n) => worth !== next[n]);
       expect(checkDoc(after).ok).toBe(scaleChangeObstacle(before, choice) === null);
       expect(
         gradeConversions(before, choice)
@@ -153,17 +152,55 @@ test('an expected grade changes like a real one', () => {
   ]);
 });
 
-test('of two grades equally near, the later is taken, and only a missing letter goes away', () => {
-  const before = doc({ settings: own('10-point'), courses: graded('O:3 B:3') });
-  expect(
-    gradeConversions(before, own('4.0 with A+ and D−')).map(({ to, goesAway }) => [
-      to.letter,
-      goesAway,
-    ]),
-  ).toEqual([
-    ['A', true],
-    ['B', false],
+test.each([
+  ['4.5', { scale: '4.5' }, []],
+  ['thirds', own('Thirds to 4.33'), []],
+  ['Korean 4.5', own('Korean 4.5'), ['A-', 'D']],
+  ['7-point', own('7-point'), ['A-', 'B+', 'D']],
+])(
+  'from 4.0 to %s, the student can pick for the letters that go or change their meaning',
+  (_name, to, letters) => {
+    const conversions = gradeConversions(doc({ courses: graded('A-:3 B+:3 D:3') }), to);
+    expect(conversions.filter((c) => c.canPick).map((c) => c.from.letter)).toEqual(letters);
+  },
+);
+
+test('a D becomes a distinction only if the student picks that', () => {
+  const after = (picks) => lettersAfter({ scale: '4.0' }, own('7-point'), 'D:3', new Map(picks));
+  expect([after([]), after([['D', 'D']])]).toEqual([['PC'], ['D']]);
+});
+
+test('letters, the earlier GPA, the target and the preview follow a change of direction, there and back', () => {
+  const settings = { targetGpa: 3.5, earlier: earlierOf({ gpa: 3.2 }) };
+  const before = doc({ settings, courses: graded('A:3 F:3') });
+  const german = own('German 1.0 to 5.0');
+  expect(scaleChangeText(before, german).slice(0, -1)).toEqual([
+    'A lower GPA is better on the new scale.',
+    '2 grades will change.\nA (4.0) → 1.0: 1 course\nF (0.0) → 5.0: 1 course',
+    'Cumulative GPA: 3.09 → 1.91',
+    'The GPA of your earlier credits becomes 1.8. Check it on Grades.',
+    'Your target changes from 3.5 to 1.5.',
   ]);
+  const after = changeScale(before, german);
+  expect(scaleChangeText(after, { scale: '4.0' })[0]).toMatch('A higher GPA is better');
+  expect(changeScale(after, { scale: '4.0' })).toMatchObject(before);
+});
+
+test("a switch is refused, with what to do, if the earlier credits couldn't contain an attempt after it", () => {
+  const earlier = { gpa: 1.3, gradedCredits: 3, earnedCredits: 3 };
+  const before = {
+    ...termsDoc(['A:3@X'], {}, { earlier }),
+    repeats: [{ codes: ['X'], counts: 'latest', earlierGrade: 'D+' }],
+  };
+  const german = own('German 1.0 to 5.0');
+  expect(checkDoc(before).ok).toBe(true);
+  expect(scaleChangeObstacle(before, { scale: '4.5' })).toMatch(
+    /can't contain X as D\+.* First correct/,
+  );
+  expect(scaleChangeObstacle(before, german)).toBeNull();
+  expect(scaleChangeObstacle(before, german, new Map([['D+', '1.0']]))).toMatch(
+    "can't contain X as 1.0",
+  );
 });
 
 test('a grade that keeps its points and stops earning credit is a change', () => {

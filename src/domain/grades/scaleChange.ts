@@ -2,46 +2,43 @@
 import type { Doc, EarlierCredits, Settings } from '../../types/document';
 import { putMark } from '../document/edits';
 import { gradeMark, withLetters } from '../document/marks';
+import { earlierAttemptsProblem } from '../document/repeats';
+import {
+  areSimilar,
+  convertPoints,
+  convertTarget,
+  keepsMeaning,
+  presetGrades,
+} from '../scales/conversion';
 import { earlierQualityUnits } from '../scales/qualityPoints';
 import {
   findGrade,
   rulesOf,
-  targetStepsOf,
   type Grade,
   type GradingRules,
   type ScaleChoice,
 } from '../scales/rules';
 import { groupBy } from '../values/lists';
-import { toHundredths, toThousandths } from '../values/numbers';
+import { toHundredths } from '../values/numbers';
 import { fitsCreditLimits } from '../values/valueSchemas';
 import { counted } from '../values/wording';
 import { attemptText } from './standingText';
 
-/** The student's own picks of a new letter for an old one that goes away. */
+/** The student's own picks of a new letter for an old one. */
 export type Replacements = ReadonlyMap<string, string>;
 
 /** Between the three standard scales, the nearest letter with equal or lower points. */
 const nextLower = (old: Grade, to: GradingRules): Grade | undefined =>
   to.grades.find(({ thousandths }) => thousandths <= old.thousandths);
 
-/** The nearest share of the maximum that keeps a pass a pass, and a fail a fail. */
-function nearestShare(old: Grade, from: GradingRules, to: GradingRules): Grade {
-  const alike = to.grades.filter(({ earnsCredit }) => earnsCredit === old.earnsCredit);
-  const distance = ({ thousandths }: Grade): number =>
-    Math.abs(thousandths * from.maxThousandths - old.thousandths * to.maxThousandths);
-  return (alike.length > 0 ? alike : to.grades).reduce((best, grade) =>
-    distance(grade) <= distance(best) ? grade : best,
-  );
-}
-
-export const involvesOwnScale = (doc: Doc, choice: ScaleChoice): boolean =>
+const involvesOwnScale = (doc: Doc, choice: ScaleChoice): boolean =>
   doc.settings.scale === 'own' || choice.scale === 'own';
 
 export interface GradeChange {
   from: Grade;
   to: Grade;
-  /** The new rules have no such letter. */
-  goesAway: boolean;
+  /** With a school's table, the letter goes away or changes its meaning, so the student may pick another. */
+  canPick: boolean;
   count: number;
 }
 
@@ -59,18 +56,17 @@ export function gradeConversions(
     ],
     (letter) => letter,
   );
+  const presets = involvesOwnScale(doc, choice) ? presetGrades(oldRules, newRules) : undefined;
+  const isSimilar = areSimilar(oldRules, newRules);
   return oldRules.grades.flatMap((from) => {
     const count = uses.get(from.letter)?.length;
-    if (!count) return [];
     const kept = findGrade(newRules, from.letter);
-    const picked = findGrade(newRules, replacements?.get(from.letter) ?? '');
-    const standard = involvesOwnScale(doc, choice) ? undefined : nextLower(from, newRules);
-    return {
-      from,
-      to: kept ?? picked ?? standard ?? nearestShare(from, oldRules, newRules),
-      goesAway: !kept,
-      count,
-    };
+    const preset = presets?.get(from) ?? kept ?? nextLower(from, newRules);
+    if (!count || !preset) return [];
+    const canPick =
+      presets !== undefined && !(kept && isSimilar && keepsMeaning(from, oldRules, newRules));
+    const picked = canPick ? findGrade(newRules, replacements?.get(from.letter) ?? '') : undefined;
+    return { from, to: picked ?? preset, canPick, count };
   });
 }
 
@@ -79,10 +75,6 @@ export const altersGrade = ({ from, to }: GradeChange): boolean =>
   from.thousandths !== to.thousandths ||
   from.earnsCredit !== to.earnsCredit;
 
-/** Maximums this close, such as 4.0 and 4.5, give most letters the same points. */
-const SIMILAR_MAXIMUMS = 500;
-
-/** The GPA stays as typed between similar scales, and otherwise keeps its share of the maximum. */
 function convertEarlier(
   earlier: EarlierCredits,
   from: GradingRules,
@@ -91,34 +83,28 @@ function convertEarlier(
   const credits = toHundredths(earlier.gradedCredits);
   if (credits === 0) return earlier;
   const gpa = earlierQualityUnits(earlier) / credits;
-  const isSimilar = Math.abs(from.maxThousandths - to.maxThousandths) <= SIMILAR_MAXIMUMS;
-  if (isSimilar && gpa <= to.maxThousandths) return earlier;
-  const converted = isSimilar
-    ? to.maxThousandths
-    : Math.round((gpa * to.maxThousandths) / (from.maxThousandths || 1));
-  return { ...earlier, gpa: converted / 1000, qualityPoints: undefined };
+  const converted = convertPoints(gpa, from, to);
+  return converted === gpa
+    ? earlier
+    : { ...earlier, gpa: Math.round(converted) / 1000, qualityPoints: undefined };
 }
 
 function convertSettings(settings: Settings, choice: ScaleChoice): Settings {
-  const rules = rulesOf(choice);
+  const [oldRules, rules] = [rulesOf(settings), rulesOf(choice)];
   const { stepsPerCredit } = rules.credits;
   const roundUp = (credits: number): number =>
     Math.ceil((toHundredths(credits) * stepsPerCredit) / 100) / stepsPerCredit;
   const { targetGpa, requiredMajorCredits, requiredGenEdCredits, earlier } = settings;
-  const targetSteps = targetStepsOf(rules);
-  const fitTarget = (target: number): number =>
-    Math.floor((Math.min(toThousandths(target), rules.maxThousandths) * targetSteps) / 1000) /
-    targetSteps;
   return {
     ...settings,
     scale: choice.scale,
     // The school's table is kept while a standard scale is in use, for a switch back.
     ownScale: choice.ownScale ?? settings.ownScale,
-    targetGpa: targetGpa === null ? null : fitTarget(targetGpa),
+    targetGpa: targetGpa === null ? null : convertTarget(targetGpa, oldRules, rules),
     requiredCredits: roundUp(settings.requiredCredits),
     requiredMajorCredits: requiredMajorCredits && roundUp(requiredMajorCredits),
     requiredGenEdCredits: requiredGenEdCredits && roundUp(requiredGenEdCredits),
-    earlier: earlier && convertEarlier(earlier, rulesOf(settings), rules),
+    earlier: earlier && convertEarlier(earlier, oldRules, rules),
   };
 }
 
@@ -139,12 +125,21 @@ export function changeScale(doc: Doc, choice: ScaleChoice, replacements?: Replac
   };
 }
 
-/** Why a standard scale can't be chosen, or null if it can. */
-export function scaleChangeObstacle(doc: Doc, choice: ScaleChoice): string | null {
+/** Why the scale can't be chosen, or null if it can. */
+export function scaleChangeObstacle(
+  doc: Doc,
+  choice: ScaleChoice,
+  replacements?: Replacements,
+): string | null {
   const { credits: limits, name } = rulesOf(choice);
   const course = doc.courses.find(({ credits }) => !fitsCreditLimits(credits, limits));
-  if (!course) return null;
-  return `${attemptText(doc, course)} has ${counted(course.credits, 'credit')}. The ${name} allows 0 to 12, in steps of 0.5.`;
+  if (course)
+    return `${attemptText(doc, course)} has ${counted(course.credits, 'credit')}. The ${name} allows 0 to 12, in steps of 0.5.`;
+  const problem = earlierAttemptsProblem(changeScale(doc, choice, replacements));
+  return (
+    problem &&
+    `An earlier attempt wouldn't fit on the ${name}. ${problem} First correct your earlier credits on Grades, or edit that course and choose "Not there" under Repeat.`
+  );
 }
 
 /** A grade that comes with the new rules, and the course that the student picked it for. */

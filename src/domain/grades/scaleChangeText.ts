@@ -19,6 +19,7 @@ import { cumulativeTotals } from './totals';
 function gradeText({ letter, thousandths, earnsCredit }: Grade, other: Grade): string {
   const credit =
     earnsCredit === other.earnsCredit ? '' : `, ${earnsCredit ? 'earns' : 'no'} credit`;
+  if (!credit && letter === pointsText(thousandths)) return letter;
   return `${letterText(letter)} (${pointsText(thousandths)}${credit})`;
 }
 
@@ -30,6 +31,19 @@ function earlierText({ earlier }: Settings, after: Settings): string {
   return after.earlier === earlier
     ? 'The GPA of your earlier credits stays as you typed it.'
     : `The GPA of your earlier credits becomes ${after.earlier?.gpa}. Check it on Grades.`;
+}
+
+function targetText(old: Settings, next: Settings): string {
+  if (next.targetGpa === old.targetGpa) return '';
+  const verb = rulesOf(old).lowerIsBetter || rulesOf(next).lowerIsBetter ? 'changes' : 'drops';
+  return `Your target ${verb} from ${old.targetGpa} to ${pointsText(toThousandths(next.targetGpa ?? 0))}.`;
+}
+
+function directionText(old: Settings, next: Settings): string {
+  const { lowerIsBetter } = rulesOf(next);
+  return lowerIsBetter === rulesOf(old).lowerIsBetter
+    ? ''
+    : `A ${lowerIsBetter ? 'lower' : 'higher'} GPA is better on the new scale.`;
 }
 
 /** A school's table is kept, out of sight, while a standard scale is in use. */
@@ -48,7 +62,8 @@ export function scaleChangeText(
   picked?: PickedGrade,
 ): string[] {
   const after = changeScale(doc, choice, replacements);
-  const changes = gradeConversions(doc, choice, replacements).filter(altersGrade);
+  const conversions = gradeConversions(doc, choice, replacements);
+  const changes = conversions.filter(altersGrade);
   const count = changes.reduce((sum, change) => sum + change.count, 0);
   const [oldGpa, newGpa, finalGpa] = [doc, after, withPickedGrade(after, picked)].map(
     (version) => cumulativeTotals(version).gpaText,
@@ -63,15 +78,19 @@ export function scaleChangeText(
     ['requiredCredits', 'requiredMajorCredits', 'requiredGenEdCredits'] as const
   ).some((key) => old[key] !== next[key]);
   const isNewMaximum = rulesOf(old).maxThousandths !== rulesOf(next).maxThousandths;
+  const direction = directionText(old, next);
+  const hasFigures =
+    conversions.length > 0 || old.targetGpa !== null || Boolean(old.earlier?.gradedCredits);
   return [
+    hasFigures ? direction : '',
     count > 0
       ? [`${counted(count, 'grade')} will change.`, ...changes.map(changeText)].join('\n')
       : '',
     count > 0 || oldGpa !== newGpa ? `Cumulative GPA: ${oldGpa} → ${finalGpa}${pickedText}` : '',
-    count > 0 || isNewMaximum || old.scale !== next.scale ? earlierText(old, next) : '',
-    next.targetGpa === old.targetGpa
-      ? ''
-      : `Your target drops from ${old.targetGpa} to ${pointsText(toThousandths(next.targetGpa ?? 0))}.`,
+    count > 0 || isNewMaximum || direction || old.scale !== next.scale
+      ? earlierText(old, next)
+      : '',
+    targetText(old, next),
     roundsRequirements ? 'Your credit requirements are rounded up to the next 0.5.' : '',
     replacesKeptTable(old, next)
       ? "These grades take the place of the school's table that you saved before."

@@ -1,5 +1,5 @@
 import { scaleTable } from '../scales/rules';
-import { bestFirst, missingUsualGrades, usualPoints } from '../scales/templates';
+import { bestFirst, missingUsualGrades, TEMPLATES, usualPoints } from '../scales/templates';
 import {
   draftOfScale,
   gradesOfRows,
@@ -20,7 +20,12 @@ test.each([
   ['C-', 'A 4, B+ 3.5, B 3, B- 2.67, C 2', 1.67],
   ['A-', 'A0 4, B0 3', 3.7],
   ['A+', 'A 4, B 3', 4],
-  ['D-', 'B 3, D 0.2', 0],
+  ['D-', 'B 3, D 0.2', undefined],
+  ['C+', 'A 8, B+ 7, B 6, C 5', undefined],
+  ['A+', 'O 10, A 8, B+ 7, B 6', 9],
+  ['B+', 'A 1, B 2, C 3', 1.7],
+  ['B-', 'A 1, B 2, C 3', 2.3],
+  ['A+', 'A 1, B 2, C 3', 1],
   ['C+', 'A 4, B 3', undefined],
   ['A-', 'A 4, C 2', undefined],
   ['AB+', 'A 4, B 3', undefined],
@@ -41,6 +46,26 @@ test.each(['A 4, A+ 4, B 3, F 0', 'F 0, A 4, B 3, A+ 4', 'A+ 4, F 0, B 3, A 4'])
     expect(listed(bestFirst(grades(table)))).toBe('A+ 4, A 4, B 3, F 0');
   },
 );
+
+test.each([
+  ['10-point', ''],
+  ['7-point', ''],
+  ['5-point', 'D- 0.5'],
+  ['German 1.0 to 5.0', ''],
+])('the %s template is offered "%s"', (name, offered) => {
+  expect(listed(missingUsualGrades(TEMPLATES.find((t) => t.name === name).grades))).toBe(offered);
+});
+
+test('a letter that earns no credit is offered no plus or minus', () => {
+  const table = scaleTable('A 4, B 3, D 1, F 0', ['D']);
+  expect(listed(missingUsualGrades(table.grades))).toBe('A+ 4, A- 3.7, B+ 3.3, B- 2.7');
+});
+
+test('where lower is better, the fewest points come first', () => {
+  expect(listed(bestFirst(scaleTable('F 5, A 1, B 2, A+ 1', ['F']).grades))).toBe(
+    'A+ 1, A 1, B 2, F 5',
+  );
+});
 
 test('a letter brings its usual points to a row that has none', () => {
   const rows = withBlankRow(rowsOf(PLAIN.grades));

@@ -2,7 +2,7 @@
 import type { ScaleTable, TableGrade } from '../../types/document';
 import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
 import { ownScaleSchema } from '../document/settingsSchema';
-import { tableOf, type ScaleChoice } from '../scales/rules';
+import { listedGrades, tableOf, type ScaleChoice } from '../scales/rules';
 import { bestFirst, usualPoints } from '../scales/templates';
 import { checkFields } from '../values/fields';
 import { numberText, readPoints } from '../values/numbers';
@@ -99,5 +99,5 @@ export function scaleFrom({
 export function tableToEdit(choice: ScaleChoice, startsFromCurrent: boolean): ScaleTable {
   const current = tableOf(choice);
   const own = choice.ownScale ?? current;
-  return startsFromCurrent ? { ...own, grades: current.grades } : own;
+  return { ...own, grades: listedGrades(startsFromCurrent ? current : own) };
 }

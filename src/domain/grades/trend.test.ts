@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { anyScaleChoice } from '../../../test/support/arbitraries';
 import { degrees, termsDoc } from '../../../test/support/builders';
-import { rulesOf, tableOf } from '../scales/rules';
+import { rulesOf, scaleTable, tableOf } from '../scales/rules';
 import { cumulativeTotals } from './totals';
 import { MAX_TREND_POINTS, trendAxis, trendPoints } from './trend';
 
@@ -28,7 +28,8 @@ test('the axis has height and holds every point and tick', () => {
     fc.property(anyScaleChoice, fc.array(fc.nat(20_000), { minLength: 2 }), (choice, values) => {
       const rules = rulesOf(choice);
       const gpas = values.map((value) => Math.min(value, rules.maxThousandths));
-      const { low, high, ticks } = trendAxis(gpas, rules);
+      const { bottom, top, ticks } = trendAxis(gpas, rules);
+      const [low, high] = rules.lowerIsBetter ? [top, bottom] : [bottom, top];
       expect(ticks.length).toBeLessThanOrEqual(6);
       expect(high - low).toBeGreaterThanOrEqual(1000);
       expect([...gpas, ...ticks].filter((value) => value < low || value > high)).toEqual([]);
@@ -53,10 +54,28 @@ test.each([
   [10_000, [5000, 9000], 10_000, [4000, 6000, 8000, 10_000]],
 ])(
   'out of %d, the axis for %j rises to %d with ticks at %j',
-  (maxThousandths, gpas, high, ticks) => {
-    expect(trendAxis(gpas, { maxThousandths })).toEqual({ low: ticks[0], high, ticks });
+  (maxThousandths, gpas, top, ticks) => {
+    expect(trendAxis(gpas, { maxThousandths })).toEqual({ bottom: ticks[0], top, ticks });
   },
 );
+
+test.each([
+  [
+    [1000, 1300],
+    [1000, 2000],
+  ],
+  [
+    [1700, 2000],
+    [1000, 2000, 3000],
+  ],
+  [
+    [2300, 5000],
+    [1000, 2000, 3000, 4000, 5000],
+  ],
+])('where lower is better, the axis for %j runs down from 1.0 through %j', (gpas, ticks) => {
+  const rules = rulesOf({ scale: 'own', ownScale: scaleTable('1 1, 4 4, 5 5', ['5']) });
+  expect(trendAxis(gpas, rules)).toEqual({ top: 1000, bottom: ticks.at(-1), ticks });
+});
 
 test.each([
   [true, ['2.29', '2.71', '3.57']],

@@ -1,6 +1,6 @@
 /** The geometry of the GPA-per-semester chart. */
 import type { Doc } from '../../types/document';
-import type { GradingRules } from '../scales/rules';
+import { pointsRange, type GradingRules } from '../scales/rules';
 import { displayName } from '../values/userText';
 import {
   cumulativeTotals,
@@ -50,19 +50,24 @@ export function trendPoints(doc: Doc): { points: TrendPoint[]; gradedSemesters: 
 
 const MAX_TICKS = 5;
 
-/** In thousandths: from the tick below the lowest GPA up to the scale's maximum. */
+/** In thousandths. Better is up: from the tick past the worst GPA to the scale's best. */
 export function trendAxis(
   gpas: readonly number[],
-  { maxThousandths }: GradingRules,
-): { low: number; high: number; ticks: number[] } {
-  const step = 1000 * Math.max(1, Math.ceil(maxThousandths / 1000 / MAX_TICKS));
-  // Rounding to one decimal can put a GPA just above the maximum.
-  const high = Math.max(maxThousandths, step, ...gpas);
-  const lowest = Math.min(...gpas, high - step + 1);
-  const low = Math.max(0, Math.ceil(lowest / step) - 1) * step;
-  const ticks = Array.from(
-    { length: Math.floor((high - low) / step) + 1 },
-    (_, index) => low + index * step,
-  );
-  return { low, high, ticks };
+  rules: GradingRules,
+): { bottom: number; top: number; ticks: number[] } {
+  const step = 1000 * Math.max(1, Math.ceil(rules.maxThousandths / 1000 / MAX_TICKS));
+  const ticks = (low: number, high: number): number[] =>
+    Array.from({ length: Math.floor((high - low) / step) + 1 }, (_, index) => low + index * step);
+  // Rounding to one decimal can put a GPA just beyond either of these.
+  const { worst, best } = pointsRange(rules);
+  if (rules.lowerIsBetter) {
+    const top = Math.floor(Math.min(best, ...gpas) / step) * step;
+    const nextTick = (Math.floor(Math.max(top, ...gpas) / step) + 1) * step;
+    const bottom = Math.min(nextTick, Math.max(worst, top + step, ...gpas));
+    return { bottom, top, ticks: ticks(top, bottom) };
+  }
+  const top = Math.max(best, step, ...gpas);
+  const lowest = Math.min(...gpas, top - step + 1);
+  const bottom = Math.max(0, Math.ceil(lowest / step) - 1) * step;
+  return { bottom, top, ticks: ticks(bottom, top) };
 }

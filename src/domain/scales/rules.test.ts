@@ -1,4 +1,12 @@
-import { findGrade, pointsText, rulesOf, scaleTable, shareOfMaximum, targetStepsOf } from './rules';
+import {
+  exampleGpaText,
+  findGrade,
+  pointsText,
+  rulesOf,
+  scaleTable,
+  shareOfBest,
+  targetStepsOf,
+} from './rules';
 
 const FOUR = rulesOf({ scale: '4.0' });
 
@@ -10,12 +18,23 @@ test.each([
   expect(findGrade(FOUR, letter)?.thousandths).toBe(thousandths);
 });
 
-test("a grade's share of the maximum is from 0 to 1, also where no grade has points", () => {
+test("a grade's share of the best is from 0 to 1, also where no grade has points", () => {
   const pointless = rulesOf({ scale: 'own', ownScale: scaleTable('P 0, F 0') });
-  expect(['A', 'B', 'F'].map((letter) => shareOfMaximum(findGrade(FOUR, letter), FOUR))).toEqual([
+  expect(['A', 'B', 'F'].map((letter) => shareOfBest(findGrade(FOUR, letter), FOUR))).toEqual([
     1, 0.75, 0,
   ]);
-  expect(shareOfMaximum(findGrade(pointless, 'P'), pointless)).toBe(0);
+  expect(shareOfBest(findGrade(pointless, 'P'), pointless)).toBe(0);
+});
+
+test('where lower is better, the order, the shares and the example start from the fewest points', () => {
+  const rules = rulesOf({ scale: 'own', ownScale: scaleTable('5 5, 4 4, 2 2, 1 1', ['5']) });
+  expect(rules.grades.map((grade) => [grade.letter, shareOfBest(grade, rules)])).toEqual([
+    ['1', 1],
+    ['2', 0.75],
+    ['4', 0.25],
+    ['5', 0],
+  ]);
+  expect([rules, FOUR].map(exampleGpaText)).toEqual(['e.g. 1.5', 'e.g. 3.5']);
 });
 
 test('a target has two decimals, or three where the school prints three', () => {

@@ -1,5 +1,5 @@
 /** How a school grades, as the one value that every calculation takes. */
-import { type Settings, type ScaleTable } from '../../types/document';
+import { type Settings, type ScaleTable, type TableGrade } from '../../types/document';
 import { roundHalfUp, toThousandths } from '../values/numbers';
 import { displayText } from '../values/userText';
 import { OWN_CREDITS, STANDARD_CREDITS, type CreditLimits } from '../values/valueSchemas';
@@ -39,21 +39,30 @@ export function scaleTable(text: string, fails: readonly string[] = []): ScaleTa
   return { grades, decimals: 2, rounding: 'nearest', replacedStaysInTerm: true };
 }
 
+/** Where the grade with the most points earns no credit, lower is better. */
+export function isLowerBetter(grades: readonly TableGrade[]): boolean {
+  const most = Math.max(...grades.map(({ points }) => points));
+  const passes = grades.filter(({ earnsCredit }) => earnsCredit);
+  return passes.length > 0 && passes.every(({ points }) => points < most);
+}
+
+/** A stored table where lower is better may run from its worst grade. Any other keeps its order. */
+export const listedGrades = ({ grades }: ScaleTable): ScaleTable['grades'] =>
+  isLowerBetter(grades) ? [...grades].sort((a, b) => a.points - b.points) : grades;
+
 function rulesFrom(table: ScaleTable, name: string, credits: CreditLimits): GradingRules {
-  const grades = table.grades.map(({ points, ...grade }): Grade => ({
+  const grades = listedGrades(table).map(({ points, ...grade }): Grade => ({
     ...grade,
     thousandths: toThousandths(points),
   }));
   const maxThousandths = Math.max(...grades.map(({ thousandths }) => thousandths));
-  const passes = grades.filter(({ earnsCredit }) => earnsCredit);
   return {
     ...table,
     name,
     grades,
     byLetter: new Map(grades.map((grade) => [grade.letter, grade])),
     maxThousandths,
-    lowerIsBetter:
-      passes.length > 0 && passes.every(({ thousandths }) => thousandths < maxThousandths),
+    lowerIsBetter: isLowerBetter(table.grades),
     credits,
   };
 }
@@ -110,9 +119,19 @@ export const gradeLadder = ({ grades }: GradingRules): Grade[] =>
     (a, b) => a.thousandths - b.thousandths,
   );
 
-/** From 0 to 1. */
-export const shareOfMaximum = ({ thousandths }: Grade, { maxThousandths }: GradingRules): number =>
-  thousandths / (maxThousandths || 1);
+/** The two ends of a scale, in thousandths: 0 and 4.0, or Germany's 5.0 and 1.0. */
+export function pointsRange(rules: GradingRules): { worst: number; best: number } {
+  const { grades, maxThousandths, lowerIsBetter } = rules;
+  return lowerIsBetter
+    ? { worst: maxThousandths, best: Math.min(...grades.map(({ thousandths }) => thousandths)) }
+    : { worst: 0, best: maxThousandths };
+}
+
+/** From 0 at the scale's worst end to 1 at its best. */
+export function shareOfBest({ thousandths }: Grade, rules: GradingRules): number {
+  const { worst, best } = pointsRange(rules);
+  return Math.abs((thousandths - worst) / (best - worst || 1));
+}
 
 /** A target has two decimals, or three where the school prints three. */
 export const targetStepsOf = ({ decimals }: GradingRules): number => (decimals === 3 ? 1000 : 100);
@@ -143,6 +162,8 @@ export function roundGpa(
 export const gpaText = (gpa: number, { decimals }: GradingRules): string =>
   (gpa / 1000).toFixed(decimals);
 
-/** For an empty field: "e.g. 3.5" on a 4.0 scale, and "e.g. 8.8" on a 10-point one. */
-export const exampleGpaText = ({ maxThousandths }: GradingRules): string =>
-  `e.g. ${((maxThousandths * 7) / 8000).toFixed(1)}`;
+/** For an empty field: "e.g. 3.5" on a 4.0 scale, "e.g. 8.8" on a 10-point one, and "e.g. 1.5" in Germany. */
+export function exampleGpaText(rules: GradingRules): string {
+  const { worst, best } = pointsRange(rules);
+  return `e.g. ${((worst + best * 7) / 8000).toFixed(1)}`;
+}

@@ -25,11 +25,11 @@ export function TrendChart({
   const [width, setWidth] = useState(0);
   const terms = points.map(({ term }) => term.value);
   const cumulatives = points.map(({ cumulative }) => cumulative?.value);
-  const { low, high, ticks } = trendAxis(
+  const { bottom, top, ticks } = trendAxis(
     [...terms, ...cumulatives.filter((gpa) => gpa !== undefined)],
     rules,
   );
-  const yOf = (gpa: number): number => TOP + (PLOT_HEIGHT * (high - gpa)) / (high - low);
+  const yOf = (gpa: number): number => TOP + (PLOT_HEIGHT * (top - gpa)) / (top - bottom);
   const pitch = (width - AXIS_WIDTH) / points.length;
   const plotted = (gpas: readonly (number | undefined)[]): { x: number; y: number }[] =>
     gpas.flatMap((gpa, index) =>
@@ -45,7 +45,7 @@ export function TrendChart({
       testID="trend-chart"
       accessible
       role="img"
-      aria-label={`GPA per semester. ${points.map(({ name, term }) => `${name}: ${term.text}`).join(', ')}`}
+      aria-label={`GPA per semester${rules.lowerIsBetter ? ', where lower is better' : ''}. ${points.map(({ name, term }) => `${name}: ${term.text}`).join(', ')}`}
       style={styles.chart}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >

@@ -10,12 +10,13 @@ import { Tap } from '../../../components/UI/Tap';
 import { space, TOUCH } from '../../../constants/metrics';
 import { MAX_GRADES } from '../../../domain/document/settingsSchema';
 import {
+  gradesOfRows,
   rowEarnsCredit,
   withBlankRow,
   withRowChanged,
   type GradeRow,
 } from '../../../domain/grades/scaleDraft';
-import { letterText } from '../../../domain/scales/rules';
+import { isLowerBetter, letterText } from '../../../domain/scales/rules';
 import type { FieldErrors } from '../../../types/result';
 
 interface RowProps {
@@ -124,6 +125,11 @@ export function GradeTable({ rows, errors, onChange }: Props): ReactNode {
           onRemove={remove}
         />
       ))}
+      {isLowerBetter(gradesOfRows(rows).filter(({ points }) => !Number.isNaN(points))) && (
+        <AppText kind="small" ink="muted">
+          Lower is better here, since the grade with the most points earns no credit.
+        </AppText>
+      )}
       {errors.grades && <FieldError message={errors.grades} />}
       {rows.length < MAX_GRADES && (
         <Button look="add" label="Add a grade" onPress={() => onChange(withBlankRow(rows))} />
