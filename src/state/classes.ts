@@ -1,11 +1,13 @@
 import { create } from 'zustand';
+import type { Edit } from '../domain/document/edits';
 import { calendarFile } from '../domain/timetable/calendarFile';
 import type { ClassEdit } from '../domain/timetable/classEdit';
 import { classWithMeeting, replaceMeetings, setDateCancelled } from '../domain/timetable/classes';
+import { withGuessesInOrder } from '../domain/timetable/guessedDates';
 import { timetableOf } from '../domain/timetable/meetings';
 import type { Meeting, Semester } from '../types/document';
 import { refuse } from '../types/result';
-import { deviceTimeZone } from '../utils/deviceClock';
+import { deviceTimeZone, readClock } from '../utils/deviceClock';
 import { commitCourseEdit } from './courses';
 import { confirmThenAct, deleteQuestion, tell } from './dialog';
 import { commitEdit, currentDoc } from './document';
@@ -16,7 +18,14 @@ import { commitEditWithUndo } from './undo';
 export const useLastSavedClass = create<{ meetings: readonly Meeting[] }>(() => ({ meetings: [] }));
 
 export function saveClass({ edit, courseId, meetings }: ClassEdit): boolean {
-  const isSaved = commitCourseEdit(edit, courseId, 'Class saved');
+  // A first class confirms its semester's dates, and the guesses around them follow.
+  const editInOrder: Edit = (doc) => {
+    const edited = edit(doc);
+    return edited.semesters === doc.semesters
+      ? edited
+      : withGuessesInOrder(edited, readClock().date);
+  };
+  const isSaved = commitCourseEdit(editInOrder, courseId, 'Class saved');
   if (isSaved) useLastSavedClass.setState({ meetings });
   return isSaved;
 }

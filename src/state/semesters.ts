@@ -12,8 +12,12 @@ import { confirmThenAct, deleteQuestion } from './dialog';
 import { currentDoc } from './document';
 import { commitEditWithUndo, commitSave } from './undo';
 
-export const saveSemester = (semester: Semester): boolean =>
-  commitSave((doc) => putSemester(doc, semester), `${displayName(semester.name)} saved`);
+/** `moved` are the others that change to make room for it. One Undo takes back all. */
+export const saveSemester = (semester: Semester, moved: readonly Semester[]): boolean =>
+  commitSave(
+    (doc) => [...moved, semester].reduce(putSemester, doc),
+    `${displayName(semester.name)} saved`,
+  );
 
 export function makeCurrent(semesterId: string): void {
   const semester = byId(currentDoc().semesters, semesterId);

@@ -57,8 +57,12 @@ test('opening any record in its editor and saving it unchanged leaves the docume
         ...before.semesters.map((s) =>
           putSemester(
             before,
-            semesterFrom(UNTOUCHED_SEMESTER, { original: s, others: [], today: '2027-01-06' })
-              .value,
+            semesterFrom(UNTOUCHED_SEMESTER, {
+              original: s,
+              others: [],
+              withClasses: new Set(),
+              today: '2027-01-06',
+            }).value,
           ),
         ),
         ...before.courses.map((c) =>

@@ -87,7 +87,12 @@ describe('the work grows with the length of a list, not with its square', () => 
       () => {
         const [original] = off.semesters;
         const draft = { ...UNTOUCHED_SEMESTER, daysOff: original.daysOff.slice(1) };
-        return semesterFrom(draft, { original, others: [], today: NOW.date }).value.daysOff.length;
+        return semesterFrom(draft, {
+          original,
+          others: [],
+          withClasses: new Set(),
+          today: NOW.date,
+        }).value.daysOff.length;
       },
       COUNT - 1,
     ],

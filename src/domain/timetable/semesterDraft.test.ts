@@ -1,7 +1,7 @@
 import { pastSemester, semester } from '../../../test/support/builders';
 import {
   semesterFrom,
-  shownSemester,
+  previewSemester,
   steppedDraft,
   UNTOUCHED_SEMESTER,
   withFirstDay,
@@ -9,11 +9,13 @@ import {
 import { termNumber } from './termNames';
 
 const TODAY = '2027-01-06';
+const shownSemester = (draft, context) => previewSemester(draft, context).shown;
 const BREAK = { name: ' Break ', startDate: '2027-03-15', endDate: '2027-03-19' };
 const draft = (changes = {}) => ({ ...UNTOUCHED_SEMESTER, ...changes });
 const editing = (fields = {}, others = []) => ({
   original: semester(fields),
   others,
+  withClasses: new Set(),
   today: TODAY,
 });
 const dates = ({ startDate, endDate }) => `${startDate} ${endDate}`;
@@ -55,7 +57,8 @@ test.each([
 
 test.each([null, '', '  '])('a step from the name %p drops it and the typed dates', (name) => {
   const typed = draft({ term: termNumber('Spring', 2027), name, startDate: TODAY, endDate: TODAY });
-  expect(steppedDraft(typed, -1, TODAY)).toEqual(draft({ term: termNumber('Winter', 2027) }));
+  const term = termNumber('Winter', 2027);
+  expect(steppedDraft(typed, term, TODAY)).toEqual(draft({ term, isStepped: true }));
 });
 
 test('days off are saved as they were, as edited, or not at all', () => {

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 import { semester } from '../../../test/support/builders';
 import { includesDate, shiftDate } from './dates';
-import { shownSemester, steppedDraft, UNTOUCHED_SEMESTER } from './semesterDraft';
+import { previewSemester, steppedDraft, UNTOUCHED_SEMESTER } from './semesterDraft';
 import { SEASONS, termInName, termName, termNumber } from './termNames';
 import { startsAsCurrent, termCalendar } from './terms';
 
 const TODAY = '2027-01-06';
+const shownSemester = (draft, context) => previewSemester(draft, context).shown;
 const added = (...names) =>
   names.map((name, createdAt) => ({
     ...termCalendar([], '2030-07-01').termAt(termInName(name, TODAY)),
@@ -104,7 +105,12 @@ test.each([
 });
 
 describe('a new semester', () => {
-  const context = { original: semester({ datesAreGuessed: true }), others: [], today: TODAY };
+  const context = {
+    original: semester({ datesAreGuessed: true }),
+    others: [],
+    withClasses: new Set(),
+    today: TODAY,
+  };
   const draft = (changes) => ({
     ...UNTOUCHED_SEMESTER,
     term: termNumber('Spring', 2027),
@@ -128,7 +134,10 @@ describe('a new semester', () => {
   });
 
   test('steps from a typed term, and keeps a name that the student made up', () => {
-    const stepped = (name) => shownSemester(steppedDraft(draft({ name }), 2, TODAY), context);
+    const stepped = (name) => {
+      const { term } = previewSemester(draft({ name }), context);
+      return shownSemester(steppedDraft(draft({ name }), term + 2, TODAY), context);
+    };
     expect(stepped('Spring 2025')).toMatchObject({ name: 'Fall 2025', startDate: '2025-08-24' });
     expect(stepped('Year abroad')).toMatchObject({ name: 'Year abroad', startDate: '2027-08-24' });
   });

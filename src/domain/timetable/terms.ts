@@ -3,19 +3,22 @@ import type { Semester } from '../../types/document';
 import { currentSemester } from '../document/lookups';
 import { groupBy } from '../values/lists';
 import { daysBetween, includesDate, laterOf, shiftDate, startOfWeek } from './dates';
+import { numberingOf, type Place } from './numberedNames';
 import {
   isLikelyYear,
+  nameLike,
   seasonOfTerm,
   SEASONS,
-  termInName,
   termName,
   termNumber,
+  termReader,
   yearOf,
   yearOfTerm,
   type Season,
 } from './termNames';
 
-type Term = Pick<Semester, 'name' | 'startDate' | 'endDate'>;
+export type Span = Pick<Semester, 'startDate' | 'endDate'>;
+type Term = Span & Pick<Semester, 'name'>;
 
 const USUAL_DATES: Record<Season, [string, string]> = {
   Winter: ['01-04', '03-19'],
@@ -30,18 +33,27 @@ const SPRING_AFTER_WINTER: [string, string] = ['03-29', '06-11'];
 const LOOK_AHEAD_DAYS = 90;
 const DAYS_IN_52_WEEKS = 364;
 
-/** The term that a semester's name says, or else the one that holds its middle day. */
-function termOf({ name, startDate, endDate }: Term, today: string): number {
+/** The term that holds the middle day. */
+export function termOfDates({ startDate, endDate }: Span): number {
   const middle = shiftDate(startDate, Math.floor(daysBetween(startDate, endDate) / 2));
   const monthAndDay = middle.slice(5);
   const laterSeason = monthAndDay < '08-15' ? 'Summer' : 'Fall';
-  return (
-    termInName(name, today) ??
-    termNumber(monthAndDay < '06-01' ? 'Spring' : laterSeason, yearOf(middle))
-  );
+  return termNumber(monthAndDay < '06-01' ? 'Spring' : laterSeason, yearOf(middle));
 }
 
-interface TermCalendar {
+export const hasLikelyDates = ({ startDate, endDate }: Span, today: string): boolean =>
+  [startDate, endDate].every((date) => isLikelyYear(yearOf(date), today));
+
+export interface TermCalendar {
+  /** The term that is on, or else the nearest. */
+  present: number;
+  /** The term that a name says. */
+  termIn: (name: string) => number | null;
+  /** The place of a name that says no term and counts semesters, such as "Semester 3". */
+  placeOf: (name: string) => Place | null;
+  /** The last of the school's usual terms to end before a date, and the first to start after one. */
+  termBefore: (date: string) => number;
+  termAfter: (date: string) => number;
   /** The likely name and dates of a term. The present term's dates are stretched to include today. */
   termAt: (term: number) => Term;
   /**
@@ -49,15 +61,25 @@ interface TermCalendar {
    * direction; or, for a timetable, the first free one from today.
    */
   suggest: (forTimetable: boolean) => number;
+  /** Likewise the free name next to the last one added, if that counts semesters. */
+  suggestNumbered: (forTimetable: boolean) => string | null;
 }
 
 export function termCalendar(semesters: readonly Semester[], today: string): TermCalendar {
+  const names = semesters.map(({ name }) => name);
+  const reader = termReader(names, today);
+  const { termIn } = reader;
+  const numbering = numberingOf(names);
+  const placeOf = (name: string): Place | null =>
+    termIn(name) === null ? numbering.placeOf(name) : null;
   const known = semesters
-    .filter(({ startDate, endDate }) =>
-      [startDate, endDate].every((date) => isLikelyYear(yearOf(date), today)),
-    )
+    .filter((semester) => hasLikelyDates(semester, today))
     .sort((a, b) => a.createdAt - b.createdAt)
-    .map((semester) => ({ semester, term: termOf(semester, today) }));
+    .map((semester) => {
+      const said = termIn(semester.name);
+      return { semester, term: said ?? termOfDates(semester), isNamed: said !== null };
+    });
+  const lastNamed = known.filter(({ isNamed }) => isNamed).at(-1);
   const bySeason = groupBy(known, ({ term }) => seasonOfTerm(term));
   const hasWinter = bySeason.has('Winter');
 
@@ -68,11 +90,8 @@ export function termCalendar(semesters: readonly Semester[], today: string): Ter
     );
     const yearsFrom = (model: { term: number }): number => year - yearOfTerm(model.term);
 
-    const named = nearestFirst.find(({ semester }) => termInName(semester.name, today) !== null);
-    const renamed = named?.semester.name.replace(/\d{4}|\d\d\b/g, (digits) =>
-      String(Number(digits) + yearsFrom(named)),
-    );
-    const name = renamed && termInName(renamed, today) === term ? renamed : termName(term);
+    const named = nearestFirst.find(({ isNamed }) => isNamed) ?? lastNamed;
+    const name = (named && nameLike(named.semester.name, term, reader)) ?? termName(term);
 
     const dated = nearestFirst.find(
       (model) =>
@@ -111,7 +130,8 @@ export function termCalendar(semesters: readonly Semester[], today: string): Ter
 
   // Most students skip summer, so it is offered only while it is on.
   const isOffered = (term: number): boolean =>
-    term === present || (isTaught(term) && seasonOfTerm(term) !== 'Summer');
+    term === present ||
+    (isTaught(term) && (reader.numbersSummer || seasonOfTerm(term) !== 'Summer'));
   const taken = new Set(known.map(({ term }) => term));
 
   function firstTerm(from: number, by: number, isWanted: (term: number) => boolean): number {
@@ -121,18 +141,35 @@ export function termCalendar(semesters: readonly Semester[], today: string): Ter
   }
   const isFree = (term: number): boolean => isOffered(term) && !taken.has(term);
 
+  function termAt(term: number): Term {
+    const likely = likelyTerm(term);
+    if (term !== present || isYearEnd) return likely;
+    // Starting from Monday leaves no day of this week's grid outside the semester.
+    const monday = laterOf(startOfWeek(today, 'mon'), `${yearOf(today)}-01-01`);
+    return {
+      ...likely,
+      startDate: today < likely.startDate ? monday : likely.startDate,
+      endDate: laterOf(today, likely.endDate),
+    };
+  }
+
   return {
-    termAt(term) {
-      const likely = likelyTerm(term);
-      if (term !== present || isYearEnd) return likely;
-      // Starting from Monday leaves no day of this week's grid outside the semester.
-      const monday = laterOf(startOfWeek(today, 'mon'), `${yearOf(today)}-01-01`);
-      return {
-        ...likely,
-        startDate: today < likely.startDate ? monday : likely.startDate,
-        endDate: laterOf(today, likely.endDate),
-      };
-    },
+    present,
+    termIn,
+    placeOf,
+    termAt,
+    termBefore: (date) =>
+      firstTerm(
+        termNumber('Fall', yearOf(date)),
+        -1,
+        (term) => isOffered(term) && termAt(term).endDate < date,
+      ),
+    termAfter: (date) =>
+      firstTerm(
+        termNumber('Winter', yearOf(date)),
+        1,
+        (term) => isOffered(term) && termAt(term).startDate > date,
+      ),
 
     suggest(forTimetable) {
       const last = known.at(-1);
@@ -140,6 +177,18 @@ export function termCalendar(semesters: readonly Semester[], today: string): Ter
       const following = firstTerm(last.term + 1, 1, isOffered);
       const isNear = daysBetween(today, likelyTerm(following).startDate) <= LOOK_AHEAD_DAYS;
       return isNear && isFree(following) ? following : firstTerm(last.term, -1, isFree);
+    },
+
+    suggestNumbered(forTimetable) {
+      const model = known.at(-1)?.semester.name ?? '';
+      const last = placeOf(model);
+      if (!last) return null;
+      const ranks = names
+        .map(placeOf)
+        .flatMap((place) => (place?.series === last.series ? place.rank : []));
+      const isUnused = (rank: number): boolean => rank >= 1 && !ranks.includes(rank);
+      const from = forTimetable ? Math.max(...ranks) : last.rank - 1;
+      return numbering.nameAt(model, firstTerm(Math.ceil(from), 1, isUnused));
     },
   };
 }

@@ -1,12 +1,5 @@
 /** Finds the terms that a transcript names, and the other headings that change how rows are read. */
-import {
-  isLikelyYear,
-  termInName,
-  termName,
-  termNumber,
-  yearOfTerm,
-  type Season,
-} from '../timetable/termNames';
+import { termInName, termName, yearOfTerm, type Season } from '../timetable/termNames';
 import { hasAnyOf, isNumber, textOf, wordSet, type Line } from './words';
 
 export interface TermHeading {
@@ -30,12 +23,7 @@ const SEASON_WORDS = new Map<string, Season>([
 ]);
 const TERM_WORDS = wordSet('SEMESTER SEM TERM TRIMESTER QUARTER QTR SESSION SESS');
 const SESSIONS = wordSet('I II III 1 2 3');
-const KOREAN_TERMS = new Map<string, Season>([
-  ['1학기', 'Spring'],
-  ['여름학기', 'Summer'],
-  ['2학기', 'Fall'],
-  ['겨울학기', 'Winter'],
-]);
+const KOREAN_TERMS = wordSet('1학기 여름학기 2학기 겨울학기');
 const YEAR = /^(?:AY)?((?:19|20)\d\d)(?:[-/](?:20)?\d\d)?(?:학년도|년)?$/;
 const SHORT_YEAR = /^['’]\d\d$/;
 
@@ -48,7 +36,7 @@ export function termHeadingAt(line: Line, start: number, today: string): TermHea
   const parts: {
     year?: string;
     season?: Season;
-    korean?: Season;
+    korean?: string;
     session?: string;
     termWord?: string;
   } = {};
@@ -60,7 +48,7 @@ export function termHeadingAt(line: Line, start: number, today: string): TermHea
       (parts.termWord !== undefined && !parts.season && /^(\d\d?|IV|VI{0,3})$/.test(key));
     if (!parts.year && (YEAR.test(key) || SHORT_YEAR.test(key))) parts.year = key;
     else if (!parts.season && SEASON_WORDS.has(key)) parts.season = SEASON_WORDS.get(key);
-    else if (KOREAN_TERMS.has(key)) parts.korean = KOREAN_TERMS.get(key);
+    else if (KOREAN_TERMS.has(key)) parts.korean = key;
     else if (TERM_WORDS.has(key)) parts.termWord = key;
     else if (
       isSession &&
@@ -77,16 +65,10 @@ export function termHeadingAt(line: Line, start: number, today: string): TermHea
     const name = session ? `${season} ${session} ${yearOfTerm(term ?? 0)}` : termName(term ?? 0);
     return term === null ? null : { name, term, start, end };
   }
-  const firstYear = Number(YEAR.exec(year ?? '')?.[1]);
   const name = textOf(line.slice(start, end)).replace(/[:,]/g, '');
-  if (korean && isLikelyYear(firstYear, today)) {
-    return { name, term: termNumber(korean, firstYear + Number(korean === 'Winter')), start, end };
-  }
-  if (!termWord || !session) return null;
-  if (!isLikelyYear(firstYear, today)) return { name, term: null, start, end };
-  // An academic year such as 2024/25 starts in the autumn, and a calendar year in the spring.
-  const firstTerm = termNumber(/[-/]/.test(year ?? '') ? 'Fall' : 'Spring', firstYear);
-  return { name, term: firstTerm + (['1', 'I'].includes(session) ? 0 : 2), start, end };
+  const term = termInName(name, today);
+  const isHeading = (korean && term !== null) || (termWord && session);
+  return isHeading ? { name, term, start, end } : null;
 }
 
 export function termHeadingIn(line: Line, today: string): TermHeading | null {

@@ -8,6 +8,7 @@ import { unusedColorsFirst } from '../document/swatches';
 import { blankCourse } from '../grades/courseDraft';
 import { changeScale } from '../grades/scaleChange';
 import { rulesOf, type GradingRules } from '../scales/rules';
+import { withGuessesInOrder } from '../timetable/guessedDates';
 import { byId, groupBy } from '../values/lists';
 import { readNumber } from '../values/numbers';
 import { cleanText } from '../values/userText';
@@ -123,7 +124,7 @@ export function mergePaste(original: Doc, draft: PasteDraft): Merge {
     doc,
   );
   const { doc: settled, repeats } = settleRepeats(
-    { ...withSemesters, courses: [...coursesById.values()] },
+    withGuessesInOrder({ ...withSemesters, courses: [...coursesById.values()] }, draft.today),
     draft,
     merged,
   );

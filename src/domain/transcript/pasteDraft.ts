@@ -4,6 +4,7 @@ import { oldestFirst } from '../document/lookups';
 import type { Mark } from '../document/marks';
 import type { ScaleChoice } from '../scales/rules';
 import { includesDate } from '../timetable/dates';
+import { withGuessesInOrder } from '../timetable/guessedDates';
 import { termInName, termName, termNumber, yearOf } from '../timetable/termNames';
 import { termCalendar } from '../timetable/terms';
 import { groupBy } from '../values/lists';
@@ -29,6 +30,8 @@ export interface PasteTerm extends Pick<ReadTerm, 'gpa' | 'cumulativeGpa'> {
 export interface PasteDraft extends Omit<Transcript, 'terms'> {
   /** Oldest first. */
   terms: readonly PasteTerm[];
+  /** The day from which dates are guessed. */
+  today: string;
   /** The rules that the student has adopted from the transcript, if any. */
   scale: ScaleChoice | null;
   /** The rule for repeats that gives the printed GPA, where the transcript's marks don't. */
@@ -94,9 +97,12 @@ export function startPasteDraft(
     (semester) => semester.isCurrent && includesDate(semester, today),
   );
 
+  const ranks = transcript.terms.flatMap(({ name }) => calendar.placeOf(name)?.rank ?? []);
+  const isNewestFirst = (ranks[0] ?? 0) > (ranks.at(-1) ?? 0);
+
   const terms = transcript.terms.map((read, index) => {
     // Terms with no year, such as "Semester 1", are taken to lead up to today, two to a year.
-    const yearsBack = 2 * (transcript.terms.length - index);
+    const yearsBack = 2 * (isNewestFirst ? index + 1 : transcript.terms.length - index);
     const likely = calendar.termAt(
       read.term ??
         Math.max(termNumber('Spring', yearOf(today)) - yearsBack, termNumber('Spring', 1900)),
@@ -128,12 +134,14 @@ export function startPasteDraft(
         Number(read.cumulativeGpa) === 0 && isUngraded ? undefined : read.cumulativeGpa,
     };
   });
-  const bySemester = new Map(terms.map((term) => [term.semester, term]));
+  const bySemester = new Map(terms.map((term) => [term.semester.id, term]));
+  const semesters = [...new Set([...terms.map(({ semester }) => semester), ...doc.semesters])];
   return {
     ...transcript,
-    terms: oldestFirst([...bySemester.keys()]).flatMap(
-      (semester) => bySemester.get(semester) ?? [],
+    terms: oldestFirst(withGuessesInOrder({ ...doc, semesters }, today).semesters).flatMap(
+      ({ id }) => bySemester.get(id) ?? [],
     ),
+    today,
     scale: null,
     printedRule: null,
     repeats: new Map(),

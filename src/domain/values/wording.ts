@@ -16,3 +16,9 @@ export function listText(
       : items.map(textOf);
   return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : shown.join('');
 }
+
+/** A lower-case word in the model's case: "FA", "Fa" or "fa". */
+export function inCaseOf(model: string, word: string): string {
+  if (model === model.toUpperCase()) return word.toUpperCase();
+  return model === model.toLowerCase() ? word : word.charAt(0).toUpperCase() + word.slice(1);
+}

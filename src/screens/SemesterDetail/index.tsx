@@ -32,7 +32,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
   return (
     <DetailScreen
       title={displayName(semester.name)}
-      subtitle={spanText(semester)}
+      subtitle={spanText(semester) + (semester.datesAreGuessed ? ' (guessed)' : '')}
       right={
         <IconButton
           icon="create-outline"

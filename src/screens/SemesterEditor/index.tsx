@@ -1,26 +1,27 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DateField } from '../../components/DateTimeFields';
+import { MovedSemesters } from '../../components/MovedSemesters';
 import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
 import { AppText } from '../../components/UI/AppText';
-import { Warning } from '../../components/UI/Badge';
+import { Note, Warning } from '../../components/UI/Badge';
 import { IconButton } from '../../components/UI/Button';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { Column, Row } from '../../components/UI/Stack';
 import { Toggle } from '../../components/UI/Toggle';
 import { currentSemester } from '../../domain/document/lookups';
 import { includesDate } from '../../domain/timetable/dates';
+import { idsWithClasses } from '../../domain/timetable/guessedDates';
 import {
   hasNamesake,
+  previewSemester,
   semesterFrom,
-  shownSemester,
+  startSemester,
   steppedDraft,
-  termOfDraft,
   UNTOUCHED_SEMESTER,
   type SemesterDraft,
 } from '../../domain/timetable/semesterDraft';
 import { termName } from '../../domain/timetable/termNames';
-import { termCalendar } from '../../domain/timetable/terms';
 import { byId } from '../../domain/values/lists';
 import { displayName } from '../../domain/values/userText';
 import { useDoc } from '../../hooks/useDoc';
@@ -38,22 +39,15 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   const { semesterId, forTimetable = false, opensDaysOff = false } = route.params ?? {};
   const input = useInputStyles();
   const today = useToday();
-  const { semesters } = useDoc();
+  const doc = useDoc();
+  const { semesters } = doc;
   const existing = byId(semesters, semesterId);
-  const [fresh] = useState(() => {
-    const calendar = termCalendar(semesters, today);
-    const term = calendar.suggest(forTimetable);
-    const semester = {
-      ...calendar.termAt(term),
-      id: newId(),
-      createdAt: Date.now(),
-      isCurrent: false,
-      datesAreGuessed: true,
-    };
-    return { semester, draft: { ...UNTOUCHED_SEMESTER, term, isCurrent: forTimetable || null } };
-  });
-  const original = existing ?? fresh.semester;
-  const context = { original, others: semesters.filter(({ id }) => id !== original.id), today };
+  const [fresh] = useState(() =>
+    startSemester(semesters, { id: newId(), createdAt: Date.now() }, today, forTimetable),
+  );
+  const original = existing ?? fresh.original;
+  const others = semesters.filter(({ id }) => id !== original.id);
+  const context = { original, others, withClasses: idsWithClasses(doc), today };
   const form = useForm<SemesterDraft, Semester>(
     semesterId ? UNTOUCHED_SEMESTER : fresh.draft,
     (draft) => semesterFrom(draft, context),
@@ -63,14 +57,13 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   if (isMissing) return <MissingRecord />;
 
   const { draft, errors } = form;
-  const shown = shownSemester(draft, context);
-  const term = existing ? null : termOfDraft(draft, today);
-  const replaced = currentSemester(context.others);
+  const { shown, term, moved } = previewSemester(draft, context);
+  const replaced = currentSemester(others);
 
   function step(by: number): void {
-    const stepped = steppedDraft(draft, by, today);
+    const stepped = steppedDraft(draft, term + by, today);
     form.set(stepped);
-    announce(termName(stepped.term ?? 0));
+    announce(termName(previewSemester(stepped, context).term));
   }
 
   function save(): void {
@@ -78,7 +71,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
     if (!semester) return;
     // A semester added from Grades is opened, since its courses come next.
     const open = (): void => navigation.replace('SemesterDetail', { semesterId: semester.id });
-    finish(() => saveSemester(semester), existing || forTimetable ? undefined : open);
+    finish(() => saveSemester(semester, moved), existing || forTimetable ? undefined : open);
   }
 
   return (
@@ -87,7 +80,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
       failedSubmits={form.failedSubmits}
       onSave={save}
     >
-      {term !== null && (
+      {!existing && (
         <Row>
           <IconButton repeats icon="arrow-back" label="Previous term" onPress={() => step(-1)} />
           <Column grow>
@@ -105,9 +98,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
         error={errors.name}
         onChangeText={form.setter('name')}
       />
-      {hasNamesake(shown.name, context.others) && (
-        <Warning>Another semester has this name.</Warning>
-      )}
+      {hasNamesake(shown.name, others) && <Warning>Another semester has this name.</Warning>}
       <View style={input.pair}>
         <DateField
           label="Start date"
@@ -122,6 +113,12 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
           onChange={form.setter('endDate')}
         />
       </View>
+      {shown.datesAreGuessed && (
+        <Note icon="help-circle-outline">
+          These dates are a guess. Change them if you know them.
+        </Note>
+      )}
+      <MovedSemesters before={others} after={moved} />
       <Toggle
         label="Current semester"
         hint={

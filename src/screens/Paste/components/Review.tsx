@@ -32,6 +32,7 @@ import { counted, listText } from '../../../domain/values/wording';
 import { useDoc } from '../../../hooks/useDoc';
 import { tell } from '../../../state/dialog';
 import { announce } from '../../../utils/announce';
+import { MovedSemesters } from '../../../components/MovedSemesters';
 import { ComparisonLine } from './ComparisonLine';
 import { PasteChoices } from './PasteChoices';
 import { PastedTermCard } from './PastedTermCard';
@@ -137,6 +138,7 @@ export function Review({ draft, onChange, onBackToText, onSave }: Props): ReactN
       <AppText kind="small" ink="muted">
         Tap a course to correct it or leave it out.
       </AppText>
+      <MovedSemesters before={doc.semesters} after={merge.doc.semesters} />
     </>
   );
 
