@@ -111,7 +111,7 @@ test('a twin code, a twin semester and minimums above the total are warned of', 
   );
 });
 
-test('what 1.0.0 stored opens with its figures, and is saved as version 2 at the next change', async () => {
+test('what 1.0.0 stored opens with its figures, and is saved as version 3 at the next change', async () => {
   await launch(readFileSync(require.resolve('../fixtures/backup-v1.json'), 'utf8'));
   await follow([
     '#tab-grades',
@@ -119,5 +119,5 @@ test('what 1.0.0 stored opens with its figures, and is saved as version 2 at the
     '#open-settings',
     ['Total credits to graduate', '99'],
   ]);
-  expect(stored().schemaVersion).toBe(2);
+  expect(stored().schemaVersion).toBe(3);
 });
