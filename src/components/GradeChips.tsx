@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { gradeMark, markText, type Mark } from '../domain/document/marks';
+import { markText, resultMarks, type Mark } from '../domain/document/marks';
 import type { GradingRules } from '../domain/scales/rules';
 import { ActionChip, Chips } from './UI/Chips';
 
@@ -14,9 +14,7 @@ interface Props {
 }
 
 export function GradeChips({ rules, mark, passFail, hint, onChoose, onOther }: Props): ReactNode {
-  const results: Mark[] = passFail
-    ? ['pass', 'fail']
-    : rules.grades.map(({ letter }) => gradeMark(letter));
+  const results = resultMarks(rules, passFail);
   const options = [...results, 'withdrawn' as const, 'inProgress' as const].map((value) => ({
     value,
     label: markText(value),

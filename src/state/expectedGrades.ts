@@ -1,23 +1,28 @@
-import { coursesIn } from '../domain/document/lookups';
-import { neededGrades, withExpected } from '../domain/grades/projection';
+import type { Mark } from '../domain/document/marks';
+import { withBlanksFilled, withExpected, withoutExpected } from '../domain/grades/projection';
 import { commitEdit } from './document';
 import { commitEditWithUndo } from './undo';
 
-export const setExpected = (courseId: string, letter: string | undefined): boolean =>
-  commitEdit((doc) => withExpected(doc, new Map([[courseId, letter]])));
+export const setExpected = (courseId: string, mark: Mark | undefined): boolean =>
+  commitEdit((doc) => withExpected(doc, new Map([[courseId, mark]])));
 
-export const fillInNeededGrades = (semesterId: string, targetGpa: number): boolean =>
+export const setSemesterTarget = (semesterId: string, targetGpa: number | undefined): boolean =>
+  commitEdit((doc) => ({
+    ...doc,
+    semesters: doc.semesters.map((old) => (old.id === semesterId ? { ...old, targetGpa } : old)),
+  }));
+
+export const fillInBlanks = (semesterId: string, targetGpa: number): boolean =>
   commitEditWithUndo(
-    (doc) => withExpected(doc, neededGrades(doc, semesterId, targetGpa)),
+    (doc) => withBlanksFilled(doc, semesterId, targetGpa),
     'Expected grades filled in',
   );
 
-export const clearExpected = (semesterId: string): boolean =>
+export const fillInAgain = (semesterId: string, targetGpa: number): boolean =>
   commitEditWithUndo(
-    (doc) =>
-      withExpected(
-        doc,
-        new Map(coursesIn(doc.courses, semesterId).map(({ id }) => [id, undefined])),
-      ),
-    'Expected grades cleared',
+    (doc) => withBlanksFilled(withoutExpected(doc, semesterId), semesterId, targetGpa),
+    'Expected grades filled in again',
   );
+
+export const clearExpected = (semesterId: string): boolean =>
+  commitEditWithUndo((doc) => withoutExpected(doc, semesterId), 'Expected grades cleared');

@@ -54,6 +54,8 @@ export type Semester = Readonly<{
   daysOff?: DayOff[];
   /** The dates are the app's suggestion, and the student has yet to check them. */
   datesAreGuessed?: boolean;
+  /** The cumulative GPA that What if aims at for its end, in place of the degree's. */
+  targetGpa?: number;
 }>;
 
 export type Course = Readonly<{
@@ -72,6 +74,8 @@ export type Course = Readonly<{
   /** "retaken" is a grade that the student has left out, whatever any repeat says. */
   exclusion?: 'withdrawn' | 'retaken';
   expected?: string;
+  /** What `expected` is to a letter, for a pass/fail course. */
+  expectedToPass?: boolean;
 }>;
 
 export type Meeting = Readonly<{

@@ -63,6 +63,11 @@ test('acceptance check 10: the major bar reads 3/40', async () => {
   ]);
   expect(screen.getByTestId('credits-total-bar')).toHaveStyle({ width: '100%' });
   expect(screen.queryByTestId('credits-gened-bar')).toBeNull();
+  expect(screen.getByTestId('planned-input')).toHaveDisplayValue('37');
+});
+
+test('with no credits to go, the planner asks for some', async () => {
+  await openProgress(changeSettings(THREE_POINT_O, { requiredCredits: 30 }));
   expect(screen.getByText('Enter the credits you still plan to take.')).toBeOnTheScreen();
 });
 

@@ -63,7 +63,15 @@ const anyOutcome = (letters) =>
     },
     {
       weight: 1,
-      arbitrary: fc.constantFrom(true, false, null).map((passed) => ({ passFail: true, passed })),
+      arbitrary: fc
+        .constantFrom(
+          { passed: true },
+          { passed: false },
+          {},
+          { expectedToPass: true },
+          { expectedToPass: false },
+        )
+        .map((result) => ({ passFail: true, ...result })),
     },
     {
       weight: 1,
@@ -170,22 +178,31 @@ const anyDocWith = (maxCourses) =>
     const { grades, maxThousandths, decimals } = rulesOf(choice);
     const credits = choice.scale === 'own' ? hundredths : halves;
     const targetSteps = decimals === 3 ? 1000 : 100;
+    const anyTarget = fc
+      .nat(Math.floor((maxThousandths * targetSteps) / 1000))
+      .map((n) => n / targetSteps);
     return fc
       .record({
         settings: fc.record({
           requiredCredits: credits(1, 999),
           requiredMajorCredits: fc.option(credits(1, 999)),
           requiredGenEdCredits: fc.option(credits(1, 999)),
-          targetGpa: fc.option(
-            fc.nat(Math.floor((maxThousandths * targetSteps) / 1000)).map((n) => n / targetSteps),
-          ),
+          targetGpa: fc.option(anyTarget),
           weekStart: fc.constantFrom('mon', 'sun'),
           earlier: orUnset(anyEarlier(maxThousandths)),
         }),
         current: fc.nat(4),
         repeats: anyRepeats(grades.map(({ letter }) => letter)),
         semesters: fc.array(
-          fc.tuple(filled(120), day, day, fc.nat(), anyDaysOff(day), orUnset(fc.constant(true))),
+          fc.tuple(
+            filled(120),
+            day,
+            day,
+            fc.nat(),
+            anyDaysOff(day),
+            orUnset(fc.constant(true)),
+            orUnset(anyTarget),
+          ),
           { minLength: 1, maxLength: 4 },
         ),
         courses: fc.array(
@@ -220,19 +237,22 @@ const anyDocWith = (maxCourses) =>
       .map(({ settings, current, semesters, courses, meetings, repeats }) =>
         doc({
           settings: { ...choice, ...settings },
-          semesters: semesters.map(([name, a, b, createdAt, daysOff, datesAreGuessed], n) => {
-            const [startDate, endDate] = [a, b].sort();
-            return {
-              id: `s${n}`,
-              name,
-              startDate,
-              endDate,
-              isCurrent: n === current,
-              createdAt,
-              daysOff,
-              datesAreGuessed,
-            };
-          }),
+          semesters: semesters.map(
+            ([name, a, b, createdAt, daysOff, datesAreGuessed, targetGpa], n) => {
+              const [startDate, endDate] = [a, b].sort();
+              return {
+                id: `s${n}`,
+                name,
+                startDate,
+                endDate,
+                isCurrent: n === current,
+                createdAt,
+                daysOff,
+                datesAreGuessed,
+                targetGpa,
+              };
+            },
+          ),
           repeats,
           courses: withSharedCodes(
             courses.map(([parent, outcome, fields], n) =>

@@ -124,6 +124,8 @@ test.each(
     [altered((d) => (d.semesters[0].endDate = '2027-01-03')), "can't be before"],
     [altered((d) => (d.settings.targetGpa = 4.01)), 'Target must be from 0 to 4.0'],
     [altered((d) => (d.settings.targetGpa = 3.456)), 'two decimals'],
+    [altered((d) => (d.semesters[0].targetGpa = 4.01)), '"): Target must be from 0 to 4.0'],
+    [altered((d) => (d.courses[0].expectedToPass = true)), 'pass/fail course in progress'],
     [altered((d) => (d.settings.scale = 'own')), '"ownScale" is missing'],
     [altered((d) => (d.settings.ownScale = scaleTable('A 4, a 3'))), 'a is listed twice.'],
     [

@@ -15,7 +15,7 @@ import {
   SCHEMA_VERSION,
   semesterSchema,
 } from './schema';
-import { settingsSchema } from './settingsSchema';
+import { settingsSchema, targetProblem } from './settingsSchema';
 
 class Fault extends Error {}
 
@@ -171,6 +171,11 @@ export function checkDoc(input: Fields | Doc): Result<Doc> {
       repeats: checkRepeats(input.repeats, rules),
     };
     checkLinks(doc);
+    throwAtFirstFault(
+      doc.semesters,
+      'Semester',
+      ({ targetGpa }) => targetGpa !== undefined && targetProblem(settings, targetGpa),
+    );
     const clean = withoutSpentRepeats(doc);
     const problem = earlierAttemptsProblem(clean);
     return problem ? refuse(problem) : ok(clean);

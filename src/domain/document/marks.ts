@@ -11,6 +11,10 @@ export const gradeMark = (letter: string): Mark => `grade:${letter}`;
 export const letterOf = (mark: Mark): string | null =>
   mark.startsWith('grade:') ? mark.slice('grade:'.length) : null;
 
+/** The results that a course can get. */
+export const resultMarks = ({ grades }: GradingRules, passFail: boolean): Mark[] =>
+  passFail ? ['pass', 'fail'] : grades.map(({ letter }) => gradeMark(letter));
+
 export function markOf({ grade, passed, exclusion }: Outcome): Mark {
   if (exclusion === 'withdrawn') return 'withdrawn';
   if (passed !== null) return passed ? 'pass' : 'fail';
@@ -34,12 +38,25 @@ export const isInProgress = (course: Outcome): boolean => markOf(course) === 'in
 /** In progress, and not pass/fail. */
 export const awaitsLetter = (course: Outcome): boolean => isInProgress(course) && !course.passFail;
 
+const resultOf = (mark: Mark, passFail: boolean): Pick<Outcome, 'grade' | 'passed'> => ({
+  grade: passFail ? null : letterOf(mark),
+  passed: passFail && (mark === 'pass' || mark === 'fail') ? mark === 'pass' : null,
+});
+
+export function expectedMark({ expected, expectedToPass }: Course): Mark | undefined {
+  if (expectedToPass !== undefined) return expectedToPass ? 'pass' : 'fail';
+  return expected === undefined ? undefined : gradeMark(expected);
+}
+
+/** No mark, or one that the course can't get, clears what was expected. */
+export function withExpectedMark(course: Course, mark: Mark | undefined): Course {
+  const { grade, passed } = resultOf(mark ?? 'inProgress', course.passFail);
+  return { ...course, expected: grade ?? undefined, expectedToPass: passed ?? undefined };
+}
+
 /** The course with a new mark. Whatever no longer applies to it is cleared. */
 export function withMark(course: Course, mark: Mark, passFail = course.passFail): Course {
-  const result = {
-    grade: passFail ? null : letterOf(mark),
-    passed: passFail && (mark === 'pass' || mark === 'fail') ? mark === 'pass' : null,
-  };
+  const result = resultOf(mark, passFail);
   const leftOut = isLeftOut(course) && hasResult(result) ? 'retaken' : undefined;
   const marked: Course = {
     ...course,
@@ -47,7 +64,7 @@ export function withMark(course: Course, mark: Mark, passFail = course.passFail)
     passFail,
     exclusion: mark === 'withdrawn' ? mark : leftOut,
   };
-  return awaitsLetter(marked) ? marked : { ...marked, expected: undefined };
+  return withExpectedMark(marked, isInProgress(marked) ? expectedMark(course) : undefined);
 }
 
 /** Rewrites a course's real and expected letters, and returns the same course if neither changes. */

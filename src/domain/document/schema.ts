@@ -56,6 +56,7 @@ export const semesterSchema = v.pipe(
     ),
     daysOff: optional(v.array(dayOffSchema, 'Days off must be a list.')),
     datesAreGuessed: optional(flagSchema('"datesAreGuessed"')),
+    targetGpa: optional(v.number('Target must be a number, such as 3.5.')),
   } satisfies EntriesFor<Semester>),
   v.forward(
     v.check((s) => s.endDate >= s.startDate, DATE_ORDER_MESSAGE),
@@ -83,6 +84,7 @@ const courseSchemaWith = (limits: CreditLimits) =>
       ),
 
       expected: optional(letterSchema('Expected grade')),
+      expectedToPass: optional(flagSchema('"expectedToPass"')),
     } satisfies EntriesFor<Course>),
     v.check((c) => !c.passFail || c.grade === null, "A pass/fail course can't have a letter."),
     v.check(
@@ -101,6 +103,10 @@ const courseSchemaWith = (limits: CreditLimits) =>
     v.check(
       (c) => c.expected === undefined || (c.grade === null && !c.passFail && !c.exclusion),
       'Only a course that is waiting for a letter can have an expected grade.',
+    ),
+    v.check(
+      (c) => c.expectedToPass === undefined || (c.passFail && c.passed === null && !c.exclusion),
+      'Only a pass/fail course in progress can have "expectedToPass" set.',
     ),
   );
 

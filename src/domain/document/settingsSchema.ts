@@ -131,6 +131,10 @@ function targetMessage(settings: Settings): string {
   return `Target must be from 0 to ${pointsText(rules.maxThousandths)}, with up to ${rules.decimals === 3 ? 'three' : 'two'} decimals.`;
 }
 
+/** Why a semester can't have this target, or false. Its limits are those of the degree's. */
+export const targetProblem = (settings: Settings, targetGpa: number): string | false =>
+  !targetFits({ ...settings, targetGpa }) && targetMessage(settings);
+
 function earlierGpaFits({ earlier, ...settings }: Settings): boolean {
   return (
     !earlier ||

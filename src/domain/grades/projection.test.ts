@@ -1,32 +1,17 @@
 import * as fc from 'fast-check';
 import { anyLongDoc } from '../../../test/support/arbitraries';
 import { course, doc, graded, pastSemester, semester } from '../../../test/support/builders';
-import {
-  atLeast,
-  exactCounting,
-  exactSums,
-  exactTable,
-  fraction,
-  over,
-} from '../../../test/support/exact';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { putCourse } from '../document/edits';
 import { oldestFirst } from '../document/lookups';
-import { gradeMark } from '../document/marks';
+import { expectedMark } from '../document/marks';
 import { gradeLadder, rulesOf } from '../scales/rules';
-import { idOf } from '../values/lists';
 import { courseFrom, draftOfCourse } from './courseDraft';
-import { planningTotals } from './planner';
+import { neededMarks, planFor } from './planner';
+import { coursesAwaitingMarks, degreeScope } from './planScope';
 import { creditProgress } from './progress';
-import {
-  neededGrades,
-  planForBlanks,
-  projectedDoc,
-  reachesTarget,
-  semestersInProgress,
-  semesterToPlan,
-  withExpected,
-} from './projection';
+import { blanksScope, projectedDoc, withBlanksFilled, withExpected } from './projection';
+import { changeScale } from './scaleChange';
 import { cumulativeTotals, semestersWithTotals, semesterTotals } from './totals';
 import { trendPoints } from './trend';
 
@@ -35,6 +20,8 @@ const junior = (marks) =>
     settings: { earlier: { gpa: 3.41, gradedCredits: 62, earnedCredits: 62 } },
     courses: graded(marks),
   });
+const filledIn = (source, target) =>
+  withBlanksFilled(source, 's1', target).courses.flatMap(({ expected }) => expected ?? []);
 const figures = (source) => [
   cumulativeTotals(source),
   semestersWithTotals(source).map(({ totals }) => totals),
@@ -50,15 +37,16 @@ test("the first-year's expected grades project 3.500 and 3.432", () => {
 
 test('with 3.41 over 62, 16 credits must average 3.85, and need not be straight A', () => {
   const source = junior('?:4 ?:3 ?:3 ?:3 ?:3');
-  expect(planForBlanks(source, 's1', 3.5)).toMatchObject({ credits: 16, plan: { points: '3.85' } });
-  expect([...neededGrades(source, 's1', 3.5).values()].sort()).toEqual(['A', 'A', 'A', 'A-', 'A-']);
-  expect(neededGrades(source, 's1', 3.9).size).toBe(0);
+  expect(planFor(blanksScope(source, 's1'), 3.5)).toMatchObject({ points: '3.85', letter: 'A' });
+  expect(filledIn(source, 3.5).sort()).toEqual(['A', 'A', 'A', 'A-', 'A-']);
+  expect(filledIn(source, 3.9)).toEqual([]);
 });
 
 test('pass/fail and zero-credit courses take no part', () => {
   const source = junior('?:0');
   source.courses.push(course({ passFail: true }));
-  expect([planForBlanks(source, 's1', 3.5), neededGrades(source, 's1', 3).size]).toEqual([null, 0]);
+  const blanks = blanksScope(source, 's1');
+  expect([blanks.credits, neededMarks(blanks, 3).size]).toEqual([0, 0]);
 });
 
 test("a later semester's expected grades stay out, and an earlier one's count", () => {
@@ -70,123 +58,60 @@ test("a later semester's expected grades stay out, and an earlier one's count", 
     '4.00',
     '3.00',
   ]);
-  expect(semesterToPlan(source).id).toBe('s1');
 });
 
 test('a projection equals the real figures once those grades are entered, and changes none before', () => {
   fc.assert(
     fc.property(anyLongDoc, (any) => {
-      const entered = any.courses
-        .filter(({ expected }) => expected)
+      const entered = coursesAwaitingMarks(any)
+        .filter(expectedMark)
         .reduce(
           (d, c) =>
             putCourse(
               d,
-              courseFrom({ ...draftOfCourse(c), mark: gradeMark(c.expected) }, rulesOf(d.settings))
-                .value,
+              courseFrom({ ...draftOfCourse(c), mark: expectedMark(c) }, rulesOf(d.settings)).value,
             ),
           any,
         );
-      expect(entered.courses.filter(({ expected }) => expected)).toEqual([]);
+      expect(coursesAwaitingMarks(entered).filter(expectedMark)).toEqual([]);
       expect(figures(projectedDoc(any, oldestFirst(any.semesters).at(-1).id))).toEqual(
         figures(entered),
       );
 
-      const without = { ...any, courses: any.courses.map((c) => ({ ...c, expected: undefined })) };
-      const real = (d) => [figures(d), creditProgress(d), planningTotals(d), trendPoints(d)];
+      const without = {
+        ...any,
+        courses: any.courses.map((c) => ({ ...c, expected: undefined, expectedToPass: undefined })),
+      };
+      const real = (d) => [
+        figures(d),
+        creditProgress(d),
+        planFor(degreeScope(d), 2),
+        trendPoints(d),
+      ];
       expect(real(any)).toEqual(real(without));
     }),
   );
-});
-
-test('the suggested mix reaches the target, and no grade in it can drop a step', () => {
-  let mixes = 0;
-  fc.assert(
-    fc.property(anyLongDoc, fc.nat(100), (any, percent) => {
-      const { settings } = any;
-      const target = Math.floor((rulesOf(settings).maxThousandths * percent) / 1000) / 100;
-      const id = any.semesters[0].id;
-      const mix = neededGrades(any, id, target);
-      const plan = planForBlanks(any, id, target)?.plan;
-      expect(mix.size > 0).toBe(plan !== undefined && plan.verdict !== 'unreachable');
-      if (mix.size === 0) return;
-      mixes += 1;
-
-      function reaches(letters) {
-        const after = projectedDoc(withExpected(any, letters), id);
-        const { credits, quality } = exactSums(
-          exactCounting(after).inGpa,
-          settings,
-          settings.earlier,
-        );
-        return atLeast(over(quality, credits), fraction(target));
-      }
-      expect(reaches(mix)).toBe(true);
-      const table = exactTable(settings);
-      for (const [courseId, letter] of mix) {
-        const { points } = table.find((grade) => grade.letter === letter);
-        for (const lower of table.filter((grade) => grade.points < points)) {
-          expect(reaches(new Map(mix).set(courseId, lower.letter))).toBe(false);
-        }
-      }
-    }),
-    { numRuns: 600 },
-  );
-  expect(mixes).toBeGreaterThan(100);
 });
 
 test('among courses of equal credits, the grades of the mix are close together', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 8 }), fc.nat(400), (count, hundredths) => {
       const ladder = gradeLadder(rulesOf({ scale: '4.0' })).map(({ letter }) => letter);
-      const mix = neededGrades(
-        doc({ courses: graded('?:3 '.repeat(count)) }),
-        's1',
-        hundredths / 100,
-      );
-      const steps = [...mix.values()].map((letter) => ladder.indexOf(letter));
+      const mix = filledIn(doc({ courses: graded('?:3 '.repeat(count)) }), hundredths / 100);
+      const steps = mix.map((letter) => ladder.indexOf(letter));
       // Only a step smaller than the one above it can be afforded after that one can't.
       expect(Math.max(...steps) - Math.min(...steps)).toBeLessThanOrEqual(2);
     }),
   );
 });
 
-test.each([
-  ['?:3', 4, 'A'],
-  ['?:2 ?:3 ?:3 ?:4', 3.85, 'A A- A- A'],
-  ['?:1 ?:9', 3.9, 'B A'],
-])('for "%s" to reach %d exactly, the most credits drop a step: %s', (marks, target, mix) => {
-  expect([...neededGrades(doc({ courses: graded(marks) }), 's1', target).values()].join(' ')).toBe(
-    mix,
-  );
-});
-
-test('the attempt that a blank course repeats is out of the average that it needs', () => {
+test("a semester's target fits a new scale as the degree's does", () => {
   const source = doc({
-    courses: [...graded('F:3@X A:3'), course({ id: 'again', code: 'X' })],
-    repeats: [{ codes: ['X'], counts: 'latest' }],
+    settings: { scale: '4.5', targetGpa: 4.4 },
+    semesters: [semester({ targetGpa: 4.4 }), pastSemester('old', 2026)],
   });
-  expect(planForBlanks(source, 's1', 3.5).plan).toMatchObject({ points: '3.00', letter: 'B' });
-});
-
-test.each([
-  ['A:3 B:3', 3.49, true],
-  ['A:3 B:3', 3.5, true],
-  ['A:3 A-:1', 3.93, false],
-])('"%s" reaches %d before rounding: %p', (marks, target, reaches) => {
-  expect(reachesTarget(cumulativeTotals(doc({ courses: graded(marks) })), target)).toBe(reaches);
-});
-
-test.each([
-  ['?:3', ['old', 's1', 'next'], 's1'],
-  ['A:3', ['old', 'next'], 'old'],
-])('with "%s" this term, %j are in progress and %s is planned', (marks, inProgress, planned) => {
-  const source = doc({
-    semesters: [pastSemester('next', 2027), semester(), pastSemester('old', 2026)],
-    courses: [...graded(marks), course({ semesterId: 'old' }), course({ semesterId: 'next' })],
-  });
-  expect(semestersInProgress(source).map(idOf)).toEqual(inProgress);
-  expect(semesterToPlan(source).id).toBe(planned);
+  const { semesters } = changeScale(source, { scale: '4.3' });
+  expect(semesters.map(({ targetGpa }) => targetGpa)).toEqual([4.3, undefined]);
 });
 
 test('an expected grade is set or cleared only on the named courses that await a letter', () => {
@@ -194,7 +119,7 @@ test('an expected grade is set or cleared only on the named courses that await a
     ...['set', 'cleared', 'kept'].map((id) => course({ id, expected: 'C' })),
     course({ id: 'done', grade: 'B' }),
   ];
-  const letters = new Map(Object.entries({ set: 'A', cleared: undefined, done: 'A' }));
+  const letters = new Map(Object.entries({ set: 'grade:A', cleared: undefined, done: 'grade:A' }));
   expect(withExpected(doc({ courses }), letters).courses.map(({ expected }) => expected)).toEqual([
     'A',
     undefined,

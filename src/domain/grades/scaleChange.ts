@@ -112,9 +112,14 @@ export function changeScale(doc: Doc, choice: ScaleChoice, replacements?: Replac
   const letters = new Map(
     gradeConversions(doc, choice, replacements).map(({ from, to }) => [from.letter, to.letter]),
   );
+  const asDegreeTarget = (targetGpa: number): number | undefined =>
+    convertSettings({ ...doc.settings, targetGpa }, choice).targetGpa ?? undefined;
   return {
     ...doc,
     settings: convertSettings(doc.settings, choice),
+    semesters: doc.semesters.map((old) =>
+      old.targetGpa === undefined ? old : { ...old, targetGpa: asDegreeTarget(old.targetGpa) },
+    ),
     repeats: doc.repeats?.map((repeat) => ({
       ...repeat,
       earlierGrade: letters.get(repeat.earlierGrade ?? ''),

@@ -113,10 +113,10 @@ export function gradeOf(rules: GradingRules, letter: string): Grade {
 export const meritOf = (points: number, { lowerIsBetter }: GradingRules): number =>
   lowerIsBetter ? -points : points;
 
-/** One grade for each number of points, lowest first. Of two alike, the later in the table stands. */
-export const gradeLadder = ({ grades }: GradingRules): Grade[] =>
-  [...new Map(grades.map((grade) => [grade.thousandths, grade])).values()].sort(
-    (a, b) => a.thousandths - b.thousandths,
+/** One grade for each number of points, worst first. Of two alike, the later in the table stands. */
+export const gradeLadder = (rules: GradingRules): Grade[] =>
+  [...new Map(rules.grades.map((grade) => [grade.thousandths, grade])).values()].sort((a, b) =>
+    meritOf(a.thousandths - b.thousandths, rules),
   );
 
 /** The two ends of a scale, in thousandths: 0 and 4.0, or Germany's 5.0 and 1.0. */

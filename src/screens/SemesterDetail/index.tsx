@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/UI/EmptyState';
 import { List } from '../../components/UI/List';
 import { Row } from '../../components/UI/Stack';
 import { coursesIn } from '../../domain/document/lookups';
-import { awaitsLetter } from '../../domain/document/marks';
+import { semestersInProgress } from '../../domain/grades/planScope';
 import { standingsOf } from '../../domain/grades/standing';
 import { standingText } from '../../domain/grades/standingText';
 import { cumulativeTotals, semesterTotals } from '../../domain/grades/totals';
@@ -64,7 +64,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
               />
               <Row wrap>
                 <Button inRow look="add" label="Add course" onPress={addCourse} />
-                {courses.some(awaitsLetter) && (
+                {semestersInProgress(doc).includes(semester) && (
                   <Button
                     inRow
                     look="plain"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlanNotes } from '../../components/PlanNotes';
 import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { AnswerBox } from '../../components/UI/AnswerBox';
 import { AppText } from '../../components/UI/AppText';
@@ -9,24 +10,28 @@ import { Chips } from '../../components/UI/Chips';
 import { Field } from '../../components/UI/Field';
 import { List } from '../../components/UI/List';
 import { space } from '../../constants/metrics';
-import {
-  coursesAwaitingLetters,
-  projectedDoc,
-  semestersInProgress,
-} from '../../domain/grades/projection';
+import { expectedMark } from '../../domain/document/marks';
+import { dropOutNotes, leftAsideNotes } from '../../domain/grades/planNotes';
+import { semesterScope, semestersInProgress } from '../../domain/grades/planScope';
+import { blanksScope } from '../../domain/grades/projection';
 import { cumulativeTotals, semesterTotals, type Totals } from '../../domain/grades/totals';
 import { rulesOf } from '../../domain/scales/rules';
 import { byId, idOf } from '../../domain/values/lists';
 import { displayName } from '../../domain/values/userText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoc } from '../../hooks/useDoc';
-import { useNumberSetting } from '../../hooks/useNumberSetting';
-import { clearExpected, fillInNeededGrades } from '../../state/expectedGrades';
+import { useSemesterTarget } from '../../hooks/useNumberSetting';
+import { clearExpected, fillInAgain, fillInBlanks } from '../../state/expectedGrades';
 import type { RouteProps } from '../../types/routes';
 import { ExpectedRow } from './components/ExpectedRow';
 import { verdictOn } from './components/verdict';
 
 const MAX_SEMESTER_CHIPS = 8;
+
+const FILL_INS = {
+  blanks: { label: 'Fill in what I need', fill: fillInBlanks },
+  again: { label: 'Fill in again', fill: fillInAgain },
+};
 
 function Projection({
   label,
@@ -51,11 +56,13 @@ function Projection({
 
 export function WhatIf({ navigation, route }: RouteProps<'WhatIf'>): ReactNode {
   const doc = useDoc();
-  const target = useNumberSetting('targetGpa');
-  const { targetGpa } = doc.settings;
-  const semester = byId(doc.semesters, route.params.semesterId);
   const { semesterId } = route.params;
-  const projected = projectedDoc(doc, semesterId);
+  const semester = byId(doc.semesters, semesterId);
+  const target = useSemesterTarget(semesterId);
+  const degreeTarget = doc.settings.targetGpa;
+  const targetGpa = semester?.targetGpa ?? degreeTarget;
+  const blanks = blanksScope(doc, semesterId);
+  const projected = blanks.doc;
   const [term, cumulative] = [semesterTotals(projected, semesterId), cumulativeTotals(projected)];
   const verdict = targetGpa === null || target.error ? null : verdictOn(doc, semesterId, targetGpa);
   useAnnouncement(
@@ -70,7 +77,8 @@ export function WhatIf({ navigation, route }: RouteProps<'WhatIf'>): ReactNode {
   if (!semester) return <MissingRecord />;
 
   const rules = rulesOf(doc.settings);
-  const courses = coursesAwaitingLetters(doc, semesterId);
+  const { courses } = semesterScope(doc, semesterId);
+  const fillIn = verdict?.fillIn && FILL_INS[verdict.fillIn];
   const choices = semestersInProgress(doc).slice(0, MAX_SEMESTER_CHIPS);
   const usesEarlierExpected = doc.courses.some(
     (course, index) => course.semesterId !== semesterId && course !== projected.courses[index],
@@ -105,7 +113,14 @@ export function WhatIf({ navigation, route }: RouteProps<'WhatIf'>): ReactNode {
                 onPress={(id) => navigation.setParams({ semesterId: id })}
               />
             )}
-            <Field {...target} label="Target cumulative GPA" placeholder="Optional" numeric />
+            <Field
+              {...target}
+              label="Target cumulative GPA"
+              placeholder={
+                degreeTarget === null ? 'Optional' : `${degreeTarget}, as for your degree`
+              }
+              numeric
+            />
             {verdict && (
               <AnswerBox
                 testID="what-if-verdict"
@@ -114,16 +129,14 @@ export function WhatIf({ navigation, route }: RouteProps<'WhatIf'>): ReactNode {
                 detail={verdict.detail}
               />
             )}
-            {verdict?.canFillIn && targetGpa !== null && (
-              <Button
-                label="Fill in what I need"
-                onPress={() => fillInNeededGrades(semesterId, targetGpa)}
-              />
+            <PlanNotes notes={[...dropOutNotes(doc, blanks), ...leftAsideNotes(blanks)]} />
+            {fillIn && targetGpa !== null && (
+              <Button label={fillIn.label} onPress={() => fillIn.fill(semesterId, targetGpa)} />
             )}
           </>
         }
         footer={
-          courses.some(({ expected }) => expected !== undefined) && (
+          courses.some(expectedMark) && (
             <Button
               look="cancel"
               label="Clear expected grades"

@@ -131,9 +131,10 @@ export function fromVersion2(input: Fields): Result<Fields> {
       withGuessMarked(withoutKeys(semester, ['targetGpa'])),
     ),
     courses: mapRecords(input.courses, (course) => {
-      if (!links.value.has(course)) return course;
+      const known = withoutKeys(course, ['expectedToPass']);
+      if (!links.value.has(course)) return known;
       const staysOut = !underRule.has(course) && wasOut(course, links.value);
-      return withoutKeys(course, staysOut ? ['replacedBy'] : ['replacedBy', 'exclusion']);
+      return withoutKeys(known, staysOut ? ['replacedBy'] : ['replacedBy', 'exclusion']);
     }),
     meetings: mapRecords(input.meetings, (meeting) => withoutKeys(meeting, ['onlyOn'])),
     repeats: ruled.map(({ group, counts }) => ({

@@ -13,17 +13,34 @@ const TONES = { needed: 'accent', secured: 'good', unreachable: 'caution' } as c
 /** A sentence, of which one part can be a figure with a test ID of its own. */
 type Sentence = [before: string, figure?: string, after?: string];
 
-function wording(plan: Plan, credits: string): [headline: Sentence, detail: Sentence] {
+interface Answer {
+  plan: Plan;
+  plannedCredits: number;
+  lowerIsBetter: boolean;
+}
+
+function wording({
+  plan,
+  plannedCredits,
+  lowerIsBetter,
+}: Answer): [headline: Sentence, detail: Sentence] {
+  const credits = counted(plannedCredits, 'credit');
   switch (plan.verdict) {
     case 'secured':
-      return [['Already secured'], [`Any grades in the next ${credits} keep you at or above it.`]];
-    case 'unreachable': {
-      const best = `${plan.justUnder ? 'just under ' : ''}${plan.best}`;
-      return [['Not reachable'], [`Top grades in the next ${credits} would bring you to ${best}.`]];
-    }
+      return [
+        ['Already secured'],
+        [
+          `Any grades in the next ${credits} keep you at or ${lowerIsBetter ? 'below' : 'above'} it.`,
+        ],
+      ];
+    case 'unreachable':
+      return [
+        ['Not reachable'],
+        [`Top grades in the next ${credits} would bring you to ${plan.best}.`],
+      ];
     case 'needed':
       return [
-        [`Average ${plan.justOver ? 'just over ' : ''}`, plan.points],
+        [`Average ${plan.qualifier}`, plan.points],
         ['Straight ', letterText(plan.letter), ` grades in the next ${credits} would do it.`],
       ];
   }
@@ -39,14 +56,15 @@ function withFigure([before, figure, after]: Sentence, props: TextProps): ReactN
   );
 }
 
-export const planText = (plan: Plan, credits: number): string =>
-  wording(plan, counted(credits, 'credit'))
+export const planText = (answer: Answer): string =>
+  wording(answer)
     .map((sentence) => sentence.join(''))
     .join('. ');
 
-export function PlanResult({ plan, credits }: { plan: Plan; credits: number }): ReactNode {
+export function PlanResult(answer: Answer): ReactNode {
+  const { plan } = answer;
   const tone = TONES[plan.verdict];
-  const [headline, detail] = wording(plan, counted(credits, 'credit'));
+  const [headline, detail] = wording(answer);
   // The answer comes as one types, so it must not sit under the keyboard.
   const view = useRef<View>(null);
   const reveal = useReveal();

@@ -1,33 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { PlanNotes } from '../../../components/PlanNotes';
 import { AppText } from '../../../components/UI/AppText';
-import { Note } from '../../../components/UI/Badge';
 import { Button } from '../../../components/UI/Button';
 import { Card, Section } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Field, useInputStyles } from '../../../components/UI/Field';
+import { planFor } from '../../../domain/grades/planner';
+import { dropOutNotes, leftAsideNotes, passFailNotes } from '../../../domain/grades/planNotes';
 import {
-  coursesAwaitingRepeat,
-  defaultPlannedCredits,
-  planFor,
-  planningTotals,
-} from '../../../domain/grades/planner';
-import {
-  coursesAwaitingLetters,
-  creditsOf,
+  creditsScope,
+  degreeScope,
+  semesterScope,
   semesterToPlan,
-} from '../../../domain/grades/projection';
-import { attemptText } from '../../../domain/grades/standingText';
+} from '../../../domain/grades/planScope';
 import { cumulativeTotals, workingText } from '../../../domain/grades/totals';
 import { exampleGpaText, rulesOf } from '../../../domain/scales/rules';
 import { checkFields, errorsOf } from '../../../domain/values/fields';
 import { readNumber } from '../../../domain/values/numbers';
 import { creditTotalSchema, OWN_CREDITS } from '../../../domain/values/valueSchemas';
-import { listText } from '../../../domain/values/wording';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDoc } from '../../../hooks/useDoc';
 import { useNumberSetting } from '../../../hooks/useNumberSetting';
+import { useToday } from '../../../state/clock';
 import { PlanResult, planText } from './PlanResult';
 
 /** Where the planned credits come from. The first two follow the document. */
@@ -42,21 +38,18 @@ export function Planner(): ReactNode {
   const input = useInputStyles();
   const navigation = useNavigation();
   const doc = useDoc();
-  const { targetGpa, requiredCredits } = doc.settings;
+  const { targetGpa } = doc.settings;
   const rules = rulesOf(doc.settings);
   const totals = cumulativeTotals(doc);
-  const awaitingRepeat = coursesAwaitingRepeat(doc);
   const target = useNumberSetting('targetGpa');
 
   const [planned, setPlanned] = useState<Planned>('degree');
-  const semester = semesterToPlan(doc);
-  const semesterCredits = semester ? creditsOf(coursesAwaitingLetters(doc, semester.id)) : 0;
-  const presetCredits =
-    planned === 'semester' && semesterCredits > 0
-      ? semesterCredits
-      : defaultPlannedCredits(totals, requiredCredits);
+  const semester = semesterToPlan(doc, useToday());
+  const term = semester && semesterScope(doc, semester.id);
+  const canPlanTerm = term !== undefined && term.credits > 0;
+  const preset = planned === 'semester' && canPlanTerm ? term : degreeScope(doc);
   const isTyped = typeof planned === 'object';
-  const plannedText = isTyped ? planned.typed : String(presetCredits || '');
+  const plannedText = isTyped ? planned.typed : String(preset.credits || '');
   // Earlier credits can leave a preset that is finer than the scale's own steps.
   const credits = checkFields(
     creditTotalSchema('Planned credits', isTyped ? rules.credits : OWN_CREDITS),
@@ -64,14 +57,17 @@ export function Planner(): ReactNode {
   );
   const plannedError = plannedText.trim() === '' ? undefined : errorsOf(credits).value;
 
+  const scope = isTyped && credits.ok ? creditsScope(doc, credits.value, semester) : preset;
   const answer =
     targetGpa !== null && !target.error && credits.ok
       ? {
-          plan: planFor(planningTotals(doc), rules, targetGpa, credits.value),
-          credits: credits.value,
+          plan: planFor(scope, targetGpa),
+          plannedCredits: scope.credits,
+          lowerIsBetter: rules.lowerIsBetter,
         }
       : null;
-  useAnnouncement(answer ? planText(answer.plan, answer.credits) : null);
+  useAnnouncement(answer && planText(answer));
+  const presetNotes = preset === term ? leftAsideNotes : passFailNotes;
 
   return (
     <Section title="Target GPA planner" icon="flag-outline">
@@ -95,7 +91,7 @@ export function Planner(): ReactNode {
             style={input.half}
           />
         </View>
-        {semesterCredits > 0 && (
+        {canPlanTerm && (
           <Chips<Planned>
             label="Plan over"
             options={PLAN_OPTIONS}
@@ -111,8 +107,10 @@ export function Planner(): ReactNode {
               : 'Enter the credits you still plan to take.'}
           </AppText>
         )}
-        {answer && awaitingRepeat.length > 0 && (
-          <Note icon="information-circle-outline">{`Leaves out ${listText(awaitingRepeat.map((course) => attemptText(doc, course)))}, which you are repeating.`}</Note>
+        {answer && (
+          <PlanNotes
+            notes={[...dropOutNotes(doc, scope), ...(isTyped ? [] : presetNotes(scope))]}
+          />
         )}
         {totals.gpa !== null && (
           <AppText kind="tiny" ink="muted">

@@ -8,8 +8,8 @@ import { Card } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Column } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
-import { gradeMark } from '../../../domain/document/marks';
-import { letterText, type GradingRules } from '../../../domain/scales/rules';
+import { expectedMark, markText, resultMarks } from '../../../domain/document/marks';
+import { type GradingRules } from '../../../domain/scales/rules';
 import { displayName, displayText } from '../../../domain/values/userText';
 import { counted } from '../../../domain/values/wording';
 import { ask } from '../../../state/dialog';
@@ -23,11 +23,11 @@ export const ExpectedRow = memo(function ExpectedRow({
   course: Course;
   rules: GradingRules;
 }): ReactNode {
-  const { expected } = course;
+  const expected = expectedMark(course);
   const code = displayName(course.code);
-  const text = expected === undefined ? null : letterText(expected);
+  const text = expected === undefined ? null : markText(expected);
   const options = [
-    ...rules.grades.map(({ letter }) => ({ value: letter, label: letterText(letter) })),
+    ...resultMarks(rules, course.passFail).map((value) => ({ value, label: markText(value) })),
     { value: undefined, label: 'Blank' },
   ];
 
@@ -39,9 +39,9 @@ export const ExpectedRow = memo(function ExpectedRow({
           label="Expected grade"
           options={options}
           chosen={[expected]}
-          onPress={(letter) => {
+          onPress={(mark) => {
             close();
-            setExpected(course.id, letter);
+            setExpected(course.id, mark);
           }}
         />
       ),
@@ -61,7 +61,7 @@ export const ExpectedRow = memo(function ExpectedRow({
       <BadgeButton
         text={text}
         blankText="Choose"
-        tone={expected === undefined ? 'accent' : toneOfMark(gradeMark(expected), rules)}
+        tone={expected === undefined ? 'accent' : toneOfMark(expected, rules)}
         spoken={`Expected grade for ${code}: ${text ?? 'blank'}`}
         onPress={choose}
       />
