@@ -15,7 +15,8 @@ import { dropOutNotes, leftAsideNotes } from '../../domain/grades/planNotes';
 import { semesterScope, semestersInProgress } from '../../domain/grades/planScope';
 import { blanksScope } from '../../domain/grades/projection';
 import { cumulativeTotals, semesterTotals, type Totals } from '../../domain/grades/totals';
-import { rulesOf } from '../../domain/scales/rules';
+import { pointsText, rulesOf } from '../../domain/scales/rules';
+import { toThousandths } from '../../domain/values/numbers';
 import { byId, idOf } from '../../domain/values/lists';
 import { displayName } from '../../domain/values/userText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -117,7 +118,9 @@ export function WhatIf({ navigation, route }: RouteProps<'WhatIf'>): ReactNode {
               {...target}
               label="Target cumulative GPA"
               placeholder={
-                degreeTarget === null ? 'Optional' : `${degreeTarget}, as for your degree`
+                degreeTarget === null
+                  ? 'Optional'
+                  : `${pointsText(toThousandths(degreeTarget))}, as for your degree`
               }
               numeric
             />
