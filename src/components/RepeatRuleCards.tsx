@@ -49,7 +49,7 @@ export function RepeatRuleCards({ doc, code, chosen, onChoose }: Props): ReactNo
           rule === 'latest' &&
           attempts.some((attempt) => standingsOf(ruled).of(attempt) === 'continues');
         const detail = isFullYear
-          ? 'Also for a full-year course: its credits count once.'
+          ? 'Also for a full-year course, with one grade in its last term.'
           : DETAILS[rule];
         const isChosen = rule === chosen;
         return (

@@ -85,6 +85,14 @@ export function putRepeat(doc: Doc, repeat: Repeat): Doc {
   return { ...doc, repeats: [...others, { ...repeat, codes: [...codesByKey.values()] }] };
 }
 
+/** What the student said of a course stays with it when its code is corrected, unless that code was all that made it a repeat. */
+export function withCodeFollowed(doc: Doc, oldCode: string, newCode: string): Doc {
+  const repeat = repeatOf(doc, oldCode);
+  if (!repeat || repeatOf(doc, newCode)) return doc;
+  const isStillInUse = doc.courses.some(({ code }) => codeKey(code) === codeKey(oldCode));
+  return isStillInUse ? doc : putRepeat(doc, { ...repeat, codes: [...repeat.codes, newCode] });
+}
+
 /** What the student has changed. Null takes a value away. */
 export interface RepeatChanges {
   counts?: RepeatRule;

@@ -1,6 +1,12 @@
-import { course, doc, graded } from '../../../test/support/builders';
+import { course, doc, graded, termsDoc } from '../../../test/support/builders';
 import { rulesOf } from '../scales/rules';
-import { blankCourse, draftOfCourse, effectiveMark, previewSave } from './courseDraft';
+import {
+  blankCourse,
+  draftOfCourse,
+  effectiveMark,
+  previewSave,
+  putCourseWithRepeat,
+} from './courseDraft';
 import { cumulativeTotals } from './totals';
 
 test.each([
@@ -43,4 +49,15 @@ test.each([
   const source = doc({ courses: [course({ code: 'OLD 1', grade: 'D' })] });
   const draft = { ...draftOfCourse(blankCourse(source, 's1', 'new')), mark: 'grade:A', ...changes };
   expect(cumulativeTotals(previewSave(source, draft)).gpaText).toBe(gpa);
+});
+
+test.each([
+  [['F:3@OLD', 'A:3@NEW'], { 'OLD NEW': 'latest' }, '4.00'],
+  [['F:3@OLD', 'A:3@OLD'], { OLD: 'latest' }, '2.00'],
+])('when the second of %j under %j gets another code, the GPA is %s', (terms, rules, gpa) => {
+  const source = termsDoc(terms, rules);
+  expect(
+    cumulativeTotals(putCourseWithRepeat(source, { ...source.courses[1], code: 'NEW 2' }, {}))
+      .gpaText,
+  ).toBe(gpa);
 });

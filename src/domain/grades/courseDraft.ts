@@ -9,6 +9,7 @@ import {
   compareResults,
   earlierAttemptsProblem,
   repeatOf,
+  withCodeFollowed,
   withoutSpentRepeats,
   type RepeatChanges,
 } from '../document/repeats';
@@ -105,8 +106,10 @@ export function courseFrom(draft: CourseDraft, rules: GradingRules): Result<Cour
 }
 
 export function putCourseWithRepeat(doc: Doc, course: Course, repeat: RepeatChanges): Doc {
-  const saved = withLocationFollowed(putCourse(doc, course), byId(doc.courses, course.id), course);
-  return withoutSpentRepeats(changeRepeat(saved, course.code, repeat));
+  const old = byId(doc.courses, course.id);
+  const saved = withLocationFollowed(putCourse(doc, course), old, course);
+  const linked = old ? withCodeFollowed(saved, old.code, course.code) : saved;
+  return withoutSpentRepeats(changeRepeat(linked, course.code, repeat));
 }
 
 /** The document after saving. Only the credits have to be valid, so it answers before the rest is typed. */

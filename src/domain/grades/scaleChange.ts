@@ -112,13 +112,14 @@ export function changeScale(doc: Doc, choice: ScaleChoice, replacements?: Replac
   const letters = new Map(
     gradeConversions(doc, choice, replacements).map(({ from, to }) => [from.letter, to.letter]),
   );
-  const asDegreeTarget = (targetGpa: number): number | undefined =>
-    convertSettings({ ...doc.settings, targetGpa }, choice).targetGpa ?? undefined;
+  const [from, to] = [rulesOf(doc.settings), rulesOf(choice)];
   return {
     ...doc,
     settings: convertSettings(doc.settings, choice),
     semesters: doc.semesters.map((old) =>
-      old.targetGpa === undefined ? old : { ...old, targetGpa: asDegreeTarget(old.targetGpa) },
+      old.targetGpa === undefined
+        ? old
+        : { ...old, targetGpa: convertTarget(old.targetGpa, from, to) },
     ),
     repeats: doc.repeats?.map((repeat) => ({
       ...repeat,

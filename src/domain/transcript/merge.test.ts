@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { anyDoc } from '../../../test/support/arbitraries';
-import { doc, meeting } from '../../../test/support/builders';
+import { doc, meeting, termsDoc } from '../../../test/support/builders';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
 import {
   courseLines,
@@ -16,6 +16,8 @@ import { EMPTY_DOC } from '../document/schema';
 import { creditProgress } from '../grades/progress';
 import { cumulativeTotals } from '../grades/totals';
 import { trendPoints } from '../grades/trend';
+import { scaleTable } from '../scales/rules';
+import { TEMPLATES } from '../scales/templates';
 import { byId } from '../values/lists';
 import { cleanText, cut } from '../values/userText';
 import { gradesCsv } from './gradesCsv';
@@ -208,4 +210,14 @@ test.each([
     paste(['Semester,Code,Title,Credits,Grade,Replaced by', ...lines].join('\r\n')).doc,
   );
   expect([cumulativeTotals(value).gpaText, value.repeats?.[0].counts]).toEqual([gpa, rule]);
+});
+
+test('a German CSV brings the German table, with lower still better', () => {
+  const ownScale = {
+    ...scaleTable('A 1'),
+    grades: TEMPLATES.find(({ name }) => name.startsWith('German')).grades,
+  };
+  const source = termsDoc(['5.0:5@X 1.3:5', '2.0:5@X'], { X: 'best' }, { scale: 'own', ownScale });
+  const { doc: result } = paste(gradesCsv(source, '2027-01-06').text);
+  expect([result.settings.ownScale, figuresOf(result)]).toEqual([ownScale, figuresOf(source)]);
 });

@@ -85,6 +85,19 @@ function gradesFromPoints(draft: PasteDraft, rules: GradingRules, table: ScaleTa
       : grade;
   };
   const added = [...shown.values()].filter(({ letter }) => !rules.byLetter.has(letter));
+  // Grades that are all foreign to the student's table come from another, which may run the other way.
+  const template = TEMPLATES.find(({ grades }) =>
+    added.every(({ letter, points }) =>
+      grades.some((grade) => grade.letter === letter && grade.points === points),
+    ),
+  );
+  if (
+    template &&
+    added.length === shown.size &&
+    added.length > 0 &&
+    !template.grades.some(({ letter }) => rules.byLetter.has(letter))
+  )
+    return template.grades;
   const grades = table.grades.map((grade) => shown.get(grade.letter) ?? inThirds(grade));
   return added.length > 0 ? bestFirst([...grades, ...added]) : grades;
 }

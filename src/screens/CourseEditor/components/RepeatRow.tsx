@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { RepeatRuleCards } from '../../../components/RepeatRuleCards';
+import { Warning } from '../../../components/UI/Badge';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { Field } from '../../../components/UI/Field';
@@ -15,15 +16,23 @@ import {
 import { coursesToRepeat, type CourseDraft } from '../../../domain/grades/courseDraft';
 import { unsettledRepeats } from '../../../domain/grades/standing';
 import { attemptsAt, attemptText, RULE_NAMES } from '../../../domain/grades/standingText';
-import { letterText, rulesOf } from '../../../domain/scales/rules';
+import { findGrade, letterText, rulesOf } from '../../../domain/scales/rules';
 import { byId } from '../../../domain/values/lists';
 import type { Form } from '../../../hooks/useForm';
-import type { Course, Doc } from '../../../types/document';
+import type { Course, Doc, Repeat } from '../../../types/document';
 
 interface Props {
   /** The document as saving would leave it. */
   after: Doc;
   form: Form<CourseDraft, Course>;
+}
+
+function earlierCreditsIgnoreAFail({ settings }: Doc, repeat?: Repeat): boolean {
+  const grade = findGrade(rulesOf(settings), repeat?.earlierGrade ?? '');
+  return (
+    grade?.earnsCredit === false &&
+    settings.earlier?.earnedCredits === settings.earlier?.gradedCredits
+  );
 }
 
 function RepeatFields({ after, form: { draft, set } }: Props): ReactNode {
@@ -52,6 +61,12 @@ function RepeatFields({ after, form: { draft, set } }: Props): ReactNode {
           chosen={[repeat?.earlierGrade ?? null]}
           onPress={(earlierGrade) => change({ earlierGrade })}
         />
+      )}
+      {earlierCreditsIgnoreAFail(after, repeat) && (
+        <Warning>
+          Your earlier credits are all entered as earned, and this grade earned none. Check them on
+          Grades.
+        </Warning>
       )}
       {!problem && attemptsAt(after, draft.code).length > 1 && (
         <Labelled label="Which attempt counts">
