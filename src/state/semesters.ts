@@ -31,7 +31,7 @@ export function makeCurrent(semesterId: string): void {
 export const takeTodayOff = (): Promise<boolean | null> =>
   confirmThenAct(() => {
     const { date } = readClock();
-    const semester = currentSemester(currentDoc().semesters);
+    const semester = currentSemester(currentDoc(), date);
     if (!semester || !includesDate(semester, date) || dayOffOn(semester, date)) return null;
     const daysOff = [...(semester.daysOff ?? []), { name: '', startDate: date, endDate: date }];
     return {

@@ -89,7 +89,11 @@ export type Meeting = Readonly<{
   from?: string;
   until?: string;
   everyWeeks?: 2;
+  /** Its only dates, in place of `from`, `until` and `everyWeeks`. */
+  onlyOn?: string[];
   skipped?: string[];
+  /** For a one-off, the cancelled date of its course's class that it stands in for. */
+  movedFrom?: string;
 }>;
 
 /** Which attempts at a repeated course count. */

@@ -40,7 +40,8 @@ export type StackRoutes = {
     { semesterId?: string; forTimetable?: boolean; opensDaysOff?: boolean } | undefined;
   WhatIf: { semesterId: string };
   SemesterTimetable: { semesterId: string };
-  CourseDetail: { courseId: string };
+  /** With a meeting and a date, it opens on that one class. */
+  CourseDetail: { courseId: string; meetingId?: string; date?: string };
   CourseEditor: { semesterId: string; courseId?: string };
   ClassEditor: { semesterId: string } & ClassStart;
 };

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { currentSemester } from '../../src/domain/document/lookups';
+import { markedCurrent } from '../../src/domain/document/lookups';
 import { addCourse, follow, launch } from '../support/app';
 import { doc } from '../support/builders';
 import { stored } from '../support/phone';
@@ -18,7 +18,7 @@ const listed = () =>
       ({ props }) =>
         stored().semesters.find(({ id }) => props.testID === `semester-card-${id}`).name,
     );
-const current = () => currentSemester(stored().semesters)?.name;
+const current = () => markedCurrent(stored().semesters)?.name;
 
 test('Semester 2 to 5 are offered after Semester 1, and the last is the newest and current', async () => {
   await openGrades();

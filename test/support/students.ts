@@ -2,7 +2,7 @@
  * Students who each start from an empty app. A step taps a control by its label or "#testID",
  * types [label, text], or expects { testID: text }. The phone and browser tests both run them.
  */
-import { currentSemester } from '../../src/domain/document/lookups';
+import { markedCurrent } from '../../src/domain/document/lookups';
 import { heldDates } from '../../src/domain/timetable/held';
 import { locationOf, timetableOf } from '../../src/domain/timetable/meetings';
 import { THIRDS_TRANSCRIPT } from './transcripts';
@@ -100,7 +100,7 @@ export const FIRST_YEAR_TERM = [
 
 /** What a timetable comes to, whatever its IDs and order, and wherever its locations are stored. */
 export function timetableSummary(source) {
-  const { semester, entries } = timetableOf(source, currentSemester(source.semesters));
+  const { semester, entries } = timetableOf(source, markedCurrent(source.semesters));
   const classes = entries.map(({ meeting: m, course: c }) =>
     [
       c.code,

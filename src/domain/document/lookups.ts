@@ -1,4 +1,5 @@
-import type { Course, Semester } from '../../types/document';
+import type { Course, Doc, Semester } from '../../types/document';
+import { isWithdrawn } from './marks';
 
 export function oldestFirst(semesters: readonly Semester[]): Semester[] {
   return [...semesters].sort((a, b) => {
@@ -21,5 +22,30 @@ export const codeKey = (code: string): string => code.toUpperCase().replace(/[\s
 export const coursesIn = (courses: readonly Course[], semesterId: string): Course[] =>
   courses.filter((course) => course.semesterId === semesterId);
 
-export const currentSemester = (semesters: readonly Semester[]): Semester | undefined =>
+export const markedCurrent = (semesters: readonly Semester[]): Semester | undefined =>
   semesters.find((semester) => semester.isCurrent);
+
+/** The marked one, until it has ended and a later one that has classes has begun. */
+export function currentSemester(
+  { semesters, courses, meetings }: Doc,
+  today: string,
+): Semester | undefined {
+  const marked = markedCurrent(semesters);
+  if (!marked || today <= marked.endDate) return marked;
+  const scheduled = new Set(meetings.map(({ courseId }) => courseId));
+  const withClasses = new Set(
+    courses
+      .filter((course) => scheduled.has(course.id) && !isWithdrawn(course))
+      .map(({ semesterId }) => semesterId),
+  );
+  return oldestFirst(semesters)
+    .filter(
+      ({ id, startDate }) =>
+        withClasses.has(id) && startDate > marked.startDate && startDate <= today,
+    )
+    .reduce(
+      (current, later) =>
+        current.endDate < today && later.endDate > current.endDate ? later : current,
+      marked,
+    );
+}

@@ -128,7 +128,14 @@ export const meetingSchema = v.pipe(
     from: optional(dateSchema('The first date')),
     until: optional(dateSchema('The last date')),
     everyWeeks: optional(v.literal(2, '"everyWeeks" can only be 2.')),
+    onlyOn: optional(
+      v.pipe(
+        v.array(dateSchema('A chosen date'), 'Chosen dates must be a list.'),
+        v.nonEmpty('Choose at least one date.'),
+      ),
+    ),
     skipped: optional(v.array(dateSchema('A skipped date'), 'Skipped dates must be a list.')),
+    movedFrom: optional(dateSchema('"movedFrom"')),
   } satisfies EntriesFor<Meeting>),
   v.forward(
     v.partialCheck(
@@ -148,6 +155,14 @@ export const meetingSchema = v.pipe(
   v.check(
     (m) => !m.everyWeeks || m.from !== undefined,
     'A class every two weeks needs a first date.',
+  ),
+  v.check(
+    (m) => !m.onlyOn || !(m.from ?? m.until ?? m.everyWeeks),
+    'A class on chosen dates has no "from", "until" or "everyWeeks".',
+  ),
+  v.check(
+    (m) => (m.onlyOn ?? []).every((date) => new Date(date).getUTCDay() === m.weekday % 7),
+    "A chosen date isn't on its weekday.",
   ),
 );
 

@@ -4,7 +4,7 @@ import { coursesIn, currentSemester, oldestFirst } from '../document/lookups';
 import { awaitsLetter, gradeMark, isInProgress, withMark, type Mark } from '../document/marks';
 import { repeatOf } from '../document/repeats';
 import { gradeLadder, rulesOf } from '../scales/rules';
-import { groupBy } from '../values/lists';
+import { byId, groupBy } from '../values/lists';
 import { creditsShort, toHundredths } from '../values/numbers';
 import { creditProgress, wayToGraduation } from './progress';
 import { standingsOf } from './standing';
@@ -50,10 +50,11 @@ export function semestersInProgress(doc: Doc): Semester[] {
 export function semesterToPlan(doc: Doc, today: string): Semester | undefined {
   const hasOneBegunSince = (date: string): boolean =>
     doc.semesters.some(({ startDate }) => startDate > date && startDate <= today);
+  const currentId = currentSemester(doc, today)?.id;
   const candidates = semestersInProgress(doc).filter(
-    ({ endDate, isCurrent }) => endDate >= today || (isCurrent && !hasOneBegunSince(endDate)),
+    ({ id, endDate }) => endDate >= today || (id === currentId && !hasOneBegunSince(endDate)),
   );
-  return currentSemester(candidates) ?? candidates[0];
+  return byId(candidates, currentId) ?? candidates[0];
 }
 
 export function withMarks(

@@ -52,7 +52,7 @@ function firstClassAfter(timetable: Timetable, date: string): Occurrence | undef
 
 /** What is on at a moment. Today and the widget both ask here, so they can't disagree. */
 export function agendaAt(doc: Doc, now: Moment): Agenda {
-  const semester = currentSemester(doc.semesters);
+  const semester = currentSemester(doc, now.date);
   if (!semester) return { semester, today: [], reason: null, next: undefined };
   const timetable = timetableOf(doc, semester);
   const today = heldOn(timetable, now.date).map((held) => ({

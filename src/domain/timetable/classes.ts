@@ -1,4 +1,4 @@
-/** A class is a course's meetings that differ only in weekday and in cancelled dates. */
+/** A class is a course's meetings that differ only in weekday, and so in chosen and cancelled dates. */
 import type { Course, Doc, Meeting, Semester, Weekday } from '../../types/document';
 import { byId, groupBy, idOf } from '../values/lists';
 import { displayText } from '../values/userText';
@@ -21,6 +21,7 @@ const classKey = (m: Meeting): string =>
     m.from,
     m.until,
     m.everyWeeks,
+    m.onlyOn !== undefined,
   ]);
 
 /** Repeating classes in the order of the week, then one-offs by date. */

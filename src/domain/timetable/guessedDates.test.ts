@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { course, doc, meeting, semester } from '../../../test/support/builders';
 import { paste } from '../../../test/support/transcripts';
 import { putSemester } from '../document/edits';
-import { currentSemester, oldestFirst } from '../document/lookups';
+import { markedCurrent, oldestFirst } from '../document/lookups';
 import { includesDate, shiftDate } from './dates';
 import { idsWithClasses, withGuessesInOrder } from './guessedDates';
 import { previewSemester, semesterFrom, startSemester, UNTOUCHED_SEMESTER } from './semesterDraft';
@@ -30,7 +30,7 @@ function add(record, changes, today = TODAY, forTimetable = false) {
 const typed = (...names) => names.reduce((record, name) => add(record, { name }), EMPTY);
 const order = (record) => oldestFirst(record.semesters).map(({ name }) => name);
 const starts = (record) => oldestFirst(record.semesters).map(({ startDate }) => startDate);
-const current = (record) => currentSemester(record.semesters)?.name;
+const current = (record) => markedCurrent(record.semesters)?.name;
 function withClass(record, semesterId) {
   const taught = course({ semesterId });
   return {

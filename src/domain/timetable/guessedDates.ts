@@ -1,6 +1,6 @@
 /** Keeps guessed dates from contradicting the names of their semesters. */
 import type { Doc, Semester } from '../../types/document';
-import { currentSemester } from '../document/lookups';
+import { markedCurrent } from '../document/lookups';
 import { byId, groupBy } from '../values/lists';
 import { daysBetween, earlierOf, includesDate, shiftDate } from './dates';
 import { seasonOfTerm } from './termNames';
@@ -146,7 +146,7 @@ export function orderGuesses(
     hasSameDates(semester, { startDate, endDate }) ? semester : { ...semester, startDate, endDate },
   );
 
-  const was = currentSemester(semesters);
+  const was = markedCurrent(semesters);
   const now = byId(ordered, was?.id);
   if (!was || !now || !includesDate(was, today) || includesDate(now, today)) return ordered;
   const heir = ordered.find((semester) => includesDate(semester, today));

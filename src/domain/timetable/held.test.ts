@@ -3,7 +3,7 @@ import ICAL from 'ical.js';
 import { anyDaysOff, anyRecurrence, anyTimes } from '../../../test/support/arbitraries';
 import { course, doc, meeting, semester } from '../../../test/support/builders';
 import { FIRST_YEAR } from '../../../test/support/firstYear';
-import { currentSemester } from '../document/lookups';
+import { markedCurrent } from '../document/lookups';
 import { agendaAt } from './agenda';
 import { calendarFile } from './calendarFile';
 import { clashesWith } from './classEdit';
@@ -27,7 +27,7 @@ const HELD = {
 
 const SPRING = FIRST_YEAR.semesters[1];
 const exported = (source) =>
-  calendarFile(timetableOf(source, currentSemester(source.semesters)), 0, 'America/New_York');
+  calendarFile(timetableOf(source, markedCurrent(source.semesters)), 0, 'America/New_York');
 const eventsIn = (text) =>
   new ICAL.Component(ICAL.parse(text))
     .getAllSubcomponents('vevent')

@@ -1,5 +1,7 @@
 /** When a meeting is held. Today, the grid, the widget, clashes and the calendar file all ask `isHeld`. */
 import type { DayOff, Meeting, Semester } from '../../types/document';
+import { oncePerObject } from '../values/oncePerObject';
+import { displayText } from '../values/userText';
 import {
   dateOfDayNumber,
   dayNumberOf,
@@ -14,14 +16,29 @@ import {
 import { firstDayNotOff, isDateOff } from './datesOff';
 import type { Times } from './timeText';
 
-type MeetingDates = Pick<Meeting, 'weekday' | 'from' | 'until' | 'everyWeeks' | 'skipped'>;
+type MeetingDates = Pick<
+  Meeting,
+  'weekday' | 'from' | 'until' | 'everyWeeks' | 'onlyOn' | 'skipped'
+>;
 type SemesterDates = Pick<Semester, 'startDate' | 'endDate' | 'daysOff'>;
 
 export const isOneOff = ({ from, until }: Pick<Meeting, 'from' | 'until'>): boolean =>
   from !== undefined && from === until;
 
+/** A one-off with a name of its own, as an exam has and a moved class doesn't. */
+export const isExam = (meeting: Meeting): boolean =>
+  isOneOff(meeting) && !meeting.movedFrom && displayText(meeting.label) !== '';
+
+const sortedSetOf = oncePerObject(
+  (dates: readonly string[]): ReadonlySet<string> => new Set([...dates].sort()),
+);
+
 /** The date is in the meeting's own pattern, whatever the semester makes of that day. */
-export function isDue({ weekday, from, until, everyWeeks }: MeetingDates, date: string): boolean {
+export function isDue(
+  { weekday, from, until, everyWeeks, onlyOn }: MeetingDates,
+  date: string,
+): boolean {
+  if (onlyOn) return sortedSetOf(onlyOn).has(date);
   if (weekdayOf(date) !== weekday || date < (from ?? date) || date > (until ?? date)) return false;
   return (
     !everyWeeks ||
@@ -54,6 +71,13 @@ function* sharedDates(
   semester: SemesterDates,
   from = '',
 ): Generator<string, undefined> {
+  const areAllHeld = (date: string): boolean =>
+    meetings.every((meeting) => isHeld(meeting, semester, date));
+  const chosenDates = meetings.find(({ onlyOn }) => onlyOn)?.onlyOn;
+  if (chosenDates) {
+    for (const date of sortedSetOf(chosenDates)) if (date >= from && areAllHeld(date)) yield date;
+    return;
+  }
   const bounds = meetings.map((meeting) => boundsOf(meeting, semester));
   const start = bounds.map(([first]) => first).reduce(laterOf, from);
   const lastDay = dayNumberOf(bounds.map(([, last]) => last).reduce(earlierOf));
@@ -63,7 +87,7 @@ function* sharedDates(
   let day = dayNumberOf(start) + daysUntilWeekday(weekdayOf(start), meetings[0].weekday);
   while (day <= lastDay) {
     const date = dateOfDayNumber(day);
-    if (meetings.every((meeting) => isHeld(meeting, semester, date))) yield date;
+    if (areAllHeld(date)) yield date;
     day += fortnightly && isDue(fortnightly, date) ? step : 7;
     // A run of days off or cancelled dates is crossed at once.
     for (const list of lists) day = firstDayNotOff(list, day, step);
@@ -100,6 +124,14 @@ export function nextHeldDates(
 export const timesOverlap = (a: Times, b: Times): boolean =>
   a.startMinutes < b.endMinutes && b.startMinutes < a.endMinutes;
 
+/** A one-off in its own course's class time takes that class's place, and is no clash. */
+export const takesPlaceOf = (oneOff: Meeting, other: Meeting): boolean =>
+  oneOff.courseId === other.courseId &&
+  isOneOff(oneOff) &&
+  !isOneOff(other) &&
+  timesOverlap(oneOff, other) &&
+  isDue(other, oneOff.from ?? '');
+
 function areInAlternateWeeks(a: MeetingDates, b: MeetingDates): boolean {
   if (!a.everyWeeks || !b.everyWeeks || !a.from || !b.from) return false;
   return daysBetween(startOfWeek(a.from, 'mon'), startOfWeek(b.from, 'mon')) % 14 !== 0;
@@ -107,10 +139,11 @@ function areInAlternateWeeks(a: MeetingDates, b: MeetingDates): boolean {
 
 /** The first date on which both are held at overlapping times, if there is one. */
 export function firstClashDate(
-  a: MeetingDates & Times,
-  b: MeetingDates & Times,
+  a: Meeting,
+  b: Meeting,
   semester: SemesterDates,
 ): string | undefined {
   if (a.weekday !== b.weekday || !timesOverlap(a, b) || areInAlternateWeeks(a, b)) return undefined;
+  if (takesPlaceOf(a, b) || takesPlaceOf(b, a)) return undefined;
   return sharedDates([a, b], semester).next().value;
 }

@@ -1,8 +1,10 @@
 import type { Course, Doc, Meeting, Semester } from '../../types/document';
 import { coursesIn } from '../document/lookups';
+import { groupBy } from '../values/lists';
 import { displayName, displayText } from '../values/userText';
 import { weekdayOf } from './dates';
-import { isDue, isHeld, timesOverlap } from './held';
+import { isDateOff } from './datesOff';
+import { isDue, isExam, isHeld, isOneOff, takesPlaceOf, timesOverlap } from './held';
 import { DAY_NAMES, rangeText, type Times } from './timeText';
 
 /** A meeting on one date, with what a timetable shows of it. Its text is ready to show. */
@@ -15,13 +17,27 @@ export interface Occurrence extends Times {
   location: string | null;
   /** False when it is due on this date and not held. */
   isHeld: boolean;
+  isOneOff: boolean;
+  isExam: boolean;
+  /** It is a class at its new time or, when it isn't held, at its old one. */
+  isMoved: boolean;
   clashes: boolean;
+}
+
+interface TimetableEntry {
+  /** Its `skipped` also has the dates on which it gives way, so it is not for saving. */
+  meeting: Meeting;
+  course: Course;
+  /** The dates on which a one-off of its course takes its place. */
+  givesWayOn: readonly string[];
+  /** The dates from which a class of its course was moved. */
+  movedDates: readonly string[];
 }
 
 /** A semester's meetings from Monday on, without those of withdrawn courses. */
 export interface Timetable {
   semester: Semester;
-  entries: readonly { meeting: Meeting; course: Course }[];
+  entries: readonly TimetableEntry[];
 }
 
 export const inWeekOrder = (a: Meeting, b: Meeting): number =>
@@ -36,9 +52,25 @@ export const attendedCourses = (doc: Pick<Doc, 'courses'>, semesterId: string): 
 
 export function timetableOf(doc: Pick<Doc, 'courses' | 'meetings'>, semester: Semester): Timetable {
   const courses = new Map(attendedCourses(doc, semester.id).map((course) => [course.id, course]));
-  const entries = doc.meetings.flatMap((meeting) => {
-    const course = courses.get(meeting.courseId);
-    return course ? { meeting, course } : [];
+  const meetings = doc.meetings.filter(({ courseId }) => courses.has(courseId));
+  const oneOffsByCourse = groupBy(
+    meetings.filter(
+      (meeting) => isOneOff(meeting) && isHeld(meeting, semester, meeting.from ?? ''),
+    ),
+    ({ courseId }) => courseId,
+  );
+  const entries = meetings.flatMap((stored) => {
+    const course = courses.get(stored.courseId);
+    const oneOffs = isOneOff(stored) ? [] : (oneOffsByCourse.get(stored.courseId) ?? []);
+    const givesWayOn = oneOffs
+      .filter((oneOff) => takesPlaceOf(oneOff, stored))
+      .flatMap(({ from }) => from ?? []);
+    const meeting =
+      givesWayOn.length > 0
+        ? { ...stored, skipped: [...(stored.skipped ?? []), ...givesWayOn] }
+        : stored;
+    const movedDates = oneOffs.flatMap(({ movedFrom }) => movedFrom ?? []);
+    return course ? { meeting, course, givesWayOn, movedDates } : [];
   });
   return { semester, entries: entries.sort((a, b) => inWeekOrder(a.meeting, b.meeting)) };
 }
@@ -55,12 +87,15 @@ function markClashes(held: readonly Occurrence[]): void {
   }
 }
 
-/** Everything that is due on a date, held or not, in start order. */
+/** Everything that is due on a date, held or not, in start order. A class that gives way is not among them. */
 export function dueOn({ semester, entries }: Timetable, date: string): Occurrence[] {
   const weekday = weekdayOf(date);
   const due = entries
-    .filter(({ meeting }) => meeting.weekday === weekday && isDue(meeting, date))
-    .map(({ meeting, course }) => ({
+    .filter(
+      ({ meeting, givesWayOn }) =>
+        meeting.weekday === weekday && isDue(meeting, date) && !givesWayOn.includes(date),
+    )
+    .map(({ meeting, course, movedDates }) => ({
       id: meeting.id,
       date,
       startMinutes: meeting.startMinutes,
@@ -70,6 +105,11 @@ export function dueOn({ semester, entries }: Timetable, date: string): Occurrenc
       label: displayText(meeting.label),
       location: locationOf(meeting, course),
       isHeld: isHeld(meeting, semester, date),
+      isOneOff: isOneOff(meeting),
+      isExam: isExam(meeting),
+      isMoved: isDateOff(meeting.skipped, date)
+        ? movedDates.includes(date)
+        : meeting.movedFrom !== undefined,
       clashes: false,
     }));
   markClashes(due.filter((occurrence) => occurrence.isHeld));

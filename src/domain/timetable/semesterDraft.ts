@@ -1,7 +1,7 @@
 /** A semester as its editor holds it. A field that is null is untouched, and follows the others. */
 import type { DayOff, Semester } from '../../types/document';
 import type { FieldErrors, Result } from '../../types/result';
-import { currentSemester, oldestFirst } from '../document/lookups';
+import { markedCurrent, oldestFirst } from '../document/lookups';
 import { semesterSchema } from '../document/schema';
 import { checkFields, editedText } from '../values/fields';
 import { cleanText } from '../values/userText';
@@ -127,7 +127,7 @@ export function previewSemester(draft: SemesterDraft, context: SemesterContext):
       ? orderGuesses(semesters, new Set([...withClasses, ...heldIds]), today)
       : semesters;
   // What the student chose here is held in place, as far as the names allow.
-  const staysCurrent = draft.isCurrent === false ? currentSemester(others) : undefined;
+  const staysCurrent = draft.isCurrent === false ? markedCurrent(others) : undefined;
   const chosenIds = [
     ...(draft.isStepped || draft.isCurrent ? [original.id] : []),
     ...(staysCurrent ? [staysCurrent.id] : []),

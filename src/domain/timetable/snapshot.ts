@@ -68,7 +68,7 @@ export function widgetContentAt(snapshot: WidgetSnapshot | null, now: Moment): W
  * wall-clock times, so they stay right when the phone changes zone.
  */
 export function wakeTimes(doc: Doc, now: Moment): string[] {
-  const semester = currentSemester(doc.semesters);
+  const semester = currentSemester(doc, now.date);
   if (!semester) return [];
   const timetable = timetableOf(doc, semester);
   const times = [...datesOfWeek(now.date), shiftDate(now.date, 7)]

@@ -1,6 +1,6 @@
 /** Suggested names and dates for new semesters, learnt from the student's own where there are any. */
 import type { Semester } from '../../types/document';
-import { currentSemester } from '../document/lookups';
+import { markedCurrent } from '../document/lookups';
 import { groupBy } from '../values/lists';
 import { daysBetween, includesDate, laterOf, shiftDate, startOfWeek } from './dates';
 import { numberingOf, type Place } from './numberedNames';
@@ -198,6 +198,6 @@ export function startsAsCurrent(
   semesters: readonly Semester[],
   today: string,
 ): boolean {
-  const current = currentSemester(semesters);
+  const current = markedCurrent(semesters);
   return includesDate(term, today) && !(current && includesDate(current, today));
 }

@@ -6,9 +6,10 @@ import { Scroller } from '../../components/UI/Scroller';
 import { currentSemester } from '../../domain/document/lookups';
 import { displayName } from '../../domain/values/userText';
 import { useDoc } from '../../hooks/useDoc';
+import { useToday } from '../../state/clock';
 
 export function Schedule(): ReactNode {
-  const semester = currentSemester(useDoc().semesters);
+  const semester = currentSemester(useDoc(), useToday());
   if (!semester) {
     return (
       <TabScreen title="Schedule" subtitle="Your week at a glance">

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/UI/Button';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { Column, Row } from '../../components/UI/Stack';
 import { Toggle } from '../../components/UI/Toggle';
-import { currentSemester } from '../../domain/document/lookups';
+import { markedCurrent } from '../../domain/document/lookups';
 import { includesDate } from '../../domain/timetable/dates';
 import { idsWithClasses } from '../../domain/timetable/guessedDates';
 import {
@@ -58,7 +58,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
 
   const { draft, errors } = form;
   const { shown, term, moved } = previewSemester(draft, context);
-  const replaced = currentSemester(others);
+  const replaced = markedCurrent(others);
 
   function step(by: number): void {
     const stepped = steppedDraft(draft, term + by, today);

@@ -14,6 +14,7 @@ import { currentDoc } from '../../state/document';
 import { useFileSheet } from '../../state/files';
 import { previewAndSaveScale } from '../../state/scale';
 import { saveSettings } from '../../state/settings';
+import { readClock } from '../../utils/deviceClock';
 import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';
 import { WidgetRow } from './components/WidgetRow';
@@ -58,7 +59,7 @@ export function Settings(): ReactNode {
               detail="This semester's classes, for your calendar or a friend's."
               testID="export-calendar"
               disabled={busy}
-              onPress={() => exportTimetable(currentSemester(currentDoc().semesters))}
+              onPress={() => exportTimetable(currentSemester(currentDoc(), readClock().date))}
             />
           </Card>
         </Section>

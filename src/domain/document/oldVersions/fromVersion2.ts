@@ -136,7 +136,9 @@ export function fromVersion2(input: Fields): Result<Fields> {
       const staysOut = !underRule.has(course) && wasOut(course, links.value);
       return withoutKeys(known, staysOut ? ['replacedBy'] : ['replacedBy', 'exclusion']);
     }),
-    meetings: mapRecords(input.meetings, (meeting) => withoutKeys(meeting, ['onlyOn'])),
+    meetings: mapRecords(input.meetings, (meeting) =>
+      withoutKeys(meeting, ['onlyOn', 'movedFrom']),
+    ),
     repeats: ruled.map(({ group, counts }) => ({
       codes: [...new Map(group.map((course) => [oldCodeKey(course), course.code])).values()],
       counts,
