@@ -14,6 +14,12 @@ const rows = (file, pattern) => file.value.text.split('\r\n').filter((row) => pa
 test.each([
   ['weekly', {}, '20270106', ['RRULE:FREQ=WEEKLY;COUNT=19;INTERVAL=1']],
   ['once', { from: '2027-05-19', until: '2027-05-19' }, '20270519', []],
+  [
+    'in chosen weeks',
+    { onlyOn: ['2027-01-13', '2027-02-03'] },
+    '20270113',
+    ['RRULE:FREQ=WEEKLY;COUNT=4;INTERVAL=1', 'EXDATE:20270120T100000,20270127T100000'],
+  ],
   ['twice', { until: '2027-01-13' }, '20270106', ['RRULE:FREQ=WEEKLY;COUNT=2;INTERVAL=1']],
   [
     'every two weeks, with one date cancelled',
@@ -51,4 +57,27 @@ test.each([
   ['2030-01-07', false],
 ])('a semester from 2027-01-04 to %s is exported: %p', (endDate, isExported) => {
   expect(exported([on()], { endDate }).ok).toBe(isExported);
+});
+
+test("the zone is in the file's header, before any event", () => {
+  expect(rows(exported([on()]), /TIMEZONE|BEGIN:VEVENT/)).toEqual([
+    'X-WR-TIMEZONE:Asia/Seoul',
+    'BEGIN:VEVENT',
+  ]);
+});
+
+test('a later export has a higher sequence, so that a calendar updates its events', () => {
+  const timetable = timetableOf({ courses: [course({ id: 'c' })], meetings: [on()] }, semester());
+  const sequenceAt = (time) =>
+    rows(calendarFile(timetable, Date.parse(time), null), /^SEQUENCE/)[0];
+  expect(['2027-01-06T15:00Z', '2027-01-06T15:01Z'].map(sequenceAt)).toEqual([
+    'SEQUENCE:3690180',
+    'SEQUENCE:3690181',
+  ]);
+});
+
+test('text is written as it was typed, with no direction marks, on lines of at most 75 bytes', () => {
+  const file = exported([on({ location: 'قاعة 4' }), on({ location: '공학관 '.repeat(25) })]);
+  expect(rows(file, /^LOCATION/)[0]).toBe('LOCATION:قاعة 4');
+  expect(rows(file, /./).filter((row) => Buffer.byteLength(row) > 75)).toEqual([]);
 });

@@ -2,32 +2,42 @@
  * A semester's timetable as iCalendar (RFC 5545). Times are floating, with no zone, so a 09:00 class
  * stays at 09:00 across a clock change. The file holds no grades.
  */
-import {
-  ICalAlarmType,
-  ICalCalendar,
-  ICalEventRepeatingFreq,
-  type ICalEventData,
-} from 'ical-generator';
+import ICAL from 'ical.js';
 import type { Course, Meeting, Semester } from '../../types/document';
 import type { TextFile } from '../../types/files';
 import { ok, refuse, type Result } from '../../types/result';
 import { cleanText, displayName } from '../values/userText';
 import { daysBetween, shiftDate } from './dates';
 import { heldDates } from './held';
-import { locationOf, type Timetable } from './meetings';
+import type { Timetable } from './meetings';
 
 const MAX_SEMESTER_DAYS = 3 * 366;
-const REMINDER_SECONDS = 10 * 60;
+const SEQUENCE_START = Date.UTC(2020, 0);
 
-/** The library writes a floating time from a date's UTC fields. */
-const wallClock = (date: string, minutes: number): Date =>
-  new Date(Date.parse(date) + minutes * 60_000);
+// The library doesn't count the space that starts a folded line.
+ICAL.foldLength = 74;
+
+/** In jCal (RFC 7265), which the library turns into text. */
+type Property = [name: string, parameters: object, type: string, ...values: unknown[]];
+type Component = [name: string, properties: Property[], children: Component[]];
+
+const wallClock = (date: string, minutes: number): string =>
+  new Date(Date.parse(date) + minutes * 60_000).toISOString().slice(0, 19);
+
+/** None for empty text. */
+const textProperty = (name: string, text: string): Property[] =>
+  text ? [[name, {}, 'text', text]] : [];
 
 /** The same at every export, so that a calendar can update an event and not add it twice. */
 const uidOf = ({ id }: Meeting): string =>
   `${id.replace(/[^a-z0-9-]/gi, (unit) => `_${unit.charCodeAt(0).toString(16)}_`)}@gpa-calculator-planner`;
 
-function eventOf(meeting: Meeting, course: Course, semester: Semester): ICalEventData | null {
+function eventOf(
+  meeting: Meeting,
+  course: Course,
+  semester: Semester,
+  time: number,
+): Component | null {
   const held = new Set(heldDates(meeting, semester));
   const [first, last] = [[...held][0], [...held].at(-1)];
   if (!first || !last) return null;
@@ -39,26 +49,29 @@ function eventOf(meeting: Meeting, course: Course, semester: Semester): ICalEven
     .filter((date) => !held.has(date))
     .map((date) => wallClock(date, meeting.startMinutes));
   const name = [cleanText(course.code), cleanText(meeting.label ?? '')].filter(Boolean).join(' ');
-  return {
-    id: uidOf(meeting),
-    floating: true,
-    start: wallClock(first, meeting.startMinutes),
-    end: wallClock(first, meeting.endMinutes),
-    summary: [name, cleanText(course.title)].filter(Boolean).join(': '),
-    location: locationOf(meeting, course),
-    description: cleanText(course.professor ?? '') || null,
-    alarms: [{ type: ICalAlarmType.display, trigger: REMINDER_SECONDS }],
-    // A count, unlike an end time, can't lose the last evening's class to a calendar's idea of the zone.
-    repeating:
-      count > 1
-        ? {
-            freq: ICalEventRepeatingFreq.WEEKLY,
-            interval,
-            count,
-            exclude: exclude.length > 0 ? exclude : undefined,
-          }
-        : null,
-  };
+  const properties: Property[] = [
+    ['uid', {}, 'text', uidOf(meeting)],
+    ['dtstamp', {}, 'date-time', `${new Date(time).toISOString().slice(0, 19)}Z`],
+    // Calendars update an event only for a higher number, which must fit in 32 bits.
+    ['sequence', {}, 'integer', Math.max(0, Math.floor((time - SEQUENCE_START) / 60_000))],
+    ['dtstart', {}, 'date-time', wallClock(first, meeting.startMinutes)],
+    ['dtend', {}, 'date-time', wallClock(first, meeting.endMinutes)],
+    ...textProperty('summary', [name, cleanText(course.title)].filter(Boolean).join(': ')),
+    ...textProperty(
+      'location',
+      cleanText(meeting.location ?? '') || cleanText(course.location ?? ''),
+    ),
+    ...textProperty('description', cleanText(course.professor ?? '')),
+  ];
+  // A count, unlike an end time, can't lose the last evening's class to a calendar's idea of the zone.
+  if (count > 1) properties.push(['rrule', {}, 'recur', { freq: 'WEEKLY', count, interval }]);
+  if (exclude.length > 0) properties.push(['exdate', {}, 'date-time', ...exclude]);
+  const reminder: Property[] = [
+    ['action', {}, 'text', 'DISPLAY'],
+    ['trigger', {}, 'duration', '-PT10M'],
+    ['description', {}, 'text', name],
+  ];
+  return ['vevent', properties, [['valarm', reminder, []]]];
 }
 
 export function calendarFile(
@@ -69,18 +82,23 @@ export function calendarFile(
   if (daysBetween(semester.startDate, semester.endDate) > MAX_SEMESTER_DAYS) {
     return refuse('This semester is over three years long. Check its dates.');
   }
-  const events = entries.flatMap(({ meeting, course }) => eventOf(meeting, course, semester) ?? []);
-  if (events.length === 0) return refuse(`${displayName(semester.name)} has no classes yet.`);
-  const calendar = new ICalCalendar({
-    name: cleanText(semester.name).replace(/[\\;,]/g, ' '),
-    prodId: { company: 'GPA Planner', product: 'Timetable' },
-    events: events.map((event) => ({ ...event, stamp: new Date(time) })),
-    // For calendars that have no floating times, this names the zone to read them in.
-    x: timeZone ? [['X-WR-TIMEZONE', timeZone]] : [],
+  const events = entries.flatMap(({ meeting, course }) => {
+    const event = eventOf(meeting, course, semester, time);
+    return event ? [event] : [];
   });
+  if (events.length === 0) return refuse(`${displayName(semester.name)} has no classes yet.`);
+  const name = cleanText(semester.name).replace(/[\\;,]/g, ' ');
+  const header: Property[] = [
+    ['version', {}, 'text', '2.0'],
+    ['prodid', {}, 'text', '-//GPA Planner//Timetable//EN'],
+    ['name', {}, 'unknown', name],
+    ['x-wr-calname', {}, 'unknown', name],
+  ];
+  // For calendars that have no floating times, this names the zone to read them in.
+  if (timeZone) header.push(['x-wr-timezone', {}, 'unknown', timeZone]);
   return ok({
     name: `timetable-${semester.startDate}.ics`,
     format: 'calendar',
-    text: `${calendar.toString()}\r\n`,
+    text: `${ICAL.stringify(['vcalendar', header, events]).trimEnd()}\r\n`,
   });
 }
