@@ -5,6 +5,7 @@ import { markText, type Mark } from '../domain/document/marks';
 import type { RepeatChanges } from '../domain/document/repeats';
 import { putCourseWithRepeat } from '../domain/grades/courseDraft';
 import { unsettledRepeats } from '../domain/grades/standing';
+import { withClassesFollowing } from '../domain/timetable/courseMove';
 import { byId } from '../domain/values/lists';
 import { displayName } from '../domain/values/userText';
 import type { Course, Doc } from '../types/document';
@@ -26,7 +27,7 @@ export function commitCourseEdit(edit: Edit, courseId: string, message: string):
 
 export const saveCourse = (course: Course, repeat: RepeatChanges): boolean =>
   commitCourseEdit(
-    (doc) => putCourseWithRepeat(doc, course, repeat),
+    (doc) => putCourseWithRepeat(withClassesFollowing(doc, course), course, repeat),
     course.id,
     `${displayName(course.code)} saved`,
   );

@@ -28,7 +28,7 @@ export const SemesterRow = memo(function SemesterRow({
     <Disclosure label="Semester" summary={displayName(newestFirst[index]?.name ?? '')}>
       <Chips
         label="Move to"
-        hint="Its grade and its classes move with it."
+        hint="Its classes move with it, and keep their week of the term."
         options={options}
         chosen={[semesterId]}
         onPress={onChoose}
