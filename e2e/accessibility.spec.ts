@@ -85,6 +85,8 @@ const VIEWS = {
     '/course/c3',
     (page) => tap(page, 'Cancel or restore a date: Mon, Wed, Fri'),
   ],
+  'one date of a class': [FIRST_YEAR, '/course/c3?meetingId=m2&date=2027-02-10'],
+  'moving one date': [FIRST_YEAR, '/move-class/m2/2027-01-06'],
   'the day off dialog': [FIRST_YEAR, '/today', (page) => tap(page, 'Make today a day off')],
   'what if': [changeSettings(FIRST_YEAR, { targetGpa: 3.4 }), '/what-if/s2'],
   'the expected grade dialog': [

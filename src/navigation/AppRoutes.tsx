@@ -6,6 +6,7 @@ import { expo } from '../../app.json';
 import { usePalette } from '../hooks/usePalette';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { ClassEditor } from '../screens/ClassEditor';
+import { ClassMove } from '../screens/ClassMove';
 import { CourseDetail } from '../screens/CourseDetail';
 import { CourseEditor } from '../screens/CourseEditor';
 import { EarlierEditor } from '../screens/EarlierEditor';
@@ -106,6 +107,7 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
         <Stack.Screen name="CourseDetail" component={CourseDetail} />
         <Stack.Screen name="CourseEditor" component={CourseEditor} />
         <Stack.Screen name="ClassEditor" component={ClassEditor} />
+        <Stack.Screen name="ClassMove" component={ClassMove} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -15,11 +15,16 @@ function unescapeId(text: string): string {
   }
 }
 
-const PARSE_IDS = { semesterId: unescapeId, courseId: unescapeId, meetingId: unescapeId };
+const PARSE_PARAMS = {
+  semesterId: unescapeId,
+  courseId: unescapeId,
+  meetingId: unescapeId,
+  date: (text: string) => (dateExists(text) ? text : undefined),
+};
 
 const pathWithIds = (path: string) => ({
   path,
-  parse: PARSE_IDS,
+  parse: PARSE_PARAMS,
   stringify: { semesterId: escapeId, courseId: escapeId, meetingId: escapeId },
 });
 
@@ -41,11 +46,12 @@ export const linking: LinkingOptions<StackRoutes> = {
       Paste: 'paste',
       CourseDetail: pathWithIds('course/:courseId'),
       CourseEditor: pathWithIds('edit-course/:semesterId'),
+      ClassMove: pathWithIds('move-class/:meetingId/:date'),
       ClassEditor: {
         ...pathWithIds('edit-class/:semesterId'),
         parse: {
-          ...PARSE_IDS,
-          date: (text) => (dateExists(text) ? text : undefined),
+          ...PARSE_PARAMS,
+
           weekday: (text) => WEEKDAYS.find((day) => String(day) === text),
           startMinutes: (text) => (/^\d{1,4}$/.test(text) ? Number(text) : undefined),
         },

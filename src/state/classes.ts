@@ -3,14 +3,16 @@ import type { Edit } from '../domain/document/edits';
 import { calendarFile } from '../domain/timetable/calendarFile';
 import type { ClassEdit } from '../domain/timetable/classEdit';
 import { classWithMeeting, replaceMeetings, setDateCancelled } from '../domain/timetable/classes';
+import { withClassMoved, withDateRestored } from '../domain/timetable/classMove';
 import { withGuessesInOrder } from '../domain/timetable/guessedDates';
 import { timetableOf } from '../domain/timetable/meetings';
+import { weekdayAndDayText } from '../domain/timetable/timeText';
 import type { Meeting, Semester } from '../types/document';
 import { refuse } from '../types/result';
 import { deviceTimeZone, readClock } from '../utils/deviceClock';
 import { commitCourseEdit } from './courses';
 import { confirmThenAct, deleteQuestion, tell } from './dialog';
-import { commitEdit, currentDoc } from './document';
+import { currentDoc } from './document';
 import { exportFiles } from './files';
 import { commitEditWithUndo } from './undo';
 
@@ -44,8 +46,20 @@ export const deleteClass = (meetingId: string): Promise<boolean | null> =>
     };
   });
 
-export const setClassCancelled = (meetingId: string, date: string, isCancelled: boolean): boolean =>
-  commitEdit((doc) => setDateCancelled(doc, meetingId, date, isCancelled));
+export const cancelDate = (meetingId: string, date: string): boolean =>
+  commitEditWithUndo(
+    (doc) => setDateCancelled(doc, meetingId, date, true),
+    `${weekdayAndDayText(date)} cancelled`,
+  );
+
+export const restoreDate = (meetingId: string, date: string): boolean =>
+  commitEditWithUndo(
+    (doc) => withDateRestored(doc, meetingId, date),
+    `${weekdayAndDayText(date)} restored`,
+  );
+
+export const moveClass = (meeting: Meeting, date: string, moved: Meeting): boolean =>
+  commitEditWithUndo((doc) => withClassMoved(doc, meeting, date, moved), 'Class moved');
 
 export async function exportTimetable(semester: Semester | undefined): Promise<void> {
   const file = semester

@@ -44,6 +44,7 @@ export type StackRoutes = {
   CourseDetail: { courseId: string; meetingId?: string; date?: string };
   CourseEditor: { semesterId: string; courseId?: string };
   ClassEditor: { semesterId: string } & ClassStart;
+  ClassMove: { meetingId: string; date: string };
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

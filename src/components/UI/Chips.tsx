@@ -11,6 +11,7 @@ interface Option<Value> {
   label: string;
   /** What a screen reader says, where the label is short for it. */
   spoken?: string;
+  isStruck?: boolean;
   testID?: string;
 }
 
@@ -28,7 +29,7 @@ interface ChipProps<Value> extends Option<Value>, Pick<Props<Value>, 'onPress' |
 }
 
 function OneChip<Value>(props: ChipProps<Value>): ReactNode {
-  const { value, label, spoken, testID, checked, multiple, onPress } = props;
+  const { value, label, spoken, isStruck, testID, checked, multiple, onPress } = props;
   const styles = useStyles();
   return (
     <Tap
@@ -43,7 +44,7 @@ function OneChip<Value>(props: ChipProps<Value>): ReactNode {
         kind="label"
         ink={checked ? 'accent' : 'text'}
         centered
-        style={label.length > 4 && styles.wordy}
+        style={[label.length > 4 && styles.wordy, isStruck && styles.struck]}
       >
         {label}
       </AppText>
@@ -108,6 +109,7 @@ export function Chips<Value>({
 
 const useStyles = paletteStyles((palette) => ({
   group: { gap: 6 },
+  struck: { textDecorationLine: 'line-through' },
   wordy: { marginHorizontal: space.xs },
   chip: {
     minWidth: TOUCH,

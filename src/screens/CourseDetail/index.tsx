@@ -18,6 +18,7 @@ import { useDoc } from '../../hooks/useDoc';
 import { deleteCourse } from '../../state/courses';
 import type { RouteProps } from '../../types/routes';
 import { ClassRow } from './components/ClassRow';
+import { OneDateCard } from './components/OneDateCard';
 import { StandingNote } from './components/StandingNote';
 
 export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>): ReactNode {
@@ -29,6 +30,7 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
 
   const { id: courseId, semesterId } = course;
 
+  const { meetingId, date } = route.params;
   const timetable = timetableOf(doc, semester);
   const facts = [
     ['Grade', markText(markOf(course))],
@@ -56,6 +58,15 @@ export function CourseDetail({ navigation, route }: RouteProps<'CourseDetail'>):
         keyOf={([first]) => first.id}
         header={
           <>
+            {meetingId && date && (
+              <OneDateCard
+                doc={doc}
+                course={course}
+                semester={semester}
+                meetingId={meetingId}
+                date={date}
+              />
+            )}
             <Card>
               <Row gap="md">
                 <ColorBar color={course.color} />

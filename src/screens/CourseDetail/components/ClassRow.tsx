@@ -25,7 +25,7 @@ import { idOf } from '../../../domain/values/lists';
 import { displayText } from '../../../domain/values/userText';
 import { listText } from '../../../domain/values/wording';
 import { useDoc } from '../../../hooks/useDoc';
-import { setClassCancelled } from '../../../state/classes';
+import { cancelDate, restoreDate } from '../../../state/classes';
 import { useIs24Hour, useToday } from '../../../state/clock';
 import { ask } from '../../../state/dialog';
 import type { Course, Semester } from '../../../types/document';
@@ -46,11 +46,12 @@ function ClassDates({ meetingId, semester }: { meetingId: string; semester: Seme
       label="Tap a date to cancel it, or to restore it"
       options={dates.map((date) => ({
         value: date,
-        label: `${weekdayAndDayText(date)}${cancelled.has(date) ? ' ✕' : ''}`,
+        label: weekdayAndDayText(date),
+        isStruck: cancelled.has(date),
         spoken: `Cancel ${weekdayAndDayText(date)}`,
       }))}
       chosen={dates.filter((date) => cancelled.has(date))}
-      onPress={(date) => setClassCancelled(meetingId, date, !cancelled.has(date))}
+      onPress={(date) => (cancelled.has(date) ? restoreDate : cancelDate)(meetingId, date)}
     />
   );
 }
