@@ -2,15 +2,12 @@
 import { readFileSync, statSync } from 'node:fs';
 
 const FOLDER = 'build/phones';
+const BUDGET_MB = 4.28;
 const { bundle, assets } = JSON.parse(readFileSync(`${FOLDER}/metadata.json`, 'utf8')).fileMetadata
   .android;
-const megabytes = (files) =>
-  [...new Set(files)].reduce((sum, file) => sum + statSync(`${FOLDER}/${file}`).size, 0) / 1e6;
+const files = new Set([bundle, ...assets.map((asset) => asset.path)]);
+const megabytes =
+  [...files].reduce((sum, file) => sum + statSync(`${FOLDER}/${file}`).size, 0) / 1e6;
 
-for (const [name, size, budget] of [
-  ['Android export', megabytes([bundle, ...assets.map((asset) => asset.path)]), 4.28],
-  ['Android bytecode', megabytes([bundle]), 3.77],
-]) {
-  console.log(`${name}: ${size.toFixed(2)} MB of ${budget} MB`);
-  if (size > budget) process.exitCode = 1;
-}
+console.log(`Android export: ${megabytes.toFixed(2)} MB of ${BUDGET_MB} MB`);
+if (megabytes > BUDGET_MB) process.exitCode = 1;

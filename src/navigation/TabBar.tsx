@@ -11,10 +11,10 @@ import { paletteStyles } from '../hooks/usePalette';
 import type { TabRoutes } from '../types/routes';
 
 const ICONS = {
-  Today: 'sunny',
-  Schedule: 'calendar',
-  Grades: 'school',
-  Progress: 'stats-chart',
+  Today: ['sunny', 'sunny-outline'],
+  Schedule: ['calendar', 'calendar-outline'],
+  Grades: ['school', 'school-outline'],
+  Progress: ['stats-chart', 'stats-chart-outline'],
 } as const;
 
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
@@ -24,7 +24,7 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
 
 const TabButton = memo(function TabButton({ name, active, navigation }: TabProps): ReactNode {
   const styles = useStyles();
-  const icon = ICONS[name as keyof TabRoutes];
+  const [filled, outline] = ICONS[name as keyof TabRoutes];
   const ink = active ? 'accent' : 'muted';
   return (
     <Tap
@@ -35,7 +35,7 @@ const TabButton = memo(function TabButton({ name, active, navigation }: TabProps
       onPress={() => navigation.navigate(name)}
       style={[styles.tab, active && styles.active]}
     >
-      <Icon name={active ? icon : `${icon}-outline`} size={22} ink={ink} />
+      <Icon name={active ? filled : outline} size={22} ink={ink} />
       <AppText
         kind="tiny"
         ink={ink}

@@ -25,7 +25,7 @@ test('a patch that no longer applies fails the install', () => {
   writeFileSync(path.join(library, 'package.json'), '{"version":"0.22.1"}');
   writeFileSync(path.join(project, 'package.json'), '{}');
   cpSync(path.join(ROOT, 'patches'), path.join(project, 'patches'), { recursive: true });
-  const [command, ...flags] = scripts.postinstall.split(' ');
+  const [command, ...flags] = scripts.postinstall.split(' && ')[0].split(' ');
   // The environment is empty because patch-package always fails under CI or a test runner.
   const { status, stdout, stderr } = spawnSync(
     process.execPath,

@@ -1,9 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { memo, type ReactNode } from 'react';
+import glyphs from '../../../assets/generated/icons.json';
+import font from '../../../assets/generated/icons.ttf';
 import { usePalette } from '../../hooks/usePalette';
 import type { Ink } from './AppText';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+const Ionicons = createIconSet(glyphs, 'ionicons', font);
+
+/** After naming another of Ionicons' icons in the source, run `npm run icon-font`. */
+export type IconName = keyof typeof glyphs;
 
 export const ICON_FONT = Ionicons.font;
 
