@@ -4,7 +4,7 @@ import { earlierAttemptsProblem, withoutSpentRepeats } from '../../src/domain/do
 import { CATEGORIES, REPEAT_RULES } from '../../src/domain/document/schema';
 import { STANDARD_SCALES } from '../../src/domain/document/settingsSchema';
 import { rulesOf } from '../../src/domain/scales/rules';
-import { shiftDate } from '../../src/domain/timetable/dates';
+import { shiftDate, weekdayOf } from '../../src/domain/timetable/dates';
 import { course, doc } from './builders';
 
 const AWKWARD = [
@@ -161,6 +161,19 @@ export const anyRecurrence = (anyDate) =>
       return { ...dates[kind], skipped };
     });
 
+/** The weekday and dates of a meeting held in chosen weeks, in any order. */
+const anyChosenWeeks = (anyDate) =>
+  fc.tuple(anyDate, fc.array(fc.nat(15), { minLength: 1, maxLength: 5 })).map(([first, weeks]) => ({
+    weekday: weekdayOf(first),
+    onlyOn: weeks.map((week) => shiftDate(first, 7 * week)),
+  }));
+
+/** The weekday and dates of a class that was moved from another date. */
+const anyMove = (anyDate) =>
+  fc
+    .tuple(anyDate, anyDate)
+    .map(([from, movedFrom]) => ({ weekday: weekdayOf(from), from, until: from, movedFrom }));
+
 export const anyDaysOff = (anyDate) =>
   orUnset(
     fc.array(
@@ -229,7 +242,11 @@ const anyDocWith = (maxCourses) =>
             anyTimes,
             fc.option(text(120)),
             orUnset(text(20)),
-            anyRecurrence(day),
+            fc.oneof(
+              { weight: 4, arbitrary: anyRecurrence(day) },
+              anyChosenWeeks(day),
+              anyMove(day),
+            ),
           ),
           { maxLength: 6 },
         ),

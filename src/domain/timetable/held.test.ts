@@ -107,13 +107,20 @@ const anyTerm = fc.constantFrom('2027-02-08', '2026-10-28').chain((first) => {
       source: doc({
         settings: { weekStart },
         semesters: [semester({ startDate: days[late], endDate: days.at(-1 - early), daysOff })],
-        courses: [course({ id: 'c' })],
+        // A course each, so that no meeting takes another's place or duplicates it.
+        courses: meetings.map((_, n) => course({ id: `c${n}` })),
         meetings: meetings.map(([weekday, times, dates, isOnFrom], n) =>
-          meeting('c', isOnFrom && dates.from ? weekdayOf(dates.from) : weekday, '00:00', '00:01', {
-            id: `m${n}`,
-            ...times,
-            ...dates,
-          }),
+          meeting(
+            `c${n}`,
+            isOnFrom && dates.from ? weekdayOf(dates.from) : weekday,
+            '00:00',
+            '00:01',
+            {
+              id: `m${n}`,
+              ...times,
+              ...dates,
+            },
+          ),
         ),
       }),
     }));
