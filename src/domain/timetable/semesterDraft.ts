@@ -1,10 +1,11 @@
 /** A semester as its editor holds it. A field that is null is untouched, and follows the others. */
 import type { DayOff, Semester } from '../../types/document';
-import type { FieldErrors, Result } from '../../types/result';
+import { refuse, type FieldErrors, type Result } from '../../types/result';
 import { markedCurrent, oldestFirst } from '../document/lookups';
 import { semesterSchema } from '../document/schema';
 import { checkFields, editedText } from '../values/fields';
 import { cleanText } from '../values/userText';
+import { includesDate } from './dates';
 import { canMove, hasSameDates, orderGuesses } from './guessedDates';
 import { termInName } from './termNames';
 import {
@@ -14,6 +15,7 @@ import {
   termOfDates,
   type TermCalendar,
 } from './terms';
+import { spanText } from './timeText';
 
 export interface SemesterDraft {
   /** The term that the stepper is on, for a new semester. */
@@ -178,6 +180,20 @@ export function startSemester(
   };
 }
 
+/** Only dates picked here are judged, so that a stored semester can always be saved again. */
+function daysOffOutside(semester: Semester, original: Semester): FieldErrors {
+  const errors: FieldErrors = {};
+  const stored = new Set(original.daysOff?.flatMap((old) => [old.startDate, old.endDate]));
+  semester.daysOff?.forEach((dayOff, index) => {
+    const field = (['startDate', 'endDate'] as const).find(
+      (key) => !stored.has(dayOff[key]) && !includesDate(semester, dayOff[key]),
+    );
+    if (field)
+      errors[`daysOff.${index}.${field}`] = `Choose a day in the semester, ${spanText(semester)}.`;
+  });
+  return errors;
+}
+
 export function semesterFrom(
   draft: SemesterDraft,
   context: SemesterContext,
@@ -188,11 +204,13 @@ export function semesterFrom(
   const daysOff = draft.daysOff?.map((dayOff) =>
     untouched.has(dayOff) ? dayOff : { ...dayOff, name: cleanText(dayOff.name) },
   );
-  return checkFields(semesterSchema, {
+  const checked = checkFields(semesterSchema, {
     ...shown,
     name: editedText(shown.name, original.name),
     daysOff: daysOff?.length === 0 ? undefined : (daysOff ?? original.daysOff),
   });
+  const errors = checked.ok ? daysOffOutside(checked.value, original) : {};
+  return Object.keys(errors).length > 0 ? refuse(errors) : checked;
 }
 
 /** One day stays one day when its first day moves, and a range never ends before it starts. */
