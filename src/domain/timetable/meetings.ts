@@ -4,6 +4,7 @@ import { groupBy } from '../values/lists';
 import { displayName, displayText } from '../values/userText';
 import { weekdayOf } from './dates';
 import { isDateOff } from './datesOff';
+import { mergeDuplicates } from './duplicates';
 import { isDue, isExam, isHeld, isOneOff, takesPlaceOf, timesOverlap } from './held';
 import { DAY_NAMES, rangeText, type Times } from './timeText';
 
@@ -52,7 +53,7 @@ export const attendedCourses = (doc: Pick<Doc, 'courses'>, semesterId: string): 
 
 export function timetableOf(doc: Pick<Doc, 'courses' | 'meetings'>, semester: Semester): Timetable {
   const courses = new Map(attendedCourses(doc, semester.id).map((course) => [course.id, course]));
-  const meetings = doc.meetings.filter(({ courseId }) => courses.has(courseId));
+  const meetings = mergeDuplicates(doc.meetings.filter(({ courseId }) => courses.has(courseId)));
   const oneOffsByCourse = groupBy(
     meetings.filter(
       (meeting) => isOneOff(meeting) && isHeld(meeting, semester, meeting.from ?? ''),
