@@ -1,5 +1,6 @@
 /** Pure edits. Each returns a new document and shares whatever it didn't change. */
 import type { Course, Doc, Semester, Settings } from '../../types/document';
+import { usualLocation } from '../timetable/usual';
 import { byId } from '../values/lists';
 import { coursesIn } from './lookups';
 import { withMark, type Mark } from './marks';
@@ -51,11 +52,13 @@ export const removeSemester = (doc: Doc, id: string): Doc => ({
   semesters: doc.semesters.filter((semester) => semester.id !== id),
 });
 
-/** A course's classes that name its old location as their own follow it to the new one. */
+/** A course's classes that name its old usual location as their own follow it to the new one. */
 export function withLocationFollowed(doc: Doc, before: Course | undefined, after: Course): Doc {
-  if (!before?.location || !after.location || before.location === after.location) return doc;
+  if (!before || !after.location || before.location === after.location) return doc;
+  const usual = usualLocation(doc.meetings, before);
+  if (!usual) return doc;
   const meetings = doc.meetings.map((meeting) =>
-    meeting.courseId === after.id && meeting.location === before.location
+    meeting.courseId === after.id && meeting.location === usual
       ? { ...meeting, location: null }
       : meeting,
   );

@@ -4,25 +4,14 @@ import { byId, groupBy, idOf } from '../values/lists';
 import { displayText } from '../values/userText';
 import { dateExists } from '../values/valueSchemas';
 import { weekOrder } from './dates';
+import { classKey } from './duplicates';
 import { isDue, isHeld, isOneOff, nextHeldDates } from './held';
 import { inWeekOrder } from './meetings';
 import { DAY_NAMES, shortDayName, shortDayText, weekdayAndDayText } from './timeText';
+import { usualLocation } from './usual';
 
 /** Its meetings in the order of the week. The first stands for what they share. */
 export type CourseClass = readonly [Meeting, ...Meeting[]];
-
-const classKey = (m: Meeting): string =>
-  JSON.stringify([
-    m.courseId,
-    m.startMinutes,
-    m.endMinutes,
-    m.location,
-    m.label,
-    m.from,
-    m.until,
-    m.everyWeeks,
-    m.onlyOn !== undefined,
-  ]);
 
 /** Repeating classes in the order of the week, then one-offs by date. */
 export function classesOf({ meetings, settings }: Doc, courseId: string): CourseClass[] {
@@ -60,7 +49,10 @@ export function classDaysText(courseClass: CourseClass): string {
   return weekdays.length === 1 ? DAY_NAMES[weekday] : weekdays.map(shortDayName).join(', ');
 }
 
-export function repeatText(dates: Pick<Meeting, 'from' | 'until' | 'everyWeeks'>): string {
+export function repeatText(
+  dates: Pick<Meeting, 'from' | 'until' | 'everyWeeks' | 'onlyOn'>,
+): string {
+  if (dates.onlyOn) return 'Chosen weeks';
   if (isOneOff(dates)) return 'Once';
   const { from, until, everyWeeks } = dates;
   const dayOrBlank = (date: string): string => (dateExists(date) ? shortDayText(date) : '…');
@@ -130,10 +122,11 @@ export function replaceMeetings(
   return { ...doc, meetings: [...kept, ...newMeetings.filter(({ id }) => !oldIds.has(id))] };
 }
 
-/** The locations that a course's classes have of their own, ready to show. */
+/** The locations that a course's classes have apart from its usual one, ready to show. */
 export function ownLocations({ meetings }: Doc, course: Course): string[] {
+  const usual = usualLocation(meetings, course);
   const own = meetings.filter(
-    ({ courseId, location }) => courseId === course.id && location !== course.location,
+    ({ courseId, location }) => courseId === course.id && location !== usual,
   );
   return [...new Set(own.map(({ location }) => displayText(location)))].filter(Boolean);
 }

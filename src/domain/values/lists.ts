@@ -19,6 +19,10 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+/** The value that occurs most often, and the first of those that tie. */
+export const commonest = <Value>(values: readonly Value[]): Value | undefined =>
+  [...groupBy(values, (value) => value).values()].sort((a, b) => b.length - a.length)[0]?.[0];
+
 /** Binary search, where the items that pass all follow those that don't. The length if none passes. */
 export function firstIndexWhere<Item>(
   items: readonly Item[],
