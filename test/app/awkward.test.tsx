@@ -26,7 +26,7 @@ test('line breaks and invisible names are tamed on screen, and stored as they ca
 test('thousands of classes or courses draw only what is near the window', async () => {
   const courses = Array.from({ length: 1000 }, (_, n) => course({ id: `c${n}`, code: `C ${n}` }));
   const meetings = Array.from({ length: 5000 }, (_, n) =>
-    meeting('c0', 3, '10:00', '11:00', { endMinutes: 660 + (n % 700) }),
+    meeting('c0', 3, '10:00', '11:00', { endMinutes: 660 + (n % 700), location: `R${n % 9}` }),
   );
   await launch(doc({ courses, meetings }));
   expect(screen.getAllByTestId(/^today-row/).length).toBeLessThan(20);

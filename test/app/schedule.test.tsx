@@ -196,7 +196,7 @@ test('the grid steps by weeks, comes back, and shows the class that was saved', 
     '#save',
   ]);
   await follow([{ 'week-dates': 'May 17–23', 'week-notes': 'Ends May 14' }]);
-  expect(screen.getByLabelText('CS 101, Saturday, 09:00–09:50, Hall 4')).toBeOnTheScreen();
+  expect(screen.getByLabelText('CS 101, Saturday, 09:00–10:15, Hall 4')).toBeOnTheScreen();
 });
 
 test("next term's timetable is built from its own screen, and a known code is said to join its course", async () => {

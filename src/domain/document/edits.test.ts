@@ -129,7 +129,11 @@ test('any sequence of edits leaves a document that the reader accepts, with the 
         code: 'X',
         weekdays: [2, 7],
       };
-      return classEditFrom(d, draft, newId).value.edit(d);
+      const result = classEditFrom(d, draft, newId);
+      if (result.ok) return result.value.edit(d);
+      // A semester can be too short to hold either day.
+      expect(result.problem).toEqual({ until: expect.stringContaining('never held') });
+      return d;
     }),
   ];
   const mark = fc.constantFrom('grade:A', 'grade:F', 'withdrawn', 'pass', 'fail', 'inProgress');

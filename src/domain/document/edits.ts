@@ -1,6 +1,6 @@
 /** Pure edits. Each returns a new document and shares whatever it didn't change. */
 import type { Course, Doc, Semester, Settings } from '../../types/document';
-import { usualLocation } from '../timetable/usual';
+import { usualLocation } from './courseMeetings';
 import { byId } from '../values/lists';
 import { coursesIn } from './lookups';
 import { withMark, type Mark } from './marks';

@@ -1,5 +1,6 @@
 /** A class is a course's meetings that differ only in weekday, and so in chosen and cancelled dates. */
 import type { Course, Doc, Meeting, Semester, Weekday } from '../../types/document';
+import { usualLocation } from '../document/courseMeetings';
 import { byId, groupBy, idOf } from '../values/lists';
 import { displayText } from '../values/userText';
 import { dateExists } from '../values/valueSchemas';
@@ -8,7 +9,6 @@ import { classKey } from './duplicates';
 import { isDue, isHeld, isOneOff, nextHeldDates } from './held';
 import { inWeekOrder } from './meetings';
 import { DAY_NAMES, shortDayName, shortDayText, weekdayAndDayText } from './timeText';
-import { usualLocation } from './usual';
 
 /** Its meetings in the order of the week. The first stands for what they share. */
 export type CourseClass = readonly [Meeting, ...Meeting[]];

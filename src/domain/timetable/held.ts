@@ -1,5 +1,6 @@
 /** When a meeting is held. Today, the grid, the widget, clashes and the calendar file all ask `isHeld`. */
 import type { DayOff, Meeting, Semester } from '../../types/document';
+import { isOneOff } from '../document/courseMeetings';
 import { oncePerObject } from '../values/oncePerObject';
 import { displayText } from '../values/userText';
 import {
@@ -22,8 +23,7 @@ type MeetingDates = Pick<
 >;
 type SemesterDates = Pick<Semester, 'startDate' | 'endDate' | 'daysOff'>;
 
-export const isOneOff = ({ from, until }: Pick<Meeting, 'from' | 'until'>): boolean =>
-  from !== undefined && from === until;
+export { isOneOff };
 
 /** A one-off with a name of its own, as an exam has and a moved class doesn't. */
 export const isExam = (meeting: Meeting): boolean =>
@@ -142,8 +142,9 @@ export function firstClashDate(
   a: Meeting,
   b: Meeting,
   semester: SemesterDates,
+  from?: string,
 ): string | undefined {
   if (a.weekday !== b.weekday || !timesOverlap(a, b) || areInAlternateWeeks(a, b)) return undefined;
   if (takesPlaceOf(a, b) || takesPlaceOf(b, a)) return undefined;
-  return sharedDates([a, b], semester).next().value;
+  return sharedDates([a, b], semester, from).next().value;
 }

@@ -1,24 +1,12 @@
 /** What a course's and a semester's repeating classes suggest for the next one. */
-import type { Course, Meeting, Weekday } from '../../types/document';
+import type { Meeting, Weekday } from '../../types/document';
+import { mainMeetings } from '../document/courseMeetings';
 import { commonest } from '../values/lists';
 import { isOneOff } from './held';
 
 const USUAL_MINUTES = 50;
 /** A tap on the grid gives the start of its half hour. */
 const TAPPED_MINUTES = 30;
-
-/** A course's repeating meetings, without its labs and the like if it has others. */
-function mainMeetings(meetings: readonly Meeting[], courseId: string | undefined): Meeting[] {
-  const own = meetings.filter((meeting) => meeting.courseId === courseId && !isOneOff(meeting));
-  const unlabelled = own.filter(({ label }) => !label);
-  return unlabelled.length > 0 ? unlabelled : own;
-}
-
-/** The course's location or, where only its classes have one, that of most of them. */
-export const usualLocation = (meetings: readonly Meeting[], course: Course): string | null =>
-  course.location ??
-  commonest(mainMeetings(meetings, course.id).map(({ location }) => location)) ??
-  null;
 
 /** The length of the course's classes, or else of the semester's. Those at this time come first. */
 export function usualLength(

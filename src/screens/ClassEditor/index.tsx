@@ -9,15 +9,16 @@ import { DeleteButton } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
 import { Chips } from '../../components/UI/Chips';
 import { Field, useInputStyles } from '../../components/UI/Field';
+import { endOf, NEW_COURSE, startClassDraft } from '../../domain/timetable/classDraft';
 import {
-  courseWithTypedCode,
-  endOf,
-  NEW_COURSE,
-  startClassDraft,
-} from '../../domain/timetable/classDraft';
-import { classEditFrom, previewClass, type Clash } from '../../domain/timetable/classEdit';
+  classEditFrom,
+  previewClass,
+  storedCourseOf,
+  type Clash,
+} from '../../domain/timetable/classEdit';
 import { weekOrder } from '../../domain/timetable/dates';
-import { isOneOff } from '../../domain/timetable/held';
+import { usualLocation } from '../../domain/document/courseMeetings';
+import { listText } from '../../domain/values/wording';
 import {
   DAY_NAMES,
   rangeText,
@@ -62,11 +63,16 @@ function ClassFormScreen({
 
   const { meetingId } = start;
   const asksForCourse = !meetingId && !start.courseId;
-  const course = courseWithTypedCode(doc, draft) ?? byId(doc.courses, draft.courseId ?? undefined);
-  const courseLocation = displayText(course?.location);
+  const course = storedCourseOf(doc, draft);
+  const courseLocation = displayText(
+    course && !meetingId ? usualLocation(doc.meetings, course) : course?.location,
+  );
   const days = weekOrder(doc.settings.weekStart);
   const preview = previewClass(doc, draft, today);
   const clashes = preview?.clashes ?? [];
+  const duplicateDays = listText(
+    preview?.duplicates.map(({ weekday }) => DAY_NAMES[weekday]) ?? [],
+  );
 
   const toggleDay = (day: Weekday): void =>
     set({
@@ -81,10 +87,34 @@ function ClassFormScreen({
       return edit !== null && saveClass(edit);
     });
 
-  function clashText({ meeting, course: other, date }: Clash): string {
-    const isWeekly = draft.repeat === 'weekly' && !isOneOff(meeting) && !meeting.everyWeeks;
-    return `${displayName(other.code)} on ${isWeekly ? DAY_NAMES[meeting.weekday] : weekdayAndDayText(date)}, ${rangeText(meeting, use24Hour)}`;
+  function clashText({ meeting, course: other, date, recurs }: Clash): string {
+    const isAllTerm = !(
+      draft.from ??
+      draft.until ??
+      meeting.from ??
+      meeting.until ??
+      meeting.onlyOn
+    );
+    const isWeekly = recurs && draft.repeat === 'weekly' && isAllTerm;
+    const day = isWeekly ? DAY_NAMES[meeting.weekday] : weekdayAndDayText(date);
+    const later = recurs && !isWeekly ? ', and again later' : '';
+    return `${displayName(other.code)} on ${day}, ${rangeText(meeting, use24Hour)}${later}`;
   }
+
+  const timeNotes = (
+    <>
+      {preview?.lengthWarning && <Warning>{preview.lengthWarning}</Warning>}
+      {duplicateDays !== '' && (
+        <Note icon="information-circle">{`This class is already on ${duplicateDays}. Saving makes them one.`}</Note>
+      )}
+      {clashes.slice(0, MAX_NAMED_CLASHES).map((clash) => (
+        <OverlapNote key={clash.meeting.id} other={clashText(clash)} />
+      ))}
+      {clashes.length > MAX_NAMED_CLASHES && (
+        <OverlapNote other={`${clashes.length - MAX_NAMED_CLASHES} more`} />
+      )}
+    </>
+  );
 
   return (
     <EditorScreen
@@ -93,7 +123,7 @@ function ClassFormScreen({
       failedSubmits={form.failedSubmits}
       onSave={save}
     >
-      {asksForCourse && <CourseFields doc={doc} form={form} />}
+      {asksForCourse && <CourseFields form={form} />}
       {draft.repeat !== 'once' && (
         <Chips
           multiple
@@ -122,12 +152,7 @@ function ClassFormScreen({
           onChange={(end) => set({ endMinutes: end === 0 ? MINUTES_PER_DAY : end })}
         />
       </View>
-      {clashes.slice(0, MAX_NAMED_CLASHES).map((clash) => (
-        <OverlapNote key={clash.meeting.id} other={clashText(clash)} />
-      ))}
-      {clashes.length > MAX_NAMED_CLASHES && (
-        <OverlapNote other={`${clashes.length - MAX_NAMED_CLASHES} more`} />
-      )}
+      {draft.repeat !== 'chosen' && timeNotes}
       <View style={input.pair}>
         <Field
           {...form.text('location')}
@@ -138,7 +163,12 @@ function ClassFormScreen({
         <Field {...form.text('label')} label="Label" placeholder="e.g. Lab" style={input.half} />
       </View>
       <RepeatsRow form={form} nextDates={preview?.dates ?? null} />
-      {preview?.dates.length === 0 && <Warning>With these dates, the class is never held.</Warning>}
+      {/* These change with each week tapped, and above the chips would move them. */}
+      {draft.repeat === 'chosen' && timeNotes}
+      {preview?.dateWarning && <Warning>{preview.dateWarning}</Warning>}
+      {preview?.dates.length === 0 && !(errors.from ?? errors.until ?? errors.weeks) && (
+        <Warning>With these dates, the class is never held.</Warning>
+      )}
       {draft.checksDates && (
         <Card>
           <Note icon="help-circle-outline">{`The dates of ${displayName(semester.name)} are a guess. Are they right?`}</Note>

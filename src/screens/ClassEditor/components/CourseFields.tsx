@@ -8,11 +8,9 @@ import {
   type ClassDraft,
 } from '../../../domain/timetable/classDraft';
 import type { ClassEdit } from '../../../domain/timetable/classEdit';
-import { attendedCourses } from '../../../domain/timetable/meetings';
 import { displayName } from '../../../domain/values/userText';
 import { counted } from '../../../domain/values/wording';
 import type { Form } from '../../../hooks/useForm';
-import type { Doc } from '../../../types/document';
 
 /** A course beyond these is reached by typing its code. */
 const MAX_COURSE_CHIPS = 30;
@@ -20,10 +18,10 @@ const MAX_COURSE_CHIPS = 30;
 export type ClassForm = Form<ClassDraft, ClassEdit>;
 
 /** Which course the class belongs to: one of the semester's, or a new one by its code. */
-export function CourseFields({ doc, form }: { doc: Doc; form: ClassForm }): ReactNode {
+export function CourseFields({ form }: { form: ClassForm }): ReactNode {
   const { draft } = form;
-  const courses = attendedCourses(doc, draft.semester.id).slice(0, MAX_COURSE_CHIPS);
-  const twin = courseWithTypedCode(doc, draft);
+  const courses = draft.courses.slice(0, MAX_COURSE_CHIPS);
+  const twin = courseWithTypedCode(draft);
   return (
     <>
       {courses.length > 0 && (

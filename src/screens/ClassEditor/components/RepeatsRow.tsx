@@ -6,9 +6,9 @@ import { Button } from '../../../components/UI/Button';
 import { Chips } from '../../../components/UI/Chips';
 import { Disclosure } from '../../../components/UI/Disclosure';
 import { useInputStyles } from '../../../components/UI/Field';
-import { datesOfDraft, type Recurrence } from '../../../domain/timetable/classDraft';
+import { chosenWeekText, weeksOf, weeksToOffer } from '../../../domain/timetable/chosenWeeks';
+import { datesOfDraft, semesterOfDraft } from '../../../domain/timetable/classDraft';
 import { repeatText } from '../../../domain/timetable/classes';
-import { shiftDate } from '../../../domain/timetable/dates';
 import { weekdayAndDayText } from '../../../domain/timetable/timeText';
 import { dateExists } from '../../../domain/values/valueSchemas';
 import type { ClassForm } from './CourseFields';
@@ -16,8 +16,60 @@ import type { ClassForm } from './CourseFields';
 const REPEAT_OPTIONS = [
   { value: 'weekly', label: 'Weekly' },
   { value: 'fortnightly', label: 'Every two weeks' },
+  { value: 'chosen', label: 'Chosen weeks' },
   { value: 'once', label: 'Once' },
 ] as const;
+
+function WeekChips({ form: { draft, errors, set } }: { form: ClassForm }): ReactNode {
+  const { weeks, weekdays, original } = draft;
+  const offered = weeksToOffer(semesterOfDraft(draft), weekdays, [...weeksOf(original), ...weeks]);
+  const toggle = (week: string): void =>
+    set({
+      weeks: weeks.includes(week)
+        ? weeks.filter((other) => other !== week)
+        : [...weeks, week].sort(),
+    });
+  return (
+    <Chips
+      multiple
+      label="Weeks"
+      error={errors.weeks}
+      options={offered.map((value) => ({ value, label: chosenWeekText(value, weekdays) }))}
+      chosen={weeks}
+      onPress={toggle}
+    />
+  );
+}
+
+function DateFields({ form: { draft, errors, set } }: { form: ClassForm }): ReactNode {
+  const input = useInputStyles();
+  const { from = draft.semesterStart, until = draft.semesterEnd } = datesOfDraft(draft);
+  // A date that equals the semester's own isn't stored, so that it follows a change to the semester.
+  const chooseFrom = (date: string): void =>
+    set({
+      from: draft.repeat === 'weekly' && date === draft.semesterStart ? null : date,
+      isOtherWeek: false,
+    });
+  const chooseUntil = (date: string): void =>
+    set({ until: date === draft.semesterEnd ? null : date });
+  return (
+    <View style={input.pair}>
+      {draft.repeat === 'once' ? (
+        <DateField
+          label="Date"
+          value={from}
+          error={errors.from}
+          onChange={(date) => set({ date })}
+        />
+      ) : (
+        <>
+          <DateField label="From" value={from} error={errors.from} onChange={chooseFrom} />
+          <DateField label="Until" value={until} error={errors.until} onChange={chooseUntil} />
+        </>
+      )}
+    </View>
+  );
+}
 
 /** `nextDates` is null while the form can't tell them. */
 export function RepeatsRow({
@@ -27,59 +79,37 @@ export function RepeatsRow({
   form: ClassForm;
   nextDates: readonly string[] | null;
 }): ReactNode {
-  const input = useInputStyles();
   const { draft, errors, set } = form;
   const dates = datesOfDraft(draft);
-  const { from = draft.semesterStart, until = draft.semesterEnd } = dates;
-  const isOnce = draft.repeat === 'once';
-  // A date that equals the semester's own isn't stored, so that it follows a change to the semester.
-  const chooseFrom = (date: string): void =>
-    set({ from: draft.repeat === 'weekly' && date === draft.semesterStart ? null : date });
-  const chooseRepeat = (repeat: Recurrence): void =>
-    set(isOnce && repeat !== 'once' ? { repeat, from: null } : { repeat });
-
-  function switchWeeks(): void {
-    const weekEarlier = shiftDate(from, -7);
-    set({ from: weekEarlier >= draft.semesterStart ? weekEarlier : shiftDate(from, 7) });
-  }
-
+  const isInChosenWeeks = draft.repeat === 'chosen';
   return (
     <Disclosure
       label="Repeats"
-      summary={repeatText(dates)}
-      isHeldOpen={Boolean(errors.from ?? errors.until)}
+      summary={repeatText(isInChosenWeeks ? { onlyOn: [...draft.weeks] } : dates)}
+      isHeldOpen={Boolean(errors.from ?? errors.until ?? errors.weeks)}
       startsOpen={draft.repeat !== 'weekly'}
     >
       <Chips
         label="How often"
         options={REPEAT_OPTIONS}
         chosen={[draft.repeat]}
-        onPress={chooseRepeat}
+        onPress={form.setter('repeat')}
       />
-      {!isOnce && nextDates && nextDates.length > 0 && (
+      {/* Above the dates that they change, so that no chip moves under the finger. */}
+      {isInChosenWeeks && <WeekChips form={form} />}
+      {draft.repeat !== 'once' && nextDates && nextDates.length > 0 && (
         <Note icon="calendar-outline" testID="next-dates">
           {nextDates.map(weekdayAndDayText).join(' · ')}
         </Note>
       )}
-      {draft.repeat === 'fortnightly' && dateExists(from) && (
-        <Button look="plain" label="Mine is the other week" onPress={switchWeeks} />
-      )}
-      <View style={input.pair}>
-        <DateField
-          label={isOnce ? 'Date' : 'From'}
-          value={from}
-          error={errors.from}
-          onChange={chooseFrom}
+      {draft.repeat === 'fortnightly' && dateExists(dates.from ?? '') && (
+        <Button
+          look="plain"
+          label="Mine is the other week"
+          onPress={() => set({ isOtherWeek: !draft.isOtherWeek })}
         />
-        {!isOnce && (
-          <DateField
-            label="Until"
-            value={until}
-            error={errors.until}
-            onChange={(date) => set({ until: date === draft.semesterEnd ? null : date })}
-          />
-        )}
-      </View>
+      )}
+      {!isInChosenWeeks && <DateFields form={form} />}
     </Disclosure>
   );
 }
