@@ -78,6 +78,13 @@ const VIEWS = {
   ],
   'days off': [FIRST_YEAR, '/edit-semester?semesterId=s2&opensDaysOff=true'],
   'a class every two weeks': [FIRST_YEAR, '/edit-class/s2?meetingId=m5'],
+  'a class in chosen weeks': [
+    {
+      ...FIRST_YEAR,
+      meetings: [meeting('c3', 3, '09:00', '17:00', { id: 'm', onlyOn: ['2027-01-13'] })],
+    },
+    '/edit-class/s2?meetingId=m',
+  ],
   'a first class, with dates to check': [FIRST_YEAR, '/edit-class/s1'],
   "a course's classes": [FIRST_YEAR, '/course/c3'],
   "a class's dates": [
