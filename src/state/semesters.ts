@@ -1,5 +1,6 @@
 import { putSemester, removeSemester } from '../domain/document/edits';
 import { coursesIn, currentSemester } from '../domain/document/lookups';
+import { markCurrent, withCurrentMarked } from '../domain/timetable/current';
 import { includesDate } from '../domain/timetable/dates';
 import { dayOffOn } from '../domain/timetable/held';
 import { longDayText, weekdayAndDayText } from '../domain/timetable/timeText';
@@ -15,17 +16,14 @@ import { commitEditWithUndo, commitSave } from './undo';
 /** `moved` are the others that change to make room for it. One Undo takes back all. */
 export const saveSemester = (semester: Semester, moved: readonly Semester[]): boolean =>
   commitSave(
-    (doc) => [...moved, semester].reduce(putSemester, doc),
+    (doc) => [...moved, semester].reduce(putSemester, withCurrentMarked(doc, readClock().date)),
     `${displayName(semester.name)} saved`,
   );
 
 export function makeCurrent(semesterId: string): void {
   const semester = byId(currentDoc().semesters, semesterId);
   if (!semester) return;
-  commitSave(
-    (doc) => putSemester(doc, { ...semester, isCurrent: true }),
-    `${displayName(semester.name)} is current`,
-  );
+  commitSave((doc) => markCurrent(doc, semester), `${displayName(semester.name)} is current`);
 }
 
 export const takeTodayOff = (): Promise<boolean | null> =>

@@ -9,6 +9,8 @@ import { Row } from '../../components/UI/Stack';
 import { hasContents } from '../../domain/document/contentsText';
 import { cumulativeTotals, earlierTotals, semestersWithTotals } from '../../domain/grades/totals';
 import { rulesOf } from '../../domain/scales/rules';
+import { currentSemester } from '../../domain/document/lookups';
+import { useToday } from '../../state/clock';
 import { useDoc } from '../../hooks/useDoc';
 import { SemesterCard } from './components/SemesterCard';
 import { SummaryCard } from './components/SummaryCard';
@@ -18,6 +20,7 @@ export function Grades(): ReactNode {
   const navigation = useNavigation();
   const doc = useDoc();
   const semesters = useMemo(() => semestersWithTotals(doc).reverse(), [doc]);
+  const currentId = currentSemester(doc, useToday())?.id;
   const { name: scaleName } = rulesOf(doc.settings);
   const editEarlier = (): void => navigation.navigate('EarlierEditor');
   const waysToAdd = (
@@ -47,7 +50,9 @@ export function Grades(): ReactNode {
       <List
         items={semesters}
         keyOf={({ semester }) => semester.id}
-        renderRow={({ semester, totals }) => <SemesterCard semester={semester} {...totals} />}
+        renderRow={({ semester, totals }) => (
+          <SemesterCard semester={semester} isCurrent={semester.id === currentId} {...totals} />
+        )}
         header={
           <>
             <GpaCard

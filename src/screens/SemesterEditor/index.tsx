@@ -10,6 +10,7 @@ import { Field, useInputStyles } from '../../components/UI/Field';
 import { Column, Row } from '../../components/UI/Stack';
 import { Toggle } from '../../components/UI/Toggle';
 import { markedCurrent } from '../../domain/document/lookups';
+import { successorOf, withCurrentMarked } from '../../domain/timetable/current';
 import { includesDate } from '../../domain/timetable/dates';
 import { idsWithClasses } from '../../domain/timetable/guessedDates';
 import {
@@ -39,7 +40,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   const { semesterId, forTimetable = false, opensDaysOff = false } = route.params ?? {};
   const input = useInputStyles();
   const today = useToday();
-  const doc = useDoc();
+  const doc = withCurrentMarked(useDoc(), today);
   const { semesters } = doc;
   const existing = byId(semesters, semesterId);
   const [fresh] = useState(() =>
@@ -59,6 +60,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   const { draft, errors } = form;
   const { shown, term, moved } = previewSemester(draft, context);
   const replaced = markedCurrent(others);
+  const successor = shown.isCurrent ? successorOf(doc, shown, today) : undefined;
 
   function step(by: number): void {
     const stepped = steppedDraft(draft, term + by, today);
@@ -122,7 +124,7 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
       <Toggle
         label="Current semester"
         hint={
-          replaced && shown.isCurrent
+          replaced && shown.isCurrent && !successor
             ? `Takes the place of ${displayName(replaced.name)} in your timetable.`
             : 'Its classes fill Today, Schedule and the widget.'
         }
@@ -131,7 +133,9 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
       />
       {shown.isCurrent && !includesDate(shown, today) && (
         <Warning>
-          These dates leave out today, so Today and the widget will show no classes.
+          {successor
+            ? `These dates are over, so ${displayName(successor.name)} will be current instead.`
+            : 'These dates leave out today, so Today and the widget will show no classes.'}
         </Warning>
       )}
       <DaysOffRow

@@ -8,13 +8,14 @@ import { SummaryCard } from './SummaryCard';
 /** Takes the figures as separate values, so that only the cards they changed on are drawn again. */
 export const SemesterCard = memo(function SemesterCard({
   semester,
+  isCurrent,
   ...totals
-}: { semester: Semester } & Totals): ReactNode {
+}: { semester: Semester; isCurrent: boolean } & Totals): ReactNode {
   const navigation = useNavigation();
   return (
     <SummaryCard
       name={displayName(semester.name)}
-      isCurrent={semester.isCurrent}
+      isCurrent={isCurrent}
       totals={totals}
       testID={`semester-card-${semester.id}`}
       figureID="term"
