@@ -23,6 +23,25 @@ const VIEWS = {
   onboarding: [null, '/'],
   'the notice': ['broken', '/'],
   today: [FULL, '/today'],
+  'today, looking ahead': [
+    {
+      ...FULL,
+      meetings: [
+        meeting('c37', 3, '06:00', '07:00'),
+        meeting('c37', 4, '09:00', '10:00', {
+          label: 'Quiz',
+          from: '2027-01-07',
+          until: '2027-01-07',
+        }),
+        meeting('c37', 1, '09:00', '10:00', {
+          label: 'Midterm',
+          from: '2027-02-22',
+          until: '2027-02-22',
+        }),
+      ],
+    },
+    '/today',
+  ],
   'today, with no semester': [NOTHING, '/today'],
   'today, after the semester': [
     doc({ semesters: [pastSemester('s', 2026, { isCurrent: true })] }),

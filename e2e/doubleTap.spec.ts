@@ -143,7 +143,7 @@ const JOURNEYS = {
     button('Start a new semester'),
     button('Back'),
     button('Choose an existing one'),
-    button('Fall 2026'),
+    button('Spring 2027'),
   ],
   'the notice': [
     '{"cut',

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { oldestFirst } from '../domain/document/lookups';
-import { upcomingSemester } from '../domain/timetable/agenda';
+import { currentSemester, oldestFirst } from '../domain/document/lookups';
+import { isSemesterOver, upcomingSemester } from '../domain/timetable/agenda';
+import { successorOf } from '../domain/timetable/current';
 import { displayName } from '../domain/values/userText';
 import { useDoc } from '../hooks/useDoc';
-import { useToday } from '../state/clock';
+import { useClock, useToday } from '../state/clock';
 import { ask } from '../state/dialog';
 import { makeCurrent } from '../state/semesters';
 import type { Semester } from '../types/document';
@@ -18,28 +19,37 @@ function chooseCurrent(semesters: readonly Semester[]): void {
   void ask({
     title: 'Which semester is current?',
     body: (close) =>
-      oldestFirst(semesters)
-        .reverse()
-        .slice(0, MAX_CHOICES)
-        .map((semester) => (
-          <Button
-            key={semester.id}
-            look="plain"
-            label={displayName(semester.name)}
-            onPress={() => {
-              close();
-              makeCurrent(semester.id);
-            }}
-          />
-        )),
+      semesters.map((semester) => (
+        <Button
+          key={semester.id}
+          look="plain"
+          label={displayName(semester.name)}
+          onPress={() => {
+            close();
+            makeCurrent(semester.id);
+          }}
+        />
+      )),
   });
 }
 
-/** The ways to a current semester. One that exists and has yet to end comes first. */
+/**
+ * The ways to a current semester. One that exists and has yet to end comes first. Nothing is
+ * offered until the current one's last exam is over.
+ */
 export function SemesterOffer({ startLabel }: { startLabel: string }): ReactNode {
   const navigation = useNavigation();
-  const others = useDoc().semesters.filter(({ isCurrent }) => !isCurrent);
-  const upcoming = upcomingSemester(others, useToday());
+  const doc = useDoc();
+  const today = useToday();
+  const current = currentSemester(doc, today);
+  const isOffered = useClock((now) => !current || isSemesterOver(doc, current, now));
+  if (!isOffered) return null;
+  const others = doc.semesters.filter((semester) => semester !== current);
+  const upcoming = upcomingSemester(others, today);
+  const choices = oldestFirst(others)
+    .reverse()
+    .slice(0, MAX_CHOICES)
+    .filter((semester) => !successorOf(doc, semester, today));
   return (
     <>
       {upcoming && (
@@ -53,8 +63,12 @@ export function SemesterOffer({ startLabel }: { startLabel: string }): ReactNode
         label={upcoming ? 'Start a new semester' : startLabel}
         onPress={() => navigation.navigate('SemesterEditor', { forTimetable: true })}
       />
-      {others.some((other) => other !== upcoming) && (
-        <Button look="plain" label="Choose an existing one" onPress={() => chooseCurrent(others)} />
+      {choices.some((other) => other !== upcoming) && (
+        <Button
+          look="plain"
+          label="Choose an existing one"
+          onPress={() => chooseCurrent(choices)}
+        />
       )}
     </>
   );

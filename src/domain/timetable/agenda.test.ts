@@ -101,6 +101,7 @@ test('with no current semester, nothing is on and nothing is next', () => {
   expect(agendaAt(weekly([3], { isCurrent: false }), at('2027-01-06'))).toEqual({
     today: [],
     reason: null,
+    nextDay: [],
   });
 });
 

@@ -1,9 +1,10 @@
 import type { DayOff, Doc, Semester } from '../../types/document';
-import { currentSemester, oldestFirst } from '../document/lookups';
+import { oldestFirst } from '../document/lookups';
 import { displayName, displayText } from '../values/userText';
 import { listText } from '../values/wording';
+import { nextDatesOf, nextDayAfter, timetableOn } from './acrossSemesters';
 import { dateText, daysBetween, shiftDate, type Moment } from './dates';
-import { dayOffOn, nextHeldDates } from './held';
+import { dayOffOn } from './held';
 import {
   dueOn,
   heldOn,
@@ -22,13 +23,15 @@ export function phaseAt({ startMinutes, endMinutes }: Times, minutes: number): P
   return minutes >= startMinutes ? 'on' : 'ahead';
 }
 
+type ClassToday = Occurrence & { phase: Phase };
+
 interface Agenda {
   semester: Semester | undefined;
-  today: (Occurrence & { phase: Phase })[];
+  today: ClassToday[];
   /** Why nothing is held today, where there is more to say than that it is a free day. */
   reason: string | null;
-  /** The first class after today, however far off. */
-  next: Occurrence | undefined;
+  /** The classes of the first day after today that has any. */
+  nextDay: Occurrence[];
 }
 
 export const dayOffName = ({ name }: DayOff): string => displayText(name) || 'Day off';
@@ -44,35 +47,69 @@ function whyNoClasses(timetable: Timetable, date: string): string | null {
   return cancelled.length > 0 ? `Cancelled: ${listText(cancelled)}` : null;
 }
 
-function firstClassAfter(timetable: Timetable, date: string): Occurrence | undefined {
-  const meetings = timetable.entries.map(({ meeting }) => meeting);
-  const [nextDate] = nextHeldDates(meetings, timetable.semester, shiftDate(date, 1), 1);
-  return nextDate ? heldOn(timetable, nextDate)[0] : undefined;
-}
-
 /** What is on at a moment. Today and the widget both ask here, so they can't disagree. */
 export function agendaAt(doc: Doc, now: Moment): Agenda {
-  const semester = currentSemester(doc, now.date);
-  if (!semester) return { semester, today: [], reason: null, next: undefined };
-  const timetable = timetableOf(doc, semester);
+  const timetable = timetableOn(doc, now.date);
+  if (!timetable) return { semester: undefined, today: [], reason: null, nextDay: [] };
   const today = heldOn(timetable, now.date).map((held) => ({
     ...held,
     phase: phaseAt(held, now.minutes),
   }));
   return {
-    semester,
+    semester: timetable.semester,
     today,
     reason: today.length === 0 ? whyNoClasses(timetable, now.date) : null,
-    next: firstClassAfter(timetable, now.date),
+    nextDay: nextDayAfter(doc, now.date),
   };
 }
 
-export function nextClassText({ next }: Agenda, today: string, use24Hour: boolean): string | null {
+/** A long list is drawn a card at a time, so no card may be long itself. */
+const MAX_ON_CARD = 6;
+
+type ClassCard = [ClassToday, ...ClassToday[]];
+
+/** Finished classes that follow one another share a card. Any other has its own. */
+export function cardsOf(today: readonly ClassToday[]): ClassCard[] {
+  const cards: ClassCard[] = [];
+  for (const held of today) {
+    const last = cards.at(-1);
+    if (held.phase === 'over' && last?.[0].phase === 'over' && last.length < MAX_ON_CARD)
+      last.push(held);
+    else cards.push([held]);
+  }
+  return cards;
+}
+
+export function nextClassText(
+  { nextDay: [next] }: Agenda,
+  today: string,
+  use24Hour: boolean,
+): string | null {
   if (!next) return null;
   const days = daysBetween(today, next.date);
   const farPattern = days < 300 ? 'MMM d' : 'MMM d, yyyy';
   const day = days === 1 ? 'tomorrow' : dateText(next.date, days < 7 ? 'EEEE' : farPattern);
   return `Next: ${nameWithLabel(next)}, ${day} at ${timeText(next.startMinutes, use24Hour)}`;
+}
+
+/** "Lab · Organic Chemistry". An exam's name is left out, to be shown where it stands out. */
+export const titleOf = ({ isExam, label, course }: Occurrence): string =>
+  [!isExam && label, displayText(course.title)].filter(Boolean).join(' · ');
+
+/** "tomorrow" or "in 5 days". */
+export function daysToGoText(today: string, date: string): string {
+  const days = daysBetween(today, date);
+  return days === 1 ? 'tomorrow' : `in ${days} days`;
+}
+
+/** Its dates have passed, and so has its last exam or other one-off. */
+export function isSemesterOver(doc: Doc, semester: Semester, now: Moment): boolean {
+  if (now.date <= semester.endDate) return false;
+  const timetable = timetableOf(doc, semester);
+  return (
+    heldOn(timetable, now.date).every((held) => phaseAt(held, now.minutes) === 'over') &&
+    nextDatesOf(timetable, shiftDate(now.date, 1), 1).length === 0
+  );
 }
 
 /** The first semester, other than the current one, that has not ended. */

@@ -59,7 +59,7 @@ describe('the work grows with the length of a list, not with its square', () => 
   test.each([
     [
       'the next class, past cancelled dates',
-      () => agendaAt(cancelled, NOW).next.date,
+      () => agendaAt(cancelled, NOW).nextDay[0].date,
       thursday(COUNT),
     ],
     [
@@ -68,7 +68,7 @@ describe('the work grows with the length of a list, not with its square', () => 
         const meetings = Array.from({ length: 100 }, (_, n) =>
           counting({ ...off.meetings[0], from: thursday(n), everyWeeks: n % 3 ? 2 : undefined }),
         );
-        return agendaAt({ ...off, meetings }, NOW).next.date;
+        return agendaAt({ ...off, meetings }, NOW).nextDay[0].date;
       },
       thursday(COUNT),
     ],

@@ -145,10 +145,10 @@ test('Today, the grid, the widget and the calendar file give the dates of a day-
 
       for (const date of days) {
         const now = { date, minutes: 0, time: 0, use24Hour: true };
-        const { today, next } = agendaAt(source, now);
+        const { today, nextDay } = agendaAt(source, now);
         const { items, more } = buildSnapshot(source, now);
         const ofDay = counted.filter((m) => m.date === date);
-        expect([today.map(line).sort(), items.length + more, next?.date]).toEqual([
+        expect([today.map(line).sort(), items.length + more, nextDay[0]?.date]).toEqual([
           ofDay.map(line).sort(),
           ofDay.length,
           counted
@@ -225,7 +225,7 @@ test('the next class is found past a break of any length', () => {
   });
   expect(agendaAt(source, { date: '2027-01-06', minutes: 0 })).toMatchObject({
     reason: 'Day off',
-    next: { date: '9000-01-01' },
+    nextDay: [{ date: '9000-01-01' }],
   });
 });
 

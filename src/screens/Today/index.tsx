@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { TabScreen } from '../../components/ScreenKinds';
-import { NoCurrentSemester } from '../../components/SemesterOffer';
+import { NoCurrentSemester, SemesterOffer } from '../../components/SemesterOffer';
 import { Note } from '../../components/UI/Badge';
 import { Button } from '../../components/UI/Button';
 import { List } from '../../components/UI/List';
-import { agendaAt, nextClassText, type Phase } from '../../domain/timetable/agenda';
+import { agendaAt, cardsOf, nextClassText, type Phase } from '../../domain/timetable/agenda';
 import { includesDate } from '../../domain/timetable/dates';
 import { dayOffOn } from '../../domain/timetable/held';
 import { durationText, longDayText, type Times } from '../../domain/timetable/timeText';
-import { idOf } from '../../domain/values/lists';
 import { useDoc } from '../../hooks/useDoc';
 import { useClock } from '../../state/clock';
 import { takeTodayOff } from '../../state/semesters';
+import { ComingUp } from './components/ComingUp';
+import { FinishedClasses } from './components/FinishedClasses';
+import { NextDay } from './components/NextDay';
 import { FreeDay } from './components/FreeDay';
 import { MeetingRow } from './components/MeetingRow';
 
@@ -22,11 +24,12 @@ export function Today(): ReactNode {
   const next = nextClassText(agenda, now.date, now.use24Hour);
   const nextStart = today.find(({ phase }) => phase === 'ahead')?.startMinutes;
   const currentOrNext = today.find(({ phase }) => phase !== 'over');
+  const cards = cardsOf(today);
+  const nextDay = currentOrNext ? [] : agenda.nextDay;
   const canTakeDayOff =
     semester && currentOrNext && includesDate(semester, now.date) && !dayOffOn(semester, now.date);
 
   function statusOf({ startMinutes, endMinutes }: Times, phase: Phase): string | null {
-    if (phase === 'over') return 'Finished';
     if (phase === 'on') return `Now · ${durationText(endMinutes - now.minutes)} left`;
     return startMinutes === nextStart
       ? `Starts in ${durationText(startMinutes - now.minutes)}`
@@ -36,17 +39,24 @@ export function Today(): ReactNode {
   return (
     <TabScreen title="Today" subtitle={longDayText(now.date)}>
       <List
-        items={today}
-        keyOf={idOf}
-        itemToShow={currentOrNext}
-        renderRow={({ phase, ...meeting }) => (
-          <MeetingRow
-            meeting={meeting}
-            phase={phase}
-            status={statusOf(meeting, phase)}
-            use24Hour={now.use24Hour}
-          />
-        )}
+        // A new day starts at the top.
+        key={now.date}
+        items={cards}
+        keyOf={([first]) => first.id}
+        itemToShow={cards.find(([first]) => first === currentOrNext)}
+        renderRow={(card) => {
+          const [meeting] = card;
+          return meeting.phase === 'over' ? (
+            <FinishedClasses meetings={card} />
+          ) : (
+            <MeetingRow
+              testID={`today-row-${meeting.id}`}
+              meeting={meeting}
+              isOn={meeting.phase === 'on'}
+              status={statusOf(meeting, meeting.phase)}
+            />
+          );
+        }}
         header={
           today.length > 0 ? null : semester ? (
             <FreeDay semester={semester} date={now.date} reason={agenda.reason} next={next} />
@@ -57,9 +67,10 @@ export function Today(): ReactNode {
         footer={
           <>
             {today.length > 0 && !currentOrNext && (
-              <Note icon="checkmark-circle-outline">
-                {['No more classes today', next].filter(Boolean).join('. ')}
-              </Note>
+              <>
+                <Note icon="checkmark-circle-outline">No more classes today</Note>
+                <SemesterOffer startLabel="Start the next semester" />
+              </>
             )}
             {canTakeDayOff && (
               <Button
@@ -69,6 +80,8 @@ export function Today(): ReactNode {
                 onPress={takeTodayOff}
               />
             )}
+            <NextDay meetings={nextDay} />
+            <ComingUp after={nextDay[0]?.date ?? now.date} />
           </>
         }
       />

@@ -25,7 +25,7 @@ export function FreeDay({ semester, date, reason, next }: Props): ReactNode {
       title="No classes today"
       message={[reason, next].filter(Boolean).join('\n')}
     >
-      {date > semester.endDate && <SemesterOffer startLabel="Start the next semester" />}
+      <SemesterOffer startLabel="Start the next semester" />
       {(isDayOff || !isInSemester) && (
         <Button
           look="plain"

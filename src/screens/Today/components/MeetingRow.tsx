@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ColorBar } from '../../../components/ColorBar';
 import { OverlapNote } from '../../../components/OverlapNote';
@@ -7,51 +6,47 @@ import { Badge, Note } from '../../../components/UI/Badge';
 import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
-import type { Phase } from '../../../domain/timetable/agenda';
+import { titleOf } from '../../../domain/timetable/agenda';
 import type { Occurrence } from '../../../domain/timetable/meetings';
 import { rangeText } from '../../../domain/timetable/timeText';
 import { displayText } from '../../../domain/values/userText';
 import { paletteStyles } from '../../../hooks/usePalette';
-
-const TONES = { over: 'muted', on: 'accent', ahead: 'good' } as const;
+import { useIs24Hour } from '../../../state/clock';
+import { useOpenClass } from './useOpenClass';
 
 interface Props {
   meeting: Occurrence;
-  phase: Phase;
-  status: string | null;
-  use24Hour: boolean;
+  isOn?: boolean;
+  status?: string | null;
+  testID?: string;
 }
 
-/** A finished class loses its card and its strong text, but stays readable. */
-export function MeetingRow({ meeting, phase, status, use24Hour }: Props): ReactNode {
+/** A class that is on or still to come. */
+export function MeetingRow({ meeting, isOn, status, testID }: Props): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const use24Hour = useIs24Hour();
+  const open = useOpenClass(meeting);
   const { course } = meeting;
-  const title = [meeting.label, displayText(course.title)].filter(Boolean).join(' · ');
+  const title = titleOf(meeting);
   const professor = displayText(course.professor);
-  const ink = phase === 'over' ? 'muted' : 'text';
   return (
-    <Card
-      testID={`today-row-${meeting.id}`}
-      style={[styles.row, styles[phase]]}
-      onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-    >
+    <Card testID={testID} style={[styles.row, isOn && styles.on]} onPress={open}>
       <ColorBar color={course.color} />
       <Column grow gap="xs">
         <Row wrap spread>
-          <AppText kind="figure" ink={ink}>
-            {meeting.code}
-          </AppText>
-          {status && <Badge label={status} tone={TONES[phase]} />}
+          <AppText kind="figure">{meeting.code}</AppText>
+          <Row wrap gap="xs" style={styles.badges}>
+            {meeting.isExam && <Badge label={meeting.label} tone="caution" />}
+            {meeting.isMoved && <Badge label="Moved" />}
+            {status && <Badge label={status} tone={isOn ? 'accent' : 'good'} />}
+          </Row>
         </Row>
         {title ? (
           <AppText kind="small" ink="muted">
             {title}
           </AppText>
         ) : null}
-        <AppText kind="strong" ink={ink}>
-          {rangeText(meeting, use24Hour)}
-        </AppText>
+        <AppText kind="strong">{rangeText(meeting, use24Hour)}</AppText>
         {meeting.location ? <Note icon="location-outline">{meeting.location}</Note> : null}
         {professor ? <Note icon="person-outline">{professor}</Note> : null}
         {meeting.clashes && <OverlapNote />}
@@ -62,7 +57,6 @@ export function MeetingRow({ meeting, phase, status, use24Hour }: Props): ReactN
 
 const useStyles = paletteStyles((palette) => ({
   row: { flexDirection: 'row', padding: space.lg - 2, borderWidth: 2, borderColor: palette.card },
-  over: { backgroundColor: palette.ground, borderColor: palette.line, boxShadow: 'none' },
   on: { backgroundColor: palette.accentTint, borderColor: palette.accent },
-  ahead: {},
+  badges: { maxWidth: '100%' },
 }));
