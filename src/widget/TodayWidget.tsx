@@ -18,9 +18,7 @@ import {
   type WidgetMeeting,
 } from '../domain/timetable/snapshot';
 import type { WidgetSnapshot } from '../domain/timetable/snapshotSchema';
-import { locationForms, textWidth } from '../domain/timetable/textFit';
 import { longDayText, rangeText, timeText, weekdayAndDayText } from '../domain/timetable/timeText';
-import { displayText } from '../domain/values/userText';
 import { BAR_GAP, BAR_WIDTH, fitRows, PADDING, ROW_GAP, type Fit, type Size } from './fit';
 
 type Part = JSX.Element | false;
@@ -33,54 +31,51 @@ const line = (text: string, style: TextWidgetStyle, maxLines = 1): JSX.Element =
   <TextWidget text={text} maxLines={maxLines} truncate="END" style={style} />
 );
 
-/** Takes the width that its neighbours leave, so that its text is the one to be cut short. */
-const rest = (...parts: Part[]): JSX.Element => (
-  <FlexWidget style={{ flex: 1, width: 0 }}>{parts}</FlexWidget>
+/** Takes a share of the width that its neighbours leave, so that its text is the one to be cut short. */
+const share = (flex: number, parts: Part[]): JSX.Element => (
+  <FlexWidget style={{ flex, width: 0 }}>{parts}</FlexWidget>
 );
 
-const SMALL_SIZE = 11;
+const rest = (...parts: Part[]): JSX.Element => share(1, parts);
 
-/** The first text that fits a width, or else the last. */
-const firstFitting = (texts: readonly string[], width: number, { fontScale }: Look): string =>
-  texts.find((text) => textWidth(text, SMALL_SIZE * fontScale) <= width) ?? texts.at(-1) ?? '';
+/** Cut in the middle, since a room's number usually comes last. */
+const locationLine = (text: string, style: TextWidgetStyle): JSX.Element => (
+  <TextWidget text={text} maxLines={1} truncate="MIDDLE" style={style} />
+);
 
 function classText(row: WidgetMeeting, look: Look): Part[] {
-  const { palette, wide, compact, fontScale, now } = look;
+  const { palette, wide, compact, tall, fontScale, now } = look;
   // The code comes first, so it is the title that the end of the line cuts.
-  const name = line([row.code, row.title].filter(Boolean).join(' · '), {
+  const name = line([row.code, !tall && row.exam, row.title].filter(Boolean).join(' · '), {
     ...BOLD,
     color: palette.text,
   });
-  const small = { fontSize: SMALL_SIZE, color: row.isOn ? palette.accent : palette.muted };
+  const small = { fontSize: 11, color: row.isOn ? palette.accent : palette.muted };
   const start = timeText(row.startMinutes, now.use24Hour);
   const markWidth = Math.ceil(28 * fontScale);
   const mark = line(row.isOn ? 'Now' : '', { ...small, fontWeight: '700', width: markWidth });
-  const locations = row.location ? locationForms(row.location).map(displayText) : [''];
+  const location = row.location ?? '';
+  const locationBeside = rest(locationLine(location, { ...small, marginLeft: 6 }));
   if (compact) {
-    const timeWidth = Math.ceil((now.use24Hour ? 36 : 56) * fontScale);
-    const location = firstFitting(
-      locations,
-      (look.rowTextWidth - timeWidth - markWidth) / 2 - 4,
-      look,
-    );
     return [
-      line(start, { ...small, width: timeWidth }),
-      rest(name),
-      rest(line(location, { ...small, marginLeft: 4 })),
+      line(start, { ...small, width: Math.ceil((now.use24Hour ? 36 : 56) * fontScale) }),
+      share(row.exam ? 2 : 1, [name]),
+      locationBeside,
       mark,
     ];
   }
-  const briefTimes = row.isOn
-    ? [`Now–${timeText(row.endMinutes, now.use24Hour)}`, 'Now']
-    : [start, start.replace(/ .M$/, '')];
-  const details = (wide ? [rangeText(row, now.use24Hour), start] : briefTimes).flatMap((time) =>
-    locations.map((location) => [time, location].filter(Boolean).join(' · ')),
+  if (tall && !row.exam) {
+    const time = row.isOn ? `Now–${timeText(row.endMinutes, now.use24Hour)}` : start;
+    return [rest(name, line(time, small), locationLine(location, small))];
+  }
+  const briefTime = row.isOn ? 'Now' : start;
+  const detail = (
+    <FlexWidget style={ACROSS}>
+      {[line(wide ? rangeText(row, now.use24Hour) : briefTime, small), locationBeside]}
+    </FlexWidget>
   );
-  const detail = firstFitting(details, look.rowTextWidth - (wide ? markWidth : 0), look);
-  return [
-    rest(name, line(row.location && /\d/.test(row.location) ? detail : (details[0] ?? ''), small)),
-    wide && mark,
-  ];
+  const exam = tall && line(row.exam ?? '', { ...small, fontWeight: '700', color: palette.text });
+  return [rest(name, exam, detail), wide && mark];
 }
 
 function classRow(row: WidgetMeeting, look: Look): JSX.Element {
@@ -136,7 +131,7 @@ function body(content: WidgetContent, look: Look): Part[] {
 
 function spoken(content: WidgetContent, now: ClockReading): string {
   const say = (row: WidgetMeeting): string =>
-    [row.isOn && 'Now', row.code, row.title, rangeText(row, now.use24Hour), row.location]
+    [row.isOn && 'Now', row.code, row.exam, row.title, rangeText(row, now.use24Hour), row.location]
       .filter(Boolean)
       .join(', ');
   const parts =
@@ -174,8 +169,9 @@ export function drawWidget(
   size: Size,
 ): WidgetRepresentation {
   const content = widgetContentAt(snapshot, now);
-  const [count, more] = 'rows' in content ? [content.rows.length, content.more] : [0, 0];
-  const fit = fitRows(size, PixelRatio.getFontScale(), count, more);
+  const { rows, more } = 'rows' in content ? content : { rows: [], more: 0 };
+  const hasExam = rows.some(({ exam }) => exam);
+  const fit = fitRows(size, PixelRatio.getFontScale(), rows.length, more, hasExam);
   return framed(spoken(content, now), (palette) => body(content, { ...fit, palette, now }));
 }
 

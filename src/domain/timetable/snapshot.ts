@@ -1,9 +1,7 @@
 import type { Doc } from '../../types/document';
-import { currentSemester } from '../document/lookups';
-import { displayText } from '../values/userText';
-import { agendaAt, nextClassText, phaseAt } from './agenda';
+import { classesOn } from './acrossSemesters';
+import { agendaAt, nextClassText, phaseAt, titleOf } from './agenda';
 import { datesOfWeek, shiftDate, type Moment } from './dates';
-import { heldOn, timetableOf } from './meetings';
 import type { SnapshotItem, WidgetSnapshot } from './snapshotSchema';
 import { clockMinutes, clockText, type Times } from './timeText';
 
@@ -25,8 +23,8 @@ export function buildSnapshot(doc: Doc, now: ClockReading): WidgetSnapshot {
     date: now.date,
     items: remaining.slice(0, MAX_ITEMS).map((meeting) => ({
       code: meeting.code,
-      title:
-        [meeting.label, displayText(meeting.course.title)].filter(Boolean).join(' · ') || undefined,
+      exam: meeting.isExam ? meeting.label : undefined,
+      title: titleOf(meeting) || undefined,
       color: meeting.course.color,
       start: clockText(meeting.startMinutes),
       end: clockText(meeting.endMinutes),
@@ -68,11 +66,8 @@ export function widgetContentAt(snapshot: WidgetSnapshot | null, now: Moment): W
  * wall-clock times, so they stay right when the phone changes zone.
  */
 export function wakeTimes(doc: Doc, now: Moment): string[] {
-  const semester = currentSemester(doc, now.date);
-  if (!semester) return [];
-  const timetable = timetableOf(doc, semester);
   const times = [...datesOfWeek(now.date), shiftDate(now.date, 7)]
-    .flatMap((date) => heldOn(timetable, date))
+    .flatMap((date) => classesOn(doc, date))
     .flatMap(({ date, startMinutes, endMinutes }) =>
       [startMinutes, endMinutes].map((minutes) => `${date} ${clockText(minutes)}`),
     );

@@ -10,6 +10,8 @@ export const snapshotSchema = v.object({
   items: v.array(
     v.object({
       code: v.string(),
+      /** The exam's name, where it is one. */
+      exam: v.optional(v.string()),
       /** The class's label and its course's title, where it has either. */
       title: v.optional(v.string()),
       color: colorSchema,
