@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DateField } from '../../components/DateTimeFields';
 import { MovedSemesters } from '../../components/MovedSemesters';
@@ -40,7 +40,8 @@ export function SemesterEditor({ navigation, route }: RouteProps<'SemesterEditor
   const { semesterId, forTimetable = false, opensDaysOff = false } = route.params ?? {};
   const input = useInputStyles();
   const today = useToday();
-  const doc = withCurrentMarked(useDoc(), today);
+  const storedDoc = useDoc();
+  const doc = useMemo(() => withCurrentMarked(storedDoc, today), [storedDoc, today]);
   const { semesters } = doc;
   const existing = byId(semesters, semesterId);
   const [fresh] = useState(() =>

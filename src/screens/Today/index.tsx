@@ -25,7 +25,7 @@ export function Today(): ReactNode {
   const nextStart = today.find(({ phase }) => phase === 'ahead')?.startMinutes;
   const currentOrNext = today.find(({ phase }) => phase !== 'over');
   const cards = cardsOf(today);
-  const nextDay = currentOrNext ? [] : agenda.nextDay;
+  const nextDate = currentOrNext ? undefined : agenda.nextDay[0]?.date;
   const canTakeDayOff =
     semester && currentOrNext && includesDate(semester, now.date) && !dayOffOn(semester, now.date);
 
@@ -80,8 +80,8 @@ export function Today(): ReactNode {
                 onPress={takeTodayOff}
               />
             )}
-            <NextDay meetings={nextDay} />
-            <ComingUp after={nextDay[0]?.date ?? now.date} />
+            {nextDate && <NextDay />}
+            <ComingUp after={nextDate ?? now.date} />
           </>
         }
       />

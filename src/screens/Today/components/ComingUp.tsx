@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Card, Section } from '../../../components/UI/Card';
 import { oneOffsAfter } from '../../../domain/timetable/acrossSemesters';
 import { daysToGoText } from '../../../domain/timetable/agenda';
@@ -11,7 +11,7 @@ import { BriefRow } from './BriefRow';
 const MAX_ROWS = 6;
 
 /** `after` is the last date whose classes are already on the screen. */
-export function ComingUp({ after }: { after: string }): ReactNode {
+export const ComingUp = memo(function ComingUp({ after }: { after: string }): ReactNode {
   const today = useToday();
   const use24Hour = useIs24Hour();
   const oneOffs = oneOffsAfter(useDoc(), after, MAX_ROWS);
@@ -30,4 +30,4 @@ export function ComingUp({ after }: { after: string }): ReactNode {
       </Card>
     </Section>
   );
-}
+});

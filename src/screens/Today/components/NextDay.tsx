@@ -1,19 +1,22 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Section } from '../../../components/UI/Card';
+import { nextDayAfter } from '../../../domain/timetable/acrossSemesters';
 import { daysToGoText } from '../../../domain/timetable/agenda';
 import { daysBetween } from '../../../domain/timetable/dates';
-import type { Occurrence } from '../../../domain/timetable/meetings';
 import { weekdayAndDayText } from '../../../domain/timetable/timeText';
+import { useDoc } from '../../../hooks/useDoc';
 import { useToday } from '../../../state/clock';
 import { MeetingRow } from './MeetingRow';
 
 /** These rows are all drawn at once, unlike today's. */
 const MAX_ROWS = 12;
 
-export function NextDay({ meetings }: { meetings: readonly Occurrence[] }): ReactNode {
+/** It reads the date alone, so the minute's tick doesn't draw it again. */
+export const NextDay = memo(function NextDay(): ReactNode {
   const today = useToday();
+  const meetings = nextDayAfter(useDoc(), today);
   const date = meetings[0]?.date;
   if (!date) return null;
   const isTomorrow = daysBetween(today, date) === 1;
@@ -38,4 +41,4 @@ export function NextDay({ meetings }: { meetings: readonly Occurrence[] }): Reac
       </Section>
     </View>
   );
-}
+});
