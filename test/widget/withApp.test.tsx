@@ -11,7 +11,7 @@ const ONE_CLASS = doc({
   courses: [course({ id: 'c', code: 'CS 101', location: 'Hall 4' })],
   meetings: [meeting('c', 3, '10:00', '11:15', { id: 'm' })],
 });
-const LISTED = ['Wednesday, January 6', 'CS 101', '10:00–11:15 · Hall 4'];
+const LISTED = ['Wednesday, January 6', 'CS 101', '10:00–11:15', 'Hall 4'];
 
 async function deleteCourse() {
   await tapId('today-row-m');
@@ -39,10 +39,7 @@ test("an edit to a meeting alone redraws it, with the meeting's own location ove
   await tap('Wednesday');
   await type('Location', 'Lab 2');
   await tapId('save');
-  expect([widgetTexts().at(-1), stored().courses]).toEqual([
-    '10:00–11:15 · Lab 2',
-    ONE_CLASS.courses,
-  ]);
+  expect([widgetTexts().at(-1), stored().courses]).toEqual(['Lab 2', ONE_CLASS.courses]);
 });
 
 test('it shows only what was saved: not a failed change, nor the empty start after a failed read', async () => {
