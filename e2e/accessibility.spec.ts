@@ -17,6 +17,7 @@ Object.assign(FULL.courses[1], {
   passed: true,
   code: 'INTERDISCIPLINARY 20',
 });
+const ENDED = doc({ semesters: [pastSemester('s', 2026, { isCurrent: true })] });
 const NOTHING = doc({ semesters: [] });
 
 const VIEWS = {
@@ -49,6 +50,8 @@ const VIEWS = {
   ],
   schedule: [FULL, '/schedule'],
   'an empty schedule': [doc(), '/schedule'],
+  'schedule, after the semester': [ENDED, '/schedule'],
+  'schedule, asking which semester': [ENDED, '/schedule', (page) => tap(page, 'Add class')],
   grades: [FULL, '/today', (page) => tapId(page, 'tab-grades')],
   'empty grades': [NOTHING, '/grades'],
   progress: [FULL, '/progress', (page) => page.locator('canvas').waitFor()],

@@ -15,7 +15,7 @@ test('the grid opens on the classes, marks clashes, and prefills a tapped slot',
   await page.setViewportSize({ width: 320, height: 568 });
   await open(page, doc({ courses: [course({ id: 'c' })], meetings }), '/schedule');
   await expect(page.getByTestId('meeting-block-a')).toBeInViewport({ ratio: 1 });
-  await expect(page.getByText('Mon', { exact: true })).toBeInViewport();
+  await expect(page.getByText(/^Mon\s4$/)).toBeInViewport();
   await expect(page.getByTestId('overlap-warning')).toHaveCount(2);
   const box = await page.getByTestId('meeting-block-c').boundingBox();
   await page.mouse.click(box.x + box.width * 1.5, box.y + box.height * 0.75);
@@ -195,6 +195,20 @@ test('clashing blocks show both parts of their codes at 320 wide, also with seve
         lines.filter((line) => line.scrollWidth > line.clientWidth).map((line) => line.textContent),
       );
     expect(cut).toEqual([]);
+  }
+});
+
+test('at 320 wide, the grid shows the whole day and the whole of "Humanities 12"', async ({
+  page,
+}) => {
+  const courses = [course({ id: 'c', code: 'HIST 101', title: 'Rome', location: 'Humanities 12' })];
+  const meetings = [meeting('c', 1, '09:00', '09:50'), meeting('c', 2, '14:00', '15:50')];
+  await page.setViewportSize({ width: 320, height: 640 });
+  await open(page, doc({ courses, meetings }), '/schedule');
+  for (const { id } of meetings) {
+    const room = page.getByTestId(`meeting-block-${id}`).getByText('Humanities 12');
+    await expect(room).toBeInViewport({ ratio: 0.99 });
+    expect(await room.evaluate((text) => text.scrollHeight - text.clientHeight)).toBeLessThan(2);
   }
 });
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { heightOf } from '../../src/components/Timetable/geometry';
 import { useClock } from '../../src/state/clock';
 import {
   errors,
@@ -19,6 +18,7 @@ import {
 } from '../support/app';
 import { course, doc, meeting, pastSemester, semester } from '../support/builders';
 import { busyWeek } from '../support/busyWeek';
+import { tapSlot } from '../support/grid';
 import { phone, stored } from '../support/phone';
 
 const MINUTE = 60_000;
@@ -99,10 +99,7 @@ test('a first-year gets from no semester to a first block', async () => {
   expect(screen.getByText('Set a current semester')).toBeOnTheScreen();
   await tap('Start a semester');
   await tapId('save');
-  const tuesday = screen.getByTestId('free-time-2', { includeHiddenElements: true });
-  fireEvent(tuesday, 'pressIn', { nativeEvent: { locationY: heightOf(165) } });
-  fireEvent.press(tuesday);
-  await wait();
+  await tapSlot(2, '09:45');
   await type('Code', 'BIO 1');
   await tap('Thursday');
   await type('Location', 'Lab 2');

@@ -2,23 +2,33 @@ import { Fragment, memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { hourText, type Times } from '../../domain/timetable/timeText';
 import { paletteStyles } from '../../hooks/usePalette';
-import { GUTTER, heightOf, RIGHT_MARGIN } from './geometry';
+import { GUTTER, RIGHT_MARGIN } from './geometry';
 
-/** The hours down the side of the grid, and a rule across it at each. */
+/** The hours down the side of the grid, and a rule across it at each. One view's two borders rule two hours. */
 export const HourLines = memo(function HourLines({
   startMinutes,
   endMinutes,
+  hourHeight,
   use24Hour,
-}: Times & { use24Hour: boolean }): ReactNode {
+}: Times & { hourHeight: number; use24Hour: boolean }): ReactNode {
   const styles = useStyles();
-  return Array.from({ length: (endMinutes - startMinutes) / 60 + 1 }, (_, hours) => {
-    const top = { top: heightOf(60 * hours) };
+  const last = (endMinutes - startMinutes) / 60;
+  return Array.from({ length: last + 1 }, (_, hours) => {
+    const top = { top: hours * hourHeight };
     return (
       <Fragment key={hours}>
         <Text allowFontScaling={false} aria-hidden style={[styles.hour, top]}>
           {hourText(startMinutes + 60 * hours, use24Hour)}
         </Text>
-        <View style={[styles.rule, top]} />
+        {hours % 2 === 0 && (
+          <View
+            style={[
+              styles.rule,
+              top,
+              hours < last && [styles.twoRules, { height: hourHeight + 1 }],
+            ]}
+          />
+        )}
       </Fragment>
     );
   });
@@ -28,7 +38,7 @@ const useStyles = paletteStyles((palette) => ({
   hour: {
     position: 'absolute',
     left: 0,
-    width: GUTTER - 2,
+    width: GUTTER - 3,
     marginTop: -7,
     fontSize: 10,
     lineHeight: 14,
@@ -39,7 +49,8 @@ const useStyles = paletteStyles((palette) => ({
     position: 'absolute',
     left: GUTTER,
     right: RIGHT_MARGIN,
-    height: 1,
-    backgroundColor: palette.line,
+    borderTopWidth: 1,
+    borderColor: palette.line,
   },
+  twoRules: { borderBottomWidth: 1 },
 }));

@@ -1,94 +1,135 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
-import { inkOn } from '../../domain/document/swatches';
-import type { Block } from '../../domain/timetable/grid';
+import { StyleSheet, Text, View } from 'react-native';
 import { spokenOccurrence, type Occurrence } from '../../domain/timetable/meetings';
-import { displayText } from '../../domain/values/userText';
-import { paletteStyles, usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/usePalette';
 import { Icon } from '../UI/Icon';
 import { Tap } from '../UI/Tap';
-import { blockText, lineHeightOf, paddingOf, WARNING_SIZE } from './blockText';
-import { heightOf } from './geometry';
+import { blockColors } from './blockColors';
+import { BlockLines } from './BlockLines';
+import { blockText, EDGE, LINE_HEIGHTS, PADDING_TOP, textSpace, WARNING_SIZE } from './blockText';
+
+const MAX_DETAIL_LINES = 4;
 
 interface Props {
-  block: Block<Occurrence>;
-  gridStart: number;
-  dayWidth: number;
+  occurrence: Occurrence;
+  frame: { top: number; left: number; width: number; height: number };
+  isDayOff: boolean;
   use24Hour: boolean;
+  onPress?: (occurrence: Occurrence) => void;
 }
 
-/** A class that is due and not held is drawn as a faded outline. */
-export function MeetingBlock({ block, gridStart, dayWidth, use24Hour }: Props): ReactNode {
-  const styles = useStyles();
-  const palette = usePalette();
-  const navigation = useNavigation();
-  const { item: occurrence, lane, span, lanes } = block;
-  const { course, isHeld: held } = occurrence;
-  const color = held ? inkOn(course.color) : palette.muted;
-  const height = heightOf(block.bottom - block.top);
-  const width = (dayWidth * span) / lanes;
-  const { lines, isSideways } = blockText(occurrence, width, height, use24Hour);
-  const texts = lines.map(({ text, fontSize, isCode }, index) => (
-    <Text
-      key={index}
-      allowFontScaling={false}
-      numberOfLines={1}
-      style={[
-        isCode && styles.code,
-        !held && isCode && styles.struck,
-        { color, fontSize, lineHeight: lineHeightOf(fontSize) },
-      ]}
-    >
-      {`${displayText(text)} `}
-    </Text>
-  ));
-  // Laid out along the block's height, then turned about its own centre.
-  const [length, thickness] = [height - 4, width - 2];
-  const turned = {
-    width: length,
-    height: thickness,
-    left: (thickness - length) / 2,
-    top: (length - thickness) / 2 + 1,
-  };
+export function MeetingBlock({
+  occurrence,
+  frame,
+  isDayOff,
+  use24Hour,
+  onPress,
+}: Props): ReactNode {
+  const { isHeld, clashes } = occurrence;
+  const { fill, ink, quietInk } = blockColors(occurrence, usePalette());
+  const { heading, detail, foot } = blockText(occurrence, isDayOff);
+  const { size, lines, paddingBottom } = textSpace(frame.width, frame.height, clashes);
+  const detailLines = size === 'lane' ? 0 : Math.min(MAX_DETAIL_LINES, lines - (foot ? 2 : 1));
 
-  return (
-    <Tap
-      testID={`meeting-block-${occurrence.id}`}
-      aria-label={spokenOccurrence(occurrence, use24Hour)}
-      onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-      style={[
-        styles.block,
-        paddingOf(width) > 0 ? styles.wide : styles.narrow,
-        height < 16 && styles.thin,
-        held ? { backgroundColor: course.color } : [styles.faded, { borderColor: course.color }],
-        { top: heightOf(block.top - gridStart), height, left: (dayWidth * lane) / lanes, width },
-      ]}
+  const headingOn = (count: number): ReactNode => (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={count}
+      style={[type[size], styles.heading, !isHeld && styles.struck, { color: ink }]}
     >
-      {isSideways ? <View style={[styles.turned, turned]}>{texts}</View> : texts}
-      {occurrence.clashes && (
-        <View style={styles.warning}>
-          <Icon name="warning" size={WARNING_SIZE} color={color} testID="overlap-warning" />
-        </View>
+      {heading}
+    </Text>
+  );
+
+  function sideways(): ReactNode {
+    // Laid out along the block's height, then turned about its own centre.
+    const [length, thickness] = [lines * LINE_HEIGHTS.sideways, frame.width];
+    const shift = (length - thickness) / 2;
+    return (
+      <View
+        style={[
+          styles.turned,
+          { width: length, height: thickness, left: -shift, top: shift + PADDING_TOP },
+        ]}
+      >
+        {headingOn(Math.max(1, Math.floor(thickness / LINE_HEIGHTS.sideways)))}
+      </View>
+    );
+  }
+
+  const upright = (): ReactNode => (
+    <>
+      {headingOn(lines)}
+      {detail !== '' && detailLines > 0 && (
+        <BlockLines
+          text={detail}
+          maxLines={detailLines}
+          lineHeight={LINE_HEIGHTS[size]}
+          boxStyle={styles.detail}
+          textStyle={[type[size], { color: ink }]}
+        />
       )}
-    </Tap>
+      {foot !== null && lines > 1 && (
+        <BlockLines
+          text={foot}
+          maxLines={lines - 1}
+          lineHeight={LINE_HEIGHTS[size]}
+          boxStyle={styles.foot}
+          textStyle={[type[size], size === 'wide' && styles.wideFoot, { color: quietInk }]}
+        />
+      )}
+    </>
+  );
+
+  const props = {
+    testID: `meeting-block-${occurrence.id}`,
+    'aria-label': spokenOccurrence(occurrence, use24Hour),
+    style: [
+      styles.block,
+      size === 'wide' && styles.wide,
+      size === 'narrow' && styles.narrow,
+      isHeld ? styles.held : styles.hollow,
+      frame.height < EDGE + LINE_HEIGHTS[size] && styles.thin,
+      { ...frame, paddingBottom, backgroundColor: fill, borderColor: occurrence.course.color },
+    ],
+    children: (
+      <>
+        {size === 'sideways' ? sideways() : upright()}
+        {clashes && (
+          <View style={styles.warning}>
+            <Icon name="warning" size={WARNING_SIZE} color={ink} testID="overlap-warning" />
+          </View>
+        )}
+      </>
+    ),
+  };
+  return onPress ? (
+    <Tap {...props} onPress={() => onPress(occurrence)} />
+  ) : (
+    <View {...props} accessible role="img" />
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
-  block: {
-    position: 'absolute',
-    overflow: 'hidden',
-    paddingTop: 1,
-    borderWidth: 1,
-    borderColor: palette.ground,
-  },
-  wide: { paddingHorizontal: 2, borderRadius: 7 },
-  narrow: { alignItems: 'center', borderRadius: 5 },
-  thin: { justifyContent: 'center', paddingTop: 0, borderRadius: 3 },
-  faded: { borderStyle: 'dashed', backgroundColor: palette.ground },
+const type = StyleSheet.create({
+  wide: { fontSize: 11, lineHeight: LINE_HEIGHTS.wide },
+  narrow: { fontSize: 10, lineHeight: LINE_HEIGHTS.narrow, letterSpacing: -0.15 },
+  lane: { fontSize: 9, lineHeight: LINE_HEIGHTS.lane, letterSpacing: -0.2, textAlign: 'center' },
+  sideways: { fontSize: 9, lineHeight: LINE_HEIGHTS.sideways },
+});
+
+const styles = StyleSheet.create({
+  block: { position: 'absolute', overflow: 'hidden', borderRadius: 4 },
+  wide: { paddingLeft: 4, paddingRight: 2, borderRadius: 7 },
+  narrow: { paddingLeft: 3, paddingRight: 1, borderRadius: 6 },
+  held: { borderTopWidth: EDGE, paddingTop: PADDING_TOP },
+  // Its two borders and padding add up to a held block's, so that both have the same lines.
+  hollow: { borderWidth: 1, paddingTop: EDGE + PADDING_TOP - 2 },
+  thin: { justifyContent: 'center', borderTopWidth: 1, paddingTop: 0, borderRadius: 3 },
+  heading: { fontWeight: '700' },
+  struck: { textDecorationLine: 'line-through' },
+  detail: { flex: 1 },
+  foot: { flexShrink: 1, marginTop: 'auto' },
+  wideFoot: { fontSize: 10 },
   turned: { position: 'absolute', justifyContent: 'center', transform: [{ rotate: '90deg' }] },
   warning: { position: 'absolute', right: 1, bottom: 0 },
-  code: { fontWeight: '700' },
-  struck: { textDecorationLine: 'line-through' },
-}));
+});

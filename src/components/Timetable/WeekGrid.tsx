@@ -1,56 +1,76 @@
-import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { MAX_WIDTH, radius, space } from '../../constants/metrics';
-import { weekdayOf } from '../../domain/timetable/dates';
-import { layOutDay, shareWidth, visibleHours } from '../../domain/timetable/grid';
-import { shortDayName } from '../../domain/timetable/timeText';
+import { memo, useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { weekdayOf, type Moment } from '../../domain/timetable/dates';
+import {
+  busyHours,
+  layOutHeldInFront,
+  shareWidth,
+  visibleHours,
+} from '../../domain/timetable/grid';
+import type { Times } from '../../domain/timetable/timeText';
 import type { GridDay } from '../../domain/timetable/week';
 import { counted } from '../../domain/values/wording';
-import { paletteStyles } from '../../hooks/usePalette';
-import { useIs24Hour, useToday } from '../../state/clock';
 import { AppText } from '../UI/AppText';
-import { DayColumn } from './DayColumn';
-import { GUTTER, heightOf, LANE_WIDTH, MIN_BLOCK_MINUTES, RIGHT_MARGIN } from './geometry';
+import { DayColumn, type GridActions } from './DayColumn';
+import { DayHeadings } from './DayHeadings';
+import {
+  END_MARGIN,
+  GUTTER,
+  heightOf,
+  LANE_WIDTH,
+  MIN_BLOCK_MINUTES,
+  RIGHT_MARGIN,
+} from './geometry';
 import { HourLines } from './HourLines';
 import { NowLine } from './NowLine';
-interface Props {
-  semesterId: string;
+import { useFittedHours } from './useFittedHours';
+
+interface Props extends GridActions {
   days: readonly GridDay[];
-  /** The time to bring to the top. The grid scrolls there whenever this is a new object. */
-  scrollTarget: { minutes: number };
+  width: number;
+  use24Hour: boolean;
+  /** Marks today and the present minute. */
+  now?: Moment;
+  /** Times to bring into sight. The grid scrolls whenever this is a new object. */
+  reveal?: Times;
 }
 
-export const WeekGrid = memo(function WeekGrid({
-  semesterId,
-  days,
-  scrollTarget,
-}: Props): ReactNode {
-  const styles = useStyles();
-  const use24Hour = useIs24Hour();
-  const today = useToday();
+function layOutWeek(days: readonly GridDay[], width: number) {
   const occurrences = days.flatMap((day) => day.occurrences);
   const range = visibleHours(occurrences);
-  const blocksByDay = days.map((day) => layOutDay(day.occurrences, MIN_BLOCK_MINUTES, range));
+  const blocksByDay = days.map((day) =>
+    layOutHeldInFront(day.occurrences, MIN_BLOCK_MINUTES, range),
+  );
   const widths = shareWidth(
-    blocksByDay.map((blocks) => Math.max(1, ...blocks.map(({ lanes }) => lanes))),
-    Math.min(useWindowDimensions().width, MAX_WIDTH) - GUTTER - RIGHT_MARGIN,
+    blocksByDay.map((blocks) =>
+      Math.max(1, ...blocks.map(({ item, lanes }) => (item.isHeld ? lanes : 1))),
+    ),
+    width - GUTTER - RIGHT_MARGIN,
     LANE_WIDTH,
   );
+  const columns = days.map((day, index) => ({
+    day,
+    blocks: blocksByDay[index] ?? [],
+    left: widths.slice(0, index).reduce((sum, before) => sum + before, GUTTER),
+    width: widths[index] ?? 0,
+  }));
   const undrawn = occurrences.length - blocksByDay.flat().length;
+  return { range, busy: busyHours(occurrences), columns, undrawn };
+}
 
-  const scroll = useRef<ScrollView>(null);
-  const isLaidOut = useRef(false);
-  const targetY = heightOf(Math.floor(scrollTarget.minutes / 60) * 60 - range.startMinutes);
-  const scrollToTarget = useCallback(() => {
-    scroll.current?.scrollTo({ y: targetY, animated: false });
-  }, [targetY]);
-  useLayoutEffect(scrollToTarget, [scrollToTarget, scrollTarget]);
-
-  // A scroll has no effect until the grid has a height.
-  function scrollOnceLaidOut(_width: number, height: number): void {
-    if (height > 0 && !isLaidOut.current) scrollToTarget();
-    isLaidOut.current = height > 0;
-  }
+/** Draws the days that it is given, in the height that its parent leaves. It knows no store or route. */
+export const WeekGrid = memo(function WeekGrid({
+  days,
+  width,
+  use24Hour,
+  now,
+  reveal,
+  ...actions
+}: Props): ReactNode {
+  const { range, busy, columns, undrawn } = useMemo(() => layOutWeek(days, width), [days, width]);
+  const { hourHeight, scrollProps } = useFittedHours(range, busy, reveal);
+  const today = columns.find(({ day }) => day.date === now?.date);
+  const yOf = (minutes: number): number => heightOf(minutes - range.startMinutes, hourHeight);
 
   return (
     <>
@@ -59,43 +79,27 @@ export const WeekGrid = memo(function WeekGrid({
           {`No space for ${counted(undrawn, 'more class', 'more classes')}. Each is listed in its course.`}
         </AppText>
       )}
-      <View testID="day-headings" style={styles.headings}>
-        {days.map(({ date }, index) => {
-          const ink = date === today ? 'onAccent' : 'muted';
-          return (
-            <View
-              key={weekdayOf(date)}
-              accessible
-              style={[styles.heading, date === today && styles.today, { width: widths[index] }]}
-            >
-              <AppText kind="tiny" ink={ink} allowFontScaling={false} style={styles.dayName}>
-                {shortDayName(weekdayOf(date))}
-              </AppText>
-              <AppText kind="tiny" ink={ink} allowFontScaling={false}>
-                {Number(date.slice(8))}
-              </AppText>
-            </View>
-          );
-        })}
-      </View>
+      <DayHeadings columns={columns} today={now?.date} />
       <ScrollView
-        ref={scroll}
         testID="week-grid"
         tabIndex={0}
-        onContentSizeChange={scrollOnceLaidOut}
+        nestedScrollEnabled
+        style={styles.port}
+        {...scrollProps}
       >
-        <View style={[styles.grid, { height: heightOf(range.endMinutes - range.startMinutes) }]}>
-          <HourLines {...range} use24Hour={use24Hour} />
-          {days.some(({ date }) => date === today) && <NowLine range={range} />}
-          {days.map((day, index) => (
+        <View testID="grid-hours" style={[styles.hours, { height: yOf(range.endMinutes) }]}>
+          <HourLines {...range} hourHeight={hourHeight} use24Hour={use24Hour} />
+          {now && today && now.minutes >= range.startMinutes && now.minutes <= range.endMinutes && (
+            <NowLine top={yOf(now.minutes)} left={today.left} width={today.width} />
+          )}
+          {columns.map((column) => (
             <DayColumn
-              key={weekdayOf(day.date)}
-              semesterId={semesterId}
-              day={day}
-              isToday={day.date === today}
-              blocks={blocksByDay[index] ?? []}
+              key={weekdayOf(column.day.date)}
+              {...column}
+              {...actions}
+              isToday={column === today}
               range={range}
-              width={widths[index] ?? 0}
+              hourHeight={hourHeight}
               use24Hour={use24Hour}
             />
           ))}
@@ -105,10 +109,4 @@ export const WeekGrid = memo(function WeekGrid({
   );
 });
 
-const useStyles = paletteStyles((palette) => ({
-  headings: { flexDirection: 'row', paddingLeft: GUTTER, paddingBottom: space.xs },
-  heading: { alignItems: 'center', paddingVertical: 3, borderRadius: radius.control },
-  today: { backgroundColor: palette.accent },
-  dayName: { fontWeight: '700' },
-  grid: { flexDirection: 'row', marginVertical: space.sm, paddingLeft: GUTTER },
-}));
+const styles = StyleSheet.create({ port: { flex: 1 }, hours: { marginVertical: END_MARGIN } });

@@ -1,61 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '../../constants/metrics';
-import { shiftDate, startOfWeek } from '../../domain/timetable/dates';
-import { timetableOf, type Timetable } from '../../domain/timetable/meetings';
-import {
-  daysOfWeek,
-  nearestWeek,
-  weekNotes,
-  weekRange,
-  weekShowing,
-} from '../../domain/timetable/week';
-import { MINUTES_PER_DAY } from '../../domain/values/valueSchemas';
-import { useDoc } from '../../hooks/useDoc';
-import { useLastSavedClass } from '../../state/classes';
-import { useToday } from '../../state/clock';
-import type { Semester } from '../../types/document';
+import { useCallback, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MAX_WIDTH, space } from '../../constants/metrics';
+import { startOfWeek } from '../../domain/timetable/dates';
+import type { Occurrence } from '../../domain/timetable/meetings';
+import { daysOfWeek, weekNotes, weekRange } from '../../domain/timetable/week';
+import { useClock, useToday } from '../../state/clock';
 import { AppText } from '../UI/AppText';
 import { IconButton } from '../UI/Button';
+import type { Slot } from './DayColumn';
+import type { ShownWeek } from './useShownWeek';
 import { WeekGrid } from './WeekGrid';
 import { WeekStepper } from './WeekStepper';
 
-const USUAL_FIRST_MINUTE = 8 * 60;
+export type AddClass = (slot?: Slot) => void;
 
-const firstMinuteOf = ({ entries }: Timetable): number =>
-  entries.length > 0
-    ? entries.reduce((first, { meeting }) => Math.min(first, meeting.startMinutes), MINUTES_PER_DAY)
-    : USUAL_FIRST_MINUTE;
+/** Apart from the stepper, so that a new minute redraws little but the now-line. */
+function LiveGrid(
+  props: Pick<ComponentProps<typeof WeekGrid>, 'days' | 'reveal' | 'onPressSlot'>,
+): ReactNode {
+  const navigation = useNavigation();
+  const now = useClock();
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH);
+  const openCourse = useCallback(
+    ({ course, id, date }: Occurrence) =>
+      navigation.navigate('CourseDetail', { courseId: course.id, meetingId: id, date }),
+    [navigation],
+  );
+  return (
+    <WeekGrid
+      {...props}
+      width={width}
+      now={now}
+      use24Hour={now.use24Hour}
+      onPressBlock={openCourse}
+    />
+  );
+}
 
 /** One dated week of a semester, with the way to its others. */
-export function WeekTimetable({ semester }: { semester: Semester }): ReactNode {
-  const { courses, meetings, settings } = useDoc();
-  const { weekStart } = settings;
+export function WeekTimetable({
+  shown,
+  onAddClass,
+}: {
+  shown: ShownWeek;
+  onAddClass: AddClass;
+}): ReactNode {
+  const { timetable, week, weekStart, homeWeek } = shown;
   const today = useToday();
-  const timetable = useMemo(
-    () => timetableOf({ courses, meetings }, semester),
-    [courses, meetings, semester],
-  );
-  // Null while the grid follows today.
-  const [chosenDate, setChosenDate] = useState<string | null>(null);
-  const homeWeek = nearestWeek(timetable, today, weekStart);
-  const week = chosenDate ? nearestWeek(timetable, chosenDate, weekStart) : homeWeek;
-  const choose = (chosen: string): void =>
-    setChosenDate(chosen === homeWeek ? null : shiftDate(chosen, 3));
-
-  const [scrollTarget, setScrollTarget] = useState(() => ({ minutes: firstMinuteOf(timetable) }));
-  const saved = useLastSavedClass((state) => state.meetings);
-  const [shownSaved, setShownSaved] = useState(saved);
-  if (saved !== shownSaved) {
-    setShownSaved(saved);
-    const [first] = saved;
-    if (first && timetable.entries.some(({ meeting }) => meeting.id === first.id)) {
-      choose(weekShowing(timetable, saved, week, weekStart));
-      setScrollTarget({ minutes: Math.max(firstMinuteOf(timetable), first.startMinutes - 120) });
-    }
-  }
-
   const days = useMemo(() => daysOfWeek(timetable, week), [timetable, week]);
   return (
     <>
@@ -65,27 +57,20 @@ export function WeekTimetable({ semester }: { semester: Semester }): ReactNode {
         homeLabel={homeWeek === startOfWeek(today, weekStart) ? 'This week' : 'Nearest week'}
         range={weekRange(timetable, weekStart)}
         notes={weekNotes(timetable, days)}
-        onChoose={choose}
+        onChoose={shown.choose}
       />
       {timetable.entries.length === 0 && (
         <AppText kind="small" ink="accent" centered style={styles.hint}>
           Tap a free slot to add a class.
         </AppText>
       )}
-      <WeekGrid semesterId={semester.id} days={days} scrollTarget={scrollTarget} />
+      <LiveGrid days={days} reveal={shown.reveal} onPressSlot={onAddClass} />
     </>
   );
 }
 
-export function AddClassButton({ semesterId }: { semesterId: string }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <IconButton
-      icon="add"
-      label="Add class"
-      onPress={() => navigation.navigate('ClassEditor', { semesterId })}
-    />
-  );
+export function AddClassButton({ onAddClass }: { onAddClass: AddClass }): ReactNode {
+  return <IconButton icon="add" label="Add class" onPress={() => onAddClass()} />;
 }
 
 const styles = StyleSheet.create({

@@ -27,11 +27,14 @@ export function unusedColorsFirst(courses: readonly Course[]): Color[] {
 export const nextColor = (courses: readonly Course[]): Color =>
   unusedColorsFirst(courses)[0] ?? SWATCHES[0].color;
 
+const channelOf = (color: Color, index: number): number =>
+  parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16);
+
 /** The WCAG contrast ratio. */
 export function contrast(a: Color, b: Color): number {
   const brightness = (color: Color): number =>
     [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
-      const value = parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+      const value = channelOf(color, index) / 255;
       return sum + weight * (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
     }, 0.05);
   const ratio = brightness(a) / brightness(b);
@@ -41,3 +44,21 @@ export function contrast(a: Color, b: Color): number {
 /** White or black: one of the two reaches 4.5:1 on any colour. */
 export const inkOn = (color: Color): Color =>
   contrast(color, '#ffffff') >= 4.5 ? '#ffffff' : '#000000';
+
+function mix(color: Color, base: Color, share: number): Color {
+  const channels = [0, 1, 2].map((index) =>
+    Math.round(share * channelOf(color, index) + (1 - share) * channelOf(base, index)),
+  );
+  return `#${channels.map((value) => value.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** A wash of a colour over `base`, thinned until `ink` reaches 4.5:1 on it. */
+export function tintOf(color: Color, base: Color, ink: Color): Color {
+  // A dark base swallows more of the colour.
+  const strongest = inkOn(base) === '#ffffff' ? 32 : 20;
+  for (let percent = strongest; percent > 0; percent -= 2) {
+    const tint = mix(color, base, percent / 100);
+    if (contrast(tint, ink) >= 4.5) return tint;
+  }
+  return base;
+}

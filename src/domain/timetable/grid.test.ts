@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { anyTimes } from '../../../test/support/arbitraries';
 import { course, meeting, semester } from '../../../test/support/builders';
 import { startOfWeek, weekdayOf } from './dates';
-import { layOutDay, shareWidth, visibleHours } from './grid';
+import { busyHours, layOutDay, layOutHeldInFront, shareWidth, visibleHours } from './grid';
 import { spokenOccurrence, timetableOf } from './meetings';
 import { daysOfWeek } from './week';
 
@@ -184,4 +184,39 @@ test('a cancelled class clashes with nothing, and each class is read out with it
     'CS 1, Thursday, 09:00–10:00, overlaps another class',
     'CS 1 Lab, Thursday, 09:30–10:30, overlaps another class',
   ]);
+});
+
+test('the busy hours run from the first class to the last', () => {
+  expect(busyHours(day('09:30-10:00', '13:30-15:20'))).toEqual({
+    startMinutes: 540,
+    endMinutes: 960,
+  });
+  expect(busyHours([])).toEqual({ startMinutes: 480, endMinutes: 1080 });
+});
+
+test("held classes are placed as if the others weren't there, and drawn in front", () => {
+  fc.assert(
+    fc.property(fc.array(fc.tuple(anyTimes, fc.boolean()), { maxLength: 10 }), (pairs) => {
+      const items = pairs.map(([times, isHeld]) => ({ ...times, isHeld }));
+      const range = visibleHours(items);
+      const alone = layOutDay(
+        items.filter(({ isHeld }) => isHeld),
+        20,
+        range,
+      );
+      expect(layOutHeldInFront(items, 20, range).slice(items.length - alone.length)).toEqual(alone);
+    }),
+  );
+});
+
+test("a class that isn't held keeps its longest stretch in the open", () => {
+  const [cancelled, held] = day('09:00-12:00', '09:30-10:30');
+  const items = [
+    { ...cancelled, isHeld: false },
+    { ...held, isHeld: true },
+  ];
+  expect(layOutHeldInFront(items, 20, visibleHours([]))[0]).toMatchObject({
+    top: 630,
+    bottom: 720,
+  });
 });

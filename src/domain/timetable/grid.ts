@@ -15,15 +15,24 @@ export interface Block<Item> {
 const MAX_LANES = 12;
 const MAX_BLOCKS = 60;
 
-/** 07:00 to 22:00, stretched by whole hours to hold every meeting. */
-export const visibleHours = (meetings: readonly Times[]): Times =>
+const stretchedOver = (meetings: readonly Times[], hours: Times): Times =>
   meetings.reduce(
     (range, { startMinutes, endMinutes }) => ({
       startMinutes: Math.min(range.startMinutes, Math.floor(startMinutes / 60) * 60),
       endMinutes: Math.max(range.endMinutes, Math.ceil(endMinutes / 60) * 60),
     }),
-    { startMinutes: 7 * 60, endMinutes: 22 * 60 },
+    hours,
   );
+
+/** 07:00 to 22:00, stretched by whole hours to hold every meeting. */
+export const visibleHours = (meetings: readonly Times[]): Times =>
+  stretchedOver(meetings, { startMinutes: 7 * 60, endMinutes: 22 * 60 });
+
+/** The whole hours from the first meeting to the last, or a usual day where there is none. */
+export const busyHours = (meetings: readonly Times[]): Times =>
+  meetings.length > 0
+    ? stretchedOver(meetings, { startMinutes: Infinity, endMinutes: 0 })
+    : { startMinutes: 8 * 60, endMinutes: 18 * 60 };
 
 /** A lane's blocks are in order and apart. */
 function isFree<Item>(lane: readonly Block<Item>[], { top, bottom }: Block<Item>): boolean {
@@ -116,4 +125,36 @@ export function shareWidth(
     daysLeft -= 1;
   }
   return needs.map((need) => Math.max(need, widthLeft / daysLeft));
+}
+
+/** Shortens a block to its longest stretch that no cover hides, if it has one. */
+function uncovered<Item>(block: Block<Item>, covers: readonly Block<Item>[]): Block<Item> {
+  const stretches = covers.reduce(
+    (parts, cover) =>
+      parts
+        .flatMap((part) => [
+          { ...part, bottom: Math.min(part.bottom, cover.top) },
+          { ...part, top: Math.max(part.top, cover.bottom) },
+        ])
+        .filter(({ top, bottom }) => top < bottom),
+    [block],
+  );
+  return stretches.sort((a, b) => b.bottom - b.top - (a.bottom - a.top))[0] ?? block;
+}
+
+/** A day's blocks from back to front. A class that isn't held takes no width from one that is. */
+export function layOutHeldInFront<Item extends Times & { isHeld: boolean }>(
+  items: readonly Item[],
+  minMinutes: number,
+  range: Times,
+): Block<Item>[] {
+  const layOut = (isHeld: boolean): Block<Item>[] =>
+    layOutDay(
+      items.filter((item) => item.isHeld === isHeld),
+      minMinutes,
+      range,
+    );
+  const held = layOut(true);
+  const behind = layOut(false).slice(0, MAX_BLOCKS - held.length);
+  return [...behind.map((block) => uncovered(block, held)), ...held];
 }

@@ -1,6 +1,6 @@
 import { course, meeting, semester } from '../../../test/support/builders';
 import { timetableOf } from './meetings';
-import { daysOfWeek, nearestWeek, weekNotes, weekRange, weekShowing } from './week';
+import { daysOfWeek, nearestWeek, weekNotes, weekRange, weekShowing, weekTitle } from './week';
 
 const BREAK = { name: 'Spring break', startDate: '2027-03-16', endDate: '2027-03-18' };
 const on = (weekday, fields) => meeting('c', weekday, '10:00', '11:00', fields);
@@ -65,4 +65,14 @@ test('a class every two weeks is not on the grid in the weeks between', () => {
     [],
     ['2027-01-23'],
   ]);
+});
+
+test.each([
+  ['2026-12-28', 'mon', 'Spring 2027'],
+  ['2027-01-04', 'mon', 'Spring 2027 · Week 1'],
+  ['2027-01-03', 'sun', 'Spring 2027 · Week 1'],
+  ['2027-05-10', 'mon', 'Spring 2027 · Week 19'],
+  ['2027-05-17', 'mon', 'Spring 2027'],
+])('the week of %s, from %s, is "%s"', (week, weekStart, title) => {
+  expect(weekTitle(semester(), week, weekStart)).toBe(title);
 });

@@ -1,7 +1,16 @@
 /** Which dated week the grid shows, and what is in it. Weeks are named by their first date. */
-import type { Meeting, Settings } from '../../types/document';
+import type { Meeting, Semester, Settings } from '../../types/document';
+import { displayName } from '../values/userText';
 import { dayOffName } from './agenda';
-import { datesOfWeek, earlierOf, includesDate, laterOf, startOfWeek, weekdayOf } from './dates';
+import {
+  datesOfWeek,
+  daysBetween,
+  earlierOf,
+  includesDate,
+  laterOf,
+  startOfWeek,
+  weekdayOf,
+} from './dates';
 import { dayOffOn, isOneOff, nextHeldDates } from './held';
 import { dueOn, type Occurrence, type Timetable } from './meetings';
 import { shortDayText, shortSpanText } from './timeText';
@@ -75,4 +84,11 @@ export function weekNotes({ semester }: Timetable, days: readonly GridDay[]): st
       ? [`Ends ${shortDayText(semester.endDate)}`]
       : []),
   ];
+}
+
+/** "Spring 2027 · Week 6". A week outside the semester's dates has no number. */
+export function weekTitle(semester: Semester, week: string, weekStart: WeekStart): string {
+  const name = displayName(semester.name);
+  const number = daysBetween(startOfWeek(semester.startDate, weekStart), week) / 7 + 1;
+  return number >= 1 && week <= semester.endDate ? `${name} · Week ${number}` : name;
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { TabScreen } from '../../components/ScreenKinds';
 import { NoCurrentSemester } from '../../components/SemesterOffer';
-import { AddClassButton, WeekTimetable } from '../../components/Timetable';
 import { Scroller } from '../../components/UI/Scroller';
 import { currentSemester } from '../../domain/document/lookups';
-import { displayName } from '../../domain/values/userText';
 import { useDoc } from '../../hooks/useDoc';
 import { useToday } from '../../state/clock';
+import { CurrentSchedule } from './components/CurrentSchedule';
 
 export function Schedule(): ReactNode {
   const semester = currentSemester(useDoc(), useToday());
@@ -19,13 +18,5 @@ export function Schedule(): ReactNode {
       </TabScreen>
     );
   }
-  return (
-    <TabScreen
-      title="Schedule"
-      subtitle={displayName(semester.name)}
-      action={<AddClassButton semesterId={semester.id} />}
-    >
-      <WeekTimetable key={semester.id} semester={semester} />
-    </TabScreen>
-  );
+  return <CurrentSchedule key={semester.id} semester={semester} />;
 }
