@@ -8,20 +8,20 @@ import { awaitsLetter, gradeMark, type Mark } from '../document/marks';
 import { repeatsWithAttempts } from '../document/repeats';
 import {
   gpaText,
+  type Grade,
   gradeLadder,
+  type GradingRules,
   meritOf,
   roundGpa,
   rulesOf,
-  type Grade,
-  type GradingRules,
 } from '../scales/rules';
 import { toHundredths, toThousandths } from '../values/numbers';
 import {
   canMoveGpa,
   creditsOf,
+  type PlanScope,
   withStraightGrades,
   withTopGrades,
-  type PlanScope,
 } from './planScope';
 import { standingsOf } from './standing';
 import { cumulativeTotals, NO_GPA, type Totals } from './totals';
@@ -90,7 +90,8 @@ function slotsOf(scope: PlanScope, targetGpa: number): Slot[] {
     const planned = attempts.filter((attempt) => takenOnce.has(attempt));
     if (planned.length === 0) return [];
     planned.forEach((attempt) => takenOnce.delete(attempt));
-    const alone = { ...doc, courses: attempts, repeats: [repeat] };
+    const passing = attempts.filter((attempt) => attempt.passFail && courses.includes(attempt));
+    const alone = withTopGrades({ ...doc, courses: attempts, repeats: [repeat] }, passing);
     const atBest = withTopGrades(alone, planned);
     const bestMargin = marginIn(atBest);
     const counting = planned.filter((attempt) => standingsOf(atBest).of(attempt) !== 'replaced');
