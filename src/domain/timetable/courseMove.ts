@@ -8,13 +8,22 @@ import { isOneOff, nextHeldDates } from './held';
 /** Exams come up to this long after the last day of classes. */
 const EXAM_PERIOD_DAYS = 21;
 
-/** Dates keep their week of the term. Those that were already the new semester's stay as they are. */
+const daysBetweenWeeks = (from: string, to: string): number =>
+  daysBetween(startOfWeek(from, 'mon'), startOfWeek(to, 'mon'));
+
+/**
+ * Dates keep their week of the term, and finals their week after its end. Those that were already
+ * the new semester's stay as they are.
+ */
 function meetingIn(meeting: Meeting, from: Semester, to: Semester): Meeting | null {
-  const days = daysBetween(startOfWeek(from.startDate, 'mon'), startOfWeek(to.startDate, 'mon'));
+  const daysFor = (date: string): number =>
+    date > from.endDate
+      ? daysBetweenWeeks(from.endDate, to.endDate)
+      : daysBetweenWeeks(from.startDate, to.startDate);
   const lastDate = shiftDate(to.endDate, EXAM_PERIOD_DAYS);
   const isThere = (date: string): boolean =>
     includesDate(to, date) || (date > to.endDate && date <= lastDate && !includesDate(from, date));
-  const shift = (date: string): string => (isThere(date) ? date : shiftDate(date, days));
+  const shift = (date: string): string => (isThere(date) ? date : shiftDate(date, daysFor(date)));
 
   // What was cancelled or moved in one term says nothing of another.
   if (meeting.movedFrom && !isThere(meeting.movedFrom)) return null;

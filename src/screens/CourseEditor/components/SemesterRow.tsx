@@ -28,7 +28,7 @@ export const SemesterRow = memo(function SemesterRow({
     <Disclosure label="Semester" summary={displayName(newestFirst[index]?.name ?? '')}>
       <Chips
         label="Move to"
-        hint="Its classes move with it, and keep their week of the term."
+        hint="Its classes move with it and keep their week of the term. Cancelled and moved dates are dropped."
         options={options}
         chosen={[semesterId]}
         onPress={onChoose}
