@@ -69,7 +69,7 @@ const VIEWS = {
   ],
   'the grade dialog': [FULL, '/semester/s8', (page) => tap(page, 'Grade for BIO 311: In progress')],
   'the semester dialog': [
-    { ...FULL, semesters: FULL.semesters.map((s) => ({ ...s, isCurrent: false })) },
+    { ...FULL, meetings: [], semesters: FULL.semesters.map((s) => ({ ...s, isCurrent: false })) },
     '/today',
     (page) => tap(page, 'Choose an existing one'),
   ],

@@ -74,6 +74,8 @@ const JOURNEYS = {
     button('Back'),
     id('tab-schedule'),
     id('meeting-block-m81'),
+    button('Move this one'),
+    button('Back'),
     button('Back'),
     button('Add class'),
     radio('New course'),

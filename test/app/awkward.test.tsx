@@ -1,5 +1,5 @@
 /** Valid documents whose text or size could upset a screen. */
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { addCourse, errors, launch, openSemester, tap, tapId, title } from '../support/app';
 import { course, doc, meeting, semester } from '../support/builders';
 import { stored } from '../support/phone';
@@ -8,7 +8,9 @@ test('a right-to-left location is isolated from the times beside it', async () =
   const courses = [course({ id: 'c', location: 'בניין 144' })];
   await launch(doc({ courses, meetings: [meeting('c', 3, '10:00', '11:00', { id: 'm' })] }));
   await tapId('today-row-m');
-  expect(screen.getByText('10:00–11:00 · \u200e\u2068בניין 144\u2069')).toBeOnTheScreen();
+  expect(
+    within(screen.getByTestId('one-date')).getByText('10:00–11:00 · \u200e\u2068בניין 144\u2069'),
+  ).toBeOnTheScreen();
 });
 
 test('line breaks and invisible names are tamed on screen, and stored as they came', async () => {

@@ -192,7 +192,7 @@ test('the grid steps by weeks, comes back, and shows the class that was saved', 
     ['Date', '2027-05-22'],
     '#save',
   ]);
-  await follow([{ 'week-dates': 'May 17–23', 'week-notes': 'Ends May 14' }]);
+  await follow([{ 'week-dates': 'May 17–23', 'week-notes': 'Ended May 14' }]);
   expect(screen.getByLabelText('CS 101, Saturday, 09:00–10:15, Hall 4')).toBeOnTheScreen();
 });
 

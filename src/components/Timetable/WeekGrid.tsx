@@ -1,6 +1,6 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { weekdayOf, type Moment } from '../../domain/timetable/dates';
+import { type Moment, weekdayOf } from '../../domain/timetable/dates';
 import {
   busyHours,
   layOutHeldInFront,
@@ -55,7 +55,8 @@ function layOutWeek(days: readonly GridDay[], width: number) {
     width: widths[index] ?? 0,
   }));
   const undrawn = occurrences.length - blocksByDay.flat().length;
-  return { range, busy: busyHours(occurrences), columns, undrawn };
+  const held = occurrences.filter(({ isHeld }) => isHeld);
+  return { range, busy: busyHours(held.length > 0 ? held : occurrences), columns, undrawn };
 }
 
 /** Draws the days that it is given, in the height that its parent leaves. It knows no store or route. */

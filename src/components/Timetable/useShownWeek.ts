@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { shiftDate } from '../../domain/timetable/dates';
-import { timetableOf, type Timetable } from '../../domain/timetable/meetings';
+import { type Timetable, timetableOf } from '../../domain/timetable/meetings';
 import type { Times } from '../../domain/timetable/timeText';
 import { nearestWeek, weekShowing, weekTitle } from '../../domain/timetable/week';
 import { useDoc } from '../../hooks/useDoc';
@@ -32,10 +32,12 @@ export function useShownWeek(semester: Semester): ShownWeek {
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const homeWeek = nearestWeek(timetable, useToday(), weekStart);
   const week = chosenDate ? nearestWeek(timetable, chosenDate, weekStart) : homeWeek;
-  const choose = (chosen: string): void =>
-    setChosenDate(chosen === homeWeek ? null : shiftDate(chosen, 3));
-
   const [reveal, setReveal] = useState<Times>();
+  function choose(chosen: string): void {
+    setChosenDate(chosen === homeWeek ? null : shiftDate(chosen, 3));
+    setReveal(undefined);
+  }
+
   const saved = useLastSavedClass((state) => state.meetings);
   const [shownSaved, setShownSaved] = useState(saved);
   if (saved !== shownSaved) {

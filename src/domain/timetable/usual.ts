@@ -2,6 +2,7 @@
 import type { Meeting, Weekday } from '../../types/document';
 import { mainMeetings } from '../document/courseMeetings';
 import { commonest } from '../values/lists';
+import { lengthWarning } from './classSlips';
 import { isOneOff } from './held';
 
 const USUAL_MINUTES = 50;
@@ -14,8 +15,11 @@ export function usualLength(
   courseId: string | undefined,
   startMinutes: number,
 ): number {
+  const likely = meetings.filter(
+    (meeting) => meeting.courseId === courseId || !lengthWarning(meeting),
+  );
   const own = mainMeetings(meetings, courseId);
-  const known = own.length > 0 ? own : meetings.filter((meeting) => !isOneOff(meeting));
+  const known = own.length > 0 ? own : likely.filter((meeting) => !isOneOff(meeting));
   const atThisTime = known.filter((meeting) => meeting.startMinutes === startMinutes);
   const models = atThisTime.length > 0 ? atThisTime : known;
   return commonest(models.map((m) => m.endMinutes - m.startMinutes)) ?? USUAL_MINUTES;

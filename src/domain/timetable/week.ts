@@ -72,6 +72,7 @@ export const daysOfWeek = (timetable: Timetable, week: string): GridDay[] =>
 /** Names the week's days off, and the semester's start or end where a day on show is outside it. */
 export function weekNotes({ semester }: Timetable, days: readonly GridDay[]): string[] {
   const dates = days.map(({ date }) => date);
+  const isAfterEnd = (date: string): boolean => date > semester.endDate;
   const daysOff = new Set(dates.flatMap((date) => dayOffOn(semester, date) ?? []));
   return [
     ...(dates.some((date) => date < semester.startDate)
@@ -80,8 +81,8 @@ export function weekNotes({ semester }: Timetable, days: readonly GridDay[]): st
     ...[...daysOff].map(
       (dayOff) => `${dayOffName(dayOff)}, ${shortSpanText(dayOff.startDate, dayOff.endDate)}`,
     ),
-    ...(dates.some((date) => date > semester.endDate)
-      ? [`Ends ${shortDayText(semester.endDate)}`]
+    ...(dates.some(isAfterEnd)
+      ? [`${dates.every(isAfterEnd) ? 'Ended' : 'Ends'} ${shortDayText(semester.endDate)}`]
       : []),
   ];
 }

@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { DateField, TimeField } from '../../components/DateTimeFields';
 import { OverlapNote } from '../../components/OverlapNote';
 import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
+import { Warning } from '../../components/UI/Badge';
 import { Field, useInputStyles } from '../../components/UI/Field';
 import { movedMeeting, startMoveDraft, withClassMoved } from '../../domain/timetable/classMove';
+import { dateWarning, lengthWarning } from '../../domain/timetable/classSlips';
 import { timesOverlap } from '../../domain/timetable/held';
 import { heldOn, nameWithLabel, timetableOf } from '../../domain/timetable/meetings';
 import { rangeText, weekdayAndDayText } from '../../domain/timetable/timeText';
@@ -47,6 +49,8 @@ function MoveForm({ doc, meeting, course, semester, date }: Props): ReactNode {
         draft.date,
       ).filter((other) => other.id !== moved.value.id && timesOverlap(other, draft))
     : [];
+
+  const warnings = moved.ok ? [dateWarning(moved.value, semester), lengthWarning(moved.value)] : [];
 
   function setStart(startMinutes: number): void {
     const endMinutes = Math.min(
@@ -96,6 +100,7 @@ function MoveForm({ doc, meeting, course, semester, date }: Props): ReactNode {
           onChange={setEnd}
         />
       </View>
+      {warnings.map((warning) => warning && <Warning key={warning}>{warning}</Warning>)}
       {clashes.length > 0 && (
         <OverlapNote
           other={listText(

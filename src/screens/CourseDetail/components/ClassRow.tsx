@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { OverlapNote } from '../../../components/OverlapNote';
 import { AppText } from '../../../components/UI/AppText';
@@ -15,14 +15,14 @@ import {
   cancelledDates,
   classDaysText,
   classWithMeeting,
-  repeatText,
   type CourseClass,
+  repeatText,
 } from '../../../domain/timetable/classes';
 import { isOneOff } from '../../../domain/timetable/held';
 import { locationOf, type Timetable } from '../../../domain/timetable/meetings';
 import { rangeText, shortDayText, weekdayAndDayText } from '../../../domain/timetable/timeText';
 import { idOf } from '../../../domain/values/lists';
-import { displayText } from '../../../domain/values/userText';
+import { displayName, displayText } from '../../../domain/values/userText';
 import { listText } from '../../../domain/values/wording';
 import { useDoc } from '../../../hooks/useDoc';
 import { cancelDate, restoreDate } from '../../../state/classes';
@@ -69,14 +69,21 @@ export function ClassRow({ courseClass, course, timetable }: Props): ReactNode {
   const [first] = courseClass;
   const days = classDaysText(courseClass);
   const name = [displayText(first.label), days].filter(Boolean).join(' · ');
-  const cancelled = cancelledDates(courseClass, semester);
+  const doc = useDoc();
+  const today = useToday();
+  const datesOff = cancelledDates(courseClass, semester);
+  const movedDates = new Set(
+    doc.meetings.filter(({ courseId }) => courseId === course.id).map(({ movedFrom }) => movedFrom),
+  );
+  const cancelled = datesOff.filter((date) => !movedDates.has(date));
+  const chosenDates = courseClass.flatMap(({ onlyOn = [] }) => onlyOn).sort();
   const clashes =
     course.exclusion !== 'withdrawn' &&
-    clashesWith(timetable, courseClass, courseClass.map(idOf)).length > 0;
+    clashesWith(timetable, courseClass, courseClass.map(idOf), today).length > 0;
 
   const openDates = (): void =>
     void ask({
-      title: name,
+      title: `${displayName(course.code)} · ${name}`,
       body: () => <ClassDates meetingId={first.id} semester={semester} />,
       confirm: 'Done',
       cancel: null,
@@ -98,6 +105,12 @@ export function ClassRow({ courseClass, course, timetable }: Props): ReactNode {
         </AppText>
         {!isOneOff(first) && (first.from ?? first.until) && (
           <Note icon="repeat">{repeatText(first)}</Note>
+        )}
+        {chosenDates.length > 0 && (
+          <Note icon="repeat">{`Only ${listText(chosenDates, shortDayText)}`}</Note>
+        )}
+        {first.movedFrom && (
+          <Note icon="swap-horizontal">{`Moved from ${weekdayAndDayText(first.movedFrom)}`}</Note>
         )}
         {cancelled.length > 0 && (
           <Note icon="close-circle-outline">{`Cancelled: ${listText(cancelled, shortDayText)}`}</Note>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { ColorBar } from '../../../components/ColorBar';
 import { AppText } from '../../../components/UI/AppText';
 import { Column, Row } from '../../../components/UI/Stack';
@@ -34,7 +34,12 @@ export function BriefRow({ meeting, details, status, isQuiet, testID }: Props): 
           </AppText>
         </Row>
         <AppText kind="small" ink="muted">
-          {details.filter(Boolean).join(' · ')}
+          {details.filter(Boolean).map((detail, index) => (
+            <Fragment key={index}>
+              {index > 0 && ' · '}
+              <Text>{detail}</Text>
+            </Fragment>
+          ))}
         </AppText>
       </Column>
     </Tap>
