@@ -8,6 +8,7 @@ const DEGREE = degrees(1);
 const ONE_COURSE = doc({ courses: graded('A:3') });
 const NO_CURRENT = {
   ...DEGREE,
+  meetings: [],
   semesters: DEGREE.semesters.map((s) => ({ ...s, isCurrent: false })),
 };
 

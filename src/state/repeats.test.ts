@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { course, termsDoc } from '../../test/support/builders';
 import { exactCounting, exactGpa } from '../../test/support/exact';
 import { putCourse } from '../domain/document/edits';

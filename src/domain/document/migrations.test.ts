@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { anyDoc, anyLongDoc } from '../../../test/support/arbitraries';
 import { course, doc, semester, termsDoc } from '../../../test/support/builders';

@@ -11,7 +11,7 @@ import type { Times } from './timeText';
 
 /** Moves one date of a class. It is stored as a cancelled date and a one-off that names it. */
 
-export interface MoveDraft extends Times {
+interface MoveDraft extends Times {
   date: string;
   location: string;
 }

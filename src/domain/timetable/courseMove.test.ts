@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { anyRecurrence } from '../../../test/support/arbitraries';
 import { course, doc, meeting, pastSemester, semester } from '../../../test/support/builders';
