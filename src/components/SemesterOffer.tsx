@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { currentSemester, oldestFirst } from '../domain/document/lookups';
+import { currentSemester, semestersToOffer } from '../domain/document/lookups';
 import { isSemesterOver, upcomingSemester } from '../domain/timetable/agenda';
 import { successorOf } from '../domain/timetable/current';
 import { displayName } from '../domain/values/userText';
@@ -11,9 +11,6 @@ import { makeCurrent } from '../state/semesters';
 import type { Semester } from '../types/document';
 import { Button } from './UI/Button';
 import { EmptyState } from './UI/EmptyState';
-
-/** An older semester can still be made current in its editor. */
-const MAX_CHOICES = 24;
 
 function chooseCurrent(semesters: readonly Semester[]): void {
   void ask({
@@ -46,10 +43,9 @@ export function SemesterOffer({ startLabel }: { startLabel: string }): ReactNode
   if (!isOffered) return null;
   const others = doc.semesters.filter((semester) => semester !== current);
   const upcoming = upcomingSemester(others, today);
-  const choices = oldestFirst(others)
-    .reverse()
-    .slice(0, MAX_CHOICES)
-    .filter((semester) => !successorOf(doc, semester, today));
+  const choices = semestersToOffer(doc).filter(
+    (semester) => semester !== current && !successorOf(doc, semester, today),
+  );
   return (
     <>
       {upcoming && (

@@ -49,3 +49,9 @@ export function currentSemester(
       marked,
     );
 }
+
+/** For a row of choices. An older semester is reached from Grades. */
+const MAX_SEMESTERS_OFFERED = 24;
+
+export const semestersToOffer = ({ semesters }: Doc): Semester[] =>
+  oldestFirst(semesters).reverse().slice(0, MAX_SEMESTERS_OFFERED);

@@ -1,6 +1,6 @@
 import type { Course, Doc, Repeat, RepeatRule } from '../../types/document';
 import { earlierQualityUnits } from '../scales/qualityPoints';
-import { gradeOf, letterText, meritOf, rulesOf, type GradingRules } from '../scales/rules';
+import { gradeOf, type GradingRules, letterText, meritOf, rulesOf } from '../scales/rules';
 import { groupBy } from '../values/lists';
 import { toHundredths } from '../values/numbers';
 import { displayName } from '../values/userText';
@@ -132,7 +132,7 @@ export function withoutSpentRepeats(doc: Doc): Doc {
 }
 
 /** A typed GPA was rounded or cut off, so it can be this many thousandths from the true one. */
-const GPA_SLACK = 10;
+export const GPA_SLACK = 10;
 
 /** Why the earlier credits can't contain the attempts that are said to be inside them, or null. */
 export function earlierAttemptsProblem(doc: Doc): string | null {

@@ -15,6 +15,7 @@ import {
   roundGpa,
   rulesOf,
 } from '../scales/rules';
+import { sumOf } from '../values/lists';
 import { toHundredths, toThousandths } from '../values/numbers';
 import {
   canMoveGpa,
@@ -60,9 +61,6 @@ interface Slot {
   /** The margin that is lost by getting this grade and not the top one. */
   costOf: (grade: Grade) => number;
 }
-
-const sumOf = (slots: readonly Slot[], valueOf: (slot: Slot) => number): number =>
-  slots.reduce((sum, slot) => sum + valueOf(slot), 0);
 
 const topPoints = (rules: GradingRules): number => gradeLadder(rules).at(-1)?.thousandths ?? 0;
 

@@ -1,6 +1,13 @@
 /** The preview of a change of scale. */
 import type { Doc, Settings } from '../../types/document';
-import { letterText, pointsText, rulesOf, type Grade, type ScaleChoice } from '../scales/rules';
+import {
+  findGrade,
+  type Grade,
+  letterText,
+  pointsText,
+  rulesOf,
+  type ScaleChoice,
+} from '../scales/rules';
 import { byId } from '../values/lists';
 import { toThousandths } from '../values/numbers';
 import { displayName } from '../values/userText';
@@ -8,11 +15,11 @@ import { counted } from '../values/wording';
 import {
   altersGrade,
   changeScale,
-  gradeConversions,
-  withPickedGrade,
   type GradeChange,
+  gradeConversions,
   type PickedGrade,
   type Replacements,
+  withPickedGrade,
 } from './scaleChange';
 import { cumulativeTotals } from './totals';
 
@@ -97,4 +104,28 @@ export function scaleChangeText(
       : '',
     count > 0 ? "Switching back won't restore changed letters." : '',
   ].filter(Boolean);
+}
+
+/** Such as "A− is 3.67, D− is added at 0.7, and GPAs are cut off". */
+export function rulesChangeText(settings: Settings, choice: ScaleChoice): string {
+  const [from, to] = [rulesOf(settings), rulesOf(choice)];
+  const changes = to.grades.flatMap(({ letter, thousandths, earnsCredit }) => {
+    const old = findGrade(from, letter);
+    if (!old) return `${letterText(letter)} is added at ${pointsText(thousandths)}`;
+    if (old.earnsCredit !== earnsCredit)
+      return `${letterText(letter)} earns ${earnsCredit ? '' : 'no '}credit`;
+    return old.thousandths === thousandths
+      ? []
+      : `${letterText(letter)} is ${pointsText(thousandths)}`;
+  });
+  const gone = from.grades
+    .filter(({ letter }) => !findGrade(to, letter))
+    .map(({ letter }) => letterText(letter));
+  if (gone.length > 0) changes.push(`there is no ${gone.join(' or ')}`);
+  if (from.decimals !== to.decimals) changes.push(`GPAs have ${counted(to.decimals, 'decimal')}`);
+  if (from.rounding !== to.rounding)
+    changes.push(to.rounding === 'down' ? 'GPAs are cut off, not rounded' : 'GPAs are rounded');
+  if (from.replacedStaysInTerm !== to.replacedStaysInTerm)
+    changes.push(`a replaced attempt ${to.replacedStaysInTerm ? 'stays in' : 'leaves'} its term`);
+  return changes.join('; ') || 'Credits can have two decimals, and run up to 120';
 }

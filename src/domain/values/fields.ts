@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
+import { type FieldErrors, ok, refuse, type Result } from '../../types/result';
 import { cleanText } from './userText';
 
 /** Runs an editor's input through the document's own schema, keeping each field's first error. */
@@ -29,3 +29,16 @@ export type Fields = Record<string, unknown>;
 
 export const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** The keys whose values differ. A field that is left out is the same as one that is undefined. */
+export const differingFields = <Item extends object>(a: Item, b: Item): (keyof Item)[] =>
+  (Object.keys({ ...a, ...b }) as (keyof Item)[]).filter(
+    (key) =>
+      a[key] !== b[key] &&
+      !(isFields(a[key]) && isFields(b[key])
+        ? hasSameFields(a[key], b[key])
+        : JSON.stringify(a[key]) === JSON.stringify(b[key])),
+  );
+
+export const hasSameFields = <Item extends object>(a: Item, b: Item): boolean =>
+  a === b || differingFields(a, b).length === 0;

@@ -36,3 +36,15 @@ export function firstIndexWhere<Item>(
   }
   return low;
 }
+
+export const sumOf = <Item>(items: readonly Item[], amountOf: (item: Item) => number): number =>
+  items.reduce((sum, item) => sum + amountOf(item), 0);
+
+/** The item with the highest score, and the first of those that tie. */
+export function mostBy<Item>(
+  items: readonly Item[],
+  scoreOf: (item: Item) => number,
+): Item | undefined {
+  const scores = items.map(scoreOf);
+  return items[scores.reduce((best, score, at) => (score > (scores[best] ?? 0) ? at : best), 0)];
+}
