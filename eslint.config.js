@@ -19,7 +19,7 @@ const LAYERS = [
 ];
 
 /** The same holds for the subjects in src/domain. */
-const SUBJECTS = ['values', 'scales', 'document', 'grades', 'timetable', 'transcript'];
+const SUBJECTS = ['values', 'scales', 'document', 'grades', 'timetable', 'reading', 'importing'];
 
 const zonesInOrder = (parent, folders) =>
   folders.slice(0, -1).map((folder, index) => ({
@@ -67,7 +67,13 @@ module.exports = defineConfig([
           patterns: [
             {
               group: ['**/state/*'],
-              importNames: ['docStore', 'commitEdit', 'commitEditWithUndo', 'commitSave', 'commitFollowUp'],
+              importNames: [
+                'docStore',
+                'commitEdit',
+                'commitEditWithUndo',
+                'commitSave',
+                'commitFollowUp',
+              ],
               message: 'A change to the document is an action in src/state.',
             },
           ],

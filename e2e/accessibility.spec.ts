@@ -134,6 +134,22 @@ const VIEWS = {
         'Categories: Set by subject',
         'Edit Fall 2024',
         'CS 110, 3 credits, A',
+        'Other…',
+        'Term: Move it',
+        '4.000: Credits',
+      ]),
+  ],
+  'a paste with questions': [
+    changeSettings(NOTHING, { earlier: { gpa: 3.4, gradedCredits: 30, earnedCredits: 30 } }),
+    '/paste',
+    (page) =>
+      follow(page, [
+        [
+          'Transcript',
+          'Transfer Totals: 7.00\nFall 2025\nCS 101 3 D-\nCS 102 3 XF\nCS 103 3 A\nSpring 2026\nCS 103 3 B',
+        ],
+        '#paste-read',
+        '2 new courses',
       ]),
   ],
   'the undo bar': [

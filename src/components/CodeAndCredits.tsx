@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { type ReactNode, type Ref, useMemo } from 'react';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { readNumber } from '../domain/values/numbers';
 import { fitsCreditLimits, OWN_CREDITS } from '../domain/values/valueSchemas';
 import type { TextBinding } from '../hooks/useForm';
@@ -12,9 +12,17 @@ interface Props {
   credits: TextBinding;
   autoFocus: boolean;
   codeRef?: Ref<TextInput>;
+  /** In place of opening the editor of the school's rules. */
+  onNeedsOwnScale?: () => void;
 }
 
-export function CodeAndCredits({ code, credits, autoFocus, codeRef }: Props): ReactNode {
+export function CodeAndCredits({
+  code,
+  credits,
+  autoFocus,
+  codeRef,
+  onNeedsOwnScale,
+}: Props): ReactNode {
   const input = useInputStyles();
   // With large text, the two fields take a row each.
   const { fontScale } = useWindowDimensions();
@@ -40,7 +48,10 @@ export function CodeAndCredits({ code, credits, autoFocus, codeRef }: Props): Re
         <Button
           look="plain"
           label="Use my school's own rules"
-          onPress={() => navigation.navigate('ScaleEditor', { startsFromCurrent: true })}
+          onPress={
+            onNeedsOwnScale ??
+            (() => navigation.navigate('ScaleEditor', { startsFromCurrent: true }))
+          }
         />
       )}
     </>

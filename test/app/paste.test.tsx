@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { changeSettings } from '../../src/domain/document/edits';
+import { cumulativeTotals } from '../../src/domain/grades/totals';
 import { follow, launch, openSettings, read, tapId } from '../support/app';
-import { degrees, doc } from '../support/builders';
+import { degrees, doc, semester } from '../support/builders';
 import { phone, stored } from '../support/phone';
 import { courseLines, figuresOf, paste, THIRDS_TRANSCRIPT } from '../support/transcripts';
 
@@ -32,29 +34,115 @@ test('nothing is stored until Save, the text never is, and Undo takes it all bac
   expect(stored()).toEqual(EMPTY);
 });
 
-test('a grade that the scale lacks holds up the save until it is corrected, and a course can be left out', async () => {
+test('grades that the scale lacks hold up the save, and one button adds them for all their rows', async () => {
   await openPaste();
   await follow([
-    ['Transcript', 'Fall 2026\nCS 101 3 D-\nCS 102 3 A\nCS 103 3 B'],
+    ['Transcript', 'Fall 2026\nCS 101 3 D-\nCS 102 3 A+\nCS 103 3 D-\nCS 104 3 XF\nCS 105 3 AU'],
     '#paste-read',
-    { 'paste-verdict': /^Not checked/ },
+    { 'paste-verdict': /^Not checked/, 'paste-unread': /CS 105 3 AU\s*An audit/ },
     '#save',
   ]);
   expect(read('dialog')).toMatch("Can't save yet");
-  await follow(['#dialog-confirm', 'CS 103, 3 credits, B', 'Leave this course out']);
+  await follow(['#dialog-confirm', 'Add D− and A+', 'Fail']);
+  expect(stored()).toEqual(EMPTY);
+  await tapId('save');
+  expect([courseLines(stored()), cumulativeTotals(stored()).gpaText]).toEqual([
+    [
+      'Fall 2026,CS 101,3,grade:D-',
+      'Fall 2026,CS 102,3,grade:A+',
+      'Fall 2026,CS 103,3,grade:D-',
+      'Fall 2026,CS 104,3,fail',
+    ],
+    '1.80',
+  ]);
+});
+
+test('"Other…" and odd credits change the rules only on Save', async () => {
+  await openPaste();
   await follow([
-    'CS 101, 3 credits, D−, The 4.0 scale has no grade D−.',
+    ['Transcript', 'Fall 2026\nCS 101 3 A'],
+    '#paste-read',
+    'CS 101, 3 credits, A',
+    ['Credits', '2.25'],
+    "Use my school's own rules",
     'Other…',
-    'Add D−',
-    '#save',
-    ['Credits', '1'],
+    ['New grade', 'AB'],
+    ['Its points', '3,5'],
+    'Add this grade',
+    { 'paste-cumulative': '3.50', 'paste-earned': '2.25' },
+  ]);
+  expect(stored()).toEqual(EMPTY);
+  await tapId('save');
+  expect(courseLines(stored())).toEqual(['Fall 2026,CS 101,2.25,grade:AB']);
+});
+
+test('corrections outlast an edit of the text and a change of reading', async () => {
+  await openPaste();
+  const text =
+    'Fall 2026\nCS 101 Logic 2 4 A\nCS 102 Sets 3 5 B\nCS 103 Proofs 1 6 C\nIndependent study 2 B';
+  await follow([
+    ['Transcript', text],
+    '#paste-read',
+    'CS 103, 6 credits, C',
+    'Leave this course out',
+    'CS 102, 5 credits, B',
+    'B+',
+    'CS 102, 5 credits, B+',
+    'Make it a course: Independent study 2 B',
     'Edit Fall 2026',
     ['Semester name', 'First term'],
+    '2: Title',
+    'Credits',
+    'Edit the text',
+    ['Transcript', `Spring 2026\nART 100 Clay 1 9 A\n${text}`],
+    '#paste-read',
     '#save',
   ]);
   expect(courseLines(stored())).toEqual([
-    'First term,CS 101,1,grade:D-',
-    'First term,CS 102,3,grade:A',
+    'First term,CS 101,2,grade:A',
+    'First term,CS 102,3,grade:B+',
+    'First term,Independent study,2,grade:B',
+    'Spring 2026,ART 100,1,grade:A',
+  ]);
+});
+
+test('the question about earlier credits has no default, and the plan lists what it changes', async () => {
+  await openPaste(
+    changeSettings(EMPTY, { earlier: { gpa: 3.41, gradedCredits: 62, earnedCredits: 62 } }),
+  );
+  await follow([
+    ['Transcript', 'Fall 2026\nCS 301 3 A\nCS 302 3 A'],
+    '#paste-read',
+    { 'paste-cumulative': '3.41 → ?' },
+    '#save',
+  ]);
+  expect(read('dialog')).toMatch('First say whether your earlier credits');
+  await follow([
+    '#dialog-confirm',
+    'Yes, they are included',
+    'Earlier credits: 62 → 56',
+    { 'paste-plan': /Graded 62 → 56\s*GPA 3\.41 → 3\.35/, 'paste-earned': '62' },
+    'No, they are new',
+    { 'paste-cumulative': '3.41 → 3.46', 'paste-earned': '62 → 68' },
+  ]);
+});
+
+test('a term can go into any semester, and a course into another term', async () => {
+  await openPaste(doc({ semesters: [semester({ name: 'Year abroad' })] }));
+  await follow([
+    ['Transcript', 'Fall 2024\nCS 101 3 A\nCS 102 3 B\nSpring 2025\nCS 103 3 C'],
+    '#paste-read',
+    'Edit Spring 2025',
+    'Year abroad',
+    'CS 102, 3 credits, B',
+    'Term: Move it',
+  ]);
+  fireEvent.press(within(screen.getByLabelText('Move it to')).getByLabelText('Year abroad'));
+  await tapId('save');
+  expect(courseLines(stored())).toEqual([
+    'Fall 2024,CS 101,3,grade:A',
+    'Year abroad,CS 102,3,grade:B',
+    'Year abroad,CS 103,3,grade:C',
   ]);
 });
 

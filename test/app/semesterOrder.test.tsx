@@ -95,7 +95,7 @@ test('a paste that lists the newest first goes after the typed Semester 1', asyn
     ['Transcript', 'Semester 3\nCS 301 3 A\nSemester 2\nCS 201 3 B'],
     '#paste-read',
   ]);
-  expect(screen.getByText(/^Saving moves the guessed dates of .?Semester 1/)).toBeOnTheScreen();
+  await follow(['1 semester changed', { 'paste-plan': /Semester 1: dates .+ → / }]);
   await follow(['#save']);
   expect(listed()).toEqual(['Semester 3', 'Semester 2', 'Semester 1']);
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { backupFile } from '../../src/domain/document/backup';
+import { gradesCsv } from '../../src/domain/importing/gradesCsv';
 import { calendarFile } from '../../src/domain/timetable/calendarFile';
 import { timetableOf } from '../../src/domain/timetable/meetings';
-import { gradesCsv } from '../../src/domain/transcript/gradesCsv';
 import { follow, launch, openSettings, read, tapId } from '../support/app';
 import { degrees } from '../support/builders';
 import { FIRST_YEAR } from '../support/firstYear';

@@ -1,13 +1,20 @@
 /** Prints a document as portals, PDFs and notes would, with figures from the tests' own arithmetic. */
+import * as fc from 'fast-check';
 import { changeSettings } from '../../src/domain/document/edits';
 import { markOf } from '../../src/domain/document/marks';
 import { cumulativeTotals, semestersWithTotals } from '../../src/domain/grades/totals';
+import { NO_CHOICES } from '../../src/domain/importing/choices';
+import { missingGrades, withGradesAdded } from '../../src/domain/importing/missingGrades';
+import { applyPlan } from '../../src/domain/importing/plan';
+import {
+  offeredRulesOf,
+  placedTermsOf,
+  reviewOf,
+  treatmentOf,
+} from '../../src/domain/importing/review';
+import { pastedTextProblem } from '../../src/domain/reading/pastedText';
+import { readTranscript, transcriptProblem } from '../../src/domain/reading/readTranscript';
 import { rulesOf, scaleTable } from '../../src/domain/scales/rules';
-import { mergePaste } from '../../src/domain/transcript/merge';
-import { startPasteDraft } from '../../src/domain/transcript/pasteDraft';
-import { printedRules, withPrintedTreatment } from '../../src/domain/transcript/printedRules';
-import { readTranscript } from '../../src/domain/transcript/read';
-import { compareOverall, compareTerms } from '../../src/domain/transcript/review';
 import { byId } from '../../src/domain/values/lists';
 import { doc, graded, pastSemester } from './builders';
 import { exactGpa, exactTable } from './exact';
@@ -154,27 +161,51 @@ export const THIRDS_TRANSCRIPT = printTranscript(
   'wrapped titles and page headers',
 );
 
-/** Reads text as the screen does, taking any rules that are offered. */
-export function paste(text, into = doc({ semesters: [] }), changes = {}) {
-  const read = readTranscript(text, rulesOf(into.settings), '2027-01-06');
-  if (!read.ok) return read;
-  let serial = into.courses.length + into.semesters.length;
-  const started = startPasteDraft(
-    into,
-    read.value,
-    { date: '2027-01-06', time: 1000 },
-    () => `p${(serial += 1)}`,
-  );
-  const scale = printedRules(into, withPrintedTreatment(into, started));
-  const draft = { ...withPrintedTreatment(into, { ...started, scale }), ...changes };
-  const merge = mergePaste(into, draft);
-  return {
-    draft,
-    merge,
-    doc: merge.doc,
-    terms: compareTerms(draft, merge),
-    overall: compareOverall(draft, merge),
+/**
+ * Reads text as the screen does, taking any rules that are offered and adding any usual grades.
+ * `choose` is the student's choices, or gives them from the first review.
+ */
+export function paste(text, into = doc({ semesters: [] }), choose = {}) {
+  const stamp = {
+    id: `p${into.courses.length}.${into.semesters.length}`,
+    today: '2027-01-06',
+    time: 1000 + into.semesters.length,
   };
+  const rules = rulesOf(into.settings);
+  const problem = pastedTextProblem(text);
+  if (problem) return { problem };
+
+  function review(changes) {
+    const choices = { ...NO_CHOICES, ...changes };
+    const read = readTranscript(text, rules, stamp.today, choices.roles);
+    const refusal = read.problem ?? transcriptProblem(read.value, rules);
+    if (refusal) return { problem: refusal };
+    const transcript = read.value;
+    const offeredRules = offeredRulesOf(into, transcript, stamp);
+    const placed = placedTermsOf(into, transcript, choices.terms, stamp);
+    const under = (scale) =>
+      reviewOf(
+        into,
+        transcript,
+        { placed, offeredRules, treatment: treatmentOf(into, transcript, scale, stamp) },
+        { ...choices, scale },
+        stamp,
+      );
+    const first = under('scale' in changes ? changes.scale : offeredRules);
+    const { settings } = first.merge.doc;
+    const usual = missingGrades(first.draft, settings).filter(({ points }) => points !== undefined);
+    const added =
+      usual.length > 0 &&
+      !('scale' in changes) &&
+      withGradesAdded(
+        settings,
+        usual.map(({ letter, points }) => ({ letter, points: String(points) })),
+      );
+    const last = added.ok ? under(added.value) : first;
+    return { ...last, transcript, offeredRules, doc: applyPlan(into, last.plan) };
+  }
+
+  return review(typeof choose === 'function' ? choose(review({})) : choose);
 }
 
 export const figuresOf = (source) => [
@@ -186,3 +217,38 @@ export const courseLines = ({ semesters, courses }) =>
   courses
     .map((c) => [byId(semesters, c.semesterId).name, c.code, c.credits, markOf(c)].join())
     .sort();
+
+/** Records whose titles end in letters and numbers. */
+export const anyGradeRecord = fc
+  .array(
+    fc.array(
+      fc.tuple(
+        fc.constantFrom('MATH', 'CS', 'ENGL', 'BIOL', 'EE'),
+        fc.constantFrom(
+          ...SENIOR.courses.map((c) => c.title),
+          'Vitamin B',
+          'World War II',
+          'Topics',
+          'Organic Chemistry 2',
+        ),
+        fc.constantFrom(...rulesOf({ scale: '4.0' }).byLetter.keys(), 'W', 'Pass', 'Fail'),
+        fc.constantFrom(0.5, 1, 1.5, 2, 3, 3, 4, 5),
+      ),
+      { minLength: 4, maxLength: 7 },
+    ),
+    { minLength: 1, maxLength: 6 },
+  )
+  .map((terms) =>
+    doc({
+      semesters: terms.map((_, n) => pastSemester(`s${n}`, 2018 + n)),
+      courses: terms.flatMap((rows, n) =>
+        rows.flatMap(([subject, title, mark, credits], at) =>
+          graded(`${mark}:${credits}`, {
+            code: `${subject} ${100 * (n + 1) + at}`,
+            title,
+            semesterId: `s${n}`,
+          }),
+        ),
+      ),
+    }),
+  );

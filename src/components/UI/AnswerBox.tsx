@@ -11,10 +11,11 @@ interface Props {
   detail: ReactNode;
   testID: string;
   ref?: Ref<View>;
+  children?: ReactNode;
 }
 
 /** A verdict on the numbers around it. */
-export function AnswerBox({ tone, headline, detail, ...view }: Props): ReactNode {
+export function AnswerBox({ tone, headline, detail, children, ...view }: Props): ReactNode {
   const palette = usePalette();
   return (
     <View
@@ -27,6 +28,7 @@ export function AnswerBox({ tone, headline, detail, ...view }: Props): ReactNode
         {headline}
       </AppText>
       <AppText kind="small">{detail}</AppText>
+      {children}
     </View>
   );
 }

@@ -1,103 +1,63 @@
-import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { DetailScreen } from '../../components/ScreenKinds';
-import { Button } from '../../components/UI/Button';
-import { Input } from '../../components/UI/Field';
-import { Labelled } from '../../components/UI/Labelled';
-import { Scroller } from '../../components/UI/Scroller';
-import { space } from '../../constants/metrics';
+import { type ReactNode, useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { NO_CHOICES, type Stamp, withRole } from '../../domain/importing/choices';
+import { pastedTextProblem } from '../../domain/reading/pastedText';
+import { readTranscript, transcriptProblem } from '../../domain/reading/readTranscript';
+import type { Role } from '../../domain/reading/roles';
+import type { Transcript } from '../../domain/reading/transcript';
 import { rulesOf } from '../../domain/scales/rules';
-import { startPasteDraft, type PasteDraft } from '../../domain/transcript/pasteDraft';
-import { withPrintedTreatment } from '../../domain/transcript/printedRules';
-import { readTranscript, textOfFile } from '../../domain/transcript/read';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToday } from '../../state/clock';
 import { currentDoc } from '../../state/document';
-import { pickFile, useFileSheet } from '../../state/files';
-import { savePaste } from '../../state/transcript';
+import { savePlan } from '../../state/paste';
 import { newId } from '../../utils/newId';
-import { Review } from './components/Review';
+import { PasteForm } from './components/PasteForm';
+import { TranscriptReview } from './transcript/TranscriptReview';
 
 export function Paste(): ReactNode {
   const today = useToday();
-  const { busy } = useFileSheet();
+  const [stamp] = useState<Stamp>(() => ({ id: newId(), today, time: Date.now() }));
   const [text, setText] = useState('');
-  const [problem, setProblem] = useState<string>();
-  const [draft, setDraft] = useState<PasteDraft | null>(null);
-  const finish = useLeaveGuard(draft !== null || text.trim() !== '');
+  const [transcript, setTranscript] = useState<Transcript | null>(null);
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const finish = useLeaveGuard(transcript !== null || text.trim() !== '');
 
-  function read(source: string): void {
-    const doc = currentDoc();
-    const transcript = readTranscript(source, rulesOf(doc.settings), today);
-    if (!transcript.ok) return setProblem(transcript.problem);
+  function read(source: string, roles = choices.roles): string | null {
+    const rules = rulesOf(currentDoc().settings);
+    const problem = pastedTextProblem(source);
+    if (problem) return problem;
+    const reading = readTranscript(source, rules, stamp.today, roles);
+    if (!reading.ok) return reading.problem;
+    const refusal = transcriptProblem(reading.value, rules);
+    // Roles that were chosen for another text are no reason to refuse this one.
+    if (refusal) return roles.size > 0 ? read(source, NO_CHOICES.roles) : refusal;
     Keyboard.dismiss();
-    setProblem(undefined);
-    setDraft(
-      withPrintedTreatment(
-        doc,
-        startPasteDraft(doc, transcript.value, { date: today, time: Date.now() }, newId),
-      ),
-    );
+    setChoices((old) => ({ ...old, roles }));
+    setTranscript(reading.value);
+    return null;
   }
 
-  async function readFile(): Promise<void> {
-    const picked = await pickFile(textOfFile);
-    if (picked?.ok === false) setProblem(picked.problem);
-    if (!picked?.ok) return;
-    setText(picked.value);
-    read(picked.value);
-  }
+  const chooseRole = useCallback(
+    (columnId: string, role: Role): void => {
+      const roles = withRole(choices.roles, columnId, role);
+      const reading = readTranscript(text, rulesOf(currentDoc().settings), stamp.today, roles);
+      setChoices((old) => ({ ...old, roles }));
+      if (reading.ok) setTranscript(reading.value);
+    },
+    [choices.roles, stamp, text],
+  );
 
-  if (draft) {
-    return (
-      <Review
-        draft={draft}
-        onChange={setDraft}
-        onBackToText={() => setDraft(null)}
-        onSave={() => finish(() => savePaste(draft))}
-      />
-    );
-  }
-  return (
-    <DetailScreen
-      title="Paste a transcript"
-      subtitle="The text itself is never saved."
-      footer={
-        <>
-          <Button inRow look="plain" label="Choose a file" disabled={busy} onPress={readFile} />
-          <Button inRow label="Read" testID="paste-read" onPress={() => read(text)} />
-        </>
-      }
-    >
-      <Scroller>
-        <Labelled
-          label="Transcript"
-          error={problem}
-          hint={
-            'Copy it whole from your portal, a PDF or a spreadsheet. Or type "Fall 2026", then lines like "MATH 151 4 B+".'
-          }
-        >
-          <Input
-            label="Transcript"
-            testID="paste-text"
-            invalid={problem !== undefined}
-            multiline
-            autoFocus
-            autoCapitalize="none"
-            returnKeyType="default"
-            value={text}
-            onChangeText={(typed) => {
-              setText(typed);
-              setProblem(undefined);
-            }}
-            style={styles.box}
-          />
-        </Labelled>
-      </Scroller>
-    </DetailScreen>
+  return transcript ? (
+    <TranscriptReview
+      transcript={transcript}
+      stamp={stamp}
+      choices={choices}
+      setChoices={setChoices}
+      onChooseRole={chooseRole}
+      onBackToText={() => setTranscript(null)}
+      onSave={(plan, message) => finish(() => savePlan(plan, message))}
+    />
+  ) : (
+    <PasteForm text={text} onChangeText={setText} onRead={read} />
   );
 }
-
-const styles = StyleSheet.create({
-  box: { height: 200, paddingVertical: space.md, textAlignVertical: 'top' },
-});

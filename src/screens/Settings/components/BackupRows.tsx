@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { importBackup } from '../../../state/backup';
 import { useFileSheet } from '../../../state/files';
+import { exportGrades } from '../../../state/paste';
 import { exportEverything } from '../../../state/rescue';
-import { exportGrades } from '../../../state/transcript';
 import { SettingsRow } from './SettingsRow';
 
 export function BackupRows(): ReactNode {

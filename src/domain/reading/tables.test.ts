@@ -1,12 +1,15 @@
-import { readTable } from './readTable';
+import { rulesOf } from '../scales/rules';
+import { readTranscript } from './readTranscript';
 
 const read = (...rows) =>
-  readTable(
+  readTranscript(
     ['Semester;Code;Credits;Grade;Quality points;Credits earned;Start date;End date', ...rows].join(
       '\n',
     ),
+    rulesOf({ scale: '4.0' }),
     '2027-01-06',
-  );
+    new Map(),
+  ).value;
 const datesOf = (...spans) =>
   read(...spans.map((span) => `Fall 2026;CS 1;3;A;12;3;${span}`)).terms.map(
     ({ startDate, endDate }) => [startDate, endDate],
@@ -35,8 +38,8 @@ test('dates that could be day or month first are read only when another row sett
 test.each(['n/a;;99;30', ';;99;30', '30;;#REF!;30', '30;;99;'])(
   'earlier credits of %s are shown as unread, not taken as 0',
   (cells) => {
-    const { earlier, unreadLines } = read(`Earlier credits;;${cells}`);
-    expect([earlier, unreadLines]).toEqual([
+    const { earlier, unused } = read(`Earlier credits;;${cells}`);
+    expect([earlier, unused.map(({ text }) => text)]).toEqual([
       undefined,
       [expect.stringMatching(/^Earlier credits/)],
     ]);
@@ -46,6 +49,6 @@ test.each(['n/a;;99;30', ';;99;30', '30;;#REF!;30', '30;;99;'])(
 test('full-width digits are numbers', () => {
   expect(read('Earlier credits;;３０;;９９;３０', 'Fall 2026;CS 1;３;A')).toMatchObject({
     earlier: { gradedCredits: 30, qualityPoints: 99, earnedCredits: 30 },
-    terms: [{ courses: [{ credits: 3 }] }],
+    courses: [{ credits: '3' }],
   });
 });

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { course, doc, semester } from '../../../test/support/builders';
+import { gradesCsv } from '../importing/gradesCsv';
+import { rulesOf } from '../scales/rules';
 import { cleanText } from '../values/userText';
 import { guardCell, unguardCell } from './formulaGuard';
-import { gradesCsv } from './gradesCsv';
-import { readTable } from './readTable';
+import { readTranscript } from './readTranscript';
 
 const TODAY = '2027-01-06';
 const anyText = fc
@@ -33,6 +34,8 @@ test('a guarded cell copied with a no-break space reads back', () => {
   expect(unguardCell("'\xa0a;'=1")).toBe('a;=1');
 });
 
+const read = (text) => readTranscript(text, rulesOf({ scale: '4.0' }), TODAY, new Map()).value;
+
 test('any text reads back from the CSV, and is no formula under any list separator', () => {
   fc.assert(
     fc.property(anyName, anyName, anyText, (name, code, title) => {
@@ -44,9 +47,10 @@ test('any text reads back from the CSV, and is no formula under any list separat
       ];
       expect(cells.filter((cell) => /^[\s\0"]*[=+\-@＝]/.test(cell))).toEqual([]);
       expect(unguardCell(guardCell(title))).toBe(title);
-      expect(readTable(text, TODAY).terms).toMatchObject([
-        { name: cleanText(name), courses: [{ code: cleanText(code), title: cleanText(title) }] },
-      ]);
+      expect(read(text)).toMatchObject({
+        terms: [{ name: cleanText(name) }],
+        courses: [{ code: cleanText(code), title: cleanText(title) }],
+      });
     }),
     { numRuns: 1000, examples: [['Fall', 'CS 1', 'Intro;=1+1;x']] },
   );
@@ -61,7 +65,7 @@ test('any title reads back from a CSV guarded as 1.1.0 did it', () => {
           escapeFormulae: /^['=+\-@\t\r]/,
         },
       );
-      expect(readTable(text, TODAY).terms[0].courses[0].title).toBe(cleanText(Title));
+      expect(read(text).courses[0].title).toBe(cleanText(Title));
     }),
     { numRuns: 1000, examples: [["a;'=1"], ["=a;'=1"], ["' a;'=1"]] },
   );
