@@ -94,6 +94,8 @@ export type Meeting = Readonly<{
   skipped?: string[];
   /** For a one-off, the cancelled date of its course's class that it stands in for. */
   movedFrom?: string;
+  /** A one-off that came with an imported timetable, which a later import may take back. */
+  isImported?: boolean;
 }>;
 
 /** Which attempts at a repeated course count. */

@@ -170,9 +170,13 @@ const anyChosenWeeks = (anyDate) =>
 
 /** The weekday and dates of a class that was moved from another date. */
 const anyMove = (anyDate) =>
-  fc
-    .tuple(anyDate, anyDate)
-    .map(([from, movedFrom]) => ({ weekday: weekdayOf(from), from, until: from, movedFrom }));
+  fc.tuple(anyDate, anyDate).map(([from, movedFrom]) => ({
+    weekday: weekdayOf(from),
+    from,
+    until: from,
+    movedFrom,
+    isImported: from < movedFrom || undefined,
+  }));
 
 export const anyDaysOff = (anyDate) =>
   orUnset(

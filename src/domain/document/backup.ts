@@ -3,7 +3,7 @@ import type { PickedFile, TextFile } from '../../types/files';
 import { refuse, type Result } from '../../types/result';
 import { decodeUtf8 } from '../values/userText';
 import { changeSettings } from './edits';
-import { fileKindText, kindOfBytes, type FileKind } from './fileKinds';
+import { type FileKind, fileKindText, kindOfBytes } from './fileKinds';
 import { checkStorable, parseDoc } from './storedText';
 
 const MAX_FILE_BYTES = 5_000_000;
@@ -23,7 +23,7 @@ const PASTE_SCREEN = '"Paste a transcript", on the Grades tab';
 
 const ADVICE: Record<Exclude<FileKind, 'backup'>, string> = {
   grades: `To bring in its courses, choose it in ${PASTE_SCREEN}.`,
-  calendar: 'Open it with your calendar app.',
+  calendar: `To bring in its classes, choose it in ${PASTE_SCREEN}.`,
   picture: 'Nothing can be restored from it.',
   pdf: `If it is your transcript, copy its text into ${PASTE_SCREEN}.`,
   office: `If it lists your grades, copy them into ${PASTE_SCREEN}.`,

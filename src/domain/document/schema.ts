@@ -4,8 +4,10 @@ import type { Course, DayOff, Doc, Meeting, Repeat, Semester } from '../../types
 import type { GradingRules } from '../scales/rules';
 import {
   colorSchema,
+  type CreditLimits,
   creditsSchema,
   dateSchema,
+  type EntriesFor,
   filledTextSchema,
   flagSchema,
   idSchema,
@@ -17,8 +19,6 @@ import {
   textSchema,
   timeSchema,
   wordSchema,
-  type CreditLimits,
-  type EntriesFor,
 } from '../values/valueSchemas';
 
 export const SCHEMA_VERSION = 3;
@@ -136,6 +136,7 @@ export const meetingSchema = v.pipe(
     ),
     skipped: optional(v.array(dateSchema('A skipped date'), 'Skipped dates must be a list.')),
     movedFrom: optional(dateSchema('"movedFrom"')),
+    isImported: optional(flagSchema('"isImported"')),
   } satisfies EntriesFor<Meeting>),
   v.forward(
     v.partialCheck(

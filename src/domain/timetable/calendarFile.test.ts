@@ -45,7 +45,7 @@ test('a class reminds ten minutes ahead, and is stamped with the time of the exp
 
 test("the file names the phone's zone, if it has one", () => {
   expect(rows(exported([on()]), /TIMEZONE/)).toEqual(['X-WR-TIMEZONE:Asia/Seoul']);
-  expect(rows(exported([on()], {}, null), /^X-(?!WR-CALNAME)/)).toEqual([]);
+  expect(rows(exported([on()], {}, null), /^X-WR-TIMEZONE/)).toEqual([]);
 });
 
 test('a class that is never held has no event', () => {

@@ -3,7 +3,7 @@
  * stays at 09:00 across a clock change. The file holds no grades.
  */
 import ICAL from 'ical.js';
-import type { Course, Meeting, Semester } from '../../types/document';
+import type { Course, DayOff, Meeting, Semester } from '../../types/document';
 import type { TextFile } from '../../types/files';
 import { ok, refuse, type Result } from '../../types/result';
 import { cleanText, displayName } from '../values/userText';
@@ -11,15 +11,27 @@ import { daysBetween, shiftDate } from './dates';
 import { heldDates } from './held';
 import type { Timetable } from './meetings';
 
-const MAX_SEMESTER_DAYS = 3 * 366;
+export const MAX_SEMESTER_DAYS = 3 * 366;
+export const PRODUCT_ID = '-//GPA Planner//Timetable//EN';
+
+/** What only this app reads back. A semester and a day off are their two dates, and then their name. */
+export const OWN_PROPERTIES = {
+  semester: 'x-gpa-planner-semester',
+  dayOff: 'x-gpa-planner-day-off',
+  code: 'x-gpa-planner-code',
+  label: 'x-gpa-planner-label',
+  credits: 'x-gpa-planner-credits',
+  movedFrom: 'x-gpa-planner-moved-from',
+};
+
 const SEQUENCE_START = Date.UTC(2020, 0);
 
 // The library doesn't count the space that starts a folded line.
 ICAL.foldLength = 74;
 
 /** In jCal (RFC 7265), which the library turns into text. */
-type Property = [name: string, parameters: object, type: string, ...values: unknown[]];
-type Component = [name: string, properties: Property[], children: Component[]];
+export type Property = [name: string, parameters: object, type: string, ...values: unknown[]];
+export type Component = [name: string, properties: Property[], children: Component[]];
 
 const wallClock = (date: string, minutes: number): string =>
   new Date(Date.parse(date) + minutes * 60_000).toISOString().slice(0, 19);
@@ -27,6 +39,9 @@ const wallClock = (date: string, minutes: number): string =>
 /** None for empty text. */
 const textProperty = (name: string, text: string): Property[] =>
   text ? [[name, {}, 'text', text]] : [];
+
+const spanProperty = (property: string, { startDate, endDate, name }: DayOff): Property[] =>
+  textProperty(property, `${startDate} ${endDate} ${cleanText(name)}`.trim());
 
 /** The same at every export, so that a calendar can update an event and not add it twice. */
 const uidOf = ({ id }: Meeting): string =>
@@ -62,6 +77,10 @@ function eventOf(
       cleanText(meeting.location ?? '') || cleanText(course.location ?? ''),
     ),
     ...textProperty('description', cleanText(course.professor ?? '')),
+    ...textProperty(OWN_PROPERTIES.code, cleanText(course.code)),
+    ...textProperty(OWN_PROPERTIES.label, cleanText(meeting.label ?? '')),
+    ...textProperty(OWN_PROPERTIES.credits, String(course.credits)),
+    ...textProperty(OWN_PROPERTIES.movedFrom, meeting.movedFrom ?? ''),
   ];
   // A count, unlike an end time, can't lose the last evening's class to a calendar's idea of the zone.
   if (count > 1) properties.push(['rrule', {}, 'recur', { freq: 'WEEKLY', count, interval }]);
@@ -90,9 +109,11 @@ export function calendarFile(
   const name = cleanText(semester.name).replace(/[\\;,]/g, ' ');
   const header: Property[] = [
     ['version', {}, 'text', '2.0'],
-    ['prodid', {}, 'text', '-//GPA Planner//Timetable//EN'],
+    ['prodid', {}, 'text', PRODUCT_ID],
     ['name', {}, 'unknown', name],
     ['x-wr-calname', {}, 'unknown', name],
+    ...spanProperty(OWN_PROPERTIES.semester, semester),
+    ...(semester.daysOff ?? []).flatMap((dayOff) => spanProperty(OWN_PROPERTIES.dayOff, dayOff)),
   ];
   // For calendars that have no floating times, this names the zone to read them in.
   if (timeZone) header.push(['x-wr-timezone', {}, 'unknown', timeZone]);

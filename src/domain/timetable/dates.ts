@@ -11,16 +11,23 @@ export interface Moment {
 
 const ISO_DATE = 'yyyy-MM-dd';
 
+/** Making a format takes far longer than using one, and a calendar file has thousands of times. */
+const formats = new Map<string, Intl.DateTimeFormat>();
+
 function momentInZone(time: number, timeZone: string): Moment {
-  const text = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hour12: false,
-  }).format(time);
+  const zoneFormat =
+    formats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
+  formats.set(timeZone, zoneFormat);
+  const text = zoneFormat.format(time);
   const match = /^(\d\d)\/(\d\d)\/(\d{4})\D+(\d\d?):(\d\d)$/.exec(text);
   if (!match) throw new Error(`Unexpected date format: ${text}`);
   const [, month, day, year, hour, minute] = match;
@@ -40,6 +47,20 @@ export function momentAt(time: number, timeZone: string | null): Moment {
   }
   const local = new Date(time);
   return { date: format(local, ISO_DATE), minutes: local.getHours() * 60 + local.getMinutes() };
+}
+
+const unknownZones = new Set<string>();
+
+/** False for a name such as "Eastern Standard Time". */
+export function isKnownZone(timeZone: string | undefined): boolean {
+  if (timeZone === undefined || unknownZones.has(timeZone)) return false;
+  try {
+    if (!formats.has(timeZone)) momentInZone(0, timeZone);
+    return true;
+  } catch {
+    unknownZones.add(timeZone);
+    return false;
+  }
 }
 
 export const dateText = (date: string, pattern: string): string => format(parseISO(date), pattern);
