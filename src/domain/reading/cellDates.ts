@@ -32,3 +32,7 @@ export function dateReaderFor(cells: readonly string[]): (cell: string) => strin
     return dateExists(date) && (lead !== 0 || date === dateOfCell(cell, true)) ? date : undefined;
   };
 }
+
+/** The dates that a text could be, with the month first and with the day first. */
+export const bothReadingsOf = (cell: string): string[] =>
+  [false, true].map((isDayFirst) => dateOfCell(cell, isDayFirst)).filter(dateExists);

@@ -38,7 +38,9 @@ function isSubjectAt(words: Words, start: number): boolean {
   if (/^[A-Z]$/.test(key))
     return start === 0
       ? leadsRow(words, 0) && !isNumber(words[2])
-      : start === 1 && /^[A-Z]{1,2}$/.test(words[0]?.key ?? '') && leadsRow(words.slice(1), 0);
+      : start === 1 &&
+          /^[A-Z&]{1,4}$/.test(words[0]?.text ?? '') &&
+          /^\d{3}/.test(words[2]?.key ?? '');
   return SUBJECT.test(key) && !LABELS.has(key) && !isTermWord(key);
 }
 
@@ -80,7 +82,7 @@ export const hasLongNumber = ({ code }: CodeMatch): boolean => /\d[\dX]{2}|^\d+[
 const hasShortSubject = ({ code }: CodeMatch): boolean => code.indexOf(' ') <= 5;
 
 /** "COMP SCI 200". A longer first word with no title after the code is that title. */
-function withTwoWordSubject(words: Words, match: CodeMatch): CodeMatch {
+export function withTwoWordSubject(words: Words, match: CodeMatch): CodeMatch {
   const [first, second] = words;
   if (!first || !second || match.start !== 1 || match.end !== 3 || second.startsCell) return match;
   const isOneCase = [first, second].every(isInCapitals) || !/[A-Z]/.test(first.text + second.text);

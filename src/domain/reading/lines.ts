@@ -41,14 +41,15 @@ function delimiterOf(text: string, isHeader: HeaderTest): string | undefined {
 }
 
 const lineOfCells = (cells: readonly string[]): Line => ({
-  words: cells.flatMap(wordsOfCell),
+  words: cells.flatMap((cell) => cell.split('|')).flatMap(wordsOfCell),
   cells:
     cells.length > 1
       ? cells.map((cell) => cleanText(unguardCell(cell.slice(0, MAX_CELL_LENGTH))))
       : undefined,
 });
 
-function lineOfText(text: string): Line {
+function lineOfText(quoted: string): Line {
+  const text = quoted.replace(/(^|\t)"([^"\t]*)"(?=\t|$)/g, '$1$2');
   const cells = text.split(text.includes('\t') ? '\t' : '|');
   const words = text.split(/[\t|;]| {2}|,(?![\d ])/).flatMap(wordsOfCell);
   return { words, cells: cells.length > 1 ? lineOfCells(cells).cells : undefined };
