@@ -89,7 +89,7 @@ export function freshCourseMaker(
 }
 
 /** Adds the new ones. Guessed dates then give way to the order of the names. */
-export function withSemesters(doc: Doc, terms: readonly PlacedTerm[], today: string): Doc {
+function withSemesters(doc: Doc, terms: readonly PlacedTerm[], today: string): Doc {
   const added = terms.filter(({ isNew }) => isNew).map(({ semester }) => semester);
   return added.length > 0 ? withGuessesInOrder(added.reduce(putSemester, doc), today) : doc;
 }

@@ -64,6 +64,9 @@ const fieldChanges = <Item>(
 export const addedIn = <Item>(changes: readonly Change<Item>[]): Item[] =>
   changes.flatMap(({ before, after }) => (after && !before ? [after] : []));
 
+export const removedIn = <Item>(changes: readonly Change<Item>[]): Item[] =>
+  changes.flatMap(({ before, after }) => (before && !after ? [before] : []));
+
 export const editedIn = <Item>(changes: readonly Change<Item>[]): Required<Change<Item>>[] =>
   changes.flatMap(({ before, after }) => (before && after ? { before, after } : []));
 
@@ -103,6 +106,7 @@ function courseSections({ courses }: ImportPlan, doc: Doc): PlanSection[] {
       (course) =>
         `${nameOf(course)}: ${markText(markOf(course))}, ${counted(course.credits, 'credit')}`,
     ),
+    ...sectionOf(removedIn(courses), ['course removed', 'courses removed'], nameOf, true),
     ...sectionOf(edited.get('filled') ?? [], ['grade filled in', 'grades filled in'], lineOf),
     ...sectionOf(
       edited.get('overwritten') ?? [],
