@@ -9,6 +9,7 @@ import { useClock, useToday } from '../state/clock';
 import { ask } from '../state/dialog';
 import { makeCurrent } from '../state/semesters';
 import type { Semester } from '../types/document';
+import { ImportTimetableButton } from './ImportTimetableButton';
 import { Button } from './UI/Button';
 import { EmptyState } from './UI/EmptyState';
 
@@ -59,6 +60,7 @@ export function SemesterOffer({ startLabel }: { startLabel: string }): ReactNode
         label={upcoming ? 'Start a new semester' : startLabel}
         onPress={() => navigation.navigate('SemesterEditor', { forTimetable: true })}
       />
+      <ImportTimetableButton />
       {choices.some((other) => other !== upcoming) && (
         <Button
           look="plain"

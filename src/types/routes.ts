@@ -33,7 +33,8 @@ export type StackRoutes = {
   Settings: undefined;
   ScaleEditor: ScaleStart | undefined;
   EarlierEditor: undefined;
-  Paste: undefined;
+  /** It reads a transcript or a timetable either way. `semesterId` is the semester that it was opened from. */
+  Paste: { forTimetable?: boolean; semesterId?: string } | undefined;
   SemesterDetail: { semesterId: string };
   /** `forTimetable` starts a semester that is to be the current one. */
   SemesterEditor:

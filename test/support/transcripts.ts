@@ -12,8 +12,7 @@ import {
   reviewOf,
   treatmentOf,
 } from '../../src/domain/importing/review';
-import { pastedTextProblem } from '../../src/domain/reading/pastedText';
-import { readTranscript, transcriptProblem } from '../../src/domain/reading/readTranscript';
+import { readPasted } from '../../src/domain/reading/pastedText';
 import { rulesOf, scaleTable } from '../../src/domain/scales/rules';
 import { byId } from '../../src/domain/values/lists';
 import { doc, graded, pastSemester } from './builders';
@@ -172,15 +171,19 @@ export function paste(text, into = doc({ semesters: [] }), choose = {}) {
     time: 1000 + into.semesters.length,
   };
   const rules = rulesOf(into.settings);
-  const problem = pastedTextProblem(text);
-  if (problem) return { problem };
 
   function review(changes) {
     const choices = { ...NO_CHOICES, ...changes };
-    const read = readTranscript(text, rules, stamp.today, choices.roles);
-    const refusal = read.problem ?? transcriptProblem(read.value, rules);
-    if (refusal) return { problem: refusal };
-    const transcript = read.value;
+    const read = readPasted(text, {
+      rules,
+      today: stamp.today,
+      roles: changes.roles ?? new Map(),
+      phoneZone: null,
+      isUtcAsWritten: false,
+    });
+    if (!read.ok) return read;
+    const { transcript } = read.value;
+    if (!transcript) return { problem: 'It was read as a timetable.' };
     const offeredRules = offeredRulesOf(into, transcript, stamp);
     const placed = placedTermsOf(into, transcript, choices.terms, stamp);
     const under = (scale) =>

@@ -17,6 +17,7 @@ import {
   END_MARGIN,
   GUTTER,
   heightOf,
+  heightToShow,
   LANE_WIDTH,
   MIN_BLOCK_MINUTES,
   RIGHT_MARGIN,
@@ -33,6 +34,8 @@ interface Props extends GridActions {
   now?: Moment;
   /** Times to bring into sight. The grid scrolls whenever this is a new object. */
   reveal?: Times;
+  /** Inside a scrolling page, it is as tall as its busy hours. */
+  isInline?: boolean;
 }
 
 function layOutWeek(days: readonly GridDay[], width: number) {
@@ -66,10 +69,12 @@ export const WeekGrid = memo(function WeekGrid({
   use24Hour,
   now,
   reveal,
+  isInline,
   ...actions
 }: Props): ReactNode {
   const { range, busy, columns, undrawn } = useMemo(() => layOutWeek(days, width), [days, width]);
-  const { hourHeight, scrollProps } = useFittedHours(range, busy, reveal);
+  const inlineHeight = isInline ? heightToShow(busy) : undefined;
+  const { hourHeight, scrollProps } = useFittedHours(range, busy, reveal, inlineHeight);
   const today = columns.find(({ day }) => day.date === now?.date);
   const yOf = (minutes: number): number => heightOf(minutes - range.startMinutes, hourHeight);
 
@@ -85,7 +90,7 @@ export const WeekGrid = memo(function WeekGrid({
         testID="week-grid"
         tabIndex={0}
         nestedScrollEnabled
-        style={styles.port}
+        style={isInline ? { height: inlineHeight, flexGrow: 0 } : styles.port}
         {...scrollProps}
       >
         <View testID="grid-hours" style={[styles.hours, { height: yOf(range.endMinutes) }]}>

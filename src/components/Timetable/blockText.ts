@@ -23,7 +23,11 @@ export function blockText(occurrence: Occurrence, isDayOff: boolean): BlockText 
   const title = displayText(course.title);
   return occurrence.isExam
     ? { heading: `${label}\n${code}`, detail: '', foot: location }
-    : { heading: code, detail: [label, title].filter(Boolean).join(' · '), foot: location };
+    : {
+        heading: code,
+        detail: [label !== 'Lecture' && label, title].filter(Boolean).join(' · '),
+        foot: location,
+      };
 }
 
 interface TextSpace {

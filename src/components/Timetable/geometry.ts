@@ -22,5 +22,9 @@ export function hourHeightToFit({ startMinutes, endMinutes }: Times, height: num
   return Math.max(MIN_HOUR_HEIGHT, Math.min(MAX_HOUR_HEIGHT, Math.floor(exact)));
 }
 
+/** The least height in which these hours show without scrolling. */
+export const heightToShow = ({ startMinutes, endMinutes }: Times): number =>
+  heightOf(endMinutes - startMinutes, MIN_HOUR_HEIGHT) + 2 * END_MARGIN;
+
 export const heightOf = (minutes: number, hourHeight: number): number =>
   (minutes * hourHeight) / 60;

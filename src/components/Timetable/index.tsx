@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_WIDTH, space } from '../../constants/metrics';
 import { startOfWeek } from '../../domain/timetable/dates';
 import type { Occurrence } from '../../domain/timetable/meetings';
 import { daysOfWeek, weekNotes, weekRange } from '../../domain/timetable/week';
 import { useClock, useToday } from '../../state/clock';
+import { ImportTimetableButton } from '../ImportTimetableButton';
 import { AppText } from '../UI/AppText';
 import { IconButton } from '../UI/Button';
+import { Column } from '../UI/Stack';
 import type { Slot } from './DayColumn';
 import type { ShownWeek } from './useShownWeek';
 import { WeekGrid } from './WeekGrid';
@@ -60,9 +62,12 @@ export function WeekTimetable({
         onChoose={shown.choose}
       />
       {timetable.entries.length === 0 && (
-        <AppText kind="small" ink="accent" centered style={styles.hint}>
-          Tap a free slot to add a class.
-        </AppText>
+        <Column style={styles.hint}>
+          <ImportTimetableButton semesterId={timetable.semester.id} />
+          <AppText kind="small" ink="muted" centered>
+            Or tap a free slot to add a class.
+          </AppText>
+        </Column>
       )}
       <LiveGrid days={days} reveal={shown.reveal} onPressSlot={onAddClass} />
     </>

@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef, useState, type Ref } from 'react';
-import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
+import { type Ref, useLayoutEffect, useRef, useState } from 'react';
+import { type ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 import type { Times } from '../../domain/timetable/timeText';
 import { END_MARGIN, heightOf, hourHeightToFit } from './geometry';
 
@@ -12,11 +12,16 @@ interface FittedHours {
 }
 
 /** Scales and scrolls a grid of `range` so that its `busy` hours fill it, with `reveal` in sight. */
-export function useFittedHours(range: Times, busy: Times, reveal: Times | undefined): FittedHours {
+export function useFittedHours(
+  range: Times,
+  busy: Times,
+  reveal: Times | undefined,
+  knownHeight?: number,
+): FittedHours {
   const windowHeight = useWindowDimensions().height;
   // Measured once for a window, so that a passing note or Undo doesn't move a slot under a finger.
   const [measured, setMeasured] = useState<{ height: number; windowHeight: number }>();
-  const height = measured?.height ?? windowHeight - USUAL_SURROUNDINGS;
+  const height = knownHeight ?? measured?.height ?? windowHeight - USUAL_SURROUNDINGS;
   const hourHeight = hourHeightToFit(busy, height);
 
   const yOf = (minutes: number): number => heightOf(minutes - range.startMinutes, hourHeight);

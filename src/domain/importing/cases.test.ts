@@ -1,12 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { casesIn, LINE_ENDS } from '../../../test/support/cases';
 import { paste } from '../../../test/support/transcripts';
 import { oldestFirst } from '../document/lookups';
 import { markOf, markText } from '../document/marks';
 import { cumulativeTotals } from '../grades/totals';
 import { saveProblem } from './problems';
-
-const FOLDER = 'test/transcripts';
-const read = (name) => readFileSync(`${FOLDER}/${name}`, 'utf8');
 
 function resultOf(text) {
   const { problem, doc: record, draft, merge, verdict, offeredRules } = paste(text);
@@ -27,16 +24,8 @@ function resultOf(text) {
   };
 }
 
-describe.each(readdirSync(FOLDER).filter((name) => !name.endsWith('.json')))('%s', (name) => {
-  const expected = JSON.parse(read(name.replace(/\.\w+$/, '.json')));
-  for (const key of ['refused', 'detail', 'saveProblem'])
-    expected[key] &&= expect.stringContaining(expected[key]);
-
-  test.each([
-    ['as it is', (text) => text],
-    [
-      'with a byte-order mark, CRLF and blank lines',
-      (text) => `\ufeff${text.replace(/\r?\n/g, '\r\n\r\n')}`,
-    ],
-  ])('%s', (_how, retype) => expect(resultOf(retype(read(name)))).toMatchObject(expected));
+describe.each(casesIn('test/transcripts'))('%s', (_name, text, expected) => {
+  test.each(LINE_ENDS)('%s', (_how, retype) =>
+    expect(resultOf(retype(text))).toMatchObject(expected),
+  );
 });

@@ -46,7 +46,6 @@ export interface Treatment {
 }
 
 export interface PasteChoices extends Treatment {
-  roles: Roles;
   courses: ReadonlyMap<string, CourseChoice>;
   terms: ReadonlyMap<string, TermChoice>;
   /** The rules that saving switches to. */
@@ -59,7 +58,6 @@ export interface PasteChoices extends Treatment {
 }
 
 export const NO_CHOICES: PasteChoices = {
-  roles: new Map(),
   courses: new Map(),
   terms: new Map(),
   scale: null,

@@ -1,39 +1,35 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { CategoryChips } from '../../components/CategoryChips';
 import { DateField, TimeField } from '../../components/DateTimeFields';
+import { ImportTimetableButton } from '../../components/ImportTimetableButton';
 import { OverlapNote } from '../../components/OverlapNote';
 import { EditorScreen, MissingRecord } from '../../components/ScreenKinds';
 import { Note, Warning } from '../../components/UI/Badge';
 import { DeleteButton } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
-import { Chips } from '../../components/UI/Chips';
 import { Field, useInputStyles } from '../../components/UI/Field';
+import { WeekdayChips } from '../../components/WeekdayChips';
+import { usualLocation } from '../../domain/document/courseMeetings';
 import { endOf, NEW_COURSE, startClassDraft } from '../../domain/timetable/classDraft';
 import {
+  type Clash,
   classEditFrom,
   previewClass,
   storedCourseOf,
-  type Clash,
 } from '../../domain/timetable/classEdit';
-import { weekOrder } from '../../domain/timetable/dates';
-import { usualLocation } from '../../domain/document/courseMeetings';
-import { listText } from '../../domain/values/wording';
-import {
-  DAY_NAMES,
-  rangeText,
-  shortDayName,
-  weekdayAndDayText,
-} from '../../domain/timetable/timeText';
+import { idsWithClasses } from '../../domain/timetable/guessedDates';
+import { DAY_NAMES, rangeText, weekdayAndDayText } from '../../domain/timetable/timeText';
 import { byId } from '../../domain/values/lists';
 import { displayName, displayText } from '../../domain/values/userText';
 import { MINUTES_PER_DAY } from '../../domain/values/valueSchemas';
+import { listText } from '../../domain/values/wording';
 import { useDoc } from '../../hooks/useDoc';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { deleteClass, saveClass } from '../../state/classes';
 import { useIs24Hour, useToday } from '../../state/clock';
-import type { Doc, Semester, Weekday } from '../../types/document';
+import type { Doc, Semester } from '../../types/document';
 import type { ClassStart, RouteProps } from '../../types/routes';
 import { newId } from '../../utils/newId';
 import { CourseFields } from './components/CourseFields';
@@ -67,19 +63,11 @@ function ClassFormScreen({
   const courseLocation = displayText(
     course && !meetingId ? usualLocation(doc.meetings, course) : course?.location,
   );
-  const days = weekOrder(doc.settings.weekStart);
   const preview = previewClass(doc, draft, today);
   const clashes = preview?.clashes ?? [];
   const duplicateDays = listText(
     preview?.duplicates.map(({ weekday }) => DAY_NAMES[weekday]) ?? [],
   );
-
-  const toggleDay = (day: Weekday): void =>
-    set({
-      weekdays: draft.weekdays.includes(day)
-        ? draft.weekdays.filter((other) => other !== day)
-        : days.filter((other) => other === day || draft.weekdays.includes(other)),
-    });
 
   const save = (): void =>
     finish(() => {
@@ -123,19 +111,16 @@ function ClassFormScreen({
       failedSubmits={form.failedSubmits}
       onSave={save}
     >
+      {!meetingId && !idsWithClasses(doc).has(semester.id) && (
+        <ImportTimetableButton semesterId={semester.id} replacesScreen />
+      )}
       {asksForCourse && <CourseFields form={form} />}
       {draft.repeat !== 'once' && (
-        <Chips
-          multiple
+        <WeekdayChips
           label="Days"
           error={errors.weekdays}
-          options={days.map((value) => ({
-            value,
-            label: shortDayName(value),
-            spoken: DAY_NAMES[value],
-          }))}
-          chosen={draft.weekdays}
-          onPress={toggleDay}
+          weekdays={draft.weekdays}
+          onChange={setter('weekdays')}
         />
       )}
       <View style={input.pair}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { GpaCard } from '../../components/GpaCard';
+import { ImportTimetableButton } from '../../components/ImportTimetableButton';
 import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
 import { Button, DeleteButton, IconButton } from '../../components/UI/Button';
 import { EmptyState } from '../../components/UI/EmptyState';
@@ -15,6 +16,7 @@ import { spanText } from '../../domain/timetable/timeText';
 import { byId, idOf } from '../../domain/values/lists';
 import { displayName } from '../../domain/values/userText';
 import { useDoc } from '../../hooks/useDoc';
+import { useToday } from '../../state/clock';
 import { deleteSemester } from '../../state/semesters';
 import type { RouteProps } from '../../types/routes';
 import { CourseRow } from './components/CourseRow';
@@ -22,6 +24,7 @@ import { CourseRow } from './components/CourseRow';
 export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail'>): ReactNode {
   const { semesterId } = route.params;
   const doc = useDoc();
+  const today = useToday();
   const semester = byId(doc.semesters, semesterId);
   const courses = coursesIn(doc.courses, semesterId);
   if (!semester) return <MissingRecord />;
@@ -92,6 +95,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
               label="Timetable"
               onPress={() => navigation.navigate('SemesterTimetable', { semesterId })}
             />
+            {semester.endDate >= today && <ImportTimetableButton semesterId={semesterId} />}
             <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester.id)} />
           </>
         }

@@ -14,6 +14,7 @@ import { currentDoc } from '../../state/document';
 import { useFileSheet } from '../../state/files';
 import { previewAndSaveScale } from '../../state/scale';
 import { saveSettings } from '../../state/settings';
+import type { RouteProps } from '../../types/routes';
 import { readClock } from '../../utils/deviceClock';
 import { BackupRows } from './components/BackupRows';
 import { SettingsRow } from './components/SettingsRow';
@@ -24,7 +25,7 @@ const WEEK_STARTS = [
   { value: 'sun', label: 'Sunday' },
 ] as const;
 
-export function Settings(): ReactNode {
+export function Settings({ navigation }: RouteProps<'Settings'>): ReactNode {
   const styles = useStyles();
   const { scale, weekStart } = useDoc().settings;
   const { busy } = useFileSheet();
@@ -53,6 +54,12 @@ export function Settings(): ReactNode {
               onPress={(value) => saveSettings({ weekStart: value })}
             />
             <WidgetRow />
+            <SettingsRow
+              icon="clipboard-outline"
+              title="Import timetable"
+              detail="From a registration page or a calendar file."
+              onPress={() => navigation.navigate('Paste', { forTimetable: true })}
+            />
             <SettingsRow
               icon="calendar-outline"
               title="Export timetable"

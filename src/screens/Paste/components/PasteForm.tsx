@@ -9,14 +9,30 @@ import { space } from '../../../constants/metrics';
 import { textOfFile } from '../../../domain/reading/pastedText';
 import { pickFile, useFileSheet } from '../../../state/files';
 
+const WORDS = {
+  transcript: {
+    title: 'Paste a transcript',
+    label: 'Transcript',
+    hint: 'Copy it whole from your portal, a PDF or a spreadsheet. Or type "Fall 2026", then lines like "MATH 151 4 B+".',
+  },
+  timetable: {
+    title: 'Import timetable',
+    label: 'Timetable',
+    hint: 'Copy your registration page whole, or choose a calendar file. Or type lines like "MATH 151 MWF 9-9:50 North 305".',
+  },
+};
+
 interface Props {
+  /** Only the wording differs: either kind of text is read. */
+  expects: keyof typeof WORDS;
   text: string;
   onChangeText: (text: string) => void;
   /** Gives the reason if the text can't be read. */
   onRead: (text: string) => string | null;
 }
 
-export function PasteForm({ text, onChangeText, onRead }: Props): ReactNode {
+export function PasteForm({ expects, text, onChangeText, onRead }: Props): ReactNode {
+  const { title, label, hint } = WORDS[expects];
   const { busy } = useFileSheet();
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -30,7 +46,7 @@ export function PasteForm({ text, onChangeText, onRead }: Props): ReactNode {
 
   return (
     <DetailScreen
-      title="Paste a transcript"
+      title={title}
       subtitle="The text itself is never saved."
       footer={
         <>
@@ -40,15 +56,9 @@ export function PasteForm({ text, onChangeText, onRead }: Props): ReactNode {
       }
     >
       <Scroller>
-        <Labelled
-          label="Transcript"
-          error={problem ?? undefined}
-          hint={
-            'Copy it whole from your portal, a PDF or a spreadsheet. Or type "Fall 2026", then lines like "MATH 151 4 B+".'
-          }
-        >
+        <Labelled label={label} error={problem ?? undefined} hint={hint}>
           <Input
-            label="Transcript"
+            label={label}
             testID="paste-text"
             invalid={problem !== null}
             multiline

@@ -59,11 +59,13 @@ export function PlanCard({ sections, children }: Props): ReactNode {
         )}
         {sections.map(({ key, title, lines, takesAway }) => (
           <Fold key={key} title={title} ink={takesAway ? 'caution' : 'text'}>
-            {() => (
-              <AppText kind="small" ink="muted">
-                {lines().join('\n')}
-              </AppText>
-            )}
+            {() =>
+              lines().map((line, at) => (
+                <AppText key={at} kind="small" ink="muted">
+                  {line}
+                </AppText>
+              ))
+            }
           </Fold>
         ))}
         {children}

@@ -6,8 +6,8 @@ import { tell } from '../../../state/dialog';
 
 export interface ReviewActions {
   onBackToText: () => void;
-  /** The message goes beside Undo. */
-  onSave: (plan: ImportPlan, message: string) => void;
+  /** The message goes beside Undo. `semesterId` is where any classes went. */
+  onSave: (plan: ImportPlan, message: string, semesterId?: string) => void;
 }
 
 interface Props extends Pick<ReviewActions, 'onBackToText'> {

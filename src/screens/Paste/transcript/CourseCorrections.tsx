@@ -25,6 +25,7 @@ import type { TextBinding } from '../../../hooks/useForm';
 import { currentDoc } from '../../../state/document';
 import type { Settings } from '../../../types/document';
 import type { FieldErrors } from '../../../types/result';
+import { SameCourseToggle } from '../components/SameCourseToggle';
 import type { ReviewProps } from './useReview';
 
 interface Props extends ReviewProps {
@@ -166,12 +167,7 @@ export function CourseCorrections({ pasted, errors, review, setChoices }: Props)
   return (
     <Column gap="md" style={styles.corrections}>
       {(isGuess || pasted.isNew) && (
-        <Toggle
-          label="I already have this course"
-          hint="Turn this off to add it as a new one."
-          value={!pasted.isNew}
-          onChange={(isHad) => choose({ isNew: !isHad })}
-        />
+        <SameCourseToggle isNew={pasted.isNew} onChange={(isNew) => choose({ isNew })} />
       )}
       <CodeAndCredits
         code={binding('code')}

@@ -4,19 +4,15 @@ import { AppText } from '../../../components/UI/AppText';
 import { Note } from '../../../components/UI/Badge';
 import { DeleteButton, IconButton } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
-import { Chips } from '../../../components/UI/Chips';
-import { Field } from '../../../components/UI/Field';
 import { Column, Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
-import { semestersToOffer } from '../../../domain/document/lookups';
 import { NO_GPA, semesterTotals } from '../../../domain/grades/totals';
 import { type Check, isComplete, unlistedCourses } from '../../../domain/importing/checks';
 import { type TermChoice, withChoice } from '../../../domain/importing/choices';
 import type { PasteTerm } from '../../../domain/importing/pasteDraft';
-import { nameProblemOf } from '../../../domain/importing/problems';
 import { displayName } from '../../../domain/values/userText';
 import { listText } from '../../../domain/values/wording';
-import { currentDoc } from '../../../state/document';
+import { SemesterPicker } from '../components/SemesterPicker';
 import { PastedCourses } from './PastedCourses';
 import type { ReviewProps } from './useReview';
 
@@ -31,27 +27,15 @@ function TermEditor({
 }: Props): ReactNode {
   const choose = (changes: TermChoice): void =>
     setChoices((old) => ({ ...old, terms: withChoice(old.terms, read.key, changes) }));
-  const own = semestersToOffer(currentDoc());
   const isPasted = read.key !== semester.id;
   return (
     <Column gap="md" style={styles.editor}>
-      {isPasted && own.length > 0 && (
-        <Chips<string | null>
-          label="Goes into"
-          options={[
-            { value: null, label: 'A new semester' },
-            ...own.map(({ id, name }) => ({ value: id, label: displayName(name) })),
-          ]}
-          chosen={[isNew ? null : semester.id]}
-          onPress={(semesterId) => choose({ semesterId })}
-        />
-      )}
-      {isNew && (
-        <Field
-          label="Semester name"
-          value={review.draft.choices.terms.get(read.key)?.name ?? read.name}
-          error={nameProblemOf(semester)}
-          onChangeText={(name) => choose({ name })}
+      {isPasted && (
+        <SemesterPicker
+          semester={semester}
+          isNew={isNew}
+          name={review.draft.choices.terms.get(read.key)?.name ?? read.name}
+          onChoose={choose}
         />
       )}
       <DeleteButton
