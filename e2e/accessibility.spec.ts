@@ -152,6 +152,18 @@ const VIEWS = {
         '2 new courses',
       ]),
   ],
+  'an imported timetable': [
+    FULL,
+    '/paste?forTimetable=true',
+    (page) =>
+      follow(page, [
+        ['Timetable', 'BIO 311 Cell Biology MF 10-10:50 East 9\nLAT 101 7:00-8:15\nGRK 101 TR 9am'],
+        '#paste-read',
+        'Edit Spring 2027',
+        '#scheduled-BIO 311',
+        'Class: Mon, Fri · 10:00–10:50 AM',
+      ]),
+  ],
   'the undo bar': [
     FULL,
     '/semester/s8',

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { clockMinutes, clockText } from '../src/domain/timetable/timeText';
 import { doc } from '../test/support/builders';
 import { choose, expect, fill, open, stored, tapId, test } from './support';
@@ -57,4 +58,21 @@ test('a week of 25 periods, with five new courses each at five times, takes at m
   });
   expect(saved).toEqual(expected);
   expect(taps).toBeLessThanOrEqual(90);
+});
+
+test('from an empty Schedule, a whole week takes at most four taps', async ({ page }) => {
+  await open(page, doc({ semesters: [] }), '/schedule');
+  await page.evaluate(() =>
+    addEventListener('click', () => (window.taps = (window.taps ?? 0) + 1), true),
+  );
+  await tapId(page, 'import-timetable');
+  // The one tap that pastes.
+  await page.getByTestId('paste-text').click();
+  await page.keyboard.insertText(
+    readFileSync('test/timetables/rows-under-their-course.txt', 'utf8'),
+  );
+  await tapId(page, 'paste-read');
+  await tapId(page, 'save');
+  await expect(page.getByTestId(/^meeting-block-/)).toHaveCount(3);
+  expect(await page.evaluate(() => window.taps)).toBe(4);
 });

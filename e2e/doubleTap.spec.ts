@@ -140,6 +140,18 @@ const JOURNEYS = {
     button('Leave this course out'),
     id('save'),
   ],
+  'importing a timetable': [
+    doc({ semesters: [] }),
+    '/schedule',
+    id('import-timetable'),
+    async (page) => {
+      await page.getByTestId('paste-text').fill('BOT 210 MW 9-9:50\nLAT 101 TR 11-12:15');
+      return id('paste-read')(page);
+    },
+    button('Edit Spring 2027'),
+    id('scheduled-LAT 101'),
+    id('save'),
+  ],
   'the current semester': [
     NO_CURRENT,
     '/today',
