@@ -158,7 +158,7 @@ const JOURNEYS = {
     button('Start a new semester'),
     button('Back'),
     button('Choose an existing one'),
-    button('Spring 2027'),
+    button('Fall 2026'),
   ],
   'the notice': [
     '{"cut',
