@@ -2,9 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// CanvasKit is an asset of the web build alone. In public/ it would add 8 MB to the phone builds.
-config.resolver.assetExts.push('wasm');
-
 // Skia calls Reanimated optional, yet its video hook needs it at import and would throw on a
 // phone. The hook's web version doesn't. test/build/bundles.test.ts holds this.
 config.resolver.resolveRequest = (context, name, platform) => {

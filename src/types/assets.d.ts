@@ -1,8 +1,3 @@
-declare module '*.wasm' {
-  const url: string;
-  export default url;
-}
-
 declare module '*.ttf' {
   const asset: number;
   export default asset;

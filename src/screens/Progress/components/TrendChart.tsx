@@ -1,7 +1,7 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { Text, View } from 'react-native';
 import { trendAxis, type TrendPoint } from '../../../domain/grades/trend';
-import { pointsText, type GradingRules } from '../../../domain/scales/rules';
+import { type GradingRules, pointsText } from '../../../domain/scales/rules';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 import { loadCanvas } from './loadCanvas';
 
@@ -12,7 +12,7 @@ const TOP = 8;
 const PLOT_HEIGHT = 130;
 const BOTTOM = TOP + PLOT_HEIGHT;
 
-/** Skia draws the lines. The labels are ordinary text, so no font has to be loaded into it. */
+/** On a phone, Skia draws the lines. The labels are ordinary text, so no font has to be loaded into it. */
 export function TrendChart({
   points,
   rules,
