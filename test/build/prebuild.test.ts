@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import app from '../../app.json';
+import withRelease from '../../plugins/release';
 import { expo, ROOT, scratchFolder } from '../support/expo';
 
 const JAVA = 'main/java/app/gpacalculatorplanner/widget';
@@ -12,7 +13,10 @@ function prebuild(folder, plugins = app.expo.plugins) {
   for (const name of ['package.json', 'assets', 'plugins'])
     cpSync(path.join(ROOT, name), path.join(folder, name), { recursive: true });
   symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'));
-  writeFileSync(path.join(folder, 'app.json'), JSON.stringify({ expo: { ...app.expo, plugins } }));
+  writeFileSync(
+    path.join(folder, 'app.json'),
+    JSON.stringify({ expo: { ...app.expo, version: '2.13.4', plugins } }),
+  );
   expo(['prebuild', '--platform', 'android', '--no-install'], folder);
 }
 
@@ -31,7 +35,37 @@ const receiverOf = ({ application }) =>
   application[0].receiver.find(({ $ }) => $['android:name'] === '.widget.Today');
 const OTHER_PLUGINS = app.expo.plugins.filter((plugin) => plugin !== './plugins/widget-wakes');
 
-beforeAll(() => prebuild(project), 300_000);
+const appGradle = () => readFileSync(path.join(project, 'android/app/build.gradle'), 'utf8');
+
+beforeAll(() => {
+  process.env.GPA_PLANNER_KEY_FOLDER = "/home/o'neill/key";
+  prebuild(project);
+}, 300_000);
+
+test("the publisher's key signs a release, and the template's signs only a debug build", () => {
+  const gradle = appGradle();
+  expect(gradle.match(/signingConfigs\.debug/g)).toHaveLength(1);
+  expect(gradle).toMatch(/debug \{\s*signingConfig signingConfigs\.debug\s*\}/);
+  expect(gradle).toContain("new File('/home/o\\'neill/key/release.p12')");
+  expect(gradle).toContain('android.buildTypes.release.signingConfig = signing');
+  expect(gradle).toMatch(/preReleaseBuild.*throw new GradleException.*npm run android:key/);
+});
+
+test('a prebuild over the existing project signs it once', () => {
+  const first = appGradle();
+  expo(['prebuild', '--platform', 'android', '--no-install', '--no-clean'], project);
+  expect(appGradle()).toBe(first);
+});
+
+test("both platforms' build numbers come from the version", () => {
+  expect(appGradle()).toMatch(/versionCode 21304\s+versionName "2\.13\.4"/);
+  const { ios } = JSON.parse(expo(['config', '--type', 'introspect', '--json'], project));
+  expect(ios.infoPlist.CFBundleVersion).toBe('21304');
+});
+
+test.each(['1.100.0', '1.2', '1.2.0-beta.1'])('version %s is refused', (version) => {
+  expect(() => withRelease({ version })).toThrow('gives no build number');
+});
 
 test('cloud backup and phone-to-phone transfer are off', async () => {
   const [{ $ }] = (await manifestOf('main')).application;
@@ -63,6 +97,11 @@ test('a release build has no INTERNET, and no permission that the app does not u
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('the library that opens a calendar asks for no permission', () => {
+  const manifest = 'node_modules/expo-intent-launcher/android/src/main/AndroidManifest.xml';
+  expect(readFileSync(path.join(ROOT, manifest), 'utf8')).not.toMatch('permission');
 });
 
 test('the widget has its receiver, wakes, period, preview and deep link', async () => {

@@ -7,7 +7,8 @@ import { ROOT, scratchFolder } from '../support/expo';
 const project = scratchFolder();
 
 test('the Android build is a release, which holds its own JavaScript, of a current project', () => {
-  expect(scripts.android).toMatch(/prebuild .*&&.* run:android --variant release/);
+  expect(scripts.android).toMatch(/^npm run android:project &&.* run:android --variant release/);
+  expect(scripts['android:project']).toMatch(/android-key.mjs --check &&.* prebuild /);
 });
 
 test("npm start is offline, and the README's route for an iPhone is not", () => {
