@@ -13,7 +13,7 @@ import { deviceTimeZone, readClock } from '../utils/deviceClock';
 import { commitCourseEdit } from './courses';
 import { confirmThenAct, deleteQuestion, tell } from './dialog';
 import { currentDoc } from './document';
-import { exportFiles } from './files';
+import { exportCalendar } from './files';
 import { commitEditWithUndo } from './undo';
 
 /** The class last saved, which the grid brings into view. */
@@ -65,5 +65,7 @@ export async function exportTimetable(semester: Semester | undefined): Promise<v
   const file = semester
     ? calendarFile(timetableOf(currentDoc(), semester), Date.now(), deviceTimeZone())
     : refuse('Set a current semester first.');
-  await (file.ok ? exportFiles([file.value]) : tell("Couldn't export the timetable", file.problem));
+  await (file.ok
+    ? exportCalendar(file.value)
+    : tell("Couldn't export the timetable", file.problem));
 }

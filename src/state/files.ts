@@ -1,11 +1,13 @@
 /** Files leaving and entering the app. */
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { backupFile, readBackup } from '../domain/document/backup';
+import { androidFiles } from '../storage/androidFiles';
 import { shareFiles, withPickedFile } from '../storage/files';
 import type { Doc } from '../types/document';
-import type { PickedFile, TextFile } from '../types/files';
+import type { PickedFile, SendFiles, TextFile } from '../types/files';
 import { useClock } from './clock';
-import { tell } from './dialog';
+import { ask, type Question, tell } from './dialog';
 
 /** Android throws on a second picker or share sheet while one is open. */
 export const useFileSheet = create(() => ({ busy: false }));
@@ -27,7 +29,7 @@ async function withFileSheet<Value>(
   }
 }
 
-export async function exportFiles(files: readonly TextFile[]): Promise<void> {
+export async function exportToSheet(files: readonly TextFile[]): Promise<void> {
   await withFileSheet(
     () => shareFiles(files),
     "Couldn't export",
@@ -35,8 +37,61 @@ export async function exportFiles(files: readonly TextFile[]): Promise<void> {
   );
 }
 
-export const exportDoc = (doc: Doc): Promise<void> =>
-  exportFiles([backupFile(doc, useClock.getState().date)]);
+export const canSaveToFolder = androidFiles !== null;
+
+const namesOf = (files: readonly TextFile[]): string => files.map(({ name }) => name).join('\n');
+
+export async function exportToFolder(files: readonly TextFile[]): Promise<void> {
+  const isSaved = await withFileSheet(
+    async () => androidFiles?.saveToFolder(files),
+    "Couldn't save to that folder",
+    'Check that the device has free space, or choose another folder.',
+  );
+  if (isSaved) await tell('Saved to the folder', namesOf(files));
+}
+
+/** On Android the student chooses a folder or the share sheet. Elsewhere there is no question. */
+export async function exportFiles(files: readonly TextFile[]): Promise<void> {
+  if (!canSaveToFolder) return exportToSheet(files);
+  const answer = await ask({
+    title: 'Save or share?',
+    message: namesOf(files),
+    other: 'Save to a folder',
+    confirm: 'Share',
+  });
+  if (answer === 'other') await exportToFolder(files);
+  if (answer === 'confirm') await exportToSheet(files);
+}
+
+const CALENDAR_QUESTION = Platform.select<Question>({
+  android: {
+    title: 'Export timetable',
+    message: 'Add your classes to a calendar app on this phone, or share them as a file.',
+    other: 'Open in a calendar',
+    confirm: 'Share',
+  },
+  ios: {
+    title: 'Export timetable',
+    message:
+      "The share sheet doesn't list Calendar. To add your classes to it, email the file to yourself, then tap the attachment in Apple's Mail app.",
+    confirm: 'Share',
+  },
+});
+
+export async function exportCalendar(file: TextFile): Promise<void> {
+  const answer = CALENDAR_QUESTION ? await ask(CALENDAR_QUESTION) : 'confirm';
+  if (answer === 'confirm') await exportToSheet([file]);
+  if (answer === 'other') {
+    await withFileSheet(
+      async () => androidFiles?.openInApp(file),
+      "Couldn't open a calendar",
+      "This phone may have no app that opens calendar files. Share the file instead, and import it on your calendar's website.",
+    );
+  }
+}
+
+export const exportDoc = (doc: Doc, send: SendFiles = exportFiles): Promise<void> =>
+  send([backupFile(doc, useClock.getState().date)]);
 
 /** Null when the student cancels, or the device can't read the file. */
 export const pickFile = <Value>(

@@ -2,11 +2,11 @@ import { SILENT_STORAGE_ADVICE } from '../constants/messages';
 import { backupFile } from '../domain/document/backup';
 import { contentsText, hasContents } from '../domain/document/contentsText';
 import { counted } from '../domain/values/wording';
-import type { TextFile } from '../types/files';
+import type { SendFiles, TextFile } from '../types/files';
 import { readClock } from '../utils/deviceClock';
 import { describeKeptText, unreachableDataText } from './consent';
-import { confirmThenAct, tell, type Proposal, type Question } from './dialog';
-import { hasOffScreenData, unreadableTexts, type DocState } from './docState';
+import { confirmThenAct, type Proposal, type Question, tell } from './dialog';
+import { type DocState, hasOffScreenData, unreadableTexts } from './docState';
 import { docStore } from './document';
 import { exportDoc, exportFiles } from './files';
 
@@ -44,28 +44,38 @@ function rescueQuestion(files: readonly RescueFile[], lacking: string): Question
   };
 }
 
-function rescueProposal(state: DocState, files: readonly RescueFile[]): Proposal<Promise<void>> {
+function rescueProposal(
+  state: DocState,
+  files: readonly RescueFile[],
+  send: SendFiles,
+): Proposal<Promise<void>> {
   return {
     question: rescueQuestion(files, unreachableDataText(state)),
     act: () =>
       files.length > 0
-        ? exportFiles(files.map(({ file }) => file))
+        ? send(files.map(({ file }) => file))
         : tell('Nothing could be exported', SILENT_STORAGE_ADVICE),
   };
 }
 
 /** A plain backup when everything is on screen. */
-export async function exportEverything(): Promise<void> {
+export async function exportEverythingBy(send: SendFiles): Promise<void> {
   // With everything on screen there is nothing to wait for, not even a save that hangs.
   if (hasOffScreenData(docStore.store.getState())) await docStore.readAgain();
   await confirmThenAct(() => {
     const state = docStore.store.getState();
     const { date } = readClock();
     return hasOffScreenData(state)
-      ? rescueProposal(state, [...unreadableFiles(state, date), ...onScreenFiles(state, date)])
-      : { question: null, act: () => exportDoc(state.doc) };
+      ? rescueProposal(
+          state,
+          [...unreadableFiles(state, date), ...onScreenFiles(state, date)],
+          send,
+        )
+      : { question: null, act: () => exportDoc(state.doc, send) };
   });
 }
+
+export const exportEverything = (): Promise<void> => exportEverythingBy(exportFiles);
 
 /** The notice stays, because a cancelled share looks like a finished one. */
 export async function exportUnreadable(): Promise<void> {
@@ -73,7 +83,7 @@ export async function exportUnreadable(): Promise<void> {
   await confirmThenAct(() => {
     const state = docStore.store.getState();
     return hasOffScreenData(state)
-      ? rescueProposal(state, unreadableFiles(state, readClock().date))
+      ? rescueProposal(state, unreadableFiles(state, readClock().date), exportFiles)
       : null;
   });
 }

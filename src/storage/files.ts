@@ -16,18 +16,19 @@ export function clearCachedFiles(): void {
   }
 }
 
-/**
- * Resolves alike whether the student shared or cancelled. The files stay until the next export or
- * launch, because the receiving app may read them later.
- */
+/** The file stays until the next export or launch, because the receiving app may read it later. */
+export async function writeToCache({ name, text }: TextFile): Promise<File> {
+  const file = new File(Paths.cache, EXPORTS, name);
+  file.create({ intermediates: true });
+  await file.write(text);
+  return file;
+}
+
+/** Resolves alike whether the student shared or cancelled. */
 export async function shareFiles(files: readonly TextFile[]): Promise<void> {
   clearCachedFiles();
-  for (const { name, format, text } of files) {
-    const file = new File(Paths.cache, EXPORTS, name);
-    file.create({ intermediates: true });
-    await file.write(text);
-    await shareAsync(file.uri, FILE_FORMATS[format]);
-  }
+  for (const file of files)
+    await shareAsync((await writeToCache(file)).uri, FILE_FORMATS[file.format]);
 }
 
 function readStart(file: File, limit: number): Uint8Array {

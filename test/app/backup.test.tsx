@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   addCourse,
+  chooseShare,
   filesOnPhone,
   launch,
   openSemester,
@@ -82,6 +83,7 @@ test('the erase dialog can export instead, and old exports go at the next launch
   await openSettings(SMALL);
   await tapId('erase-data');
   await tap('Export a backup instead');
+  await chooseShare();
   expect([screen.queryByTestId('dialog'), JSON.parse(phone.shared[0].text), stored()]).toEqual([
     null,
     SMALL,
@@ -100,6 +102,7 @@ test('a failed save keeps the change, can export it, and is retried on the next 
     expect.stringMatching(/^Couldn't save/),
   ]);
   await tap('Export backup');
+  await chooseShare();
   expect(JSON.parse(phone.shared[0].text).courses).toHaveLength(1);
   heal();
   await addCourse('A 2', '3', 'B');
@@ -110,6 +113,7 @@ test('unreadable data keeps its notice through use, export and a restart, until 
   await launch('{"cut');
   await tapId('onboarding-save');
   await tap('Export text');
+  await chooseShare();
   expect(phone.shared[0].text).toBe('{"cut');
   await launch();
   await tap('Try again');
@@ -143,6 +147,7 @@ test('data that returns after a failed read is adopted, and what it displaces ca
   await tap('Try again');
   expect(read('dialog')).toMatch('Your saved data is back');
   await tap('Export the unsaved data');
+  await chooseShare();
   expect([title(), stored(), JSON.parse(phone.shared[0].text).semesters.length]).toEqual([
     'Grades',
     DEGREE,

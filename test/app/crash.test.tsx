@@ -1,5 +1,5 @@
 import * as progress from '../../src/domain/grades/progress';
-import { launch, tap, tapId, title } from '../support/app';
+import { chooseShare, launch, tap, tapId, title } from '../support/app';
 import { degrees } from '../support/builders';
 import { phone, stored } from '../support/phone';
 
@@ -13,6 +13,7 @@ test('a render error offers to export a backup and to try again', async () => {
   await tapId('tab-progress');
   expect(title()).toBe('Something went wrong');
   await tap('Export backup');
+  await chooseShare();
   expect(JSON.parse(phone.shared[0].text)).toEqual(degree);
   await tap('Try again');
   expect([title(), stored()]).toEqual(['Today', degree]);

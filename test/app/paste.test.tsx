@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { changeSettings } from '../../src/domain/document/edits';
 import { cumulativeTotals } from '../../src/domain/grades/totals';
-import { follow, launch, openSettings, read, tapId } from '../support/app';
+import { chooseShare, follow, launch, openSettings, read, tapId } from '../support/app';
 import { degrees, doc, semester } from '../support/builders';
 import { phone, stored } from '../support/phone';
 import { courseLines, figuresOf, paste, THIRDS_TRANSCRIPT } from '../support/transcripts';
@@ -149,6 +149,7 @@ test('a term can go into any semester, and a course into another term', async ()
 test('grades exported as CSV come back through a picked file, and a PDF is refused with advice', async () => {
   await openSettings(degrees(1));
   await tapId('export-csv');
+  await chooseShare();
   expect(phone.shared).toMatchObject([
     { mimeType: 'text/csv', uri: expect.stringMatching(/grades-2027-01-06\.csv$/) },
   ]);

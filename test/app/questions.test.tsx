@@ -106,6 +106,7 @@ const QUESTIONS = [
     },
   ],
   ['erase', null, () => openSettings(DEGREE).then(() => tapId('erase-data'))],
+  ['export the timetable', null, () => openSettings(DEGREE).then(() => tapId('export-calendar'))],
   ['discard unreadable text', null, () => launch('{"cut').then(() => tap('Discard'))],
   [
     'choose a grade',

@@ -1,5 +1,5 @@
 import { backupFile } from '../../src/domain/document/backup';
-import { follow, launch, read, tapId } from '../support/app';
+import { chooseShare, follow, launch, read, tapId } from '../support/app';
 import { degrees, doc, graded } from '../support/builders';
 import { failAll, phone } from '../support/phone';
 
@@ -14,6 +14,7 @@ test.each(['{"cut', '{"schemaVersion":99}'])(
   async (text) => {
     await launch(text);
     await follow(['#onboarding-save', ...ERASE_OR_EXPORT]);
+    await chooseShare();
     expect(sharedFiles()).toEqual([['gpa-unreadable-2027-01-06-1.json', text]]);
   },
 );
@@ -26,6 +27,7 @@ test.each([[ERASE_OR_EXPORT], [['#open-settings', '#export-backup']]])(
     await follow(steps);
     expect(read('dialog')).toMatch(/^Export 2 files.*couldn't be read.*1 course/s);
     await tapId('dialog-confirm');
+    if (steps === ERASE_OR_EXPORT) await chooseShare();
     expect(sharedFiles()).toEqual([
       ['gpa-unreadable-2027-01-06-1.json', '{"cut'],
       ['gpa-on-screen-2027-01-06.json', backupFile(SMALL, '').text],
@@ -52,6 +54,7 @@ describe('while storage refuses to be read', () => {
     await follow(['#add-semester', '#save', 'Export backup']);
     expect(read('dialog')).toMatch(/isn't complete.*It lacks whatever is saved on this device/s);
     await tapId('dialog-confirm');
+    await chooseShare();
     expect(sharedFiles().map(([name]) => name)).toEqual(['gpa-on-screen-2027-01-06.json']);
   });
 });

@@ -215,7 +215,7 @@ test("next term's timetable is built from its own screen, and a known code is sa
     'Friday',
   ]);
   expect(screen.getByText(/already in this semester.*keeps its 4 credits/)).toBeOnTheScreen();
-  await follow(['#save', 'Export timetable']);
+  await follow(['#save', 'Export timetable', 'Share']);
   expect([stored().semesters, stored().courses.length]).toEqual([[semester(), fall], 2]);
   expect(phone.shared).toMatchObject([
     { mimeType: 'text/calendar', text: expect.stringMatching('DTSTART:20270827T090000\r\n') },

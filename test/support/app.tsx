@@ -28,6 +28,11 @@ async function press(element) {
 export const tapId = (id) => press(screen.getByTestId(id));
 export const tap = (label) => press(screen.queryByLabelText(label) ?? screen.getByText(label));
 
+/** Android asks whether to save or share; an iPhone goes straight to the share sheet. */
+export async function chooseShare() {
+  if (Platform.OS === 'android') await tap('Share');
+}
+
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await wait();

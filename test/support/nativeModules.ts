@@ -57,6 +57,38 @@ jest.mock('expo-sharing/build/SharingNativeModule', () => ({
   },
 }));
 
+// Android's pickers and content addresses, on top of the library's own file system in memory.
+jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => {
+  const native = jest.requireActual(
+    '../../node_modules/expo-file-system/src/ExpoFileSystem',
+  ).default;
+  Object.defineProperty(native.FileSystemFile.prototype, 'contentUri', {
+    get() {
+      return this.uri.replace('file://', 'content://app.FileSystemFileProvider');
+    },
+  });
+  native.pickDirectoryAsync = async () => {
+    if (mockPhone.folderToPick) return { uri: mockPhone.folderToPick };
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
+  };
+  return { __esModule: true, default: native };
+});
+
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
+  __esModule: true,
+  default: {
+    async startActivity(action, params) {
+      if (!mockPhone.hasCalendarApp) throw new Error('No Activity found to handle Intent');
+      const { File } = jest.requireActual('expo-file-system');
+      const file = new File(params.data.replace('content://app.FileSystemFileProvider', 'file://'));
+      mockPhone.opened.push({ action, ...params, text: await file.text() });
+      return { resultCode: 0 };
+    },
+  },
+}));
+
 jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
   __esModule: true,
   default: {

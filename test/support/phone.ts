@@ -21,6 +21,11 @@ const fresh = () => ({
   /** Where the last picked file was: the student's own, or the picker's copy. */
   pickedUri: null,
   shared: [],
+  /** The folder that Android's picker will return; null cancels it. */
+  folderToPick: null,
+  hasCalendarApp: true,
+  /** What other apps were started with, and the text that they could read. */
+  opened: [],
   appStateListeners: new Set(),
   linkListeners: new Set(),
   initialUrl: null,

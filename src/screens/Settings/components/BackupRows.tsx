@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { importBackup } from '../../../state/backup';
-import { useFileSheet } from '../../../state/files';
+import { canSaveToFolder, exportToFolder, exportToSheet, useFileSheet } from '../../../state/files';
 import { exportGrades } from '../../../state/paste';
-import { exportEverything } from '../../../state/rescue';
+import { exportEverythingBy } from '../../../state/rescue';
 import { SettingsRow } from './SettingsRow';
 
 export function BackupRows(): ReactNode {
@@ -15,8 +15,18 @@ export function BackupRows(): ReactNode {
         detail="Your data is in no cloud backup. This file is how it reaches a new phone."
         testID="export-backup"
         disabled={busy}
-        onPress={exportEverything}
+        onPress={() => exportEverythingBy(exportToSheet)}
       />
+      {canSaveToFolder && (
+        <SettingsRow
+          icon="folder-outline"
+          title="Save backup to a folder"
+          detail="The same file, in a folder such as Documents."
+          testID="save-backup"
+          disabled={busy}
+          onPress={() => exportEverythingBy(exportToFolder)}
+        />
+      )}
       <SettingsRow
         icon="download-outline"
         title="Import backup"
