@@ -18,11 +18,11 @@ function stop(message) {
 function makeKey() {
   if (FILES.some(existsSync))
     stop(`${key.folder} already holds a key, which is left as it is. Updates need that same key.`);
-  const { JAVA_HOME } = process.env;
+  const javaHome = process.env.JAVA_HOME;
   const password = randomBytes(24).toString('hex');
   mkdirSync(key.folder, { recursive: true, mode: 0o700 });
   const { error, status, stdout, stderr } = spawnSync(
-    JAVA_HOME ? path.join(JAVA_HOME, 'bin', 'keytool') : 'keytool',
+    javaHome ? path.join(javaHome, 'bin', 'keytool') : 'keytool',
     [
       ...['-genkeypair', '-keyalg', 'RSA', '-keysize', '4096', '-validity', '18250'],
       ...['-alias', key.alias, '-dname', 'CN=GPA Planner'],
