@@ -12,13 +12,13 @@ import { DISPLAY_FONT } from './src/constants/metrics';
 import { palettes } from './src/constants/palettes';
 import { PaletteContext } from './src/hooks/usePalette';
 import { AppRoutes } from './src/navigation/AppRoutes';
-import { enableKeyboardAccess } from './src/navigation/keyboardAccess';
+import { setUpBrowser } from './src/navigation/browser';
 import { Crash } from './src/screens/Crash';
 import { useDocState } from './src/state/document';
 import { launch } from './src/state/launch';
 
 void preventAutoHideAsync();
-enableKeyboardAccess();
+setUpBrowser();
 
 export function App(): ReactNode {
   const dark = useColorScheme() === 'dark';

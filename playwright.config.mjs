@@ -15,6 +15,8 @@ export default defineConfig({
     baseURL,
     launchOptions,
     viewport: { width: 412, height: 860 },
+    // Only e2e/install.spec.ts lets the worker run.
+    serviceWorkers: 'block',
     locale: 'en-US',
     timezoneId: 'America/New_York',
   },

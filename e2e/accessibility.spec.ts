@@ -21,7 +21,7 @@ const ENDED = doc({ semesters: [pastSemester('s', 2026, { isCurrent: true })] })
 const NOTHING = doc({ semesters: [] });
 
 const VIEWS = {
-  onboarding: [null, '/'],
+  onboarding: [null, '/', (page) => page.getByTestId('install-line').waitFor()],
   'the notice': ['broken', '/'],
   today: [FULL, '/today'],
   'today, looking ahead': [
@@ -56,6 +56,7 @@ const VIEWS = {
   'empty grades': [NOTHING, '/grades'],
   progress: [FULL, '/progress', (page) => page.locator('canvas').waitFor()],
   settings: [FULL, '/settings'],
+  'how to install': [FULL, '/settings', (page) => tapId(page, 'install-app')],
   'semester detail': [FULL, '/semester/s1'],
   'an empty semester': [doc(), '/semester/s1'],
   'course detail': [FULL, '/course/c37'],

@@ -24,6 +24,7 @@ import { Today } from '../screens/Today';
 import { WhatIf } from '../screens/WhatIf';
 import { useDocState } from '../state/document';
 import type { StackRoutes, TabRoutes } from '../types/routes';
+import { ONBOARDING_LINKING } from './addressBar';
 import { HiddenWhenUnfocused, PRESENTATION } from './HiddenWhenUnfocused';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
@@ -79,7 +80,7 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
   if (!onboarded) {
     if (!sawOnboarding) setSawOnboarding(true);
     return (
-      <NavigationContainer key="onboarding" {...common}>
+      <NavigationContainer key="onboarding" linking={ONBOARDING_LINKING} {...common}>
         <Stack.Navigator screenLayout={hideWhenUnfocused} screenOptions={screenOptions}>
           <Stack.Screen name="Onboarding" component={Onboarding} />
           <Stack.Screen name="ScaleEditor" component={ScaleEditor} />

@@ -3,6 +3,9 @@ import { expo } from '../../app.json';
 import { WEEKDAYS } from '../domain/document/schema';
 import { dateExists } from '../domain/values/valueSchemas';
 import type { StackRoutes } from '../types/routes';
+import { ADDRESS_OPTIONS } from './addressBar';
+// In a file of their own, since the web build's page and worker need them too.
+import paths from './paths.json';
 
 /** An ID is any string, and a URL can't hold half a surrogate pair. JSON's escapes can. */
 const escapeId = (id?: string): string => JSON.stringify(id ?? '').slice(1, -1);
@@ -29,26 +32,27 @@ const pathWithIds = (path: string) => ({
 });
 
 export const linking: LinkingOptions<StackRoutes> = {
+  ...ADDRESS_OPTIONS,
   prefixes: [`${expo.scheme}://`],
   config: {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
-        screens: { Today: 'today', Schedule: 'schedule', Grades: 'grades', Progress: 'progress' },
+        screens: { Today: paths.Today, Schedule: paths.Schedule, Grades: paths.Grades, Progress: paths.Progress },
       },
-      Settings: 'settings',
-      ScaleEditor: pathWithIds('edit-scale'),
-      EarlierEditor: 'edit-earlier',
-      SemesterDetail: pathWithIds('semester/:semesterId'),
-      SemesterEditor: pathWithIds('edit-semester'),
-      SemesterTimetable: pathWithIds('timetable/:semesterId'),
-      WhatIf: pathWithIds('what-if/:semesterId'),
-      Paste: 'paste',
-      CourseDetail: pathWithIds('course/:courseId'),
-      CourseEditor: pathWithIds('edit-course/:semesterId'),
-      ClassMove: pathWithIds('move-class/:meetingId/:date'),
+      Settings: paths.Settings,
+      ScaleEditor: pathWithIds(paths.ScaleEditor),
+      EarlierEditor: paths.EarlierEditor,
+      SemesterDetail: pathWithIds(paths.SemesterDetail),
+      SemesterEditor: pathWithIds(paths.SemesterEditor),
+      SemesterTimetable: pathWithIds(paths.SemesterTimetable),
+      WhatIf: pathWithIds(paths.WhatIf),
+      Paste: paths.Paste,
+      CourseDetail: pathWithIds(paths.CourseDetail),
+      CourseEditor: pathWithIds(paths.CourseEditor),
+      ClassMove: pathWithIds(paths.ClassMove),
       ClassEditor: {
-        ...pathWithIds('edit-class/:semesterId'),
+        ...pathWithIds(paths.ClassEditor),
         parse: {
           ...PARSE_PARAMS,
 

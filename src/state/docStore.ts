@@ -7,6 +7,7 @@ import type { Edit } from '../domain/document/edits';
 import { EMPTY_DOC } from '../domain/document/schema';
 import { checkStorable, storedText } from '../domain/document/storedText';
 import { SNAPSHOT_KEY, StorageTimeout, writeKey } from '../storage/keyValue';
+import { isHeldByNewerVersion } from '../storage/otherTabs';
 import { createQueue } from '../storage/queue';
 import { readStored, writeStored } from '../storage/storedDoc';
 import type { Doc } from '../types/document';
@@ -95,7 +96,7 @@ export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
 
   async function readAgain(): Promise<void> {
     await Promise.all([
-      hasFailedRead(get()) && readDocument(),
+      (hasFailedRead(get()) || isHeldByNewerVersion()) && readDocument(),
       mayHaveKeptTexts(get()) && keeper.read(),
     ]);
   }
@@ -138,9 +139,11 @@ export function createDocStore(onAdopted: (displaced: Doc) => void): DocStore {
   }
 
   async function saveNow(): Promise<void> {
-    if (hasFailedRead(get())) await readDocument();
+    const isOutdated = isHeldByNewerVersion();
+    if (isOutdated || hasFailedRead(get())) await readDocument();
     if (get().saveStatus === 'nothingToSave') return;
-    await keepUnreadableText().catch(() => {});
+    // A newer version's record stays under its key, so this save fails.
+    if (!isOutdated) await keepUnreadableText().catch(() => {});
     const isSaved = !hasFailedRead(get()) && (await writeWhatIsShown());
     if (!isSaved) set({ saveStatus: 'failed' });
   }

@@ -9,15 +9,32 @@ export function clearCachedFiles(): void {
   exportedUrls = [];
 }
 
-export async function shareFiles(files: readonly TextFile[]): Promise<void> {
-  clearCachedFiles();
-  for (const { name, format, text } of files) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: FILE_FORMATS[format].mimeType }));
-    link.download = name;
-    link.click();
-    exportedUrls.push(link.href);
+function download(file: File): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  exportedUrls.push(link.href);
+}
+
+/** True once the sheet has been shown, whether the student then shared or cancelled. */
+async function offerInShareSheet(files: File[]): Promise<boolean> {
+  if (!navigator.canShare?.({ files })) return false;
+  try {
+    await navigator.share({ files });
+    return true;
+  } catch (error) {
+    // Chromium refuses some types of file only now, and any browser does long after the tap.
+    return error instanceof DOMException && error.name === 'AbortError';
   }
+}
+
+export async function shareFiles(texts: readonly TextFile[]): Promise<void> {
+  clearCachedFiles();
+  const files = texts.map(
+    ({ name, format, text }) => new File([text], name, { type: FILE_FORMATS[format].mimeType }),
+  );
+  if (!(await offerInShareSheet(files))) files.forEach(download);
 }
 
 export async function withPickedFile<Value>(

@@ -3,3 +3,6 @@ export const onOutsideChange =
   (_listener: () => void): (() => void) =>
   () =>
     undefined;
+
+/** Nor can a newer version be running beside this one. */
+export const isHeldByNewerVersion = (): boolean => false;

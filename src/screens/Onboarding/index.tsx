@@ -13,6 +13,7 @@ import { useForm } from '../../hooks/useForm';
 import { importBackup } from '../../state/backup';
 import { useFileSheet } from '../../state/files';
 import { finishOnboarding } from '../../state/settings';
+import { InstallLine } from './components/InstallLine';
 
 export function Onboarding(): ReactNode {
   const { settings } = useDoc();
@@ -54,6 +55,7 @@ export function Onboarding(): ReactNode {
     >
       <FailedSubmitsContext value={form.failedSubmits}>
         <Scroller>
+          <InstallLine />
           <Card>
             <ScaleChips scale={form.draft.scale} onChoose={chooseScale} />
 

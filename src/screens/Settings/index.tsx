@@ -17,6 +17,7 @@ import { saveSettings } from '../../state/settings';
 import type { RouteProps } from '../../types/routes';
 import { readClock } from '../../utils/deviceClock';
 import { BackupRows } from './components/BackupRows';
+import { InstallRow } from './components/InstallRow';
 import { SettingsRow } from './components/SettingsRow';
 import { WidgetRow } from './components/WidgetRow';
 
@@ -72,6 +73,7 @@ export function Settings({ navigation }: RouteProps<'Settings'>): ReactNode {
         </Section>
         <Section title="Your data" icon="lock-closed-outline">
           <Card>
+            <InstallRow />
             <BackupRows />
           </Card>
           <Card style={styles.danger}>

@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+
+/** A phone's build is installed already. */
+export const InstallRow = (): ReactNode => null;
