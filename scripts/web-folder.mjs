@@ -39,7 +39,14 @@ function copyBundleAndAssets() {
 function writePage() {
   const scripts = [...read(`${EXPORT}/index.html`).matchAll(/<script src="([^"]+)"/g)];
   if (scripts.length !== 1) throw new Error(`Expected one entry script, not ${scripts.length}`);
-  const values = { NAME: name, DESCRIPTION: description, ROUTES, BUNDLE: movedUrl(scripts[0][1]) };
+  const fonts = readdirSync(`${FOLDER}/assets`).filter((file) => file.endsWith('.ttf'));
+  const values = {
+    NAME: name,
+    DESCRIPTION: description,
+    ROUTES,
+    BUNDLE: movedUrl(scripts[0][1]),
+    FONTS: fonts.map(movedUrl).join(),
+  };
   const page = read('web/index.html').replace(/%([A-Z]+)%/g, (_, key) => values[key]);
   write('index.html', page);
   // Many hosts answer an unknown address with this file, so a first visit to a deep link opens.
@@ -60,7 +67,8 @@ async function writeManifestAndIcons() {
 
 rmSync(FOLDER, { recursive: true, force: true });
 for (const part of ['assets', 'icons']) mkdirSync(path.join(FOLDER, part), { recursive: true });
-for (const file of ['favicon.ico', 'metadata.json']) cpSync(`${EXPORT}/${file}`, `${FOLDER}/${file}`);
+for (const file of ['favicon.ico', 'metadata.json'])
+  cpSync(`${EXPORT}/${file}`, `${FOLDER}/${file}`);
 copyBundleAndAssets();
 writePage();
 await writeManifestAndIcons();

@@ -24,6 +24,11 @@
 
         const loadFrom = (path) => {
           base.href = location.origin + path;
+          // In Safari the app doesn't wait for its fonts, and would start without titles or icons.
+          for (const href of '%FONTS%'.split(',')) {
+            const preload = { rel: 'preload', as: 'font', crossOrigin: '', href };
+            document.head.append(Object.assign(document.createElement('link'), preload));
+          }
           const script = document.createElement('script');
           script.src = '%BUNDLE%';
           // A host may also serve the page for an address that is no route.
