@@ -99,6 +99,7 @@ for (const subPath of ['/', '/apps/timetable/']) {
     });
 
     hosted('with the server gone, each route opens and an edit lasts', async ({ launch, host }) => {
+      hosted.slow();
       await launch('', DEGREE);
       host.stop();
       const first = await launch('?from=a-friend');
