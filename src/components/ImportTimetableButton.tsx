@@ -4,21 +4,23 @@ import { Button } from './UI/Button';
 
 interface Props {
   semesterId?: string;
-  look?: 'main' | 'plain';
+  inRow?: boolean;
   /** For an editor that the import makes needless. */
   replacesScreen?: boolean;
 }
 
 export function ImportTimetableButton({
   semesterId,
-  look = 'plain',
+  inRow,
+
   replacesScreen,
 }: Props): ReactNode {
   const navigation = useNavigation();
   const open = replacesScreen ? StackActions.replace : StackActions.push;
   return (
     <Button
-      look={look}
+      look="plain"
+      inRow={inRow}
       icon="clipboard-outline"
       label="Import timetable"
       testID={useIsFocused() ? 'import-timetable' : undefined}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { radius, space, TOUCH } from '../../constants/metrics';
 import type { Tone } from '../../constants/palettes';
-import { paletteStyles, usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/usePalette';
 import { AppText } from './AppText';
 import { Tap } from './Tap';
 
 interface Props {
-  /** Null draws a dashed badge that says `blankText`. */
+  /** Null draws a quiet badge that says `blankText`. */
   text: string | null;
   blankText: string;
   caption?: string;
@@ -16,16 +17,12 @@ interface Props {
 }
 
 export function BadgeButton({ text, blankText, caption, tone, spoken, onPress }: Props): ReactNode {
-  const styles = useStyles();
   const palette = usePalette();
   return (
     <Tap
       aria-label={spoken}
       onPress={onPress}
-      style={[
-        styles.badge,
-        text === null ? styles.blank : { backgroundColor: palette[`${tone}Tint`] },
-      ]}
+      style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }]}
     >
       <AppText kind={text === null ? 'tiny' : 'figure'} ink={tone} centered>
         {text ?? blankText}
@@ -39,7 +36,7 @@ export function BadgeButton({ text, blankText, caption, tone, spoken, onPress }:
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const styles = StyleSheet.create({
   badge: {
     minWidth: TOUCH + 8,
     minHeight: TOUCH,
@@ -48,5 +45,4 @@ const useStyles = paletteStyles((palette) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
   },
-  blank: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.outline },
-}));
+});

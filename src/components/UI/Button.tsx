@@ -11,6 +11,7 @@ const INKS = {
   add: 'accent',
   cancel: 'muted',
   danger: 'bad',
+  delete: 'bad',
 } as const;
 
 interface Props {
@@ -43,7 +44,7 @@ export function Button({
 }
 
 export function DeleteButton(props: Pick<Props, 'label' | 'onPress'>): ReactNode {
-  return <Button {...props} look="danger" icon="trash-outline" />;
+  return <Button {...props} look="delete" />;
 }
 
 export function IconButton({
@@ -73,16 +74,15 @@ const useStyles = paletteStyles((palette) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,
-    borderWidth: 1.5,
-    borderColor: palette.accent,
   },
   inRow: { flexGrow: 1 },
   label: { flexShrink: 1 },
   main: { backgroundColor: palette.accent },
-  plain: {},
-  add: { borderStyle: 'dashed' },
-  cancel: { borderStyle: 'dashed', borderColor: palette.outline },
-  danger: { borderColor: palette.bad },
+  plain: { backgroundColor: palette.accentTint },
+  add: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: palette.accent },
+  cancel: { backgroundColor: palette.mutedTint },
+  danger: { backgroundColor: palette.badTint },
+  delete: {},
   round: {
     width: TOUCH,
     height: TOUCH,

@@ -52,7 +52,7 @@ function OneChip<Value>(props: ChipProps<Value>): ReactNode {
   );
 }
 
-/** A chip that does something, where the others choose something. */
+/** A chip that adds something, where the others choose something. */
 export function ActionChip({
   label,
   spoken,

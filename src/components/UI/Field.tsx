@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode, type Ref } from 'react';
+import { memo, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, space, TOUCH } from '../../constants/metrics';
 import { paletteStyles, usePalette } from '../../hooks/usePalette';
@@ -61,7 +61,7 @@ export const useInputStyles = paletteStyles((palette) => ({
     backgroundColor: palette.card,
   },
   text: { width: '100%', fontSize: 16, color: palette.text },
-  picker: { borderStyle: 'dashed', justifyContent: 'center' },
+  picker: { justifyContent: 'center' },
   focused: { borderColor: palette.accent, outlineColor: palette.accent },
   invalid: { borderColor: palette.bad, outlineColor: palette.bad },
   /** For two fields that share a row where they fit. */

@@ -12,6 +12,7 @@ import { standingsOf } from '../../domain/grades/standing';
 import { standingText } from '../../domain/grades/standingText';
 import { cumulativeTotals, semesterTotals } from '../../domain/grades/totals';
 import { rulesOf } from '../../domain/scales/rules';
+import { idsWithClasses } from '../../domain/timetable/guessedDates';
 import { spanText } from '../../domain/timetable/timeText';
 import { byId, idOf } from '../../domain/values/lists';
 import { displayName } from '../../domain/values/userText';
@@ -66,7 +67,7 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
                 aside={`Cumulative GPA ${cumulativeTotals(doc).gpaText}`}
               />
               <Row wrap>
-                <Button inRow look="add" label="Add course" onPress={addCourse} />
+                <Button inRow icon="add" label="Add course" onPress={addCourse} />
                 {semestersInProgress(doc).includes(semester) && (
                   <Button
                     inRow
@@ -89,13 +90,18 @@ export function SemesterDetail({ navigation, route }: RouteProps<'SemesterDetail
         }
         footer={
           <>
-            <Button
-              look="plain"
-              icon="calendar-outline"
-              label="Timetable"
-              onPress={() => navigation.navigate('SemesterTimetable', { semesterId })}
-            />
-            {semester.endDate >= today && <ImportTimetableButton semesterId={semesterId} />}
+            <Row wrap>
+              <Button
+                inRow
+                look="plain"
+                icon="calendar-outline"
+                label="Timetable"
+                onPress={() => navigation.navigate('SemesterTimetable', { semesterId })}
+              />
+              {semester.endDate >= today && !idsWithClasses(doc).has(semesterId) && (
+                <ImportTimetableButton inRow semesterId={semesterId} />
+              )}
+            </Row>
             <DeleteButton label="Delete semester" onPress={() => deleteSemester(semester.id)} />
           </>
         }

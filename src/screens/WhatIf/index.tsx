@@ -141,7 +141,7 @@ export function WhatIf({ navigation, route }: RouteProps<'WhatIf'>): ReactNode {
         footer={
           courses.some(expectedMark) && (
             <Button
-              look="cancel"
+              look="plain"
               label="Clear expected grades"
               onPress={() => clearExpected(semesterId)}
             />
