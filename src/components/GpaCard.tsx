@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '../constants/metrics';
-import { workingText, type Totals } from '../domain/grades/totals';
+import { type Totals, workingText } from '../domain/grades/totals';
 import { paletteStyles } from '../hooks/usePalette';
 import { AppText } from './UI/AppText';
 import { Card } from './UI/Card';
@@ -19,23 +19,30 @@ interface Props {
 /** The lead card: a GPA, its working, and the credits behind it. */
 export function GpaCard({ label, totals, gpaTestID, earnedTestID, aside }: Props): ReactNode {
   const styles = useStyles();
-  const figures = [
-    { name: 'Earned', credits: totals.earned, testID: earnedTestID },
-    { name: 'Attempted', credits: totals.attempted },
-    { name: 'In progress', credits: totals.inProgress },
-  ];
+  // A term with no results yet leads with the credits that it does have.
+  const isNew = totals.attempted === 0 && totals.inProgress > 0;
+  const earned = { name: 'Earned', figure: totals.earned, testID: earnedTestID, hint: 'credits' };
+  const figures: { name: string; figure: string | number; testID?: string; hint?: string }[] = isNew
+    ? [{ name: label, figure: totals.gpaText, testID: gpaTestID }, earned]
+    : [
+        earned,
+        { name: 'Attempted', figure: totals.attempted, hint: 'credits' },
+        { name: 'In progress', figure: totals.inProgress, hint: 'credits' },
+      ];
   return (
     <Card style={styles.lead}>
       <View>
         <AppText kind="section" ink="muted" centered>
-          {label}
+          {isNew ? 'Credits in progress' : label}
         </AppText>
-        <AppText kind="hero" ink="accent" centered testID={gpaTestID}>
-          {totals.gpaText}
+        <AppText kind="hero" ink="accent" centered testID={isNew ? undefined : gpaTestID}>
+          {isNew ? totals.inProgress : totals.gpaText}
         </AppText>
-        <AppText kind="small" ink="muted" centered>
-          {workingText(totals)}
-        </AppText>
+        {!isNew && (
+          <AppText kind="small" ink="muted" centered>
+            {workingText(totals)}
+          </AppText>
+        )}
         {aside && (
           <AppText kind="label" centered style={styles.aside}>
             {aside}
@@ -43,10 +50,10 @@ export function GpaCard({ label, totals, gpaTestID, earnedTestID, aside }: Props
         )}
       </View>
       <Row wrap style={styles.figures}>
-        {figures.map(({ name, credits, testID }) => (
-          <View key={name} accessible accessibilityHint="credits" style={styles.figure}>
+        {figures.map(({ name, figure, testID, hint }) => (
+          <View key={name} accessible accessibilityHint={hint} style={styles.figure}>
             <AppText kind="figure" centered testID={testID}>
-              {credits}
+              {figure}
             </AppText>
             <AppText kind="tiny" ink="muted" centered>
               {name}

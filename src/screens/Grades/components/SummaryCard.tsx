@@ -7,6 +7,7 @@ import { Icon } from '../../../components/UI/Icon';
 import { Column, Row } from '../../../components/UI/Stack';
 import { space } from '../../../constants/metrics';
 import type { Totals } from '../../../domain/grades/totals';
+import { counted } from '../../../domain/values/wording';
 
 interface Props {
   name: string;
@@ -28,13 +29,21 @@ export function SummaryCard({ name, isCurrent, totals, figureID, ...card }: Prop
           {isCurrent && <Badge label="Current" tone="accent" />}
         </Row>
         <AppText kind="small" ink="muted">
-          <Text testID={`${figureID}-earned`}>{totals.earned}</Text> earned ·{' '}
-          <Text testID={`${figureID}-attempted`}>{totals.attempted}</Text> attempted
-          {totals.inProgress > 0 && ` · ${totals.inProgress} in progress`}
+          {totals.attempted > 0 ? (
+            <>
+              <Text testID={`${figureID}-earned`}>{totals.earned}</Text> earned ·{' '}
+              <Text testID={`${figureID}-attempted`}>{totals.attempted}</Text> attempted
+              {totals.inProgress > 0 && ` · ${totals.inProgress} in progress`}
+            </>
+          ) : totals.inProgress > 0 ? (
+            `${counted(totals.inProgress, 'credit')} in progress`
+          ) : (
+            'No credits yet'
+          )}
         </AppText>
       </Column>
       <AppText
-        kind="title"
+        kind={totals.gpa === null ? 'small' : 'title'}
         ink={totals.gpa === null ? 'muted' : 'accent'}
         maxFontSizeMultiplier={1.4}
         testID={`${figureID}-gpa`}

@@ -6,7 +6,7 @@ import { Card } from '../../../components/UI/Card';
 import { Column, Row } from '../../../components/UI/Stack';
 import { radius } from '../../../constants/metrics';
 import { CATEGORY_NAMES } from '../../../domain/grades/categories';
-import { percentOf, wayToGraduation, type CreditProgress } from '../../../domain/grades/progress';
+import { type CreditProgress, percentOf, wayToGraduation } from '../../../domain/grades/progress';
 import { NO_GPA } from '../../../domain/grades/totals';
 import { counted } from '../../../domain/values/wording';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
@@ -21,6 +21,8 @@ interface BarProps {
 
 function Bar({ label, earned, required, testID, gpa }: BarProps): ReactNode {
   const styles = useStyles();
+  const isUnused = required === null && earned === 0 && gpa?.text === NO_GPA;
+  if (isUnused) return null;
   return (
     <Column gap="xs" accessible>
       <Row wrap spread>
