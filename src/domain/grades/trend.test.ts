@@ -3,7 +3,7 @@ import { anyScaleChoice } from '../../../test/support/arbitraries';
 import { degrees, termsDoc } from '../../../test/support/builders';
 import { rulesOf, scaleTable, tableOf } from '../scales/rules';
 import { cumulativeTotals } from './totals';
-import { MAX_TREND_POINTS, trendAxis, trendPoints } from './trend';
+import { axisName, MAX_TREND_POINTS, trendAxis, trendPoints } from './trend';
 
 test('the second line is the cumulative GPA as it stood, with a failed course in it until its repeat', () => {
   const { points } = trendPoints(termsDoc(['F:3@X A:3', 'B:3@X'], { X: 'latest' }));
@@ -95,3 +95,10 @@ test('beside an A, the second of F, D and B gives 2.50', () => {
   const { points } = trendPoints(termsDoc(['F:4@X A:4', 'D:4@X', 'B:4@X'], { X: 'latest' }));
   expect(points[1].cumulative.text).toBe('2.50');
 });
+
+test.each([
+  ['Fall 2025', 'Fall\n’25'],
+  ['Summer 2026', 'Sum\n’26'],
+  ['Semester 3', 'Sem\n3'],
+  ['2023-1', '2023-1'],
+])('the axis names %s', (name, shown) => expect(axisName(name)).toBe(shown));

@@ -1,6 +1,6 @@
 /** The geometry of the GPA-per-semester chart. */
 import type { Doc } from '../../types/document';
-import { pointsRange, type GradingRules } from '../scales/rules';
+import { type GradingRules, pointsRange } from '../scales/rules';
 import { displayName } from '../values/userText';
 import {
   cumulativeTotals,
@@ -71,3 +71,10 @@ export function trendAxis(
   const bottom = Math.max(0, Math.ceil(lowest / step) - 1) * step;
   return { bottom, top, ticks: ticks(bottom, top) };
 }
+
+/** Short enough for the axis, in two lines: "Fall" over "’25", or "Sem" over "3". */
+export const axisName = (name: string): string =>
+  name
+    .replace(/\b(?:19|20)(\d\d)\b(?![-/]\d)/, '’$1')
+    .replace(/\b(sem|tri|qua|sum)(?:ester|mester|rter|mer)\b/i, '$1')
+    .replace(/ (?=\S+$)/, '\n');

@@ -2,11 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/UI/AppText';
 import { Card, Section } from '../../../components/UI/Card';
+import { Disclosure } from '../../../components/UI/Disclosure';
 import { ErrorBoundary } from '../../../components/UI/ErrorBoundary';
 import { Column, Row } from '../../../components/UI/Stack';
 import { NO_GPA } from '../../../domain/grades/totals';
-import { trendPoints } from '../../../domain/grades/trend';
+import { type TrendPoint, trendPoints } from '../../../domain/grades/trend';
 import { rulesOf } from '../../../domain/scales/rules';
+import { counted } from '../../../domain/values/wording';
 import type { Doc } from '../../../types/document';
 import { TrendChart } from './TrendChart';
 
@@ -17,43 +19,50 @@ const hasSameGrades = ({ doc: a }: { doc: Doc }, { doc: b }: { doc: Doc }): bool
   rulesOf(a.settings) === rulesOf(b.settings) &&
   JSON.stringify(a.settings.earlier) === JSON.stringify(b.settings.earlier);
 
-/** The chart numbers its semesters, and the table under it names them in text of any size. */
+function Figures({ points }: { points: readonly TrendPoint[] }): ReactNode {
+  return (
+    <Column gap="xs">
+      {points.map(({ id, name, term, cumulative }) => (
+        <Row
+          key={id}
+          wrap
+          spread
+          accessible
+          testID="trend-row"
+          accessibilityHint="Term GPA, then cumulative"
+        >
+          <AppText kind="small">{`${name} `}</AppText>
+          <AppText kind="label" ink="accent" style={styles.figures}>
+            {term.text}
+            <AppText kind="label" ink="caution">{` · ${cumulative?.text ?? NO_GPA}`}</AppText>
+          </AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
 export const Trend = memo(function Trend({ doc }: { doc: Doc }): ReactNode {
   const { points, gradedSemesters } = trendPoints(doc);
   if (points.length < 2) return null;
   return (
     <Section title="GPA per semester" icon="trending-up-outline">
       <Card testID="trend">
+        <Row wrap style={styles.legend}>
+          <AppText kind="tiny" ink="accent">
+            ● Term
+          </AppText>
+          <AppText kind="tiny" ink="caution">
+            — Cumulative
+          </AppText>
+        </Row>
         {/* The table holds every figure, so nothing is lost when Skia can't load or draw. */}
-        <ErrorBoundary fallback={() => null}>
+        <ErrorBoundary fallback={() => <Figures points={points} />}>
           <TrendChart points={points} rules={rulesOf(doc.settings)} />
+          <Disclosure label="Figures" summary={counted(points.length, 'semester')}>
+            <Figures points={points} />
+          </Disclosure>
         </ErrorBoundary>
-        <Column gap="xs">
-          <Row wrap style={styles.legend}>
-            <AppText kind="tiny" ink="accent">
-              ● Term
-            </AppText>
-            <AppText kind="tiny" ink="caution">
-              — Cumulative
-            </AppText>
-          </Row>
-          {points.map(({ id, name, term, cumulative }, index) => (
-            <Row
-              key={id}
-              wrap
-              spread
-              accessible
-              testID="trend-row"
-              accessibilityHint="Term GPA, then cumulative"
-            >
-              <AppText kind="small">{`${index + 1}. ${name} `}</AppText>
-              <AppText kind="label" ink="accent" style={styles.figures}>
-                {term.text}
-                <AppText kind="label" ink="caution">{` · ${cumulative?.text ?? NO_GPA}`}</AppText>
-              </AppText>
-            </Row>
-          ))}
-        </Column>
         {gradedSemesters > points.length && (
           <AppText
             kind="tiny"

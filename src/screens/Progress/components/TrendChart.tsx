@@ -1,6 +1,6 @@
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { Text, View } from 'react-native';
-import { trendAxis, type TrendPoint } from '../../../domain/grades/trend';
+import { axisName, trendAxis, type TrendPoint } from '../../../domain/grades/trend';
 import { type GradingRules, pointsText } from '../../../domain/scales/rules';
 import { paletteStyles, usePalette } from '../../../hooks/usePalette';
 import { loadCanvas } from './loadCanvas';
@@ -8,6 +8,7 @@ import { loadCanvas } from './loadCanvas';
 const TrendCanvas = lazy(loadCanvas);
 
 const AXIS_WIDTH = 26;
+const MIN_LABEL_WIDTH = 32;
 const TOP = 8;
 const PLOT_HEIGHT = 130;
 const BOTTOM = TOP + PLOT_HEIGHT;
@@ -31,10 +32,12 @@ export function TrendChart({
   );
   const yOf = (gpa: number): number => TOP + (PLOT_HEIGHT * (top - gpa)) / (top - bottom);
   const pitch = (width - AXIS_WIDTH) / points.length;
+  const xOf = (index: number): number => AXIS_WIDTH + pitch * (index + 0.5);
+  // Where the names don't all fit, the latest is among those that show.
+  const labelEvery = Math.max(1, Math.ceil(MIN_LABEL_WIDTH / pitch));
+  const labelWidth = Math.max(0, pitch * labelEvery);
   const plotted = (gpas: readonly (number | undefined)[]): { x: number; y: number }[] =>
-    gpas.flatMap((gpa, index) =>
-      gpa === undefined ? [] : { x: AXIS_WIDTH + pitch * (index + 0.5), y: yOf(gpa) },
-    );
+    gpas.flatMap((gpa, index) => (gpa === undefined ? [] : { x: xOf(index), y: yOf(gpa) }));
   const lines = [
     { points: plotted(cumulatives), color: palette.caution, dotRadius: 1 },
     { points: plotted(terms), color: palette.accent, dotRadius: 4 },
@@ -61,19 +64,29 @@ export function TrendChart({
           <TrendCanvas lines={lines} width={width} height={BOTTOM + 6} />
         </Suspense>
       )}
-      <View style={styles.numbers}>
-        {points.map(({ id }, index) => (
-          <Text key={id} allowFontScaling={false} style={[styles.label, styles.number]}>
-            {index + 1}
-          </Text>
-        ))}
-      </View>
+      {points.map(
+        ({ id, name }, index) =>
+          (points.length - 1 - index) % labelEvery === 0 && (
+            <Text
+              key={id}
+              allowFontScaling={false}
+              numberOfLines={2}
+              style={[
+                styles.label,
+                styles.name,
+                { left: xOf(index) - labelWidth / 2, width: labelWidth },
+              ]}
+            >
+              {axisName(name)}
+            </Text>
+          ),
+      )}
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  chart: { height: BOTTOM + 20 },
+  chart: { height: BOTTOM + 34 },
   tick: {
     position: 'absolute',
     left: AXIS_WIDTH,
@@ -83,6 +96,5 @@ const useStyles = paletteStyles((palette) => ({
   },
   label: { fontSize: 10, lineHeight: 13, color: palette.muted },
   axis: { position: 'absolute', left: -AXIS_WIDTH, top: -6 },
-  numbers: { position: 'absolute', left: AXIS_WIDTH, right: 0, bottom: 0, flexDirection: 'row' },
-  number: { flex: 1, textAlign: 'center' },
+  name: { position: 'absolute', top: BOTTOM + 8, textAlign: 'center' },
 }));
