@@ -79,7 +79,8 @@ const VIEWS = {
   "the rules' preview": [
     FULL,
     '/edit-scale',
-    (page) => follow(page, ['10-point', '#save', 'A− becomes: A']),
+    (page) =>
+      follow(page, ['Templates: 10-point, thirds and more', '10-point', '#save', 'A− becomes: A']),
   ],
   'earlier credits': [FIRST_YEAR, '/edit-earlier', (page) => tap(page, 'By category: Set')],
   'grades with earlier credits': [FIRST_YEAR, '/grades'],

@@ -31,7 +31,11 @@ test('acceptance check 11: export, erase and import bring everything back', asyn
 
   await tapId('erase-data');
   await tapId('dialog-confirm');
-  expect([title(), [...phone.disk.keys()], filesOnPhone()]).toEqual(['Welcome', [], []]);
+  expect([title(), [...phone.disk.keys()], filesOnPhone()]).toEqual([
+    'Welcome to GPA Planner',
+    [],
+    [],
+  ]);
 
   phone.fileToPick = phone.shared[0].text;
   await tapId('restore-backup');

@@ -63,6 +63,7 @@ test('the rules show the GPA as they are edited, and a letter that goes can be g
     ['Grade 1', 'b'],
     '#save',
     { 'field-error': 'B is listed twice.' },
+    'Templates: 10-point, thirds and more',
     '10-point',
     '#save',
     'A− becomes: A',
@@ -79,7 +80,7 @@ test("a picked letter that the earlier credits can't contain is explained, and n
     repeats: [{ codes: ['X'], counts: 'latest', earlierGrade: 'D' }],
   });
   await openSettings(before);
-  await follow(['#scale-own', 'German 1.0 to 5.0']);
+  await follow(['#scale-own', 'Templates: 10-point, thirds and more', 'German 1.0 to 5.0']);
   expect(screen.getByText(/^Lower is better here/)).toBeOnTheScreen();
   await follow(['#save', 'D becomes: 4.0', '1.3']);
   expect(read('dialog')).toMatch("can't contain X as 1.3");

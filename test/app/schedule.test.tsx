@@ -236,7 +236,7 @@ describe("the widget's link", () => {
   test('opens Today from a cold start, or Onboarding before that is done', async () => {
     phone.initialUrl = LINK;
     await launch();
-    expect(title()).toBe('Welcome');
+    expect(title()).toBe('Welcome to GPA Planner');
     await tapId('onboarding-save');
     expect(title()).toBe('Grades');
     await launch();

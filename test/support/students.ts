@@ -181,6 +181,7 @@ export const STUDENTS = {
   ],
   'a student on a 10-point scale': [
     '#scale-own',
+    'Templates: 10-point, thirds and more',
     '10-point',
     '#save',
     '#onboarding-save',

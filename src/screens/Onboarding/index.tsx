@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
 import { Button } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
@@ -49,8 +49,8 @@ export function Onboarding(): ReactNode {
 
   return (
     <ScreenLayout
-      title="Welcome"
-      subtitle="No account. Your grades stay on this device."
+      title="Welcome to GPA Planner"
+      subtitle="Your exact GPA and your week of classes. No account: it all stays on this device."
       footer={<Button inRow label="Get started" testID="onboarding-save" onPress={save} />}
     >
       <FailedSubmitsContext value={form.failedSubmits}>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { EditorScreen } from '../../components/ScreenKinds';
 import { Chips } from '../../components/UI/Chips';
 import { Toggle } from '../../components/UI/Toggle';
@@ -98,7 +98,7 @@ export function ScaleEditor({ route }: RouteProps<'ScaleEditor'>): ReactNode {
       <Templates
         grades={grades}
         keptTable={startsFromCurrent && settings.scale !== 'own' ? settings.ownScale : undefined}
-        isFolded={startsFromCurrent}
+
         onChoose={(chosen) => form.set({ rows: rowsOf(chosen) })}
       />
       <UsualGrades
