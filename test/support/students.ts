@@ -205,6 +205,7 @@ export const STUDENTS = {
   ],
   'a student at Simon Fraser': [
     '#scale-own',
+    'Templates: 10-point, thirds and more',
     'Thirds to 4.33',
     'A replaced attempt stays in its term',
     '#save',
