@@ -1,11 +1,11 @@
-// Builds the web app of release 1.0.0 into build/baseline, for the benchmark to compare with.
+// Builds the web app of release 1.1.0 into build/baseline, for the benchmark to compare with.
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const RELEASE = '6d4b24d';
-const OUTPUT = 'build/baseline';
+const RELEASE = '9e3295e';
+const OUTPUT = 'build/baseline-1.1.0';
 
 if (!existsSync(OUTPUT)) {
   const folder = mkdtempSync(path.join(tmpdir(), 'gpa-baseline-'));

@@ -58,6 +58,7 @@ export function Settings({ navigation }: RouteProps<'Settings'>): ReactNode {
             <SettingsRow
               icon="clipboard-outline"
               title="Import timetable"
+              testID="settings-import-timetable"
               detail="From a registration page or a calendar file."
               onPress={() => navigation.navigate('Paste', { forTimetable: true })}
             />
