@@ -1,9 +1,8 @@
 /** Four years in one record, on a moving clock. At each stage every screen is held to a separate ledger. */
 import { readFileSync } from 'node:fs';
 import { shiftDate } from '../src/domain/timetable/dates';
-import { stored } from '../test/support/phone';
 import { Ledger, THIRDS } from './ledger';
-import { follow, open, tapId, test, upload } from './support';
+import { expect, follow, open, stored, tapId, test, upload } from './support';
 
 /** Each starts on a Monday. */
 const TERMS = {
