@@ -1,8 +1,9 @@
 /** A spreadsheet saves dates again in its own region's form. */
 import { shiftDate } from '../timetable/dates';
+import { MONTH_NAMES } from '../timetable/timeText';
 import { dateExists } from '../values/valueSchemas';
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3).toLowerCase());
 /** Day 0 of a date that is saved as a plain number. */
 const SERIAL_ORIGIN = '1899-12-30';
 

@@ -3,17 +3,17 @@ import { oldestFirst } from '../document/lookups';
 import { displayName, displayText } from '../values/userText';
 import { listText } from '../values/wording';
 import { nextDatesOf, nextDayAfter, timetableOn } from './acrossSemesters';
-import { dateText, daysBetween, shiftDate, type Moment } from './dates';
+import { daysBetween, type Moment, shiftDate, weekdayOf } from './dates';
 import { dayOffOn } from './held';
 import {
   dueOn,
   heldOn,
   nameWithLabel,
-  timetableOf,
   type Occurrence,
   type Timetable,
+  timetableOf,
 } from './meetings';
-import { dayText, timeText, type Times } from './timeText';
+import { DAY_NAMES, dayText, shortDayText, type Times, timeText } from './timeText';
 
 export type Phase = 'over' | 'on' | 'ahead';
 
@@ -87,8 +87,8 @@ export function nextClassText(
 ): string | null {
   if (!next) return null;
   const days = daysBetween(today, next.date);
-  const farPattern = days < 300 ? 'MMM d' : 'MMM d, yyyy';
-  const day = days === 1 ? 'tomorrow' : dateText(next.date, days < 7 ? 'EEEE' : farPattern);
+  const farDay = days < 300 ? shortDayText(next.date) : dayText(next.date);
+  const day = days === 1 ? 'tomorrow' : days < 7 ? DAY_NAMES[weekdayOf(next.date)] : farDay;
   return `Next: ${nameWithLabel(next)}, ${day} at ${timeText(next.startMinutes, use24Hour)}`;
 }
 

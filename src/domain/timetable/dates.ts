@@ -1,6 +1,5 @@
 /** Local calendar dates, as "YYYY-MM-DD", and wall-clock minutes. Neither knows of time zones. */
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { Settings, Weekday } from '../../types/document';
 import { WEEKDAYS } from '../document/schema';
 
@@ -46,7 +45,10 @@ export function momentAt(time: number, timeZone: string | null): Moment {
     // Falls through to the engine's own zone.
   }
   const local = new Date(time);
-  return { date: format(local, ISO_DATE), minutes: local.getHours() * 60 + local.getMinutes() };
+  return {
+    date: lightFormat(local, ISO_DATE),
+    minutes: local.getHours() * 60 + local.getMinutes(),
+  };
 }
 
 const unknownZones = new Set<string>();
@@ -62,8 +64,6 @@ export function isKnownZone(timeZone: string | undefined): boolean {
     return false;
   }
 }
-
-export const dateText = (date: string, pattern: string): string => format(parseISO(date), pattern);
 
 // Dates are counted in days of UTC, which has no daylight saving to lose or repeat a day in.
 const DAY_MS = 86_400_000;

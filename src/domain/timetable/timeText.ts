@@ -1,5 +1,5 @@
 import type { Semester, Weekday } from '../../types/document';
-import { dateText } from './dates';
+import { weekdayOf } from './dates';
 
 export const DAY_NAMES: Record<Weekday, string> = {
   1: 'Monday',
@@ -13,19 +13,30 @@ export const DAY_NAMES: Record<Weekday, string> = {
 
 export const shortDayName = (weekday: Weekday): string => DAY_NAMES[weekday].slice(0, 3);
 
-export const dayText = (date: string): string => dateText(date, 'MMM d, yyyy');
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 
-export const longDayText = (date: string): string => dateText(date, 'EEEE, MMMM d');
+const monthOf = (date: string): string => MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '';
 
-export const shortDayText = (date: string): string => dateText(date, 'MMM d');
+const dayOf = (date: string): number => Number(date.slice(8));
 
-export const weekdayAndDayText = (date: string): string => dateText(date, 'EEE, MMM d');
+export const shortDayText = (date: string): string => `${monthOf(date).slice(0, 3)} ${dayOf(date)}`;
+
+export const dayText = (date: string): string => `${shortDayText(date)}, ${date.slice(0, 4)}`;
+
+export const longDayText = (date: string): string =>
+  `${DAY_NAMES[weekdayOf(date)]}, ${monthOf(date)} ${dayOf(date)}`;
+
+export const weekdayAndDayText = (date: string): string =>
+  `${shortDayName(weekdayOf(date))}, ${shortDayText(date)}`;
 
 /** "Jan 18", "Mar 15–19" or "Mar 29 – Apr 2". */
 export function shortSpanText(startDate: string, endDate: string): string {
   if (startDate === endDate) return shortDayText(startDate);
   return startDate.slice(0, 7) === endDate.slice(0, 7)
-    ? `${shortDayText(startDate)}–${dateText(endDate, 'd')}`
+    ? `${shortDayText(startDate)}–${dayOf(endDate)}`
     : `${shortDayText(startDate)} – ${shortDayText(endDate)}`;
 }
 

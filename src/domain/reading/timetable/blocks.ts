@@ -79,7 +79,7 @@ function namesCourseByTitle(lines: readonly Fact[][], at: number): boolean {
   );
 }
 
-export interface Page {
+interface Page {
   blocks: Block[];
   hasCodes: boolean;
   lines: readonly Line[];
