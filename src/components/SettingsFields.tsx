@@ -55,8 +55,8 @@ export function RequirementFields({
   return (
     <>
       <Field {...total} label="Total credits to graduate" numeric />
-      <Field {...major} label="Major minimum" placeholder="Optional" numeric />
-      <Field {...genEd} label="General education minimum" placeholder="Optional" numeric />
+      <Field {...major} label="Major minimum" placeholder="Credits, optional" numeric />
+      <Field {...genEd} label="General education minimum" placeholder="Credits, optional" numeric />
       {warning && <Warning>{warning}</Warning>}
     </>
   );

@@ -74,7 +74,7 @@ export function EarlierEditor(): ReactNode {
       />
       <Disclosure
         label="By category"
-        summary={draft.majorCredits || draft.genEdCredits ? 'Set' : 'Optional'}
+        summary={draft.majorCredits || draft.genEdCredits ? 'Entered' : 'Optional'}
         isHeldOpen={Boolean(errors.majorCredits ?? errors.genEdCredits)}
       >
         <Field {...form.text('majorCredits')} label="Major credits" numeric />

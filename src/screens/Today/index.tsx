@@ -74,7 +74,7 @@ export function Today(): ReactNode {
             )}
             {canTakeDayOff && (
               <Button
-                look="plain"
+                look="cancel"
                 icon="cafe-outline"
                 label="Make today a day off"
                 onPress={takeTodayOff}

@@ -117,13 +117,15 @@ export function ClassRow({ courseClass, course, timetable }: Props): ReactNode {
         )}
         {clashes && <OverlapNote />}
       </Tap>
-      <BadgeButton
-        text={null}
-        blankText={'Cancel\na date'}
-        tone="accent"
-        spoken={`Cancel or restore a date: ${name}`}
-        onPress={openDates}
-      />
+      {(!isOneOff(first) || datesOff.length > 0) && (
+        <BadgeButton
+          text={null}
+          blankText={'Cancel\na date'}
+          tone="accent"
+          spoken={`Cancel or restore a date: ${name}`}
+          onPress={openDates}
+        />
+      )}
     </Card>
   );
 }

@@ -47,7 +47,7 @@ export function PasteForm({ expects, text, onChangeText, onRead }: Props): React
   return (
     <DetailScreen
       title={title}
-      subtitle="The text itself is never saved."
+      subtitle="It is read on this device."
       footer={
         <>
           <Button inRow look="plain" label="Choose a file" disabled={busy} onPress={readFile} />

@@ -117,7 +117,7 @@ export const CreditsCard = memo(function CreditsCard(progress: CreditProgress): 
       />
       {progress.hasEarlierGpa && hasCategoryGpa && (
         <AppText kind="tiny" ink="muted">
-          These GPAs cover typed courses only, not earlier credits.
+          {"A category's GPA covers typed courses only, not earlier credits."}
         </AppText>
       )}
     </Card>

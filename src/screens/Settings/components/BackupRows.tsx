@@ -12,7 +12,7 @@ export function BackupRows(): ReactNode {
       <SettingsRow
         icon="share-outline"
         title="Export backup"
-        detail="Your data is in no cloud backup. This file is how it reaches a new phone."
+        detail="There is no cloud copy. Keep this file safe, for a new phone."
         testID="export-backup"
         disabled={busy}
         onPress={() => exportEverythingBy(exportToSheet)}
