@@ -1,32 +1,18 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { expo } from '../../app.json';
 import { usePalette } from '../hooks/usePalette';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { ClassEditor } from '../screens/ClassEditor';
-import { ClassMove } from '../screens/ClassMove';
-import { CourseDetail } from '../screens/CourseDetail';
-import { CourseEditor } from '../screens/CourseEditor';
-import { EarlierEditor } from '../screens/EarlierEditor';
 import { Grades } from '../screens/Grades';
-import { Onboarding } from '../screens/Onboarding';
-import { Paste } from '../screens/Paste';
-import { Progress } from '../screens/Progress';
-import { ScaleEditor } from '../screens/ScaleEditor';
-import { Schedule } from '../screens/Schedule';
-import { SemesterDetail } from '../screens/SemesterDetail';
-import { SemesterEditor } from '../screens/SemesterEditor';
-import { SemesterTimetable } from '../screens/SemesterTimetable';
-import { Settings } from '../screens/Settings';
 import { Today } from '../screens/Today';
-import { WhatIf } from '../screens/WhatIf';
 import { useDocState } from '../state/document';
 import type { StackRoutes, TabRoutes } from '../types/routes';
 import { ONBOARDING_LINKING } from './addressBar';
 import { HiddenWhenUnfocused, PRESENTATION } from './HiddenWhenUnfocused';
 import { linking } from './linking';
+import { screens } from './screens';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -53,9 +39,9 @@ function Tabs(): ReactNode {
       screenOptions={TAB_OPTIONS}
     >
       <Tab.Screen name="Today" component={Today} />
-      <Tab.Screen name="Schedule" component={Schedule} />
+      <Tab.Screen name="Schedule" getComponent={screens.Schedule} />
       <Tab.Screen name="Grades" component={Grades} />
-      <Tab.Screen name="Progress" component={Progress} />
+      <Tab.Screen name="Progress" getComponent={screens.Progress} />
     </Tab.Navigator>
   );
 }
@@ -82,8 +68,8 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
     return (
       <NavigationContainer key="onboarding" linking={ONBOARDING_LINKING} {...common}>
         <Stack.Navigator screenLayout={hideWhenUnfocused} screenOptions={screenOptions}>
-          <Stack.Screen name="Onboarding" component={Onboarding} />
-          <Stack.Screen name="ScaleEditor" component={ScaleEditor} />
+          <Stack.Screen name="Onboarding" getComponent={screens.Onboarding} />
+          <Stack.Screen name="ScaleEditor" getComponent={screens.ScaleEditor} />
         </Stack.Navigator>
       </NavigationContainer>
     );
@@ -97,18 +83,18 @@ export function AppRoutes({ ignoresOpeningLink }: { ignoresOpeningLink: boolean 
     >
       <Stack.Navigator screenLayout={hideWhenUnfocused} screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Settings" component={Settings} />
-        <Stack.Screen name="ScaleEditor" component={ScaleEditor} />
-        <Stack.Screen name="EarlierEditor" component={EarlierEditor} />
-        <Stack.Screen name="SemesterDetail" component={SemesterDetail} />
-        <Stack.Screen name="SemesterEditor" component={SemesterEditor} />
-        <Stack.Screen name="SemesterTimetable" component={SemesterTimetable} />
-        <Stack.Screen name="WhatIf" component={WhatIf} />
-        <Stack.Screen name="Paste" component={Paste} />
-        <Stack.Screen name="CourseDetail" component={CourseDetail} />
-        <Stack.Screen name="CourseEditor" component={CourseEditor} />
-        <Stack.Screen name="ClassEditor" component={ClassEditor} />
-        <Stack.Screen name="ClassMove" component={ClassMove} />
+        <Stack.Screen name="Settings" getComponent={screens.Settings} />
+        <Stack.Screen name="ScaleEditor" getComponent={screens.ScaleEditor} />
+        <Stack.Screen name="EarlierEditor" getComponent={screens.EarlierEditor} />
+        <Stack.Screen name="SemesterDetail" getComponent={screens.SemesterDetail} />
+        <Stack.Screen name="SemesterEditor" getComponent={screens.SemesterEditor} />
+        <Stack.Screen name="SemesterTimetable" getComponent={screens.SemesterTimetable} />
+        <Stack.Screen name="WhatIf" getComponent={screens.WhatIf} />
+        <Stack.Screen name="Paste" getComponent={screens.Paste} />
+        <Stack.Screen name="CourseDetail" getComponent={screens.CourseDetail} />
+        <Stack.Screen name="CourseEditor" getComponent={screens.CourseEditor} />
+        <Stack.Screen name="ClassEditor" getComponent={screens.ClassEditor} />
+        <Stack.Screen name="ClassMove" getComponent={screens.ClassMove} />
       </Stack.Navigator>
     </NavigationContainer>
   );

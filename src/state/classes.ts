@@ -1,19 +1,15 @@
 import { create } from 'zustand';
 import type { Edit } from '../domain/document/edits';
-import { calendarFile } from '../domain/timetable/calendarFile';
 import type { ClassEdit } from '../domain/timetable/classEdit';
 import { classWithMeeting, replaceMeetings, setDateCancelled } from '../domain/timetable/classes';
 import { withClassMoved, withDateRestored } from '../domain/timetable/classMove';
 import { withGuessesInOrder } from '../domain/timetable/guessedDates';
-import { timetableOf } from '../domain/timetable/meetings';
 import { weekdayAndDayText } from '../domain/timetable/timeText';
-import type { Meeting, Semester } from '../types/document';
-import { refuse } from '../types/result';
-import { deviceTimeZone, readClock } from '../utils/deviceClock';
+import type { Meeting } from '../types/document';
+import { readClock } from '../utils/deviceClock';
 import { commitCourseEdit } from './courses';
-import { confirmThenAct, deleteQuestion, tell } from './dialog';
+import { confirmThenAct, deleteQuestion } from './dialog';
 import { currentDoc } from './document';
-import { exportCalendar } from './files';
 import { commitEditWithUndo } from './undo';
 
 /** The class last saved, which the grid brings into view. */
@@ -60,12 +56,3 @@ export const restoreDate = (meetingId: string, date: string): boolean =>
 
 export const moveClass = (meeting: Meeting, date: string, moved: Meeting): boolean =>
   commitEditWithUndo((doc) => withClassMoved(doc, meeting, date, moved), 'Class moved');
-
-export async function exportTimetable(semester: Semester | undefined): Promise<void> {
-  const file = semester
-    ? calendarFile(timetableOf(currentDoc(), semester), Date.now(), deviceTimeZone())
-    : refuse('Set a current semester first.');
-  await (file.ok
-    ? exportCalendar(file.value)
-    : tell("Couldn't export the timetable", file.problem));
-}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { DetailScreen, MissingRecord } from '../../components/ScreenKinds';
-import { AddClassButton, WeekTimetable, type AddClass } from '../../components/Timetable';
+import { type AddClass, AddClassButton, WeekTimetable } from '../../components/Timetable';
 import { useShownWeek } from '../../components/Timetable/useShownWeek';
 import { IconButton } from '../../components/UI/Button';
 import { Row } from '../../components/UI/Stack';
 import { byId } from '../../domain/values/lists';
 import { useDoc } from '../../hooks/useDoc';
-import { exportTimetable } from '../../state/classes';
+import { exportTimetable } from '../../state/exports';
 import { useFileSheet } from '../../state/files';
 import type { Semester } from '../../types/document';
 import type { RouteProps } from '../../types/routes';

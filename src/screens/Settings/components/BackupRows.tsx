@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { importBackup } from '../../../state/backup';
+import { exportGrades } from '../../../state/exports';
 import { canSaveToFolder, exportToFolder, exportToSheet, useFileSheet } from '../../../state/files';
-import { exportGrades } from '../../../state/paste';
 import { exportEverythingBy } from '../../../state/rescue';
 import { SettingsRow } from './SettingsRow';
 
