@@ -78,7 +78,7 @@ function asTranscript(text: string, { rules, today, roles }: ReadingContext): Re
   return problem ? refuse(problem) : ok({ kind: 'transcript', transcript: read.value });
 }
 
-const MAY_HAVE_TIMES = /\d:[0-5]\d|\d ?([ap]m?)? ?(-|–|—|to) ?\d/i;
+const MAY_HAVE_TIMES = /\d:[0-5]\d|\d ?[ap]m\b|\d[ap]? ?(-|–|—|to) ?\d/i;
 
 /** A text with more classes than grades is a timetable. */
 export function readPasted(text: string, context: ReadingContext): Result<Reading> {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CodeAndCredits } from '../../../components/CodeAndCredits';
 import { GradeChips } from '../../../components/GradeChips';
@@ -158,10 +158,18 @@ export function CourseCorrections({ pasted, errors, review, setChoices }: Props)
     (mark: Mark, scale?: ScaleChoice) => choose({ mark }, scale),
     [choose],
   );
-  const binding = (field: 'code' | 'title' | 'credits'): TextBinding => ({
+  const setters = useMemo(
+    () => ({
+      code: (code: string) => choose({ code }),
+      title: (title: string) => choose({ title }),
+      credits: (credits: string) => choose({ credits }),
+    }),
+    [choose],
+  );
+  const binding = (field: keyof typeof setters): TextBinding => ({
     value: pasted[field],
     error: errors[field],
-    onChangeText: (typed) => choose({ [field]: typed }),
+    onChangeText: setters[field],
   });
   const isGuess = courses.get(pasted.id)?.isGuess || heldTransfer.has(pasted.id);
   return (
