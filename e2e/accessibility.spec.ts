@@ -82,7 +82,7 @@ const VIEWS = {
     (page) =>
       follow(page, ['Templates: 10-point, thirds and more', '10-point', '#save', 'A− becomes: A']),
   ],
-  'earlier credits': [FIRST_YEAR, '/edit-earlier', (page) => tap(page, 'By category: Set')],
+  'earlier credits': [FIRST_YEAR, '/edit-earlier', (page) => tap(page, 'By category: Entered')],
   'grades with earlier credits': [FIRST_YEAR, '/grades'],
   'a repeat and a move': [
     FIRST_YEAR,
