@@ -1,18 +1,17 @@
 import type { Weekday } from '../../../types/document';
 import { ok, refuse, type Result } from '../../../types/result';
 import { codeKey } from '../../document/lookups';
-import { daysBetween, shiftDate, weekdayOf } from '../../timetable/dates';
-import { termInName, yearOf, yearOfTerm } from '../../timetable/termNames';
+import { weekdayOf } from '../../timetable/dates';
 import { groupBy, mostBy } from '../../values/lists';
 import { numberText } from '../../values/numbers';
 import { cleanText, cut } from '../../values/userText';
-import { bothReadingsOf, dateReaderFor } from '../cellDates';
 import { namesOf } from '../courseOfRow';
 import { type Line, quoteOf } from '../lines';
 import { numberInCell } from '../words';
 import { type Block, pageOf } from './blocks';
 import { type Fact, type FactOf, factsOfKind } from './facts';
 import { isExamLabel, isPlaceholder } from './labels';
+import { type DateReader, pageDateReader } from './pageDates';
 import type { ReadClass, ReadSchedule, ScheduledCourse } from './schedule';
 
 /** A registration page or a typed list to a schedule. Each range of times is a class, and takes the facts around it. */
@@ -87,8 +86,6 @@ function placeAfter(facts: readonly Fact[], time: Time): FactOf<'text'>[] {
     !/\d/.test(first.text);
   return (hasNumber ? [first, second] : [first]) as FactOf<'text'>[];
 }
-
-type DateReader = (text: string, weekdays: readonly Weekday[]) => string | undefined;
 
 /** A class, or the reason why the time isn't one. */
 function classAt(
@@ -197,29 +194,6 @@ function courseOfBlock(
           : undefined,
     termName,
     classes,
-  };
-}
-
-/** A date with no year is in the term that the page names, or else near today. */
-function pageDateReader(blocks: readonly Block[], today: string): DateReader {
-  const term = termInName(blocks[0]?.termName ?? '', today);
-  const middle =
-    term === null
-      ? shiftDate(today, 60)
-      : `${yearOfTerm(term)}-${['02', '04', '07', '10'][term % 4]}-15`;
-  const inYear = (text: string, year: number): string =>
-    /^\D+\d\d?$|^\d\d?\D+$/.test(text) ? `${text} ${year}` : text;
-  const printed = blocks
-    .flatMap(({ facts }) => factsOfKind(facts, 'dates'))
-    .flatMap(({ first, last }) => [first, last ?? first]);
-  const read = dateReaderFor(printed.filter((text) => !/[a-z]/i.test(text)));
-  return (text, weekdays) => {
-    if (!/[a-z]/i.test(text))
-      return read(text) ?? bothReadingsOf(text).find((date) => weekdays.includes(weekdayOf(date)));
-    const dates = [-1, 0, 1].flatMap((years) =>
-      bothReadingsOf(inYear(text, yearOf(middle) + years)),
-    );
-    return mostBy(dates, (date) => -Math.abs(daysBetween(middle, date)));
   };
 }
 
