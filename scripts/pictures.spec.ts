@@ -12,6 +12,15 @@ DEGREE.semesters.at(-1).daysOff = [
   { name: 'Holiday', startDate: '2027-01-18', endDate: '2027-01-18' },
 ];
 
+const TIMETABLE = [
+  'BOT 210 Ferns (4 credits) MWF 9-9:50 East 12',
+  'LAT 101 Latin (3 credits) TR 10-11:15 Hall 2',
+  'ART 100 Drawing (2 credits) MW 11-12:15 Studio B',
+  'BOT 210 lab Thu 12-2pm East 14',
+]
+  .map((line) => `${line} 2027-01-11 - 2027-04-30`)
+  .join('\n');
+
 for (const [name, colorScheme, storedDoc, steps] of [
   ['grades', 'light', DEGREE, ['#tab-grades']],
   ['schedule', 'light', DEGREE, ['#tab-schedule']],
@@ -32,6 +41,12 @@ for (const [name, colorScheme, storedDoc, steps] of [
     'light',
     doc({ semesters: [] }),
     ['#tab-grades', '#open-paste', ['Transcript', printTranscript(SENIOR, 'tabs')], '#paste-read'],
+  ],
+  [
+    'import',
+    'light',
+    doc({ semesters: [] }),
+    ['#import-timetable', ['Timetable', TIMETABLE], '#paste-read'],
   ],
 ]) {
   test(name, async ({ page }) => {
