@@ -4,14 +4,13 @@ import { groupBy, mostBy, sumOf } from '../values/lists';
 import { bareGrade, printedGrade, printedMark } from './marks';
 import { columnsWith, hasRole, mostAre, type Roles } from './roles';
 import { type Layout, type ReadColumn, type ReadRow, textsIn } from './rows';
-import { MAX_LIKELY_CREDITS, numberInCell } from './words';
+import { MAX_GRADE_VALUE, MAX_LIKELY_CREDITS, numberInCell } from './words';
 
 /** Finds the grade, the credits and the points where nobody has named them. Printed points and GPAs are the judge. */
 
 /** A− is 3.7 at one school and 3.67 at another, and A+ is anything from 4 to 4.5. */
 const SAME_GRADE = 0.04;
 const SAME_GPA = 0.06;
-const MAX_GRADE_VALUE = 20;
 
 const TEMPLATE_RULES = TEMPLATES.map(({ grades }) =>
   rulesOf({ scale: 'own', ownScale: { ...tableOf({ scale: '4.0' }), grades } }),
@@ -25,11 +24,8 @@ function valuesFinder(rules: GradingRules): (grade: string) => (number | undefin
       known.get(grade) ??
       [rules, ...TEMPLATE_RULES].map((table) => {
         const found = printedGrade(grade, table)?.thousandths;
-        return found === undefined
-          ? table === rules && numberInCell(grade)
-            ? Number(numberInCell(grade))
-            : undefined
-          : found / 1000;
+        if (found !== undefined) return found / 1000;
+        return table === rules && numberInCell(grade) ? Number(numberInCell(grade)) : undefined;
       });
     known.set(grade, values);
     return values;

@@ -18,7 +18,7 @@ import { type Layout, type ReadRow, tableLayout, textsIn } from './rows';
 import { type PlacedLine, withSections } from './sections';
 import { textLayout } from './textLayout';
 import { type ExampleValue, type ReadCourse, type Transcript, TRANSFER_KEY } from './transcript';
-import { numberInCell } from './words';
+import { MAX_GRADE_VALUE, numberInCell } from './words';
 
 /** Text to a transcript: a kind for each line, then a role for each column, then the courses. */
 
@@ -143,8 +143,6 @@ export function readTranscript(
     earlier: lines.flatMap((line) => (line.kind === 'earlier' && earlierCreditsOf(line)) || [])[0],
   });
 }
-
-const MAX_GRADE_VALUE = 20;
 
 /** Why a transcript is of no use as it was read, or null. */
 export function transcriptProblem(

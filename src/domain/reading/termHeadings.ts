@@ -53,19 +53,14 @@ function partAt(words: Words, at: number, parts: Parts): Part | null {
   // "Summer Full 2025" and "Fall B 2025".
   if (SEASON_WORDS.has(before) && YEAR.test(after) && /^[A-Z\d]{1,6}$/.test(key)) return 'number';
   if (CLASS_YEARS.has(key)) return 'classYear';
-  if (ORDINAL.test(key))
-    return after === 'YEAR' ? 'classYear' : TERM_WORDS.has(after) ? 'number' : null;
+  if (ORDINAL.test(key) && after === 'YEAR') return 'classYear';
+  if (ORDINAL.test(key)) return TERM_WORDS.has(after) ? 'number' : null;
   if (!NUMERAL.test(key)) return null;
   if (before === 'YEAR' && !parts.classYear) return 'classYear';
   if (parts.season && /^[1-9]\d$/.test(key))
     return parts.season === 'SUM' || isNumber(words[at + 1]) ? null : 'year';
-  return parts.season
-    ? /^SUM/.test(parts.season)
-      ? 'number'
-      : null
-    : parts.termWord
-      ? 'number'
-      : null;
+  const isNumbered = parts.season ? parts.season.startsWith('SUM') : parts.termWord;
+  return isNumbered ? 'number' : null;
 }
 
 const MAX_HEADING_WORDS = 8;

@@ -110,12 +110,9 @@ function startCells(
   if (filled.filter((words) => levelAt(words) >= 0).length > filled.length / 2)
     return (words) => [words.slice(0, levelAt(words) + 1), words.slice(levelAt(words) + 1)];
   const shared = sharedWordCount(filled, header);
+  if (shared <= 0) return (words) => [words];
   return (words) =>
-    shared > 0 && words.length > shared
-      ? [words.slice(0, shared), words.slice(shared)]
-      : shared > 0
-        ? [[], words]
-        : [words];
+    words.length > shared ? [words.slice(0, shared), words.slice(shared)] : [[], words];
 }
 
 const FIGURE_NAMES: readonly (ColumnName | undefined)[] = [

@@ -69,3 +69,6 @@ export function cellsOf(words: Words): Words[] {
   }
   return cells;
 }
+
+/** A grade printed as a larger number is a percentage or a mark. */
+export const MAX_GRADE_VALUE = 20;
