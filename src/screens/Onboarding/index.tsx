@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { RequirementFields, ScaleChips } from '../../components/SettingsFields';
+import { AppText } from '../../components/UI/AppText';
 import { Button } from '../../components/UI/Button';
 import { Card } from '../../components/UI/Card';
 import { FailedSubmitsContext } from '../../components/UI/Labelled';
@@ -50,11 +51,14 @@ export function Onboarding(): ReactNode {
   return (
     <ScreenLayout
       title="Welcome to GPA Planner"
-      subtitle="Your exact GPA and your week of classes. No account: it all stays on this device."
+
       footer={<Button inRow label="Get started" testID="onboarding-save" onPress={save} />}
     >
       <FailedSubmitsContext value={form.failedSubmits}>
         <Scroller>
+          <AppText ink="muted">
+            Your exact GPA and your week of classes. No account: it all stays on this device.
+          </AppText>
           <InstallLine />
           <Card>
             <ScaleChips scale={form.draft.scale} onChoose={chooseScale} />
