@@ -11,9 +11,10 @@ import {
   coursesAwaitingMarks,
   creditsOf,
   degreeScope,
-  withTopGrades,
   type PlanScope,
+  withTopGrades,
 } from './planScope';
+import { creditProgress, wayToGraduation } from './progress';
 import { standingsOf } from './standing';
 import { attemptText } from './standingText';
 
@@ -52,8 +53,15 @@ export function leftAsideNotes({ doc, courses }: PlanScope): string[] {
   ];
 }
 
+/** Says why a plan for the degree has more credits than are still to go. */
+function earnedAgainNotes({ doc, courses, credits }: PlanScope): string[] {
+  const extra = creditsShort(credits, wayToGraduation(creditProgress(doc)).toGo);
+  if (extra === 0 || credits === creditsOf(courses)) return [];
+  return [`Includes ${counted(extra, 'credit')} that you have earned and are repeating.`];
+}
+
 /** The credits to go include those being taken pass/fail, which will bring no points. */
-export function passFailNotes({ doc, courses, credits }: PlanScope): string[] {
+function passFailNotes({ doc, courses, credits }: PlanScope): string[] {
   const passFail = courses.filter((course) => course.passFail);
   if (passFail.length === 0) return [];
   const lettered = degreeScope(withTopGrades(doc, passFail)).credits;
@@ -61,3 +69,8 @@ export function passFailNotes({ doc, courses, credits }: PlanScope): string[] {
   const note = `Includes ${counted(creditsShort(credits, lettered), 'pass/fail credit')}, which will bring no points.`;
   return lettered > 0 ? [note, `Enter ${lettered} to plan over the rest.`] : [note];
 }
+
+export const degreeNotes = (scope: PlanScope): string[] => [
+  ...earnedAgainNotes(scope),
+  ...passFailNotes(scope),
+];

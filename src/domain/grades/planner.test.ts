@@ -3,7 +3,7 @@ import { FIRST_YEAR } from '../../../test/support/firstYear';
 import { letterOf } from '../document/marks';
 import { scaleTable } from '../scales/rules';
 import { neededMarks, planFor, reachesTarget } from './planner';
-import { dropOutNotes, leftAsideNotes, passFailNotes } from './planNotes';
+import { degreeNotes, dropOutNotes, leftAsideNotes } from './planNotes';
 import { creditsScope, degreeScope, semesterScope, semesterToPlan } from './planScope';
 
 const record = (marks, settings = {}) => doc({ settings, courses: graded(marks) });
@@ -121,8 +121,15 @@ test('a degree is planned over the credits to go, or those in progress if more',
   expect([senior.credits, said(senior, 3)]).toEqual([18, '3.33 A-']);
 });
 
+test.each([
+  ['D:3@X', ['Includes 3 credits that you have earned and are repeating.']],
+  ['F:3@X', []],
+])('a plan that repeats %s says when it has more credits than are to go', (first, notes) => {
+  expect(degreeNotes(degreeScope(termsDoc([first, '?:3@X'], { X: 'latest' })))).toEqual(notes);
+});
+
 test('pass/fail credits among those to go are pointed out', () => {
-  expect(passFailNotes(degreeScope(lastPassFail(record('A:12 ?:3'))))).toEqual([
+  expect(degreeNotes(degreeScope(lastPassFail(record('A:12 ?:3'))))).toEqual([
     'Includes 3 pass/fail credits, which will bring no points.',
     'Enter 105 to plan over the rest.',
   ]);

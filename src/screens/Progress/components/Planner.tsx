@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { PlanNotes } from '../../../components/PlanNotes';
 import { AppText } from '../../../components/UI/AppText';
@@ -8,7 +8,7 @@ import { Card, Section } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Field, useInputStyles } from '../../../components/UI/Field';
 import { planFor } from '../../../domain/grades/planner';
-import { dropOutNotes, leftAsideNotes, passFailNotes } from '../../../domain/grades/planNotes';
+import { degreeNotes, dropOutNotes, leftAsideNotes } from '../../../domain/grades/planNotes';
 import {
   creditsScope,
   degreeScope,
@@ -67,7 +67,7 @@ export function Planner(): ReactNode {
         }
       : null;
   useAnnouncement(answer && planText(answer));
-  const presetNotes = preset === term ? leftAsideNotes : passFailNotes;
+  const presetNotes = preset === term ? leftAsideNotes : degreeNotes;
 
   return (
     <Section title="Target GPA planner" icon="flag-outline">
