@@ -8,6 +8,7 @@ import {
 } from '../../src/domain/importing/timetable/timetableReview';
 import { readPasted } from '../../src/domain/reading/pastedText';
 import { rulesOf } from '../../src/domain/scales/rules';
+import { calendarFile } from '../../src/domain/timetable/calendarFile';
 import { classesOf } from '../../src/domain/timetable/classes';
 import { heldDates } from '../../src/domain/timetable/held';
 import { timetableOf } from '../../src/domain/timetable/meetings';
@@ -70,3 +71,8 @@ export const heldLines = (record) =>
       ),
     )
     .sort();
+
+export const event = (...lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT'].join('\n');
+export const calendar = (...events) => ['BEGIN:VCALENDAR', ...events, 'END:VCALENDAR'].join('\n');
+export const exported = (record) =>
+  calendarFile(timetableOf(record, record.semesters[0]), 0, 'America/Chicago');
