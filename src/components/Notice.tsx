@@ -1,12 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView } from 'react-native';
-import { FREE_SPACE_ADVICE } from '../constants/messages';
 import { radius, space, TOUCH } from '../constants/metrics';
 import { needsNewerApp } from '../domain/document/storedText';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { paletteStyles } from '../hooks/usePalette';
-import { hasFailedRead, hasOffScreenData, unreadableTexts, type DocState } from '../state/docState';
+import { type DocState, hasFailedRead, hasOffScreenData, unreadableTexts } from '../state/docState';
 import { useDocState } from '../state/document';
+import { failedSaveAdvice } from '../state/outdatedTab';
 import { discardUnreadable, retryStorage } from '../state/recovery';
 import { exportEverything, exportUnreadable } from '../state/rescue';
 import { announce } from '../utils/announce';
@@ -46,7 +46,7 @@ function Banner(): ReactNode {
 
   const saveDetail = [
     'Your latest changes are on screen only.',
-    state.stored.status !== 'unanswered' && FREE_SPACE_ADVICE,
+    state.stored.status !== 'unanswered' && failedSaveAdvice(),
     unreadable && "Earlier data couldn't be read, and is kept.",
   ];
   const { title, detail } = saveFailed
