@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   open: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 176,
     minHeight: TOUCH,
     justifyContent: 'center',
     gap: space.xs,
