@@ -52,7 +52,9 @@ export function standardTablesWithPoints(draft: PasteDraft): TableGrade[][] {
     courses.every((course) => {
       const grade = printedGrade(course.grade, rules);
       return (
-        grade && pointsThatFit([course], grade.thousandths / 1000) === grade.thousandths / 1000
+        grade &&
+        (course.earnsCredit ?? grade.earnsCredit) === grade.earnsCredit &&
+        pointsThatFit([course], grade.thousandths / 1000) === grade.thousandths / 1000
       );
     });
   return STANDARD_SCALES.filter((scale) => courses.length > 0 && fits(rulesOf({ scale }))).map(
@@ -60,7 +62,7 @@ export function standardTablesWithPoints(draft: PasteDraft): TableGrade[][] {
   );
 }
 
-/** The student's table with the points that the transcript prints. If those are thirds, so are the rest. */
+/** The student's table with the points that the transcript prints. If it turns some into thirds, so are the rest. */
 export function gradesFromPoints(
   draft: PasteDraft,
   rules: GradingRules,
@@ -80,6 +82,9 @@ export function gradesFromPoints(
   }
 
   const third = [...shown.values()]
+    .filter(
+      ({ letter, points }) => rules.byLetter.get(letter)?.thousandths !== toThousandths(points),
+    )
     .map(({ points }) => toThousandths(points) % 1000)
     .map((part) => Math.min(part, 1000 - part))
     .find((part) => part === 330 || part === 333);

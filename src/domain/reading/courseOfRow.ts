@@ -48,16 +48,16 @@ export function namesOf(code: string, title: string): Pick<ReadCourse, 'code' | 
 function exportedFacts(text: (role: Role) => string, credits: string): Partial<ReadCourse> {
   const earned = numberInCell(text('earned'));
   const category = text('category').toLowerCase().replace(/\.$/, '');
+  const repeatRule = REPEAT_RULES.find((rule) => rule === text('repeatRule').toLowerCase());
+  // An attempt that is replaced or averaged earns nothing, whatever its grade.
+  const showsCredit = Number(credits) !== 0 && !text('replacedBy') && repeatRule !== 'average';
   return {
-    earnsCredit:
-      earned === undefined || Number(credits) === 0 || text('replacedBy') || text('repeatRule')
-        ? undefined
-        : Number(earned) > 0,
+    earnsCredit: earned !== undefined && showsCredit ? Number(earned) > 0 : undefined,
     category: CATEGORIES.find((key) => [key, CATEGORY_NAMES[key].toLowerCase()].includes(category)),
     passFail: /^(yes|true)$/i.test(text('passFail')) || undefined,
     isLeftOut: text('replacedBy') === LEFT_OUT,
     replacedBy: text('replacedBy') || undefined,
-    repeatRule: REPEAT_RULES.find((rule) => rule === text('repeatRule').toLowerCase()),
+    repeatRule,
     repeatOf: text('repeatOf') || undefined,
     earlierGrade: plainLetter(text('earlierGrade')) || undefined,
   };
