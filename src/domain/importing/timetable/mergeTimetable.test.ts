@@ -262,3 +262,9 @@ test('our own export comes back as it went, and changes nothing in the record th
   ]);
   expect(importTimetable(text, source).doc).toEqual(source);
 });
+
+test('a course that was taken before is guessed to have the same credits', () => {
+  const before = paste('Fall 2025\nMUS 300 2.00 A\nCS 101 4.00 A\nCS 102 4.00 A').doc;
+  const { courses } = importTimetable('MUS 300 T 4-5:30pm\nBOT 210 MW 9-10am', before).doc;
+  expect(courses.slice(-2).map(({ credits }) => credits)).toEqual([2, 4]);
+});

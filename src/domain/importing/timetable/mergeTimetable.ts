@@ -1,7 +1,7 @@
 import type { Course, Doc, Semester } from '../../../types/document';
 import { isOneOff } from '../../document/courseMeetings';
 import { putSemester, removeCourses } from '../../document/edits';
-import { coursesIn, currentSemester } from '../../document/lookups';
+import { codeKey, coursesIn, currentSemester } from '../../document/lookups';
 import { isInProgress } from '../../document/marks';
 import { withoutSpentRepeats } from '../../document/repeats';
 import { changeScale } from '../../grades/scaleChange';
@@ -109,6 +109,7 @@ export function mergeTimetable(
   const currentId = semesterToMakeCurrent(doc, terms, stamp.today);
   const usualCredits =
     commonest(doc.courses.map(({ credits }) => credits).filter(Boolean)) ?? USUAL_CREDITS;
+  const creditsByCode = new Map(doc.courses.map(({ code, credits }) => [codeKey(code), credits]));
   const [coursesById, meetingsById] = [
     new Map(doc.courses.map((one) => [one.id, one])),
     new Map(doc.meetings.map((one) => [one.id, one])),
@@ -158,7 +159,10 @@ export function mergeTimetable(
         ownMeetings.some(
           (old) => !isOneOff(old) && classes.some(({ weekdays }) => weekdays.includes(old.weekday)),
         );
-      const base = match?.old ?? { ...freshCourse(newId()), credits: usualCredits };
+      const base = match?.old ?? {
+        ...freshCourse(newId()),
+        credits: creditsByCode.get(codeKey(read.code)) ?? usualCredits,
+      };
       const course = importedCourse(
         read,
         base,
