@@ -94,10 +94,9 @@ function courseSections({ courses }: ImportPlan, doc: Doc): PlanSection[] {
   const lineOf = ({ before, after }: Required<Change<Course>>): string =>
     `${nameOf(after)}: ${fieldChanges(COURSE_FIELDS, before, after)}`;
   const edited = groupBy(editedIn(courses), ({ before, after }) => {
-    if (isInProgress(before) && !isInProgress(after)) return 'filled';
-    return markOf(before) !== markOf(after) || before.credits !== after.credits
-      ? 'overwritten'
-      : 'detailed';
+    if (before.credits !== after.credits) return 'overwritten';
+    if (markOf(before) === markOf(after)) return 'detailed';
+    return isInProgress(before) ? 'filled' : 'overwritten';
   });
   return [
     ...sectionOf(
