@@ -1,10 +1,10 @@
 /** Changes to courses, with the questions that go with them. */
-import { putMark, removeCourses, type Edit } from '../domain/document/edits';
+import { type Edit, putMark, removeCourses } from '../domain/document/edits';
 import { codeKey } from '../domain/document/lookups';
-import { markText, type Mark } from '../domain/document/marks';
+import { type Mark, markText } from '../domain/document/marks';
 import type { RepeatChanges } from '../domain/document/repeats';
 import { putCourseWithRepeat } from '../domain/grades/courseDraft';
-import { unsettledRepeats } from '../domain/grades/standing';
+import { outgrowsFullYear, unsettledRepeats } from '../domain/grades/standing';
 import { withClassesFollowing } from '../domain/timetable/courseMove';
 import { byId } from '../domain/values/lists';
 import { displayName } from '../domain/values/userText';
@@ -20,7 +20,8 @@ export function commitCourseEdit(edit: Edit, courseId: string, message: string):
   if (!commitSave(edit, message)) return false;
   const code = byId(currentDoc().courses, courseId)?.code ?? '';
   const isUnsettledIn = (doc: Doc): boolean => unsettledRepeats(doc).has(codeKey(code));
-  if (isUnsettledIn(currentDoc()) && !isUnsettledIn(before))
+  const isNewRepeat = isUnsettledIn(currentDoc()) && !isUnsettledIn(before);
+  if (isNewRepeat || outgrowsFullYear(before, currentDoc(), code))
     void askAboutRepeat(code, currentUndoOffer());
   return true;
 }

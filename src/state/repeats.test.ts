@@ -62,3 +62,21 @@ test('any adds, corrections, moves, deletes and Undos give the figures of the sa
     }),
   );
 });
+
+test.each([
+  ['both halves of a full-year course get a grade', ['?:2@X', 'A:2@X'], 0, 1],
+  ['a full-year course is taken again', ['?:2@X', 'A:2@X', '?:2@X'], 2, 1],
+  ['a full-year course gets its one grade', ['?:2@X', '?:2@X'], 1, 0],
+  ['a repeat gets its grade', ['F:2@X', '?:2@X'], 1, 0],
+  ['a repeated full-year course gets a third grade', ['?:2@X', 'F:2@X', 'D:2@X', '?:2@X'], 3, 0],
+])(
+  'the rule is asked for again only if it is new to two grades: %s',
+  async (_, terms, at, asked) => {
+    await docStore.open();
+    commitEdit(() => termsDoc(terms, { X: 'latest' }));
+    setMark(currentDoc().courses[at].id, 'grade:B');
+    const { waiting } = useQuestions.getState();
+    expect(waiting).toHaveLength(asked);
+    waiting.forEach(({ answer }) => answer('confirm'));
+  },
+);

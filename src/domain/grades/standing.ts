@@ -1,8 +1,14 @@
 import type { Course, Doc } from '../../types/document';
 import { codeKey } from '../document/lookups';
 import { hasResult, isInProgress, isLeftOut, isPassing, isWithdrawn } from '../document/marks';
-import { compareResults, repeatsWithAttempts, type RepeatWithAttempts } from '../document/repeats';
-import { rulesOf, type GradingRules } from '../scales/rules';
+import {
+  attemptSorter,
+  compareResults,
+  repeatOf,
+  repeatsWithAttempts,
+  type RepeatWithAttempts,
+} from '../document/repeats';
+import { type GradingRules, rulesOf } from '../scales/rules';
 import { groupBy } from '../values/lists';
 import { oncePerObject } from '../values/oncePerObject';
 
@@ -92,3 +98,21 @@ export const unsettledRepeats = oncePerObject(
     );
   },
 );
+
+/** Every attempt at the course with this code, oldest first, or none if it isn't repeated. */
+export function attemptsAt(doc: Doc, code: string): Course[] {
+  const repeat = repeatOf(doc, code);
+  if (!repeat) return attemptSorter(doc)(unsettledRepeats(doc).get(codeKey(code)) ?? []);
+  const { attempts = [], earlierAttempt } =
+    repeatsWithAttempts({ ...doc, repeats: [repeat] })[0] ?? {};
+  return earlierAttempt ? [earlierAttempt, ...attempts] : attempts;
+}
+
+/** A rule that was chosen for a full-year course has now, for the first time, two grades to decide between. */
+export function outgrowsFullYear(before: Doc, after: Doc, code: string): boolean {
+  const standingsIn = (doc: Doc): Standing[] => attemptsAt(doc, code).map(standingsOf(doc).of);
+  const decides = (standings: Standing[]): boolean =>
+    standings.includes('replaced') || standings.includes('averaged');
+  const old = standingsIn(before);
+  return old.includes('continues') && !decides(old) && decides(standingsIn(after));
+}

@@ -1,7 +1,7 @@
 import type { Course, Doc, RepeatRule } from '../../types/document';
 import { codeKey } from '../document/lookups';
 import { isInProgress, isWithdrawn, markOf, markText } from '../document/marks';
-import { attemptSorter, repeatOf, repeatsWithAttempts } from '../document/repeats';
+import { repeatOf } from '../document/repeats';
 import { rulesOf } from '../scales/rules';
 import { byId } from '../values/lists';
 import { displayName } from '../values/userText';
@@ -21,15 +21,6 @@ export function attemptText({ semesters }: Doc, course: Course): string {
   const mark = isInProgress(course) ? 'in progress' : markText(markOf(course));
   const semester = byId(semesters, course.semesterId);
   return `${displayName(course.code)} (${mark}, ${semester ? displayName(semester.name) : 'earlier credits'})`;
-}
-
-/** Every attempt at the course with this code, oldest first, or none if it isn't repeated. */
-export function attemptsAt(doc: Doc, code: string): Course[] {
-  const repeat = repeatOf(doc, code);
-  if (!repeat) return attemptSorter(doc)(unsettledRepeats(doc).get(codeKey(code)) ?? []);
-  const { attempts = [], earlierAttempt } =
-    repeatsWithAttempts({ ...doc, repeats: [repeat] })[0] ?? {};
-  return earlierAttempt ? [earlierAttempt, ...attempts] : attempts;
 }
 
 const COUNTING_TEXTS: Record<RepeatRule, string> = {

@@ -17,7 +17,7 @@ import { creditProgress } from '../grades/progress';
 import { rulesChangeText } from '../grades/scaleChangeText';
 import { cumulativeTotals } from '../grades/totals';
 import { trendPoints } from '../grades/trend';
-import { scaleTable } from '../scales/rules';
+import { scaleTable, tableOf } from '../scales/rules';
 import { TEMPLATES } from '../scales/templates';
 import { byId } from '../values/lists';
 import { cleanText, cut } from '../values/userText';
@@ -186,4 +186,36 @@ test('a German CSV brings the German table, with lower still better', () => {
   const source = termsDoc(['5.0:5@X 1.3:5', '2.0:5@X'], { X: 'best' }, { scale: 'own', ownScale });
   const { doc: result } = paste(gradesCsv(source, '2027-01-06').text);
   expect([result.settings.ownScale, figuresOf(result)]).toEqual([ownScale, figuresOf(source)]);
+});
+
+test('the printed GPA decides how a full-year course counts once both halves have a grade', () => {
+  const before = paste(
+    'Fall 2025\nMUS 300 2.00 IP\nCS 101 2.00 C\nSpring 2026\nMUS 300 2.00 A',
+  ).doc;
+  const both = 'Fall 2025\nMUS 300 2.00 A\nCS 101 2.00 C\nSpring 2026\nMUS 300 2.00 A';
+  const ruleWith = (gpa) =>
+    repeatOf(paste(`${both}\nCumulative GPA ${gpa}`, before).doc, 'MUS 300');
+  expect(repeatOf(before, 'MUS 300').counts).toBe('latest');
+  expect(ruleWith('3.00').counts).toBe('latest');
+  expect(cumulativeTotals(paste(`${both}\nCumulative GPA 3.33`, before).doc).gpaText).toBe('3.33');
+});
+
+const withGrade = (letter, changes) => {
+  const table = tableOf({ scale: '4.0' });
+  const grades = table.grades.map((one) => (one.letter === letter ? { ...one, ...changes } : one));
+  return { scale: 'own', ownScale: { ...table, grades } };
+};
+
+test('an export shows that a grade earns no credit, even by an attempt at a repeated course', () => {
+  const source = termsDoc(
+    ['D:3@X', 'F:3@X A:3'],
+    { X: 'best' },
+    withGrade('D', { earnsCredit: false }),
+  );
+  expect(cumulativeTotals(paste(gradesCsv(source, '2027-01-06').text).doc).earned).toBe(3);
+});
+
+test("points that agree with the student's own table offer no other", () => {
+  const source = termsDoc(['A-:3 B:3'], {}, withGrade('A-', { points: 3.67 }));
+  expect(paste(gradesCsv(source, '2027-01-06').text, source).doc.settings).toEqual(source.settings);
 });

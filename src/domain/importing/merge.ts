@@ -126,7 +126,7 @@ export function mergePaste(original: Doc, draft: PasteDraft): Merge {
     draft.terms,
     draft.today,
   );
-  const { doc: settled, repeats } = settleRepeats(filled, draft, merged);
+  const { doc: settled, repeats } = settleRepeats(doc, filled, draft, merged);
   const heldTransfer = heldTransferOf(doc, draft, merged);
   const earlier = withEarlierAfterPaste(settled, draft, merged, heldTransfer);
   return {

@@ -2,7 +2,7 @@ import type { Course, Doc } from '../../types/document';
 import { codeKey } from '../document/lookups';
 import { hasResult, isInProgress, isLeftOut, isWithdrawn, markOf } from '../document/marks';
 import { attemptSorter, changeRepeat, putRepeat, repeatOf } from '../document/repeats';
-import { needRule, standingsOf, takesPart } from '../grades/standing';
+import { needRule, outgrowsFullYear, standingsOf, takesPart } from '../grades/standing';
 import { courseReference } from '../reading/transcript';
 import { findGrade, rulesOf } from '../scales/rules';
 import { groupBy } from '../values/lists';
@@ -96,6 +96,7 @@ const isYearLong = (attempts: readonly Course[]): boolean =>
 
 /** The student's answer comes first, then the record's rule, the text's, its printed GPA, and its marks. */
 export function settleRepeats(
+  before: Doc,
   unsettled: Doc,
   draft: PasteDraft,
   merged: ReadonlyMap<string, MergedCourse>,
@@ -130,8 +131,8 @@ export function settleRepeats(
       doc = counts
         ? putRepeat(doc, { codes, counts, earlierGrade })
         : withMarksFollowed(doc, codes, own, attempts);
-    } else if (answer) {
-      doc = changeRepeat(doc, code, { counts: answer });
+    } else if (counts && (answer || outgrowsFullYear(before, unsettled, code))) {
+      doc = changeRepeat(doc, code, { counts });
     }
     repeats.set(codeKey(code), attempts);
   }

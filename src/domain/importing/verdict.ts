@@ -50,7 +50,8 @@ function causeOf(check: Check, draft: PasteDraft, merge: Merge, offersRules: boo
     const { credits } = draft.transcript;
     if (credits && credits.credits > cumulativeTotals(merge.doc).attempted)
       return 'It seems to cover terms that are in neither this text nor your record. Paste those too, or add them as earlier credits.';
-    if (merge.repeats.size > 0) return 'Your school may count a repeated course by another rule.';
+    if (merge.repeats.size > 0)
+      return `Your school may have another rule for repeating ${codesOf([...merge.repeats.values()].flatMap((attempts) => attempts.slice(-1)))}.`;
     const listed = new Set(draft.terms.map(({ semester }) => semester.id));
     if (
       merge.doc.settings.earlier?.gradedCredits ||

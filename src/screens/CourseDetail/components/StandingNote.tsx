@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Note } from '../../../components/UI/Badge';
 import { NoteButton } from '../../../components/UI/NoteButton';
-import { attemptsAt, attemptText, standingText } from '../../../domain/grades/standingText';
+import { attemptsAt } from '../../../domain/grades/standing';
+import { attemptText, standingText } from '../../../domain/grades/standingText';
 import { listText } from '../../../domain/values/wording';
 import { askAboutRepeat } from '../../../state/repeats';
 import type { Course, Doc } from '../../../types/document';

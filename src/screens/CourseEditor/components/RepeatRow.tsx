@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { RepeatRuleCards } from '../../../components/RepeatRuleCards';
 import { Warning } from '../../../components/UI/Badge';
 import { Chips } from '../../../components/UI/Chips';
@@ -10,12 +10,12 @@ import { codeKey } from '../../../domain/document/lookups';
 import { hasResult, isLeftOut } from '../../../domain/document/marks';
 import {
   earlierAttemptsProblem,
-  repeatOf,
   type RepeatChanges,
+  repeatOf,
 } from '../../../domain/document/repeats';
-import { coursesToRepeat, type CourseDraft } from '../../../domain/grades/courseDraft';
-import { unsettledRepeats } from '../../../domain/grades/standing';
-import { attemptsAt, attemptText, RULE_NAMES } from '../../../domain/grades/standingText';
+import { type CourseDraft, coursesToRepeat } from '../../../domain/grades/courseDraft';
+import { attemptsAt, unsettledRepeats } from '../../../domain/grades/standing';
+import { attemptText, RULE_NAMES } from '../../../domain/grades/standingText';
 import { findGrade, letterText, rulesOf } from '../../../domain/scales/rules';
 import { byId } from '../../../domain/values/lists';
 import type { Form } from '../../../hooks/useForm';
