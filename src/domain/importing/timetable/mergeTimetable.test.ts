@@ -268,3 +268,14 @@ test('a course that was taken before is guessed to have the same credits', () =>
   const { courses } = importTimetable('MUS 300 T 4-5:30pm\nBOT 210 MW 9-10am', before).doc;
   expect(courses.slice(-2).map(({ credits }) => credits)).toEqual([2, 4]);
 });
+
+test.each([
+  'BOT 210 Ferns (4 credits) MW 9-9:50 East 12',
+  'BOT 210 Ferns [4 credits] MW 9-9:50 East 12',
+  'BOT 210 Ferns 4 credits MW 9-9:50 East 12 (2027-01-11 - 2027-04-30)',
+  'Ferns (BOT 210) 4 credits MW 9-9:50 East 12',
+])('brackets around a fact stay out of the names: %s', (line) => {
+  expect(importTimetable(line).doc.courses).toMatchObject([
+    { code: 'BOT 210', title: 'Ferns', credits: 4, location: 'East 12' },
+  ]);
+});

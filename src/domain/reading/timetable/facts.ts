@@ -161,7 +161,8 @@ export function factsOf({ words }: Line, line: number, codeFollowsTime = false):
     take(run.from, run.to - run.from, { kind: 'days', weekdays: run.weekdays });
 
   for (const { 0: piece, index } of rest.matchAll(/(?:(?! - )[^\t])+/g)) {
-    const text = piece.replace(/^[-,:@ ]+|[-,:@ ]+$/g, '').replace(/^(in|at) /, '');
+    // The brackets of what was taken out go with it.
+    const text = piece.replace(/^[-,:@ )\]]+|[-,:@ ([]+$/g, '').replace(/^(in|at) /, '');
     // After a time, "Lab 12" is a room.
     const isRoom = index > (times[0]?.at ?? Infinity) && /^[A-Z]?[a-z]+ \d/.test(text);
     const label = isRoom ? undefined : labelIn(text);
