@@ -1,0 +1,92 @@
+/**
+ * The jest tests of src/domain and src/state, as one mocha suite. Stryker's jest runner loads every
+ * related file for each mutant. Here a file is loaded only when its turn comes, and the first
+ * failure ends the run. As in jest, each file gets fresh modules, so no cache outlives a mutant.
+ */
+const { readdirSync, readFileSync } = require('node:fs');
+const { resolve } = require('node:path');
+const FakeTimers = require('@sinonjs/fake-timers');
+const { expect } = require('expect');
+const fc = require('fast-check');
+const { bind: bindEach } = require('jest-each');
+const { fn } = require('jest-mock');
+const { createLoader } = require('./loader');
+const { phoneLibraries } = require('./phoneLibraries');
+
+const PROPERTY_RUNS = 10;
+const LARGE_SAMPLE = 250;
+const SLOW_TESTS = /corrupt/;
+const NOW = Date.parse('2027-01-06T13:00:00Z');
+
+const { describe, it, after } = globalThis;
+
+/** A property that asks for a large sample may go on to check its variety, which a few runs lack. */
+class EndOfTest extends Error {}
+
+const quickCheck = {
+  ...fc,
+  assert(property, options) {
+    const end = () => {
+      if (options?.numRuns >= LARGE_SAMPLE) throw new EndOfTest();
+    };
+    const checking = fc.assert(property, { ...options, numRuns: PROPERTY_RUNS, endOnFailure: true });
+    return checking ? checking.then(end) : end();
+  },
+};
+let clock;
+
+/** Evaluates a test file, and gives its tests in order. */
+function testsIn(file) {
+  const standIns = { 'fast-check': quickCheck };
+  const load = createLoader(standIns);
+  const { phone, resetPhone } = load(resolve('test/support/phone'));
+  Object.assign(standIns, phoneLibraries(phone));
+  load(resolve('test/support/seed'));
+
+  const tests = [];
+  const setUps = [resetPhone];
+  async function runTest(body) {
+    if (file.startsWith('src/state'))
+      clock = FakeTimers.install({ now: NOW, toFake: ['Date', 'setTimeout', 'clearTimeout'] });
+    try {
+      for (const step of [...setUps, body]) await step();
+    } catch (error) {
+      if (!(error instanceof EndOfTest)) throw error;
+    } finally {
+      clock = void clock?.uninstall();
+    }
+  }
+  const withEach = (declare) => Object.assign(declare, { each: bindEach(declare, false) });
+  Object.assign(globalThis, {
+    expect,
+    jest: { fn, advanceTimersByTimeAsync: (ms) => clock.tickAsync(ms) },
+    test: withEach((name, body) => tests.push({ name, run: () => runTest(body) })),
+    describe: withEach((_name, declareTests) => declareTests()),
+    beforeEach: (setUp) => setUps.push(setUp),
+  });
+  load(resolve(file.replace(/\.ts$/, '')));
+  return tests.filter(({ name }) => !SLOW_TESTS.test(name));
+}
+
+/** Examples are quicker than properties, so they get the first try at a mutant. */
+const hasProperties = (file) => readFileSync(file, 'utf8').includes('fast-check');
+
+const files = ['src/domain', 'src/state']
+  .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => `${folder}/${name}`))
+  .filter((file) => file.endsWith('.test.ts'))
+  .sort((a, b) => hasProperties(a) - hasProperties(b));
+
+// The dry run uses the modules that were loaded here, so that Stryker sees which code is static.
+const loaded = new Map(files.map((file) => [file, testsIn(file)]));
+after(() => loaded.clear());
+
+for (const [file, tests] of loaded) {
+  describe(file, () => {
+    tests.forEach(({ name }, index) => {
+      it(`${index + 1}. ${name.slice(0, 40)}`, () => {
+        if (!loaded.has(file)) loaded.set(file, testsIn(file));
+        return loaded.get(file)[index].run();
+      });
+    });
+  });
+}
