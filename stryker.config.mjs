@@ -1,8 +1,5 @@
-// The same zone as in jest.config.js.
-process.env.TZ = 'America/New_York';
-
+// Run by scripts/mutants.mjs, which adds the files to mutate and names the tests for them.
 export default {
-  mutate: ['src/{domain,state}/**/*.ts', '!**/*.test.ts'],
   testRunner: 'mocha',
   mochaOptions: { spec: ['test/mutants/suite.js'] },
   coverageAnalysis: 'perTest',
@@ -14,6 +11,4 @@ export default {
   tempDirName: 'build/stryker',
   reporters: ['progress', 'clear-text', 'html', 'json'],
   clearTextReporter: { reportTests: false, reportMutants: false },
-  htmlReporter: { fileName: 'build/mutants/index.html' },
-  jsonReporter: { fileName: 'build/mutants/report.json' },
 };

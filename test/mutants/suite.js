@@ -3,7 +3,7 @@
  * related file for each mutant. Here a file is loaded only when its turn comes, and the first
  * failure ends the run. As in jest, each file gets fresh modules, so no cache outlives a mutant.
  */
-const { readdirSync, readFileSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const { resolve } = require('node:path');
 const FakeTimers = require('@sinonjs/fake-timers');
 const { expect } = require('expect');
@@ -15,10 +15,10 @@ const { phoneLibraries } = require('./phoneLibraries');
 
 const PROPERTY_RUNS = 10;
 const LARGE_SAMPLE = 250;
-const SLOW_TESTS = /corrupt/;
+const SLOW_TESTS = /corrupt|of the wrong kind|class schedule with days/;
 const NOW = Date.parse('2027-01-06T13:00:00Z');
 
-const { describe, it, after } = globalThis;
+const { it, after, afterEach } = globalThis;
 
 /** A property that asks for a large sample may go on to check its variety, which a few runs lack. */
 class EndOfTest extends Error {}
@@ -68,25 +68,28 @@ function testsIn(file) {
   return tests.filter(({ name }) => !SLOW_TESTS.test(name));
 }
 
-/** Examples are quicker than properties, so they get the first try at a mutant. */
-const hasProperties = (file) => readFileSync(file, 'utf8').includes('fast-check');
-
-const files = ['src/domain', 'src/state']
-  .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => `${folder}/${name}`))
-  .filter((file) => file.endsWith('.test.ts'))
-  .sort((a, b) => hasProperties(a) - hasProperties(b));
+const files = process.env.MUTANT_TEST_FOLDERS.split(',').flatMap((folder) =>
+  readdirSync(`src/${folder}`)
+    .filter((name) => name.endsWith('.test.ts'))
+    .map((name) => `src/${folder}/${name}`),
+);
 
 // The dry run uses the modules that were loaded here, so that Stryker sees which code is static.
 const loaded = new Map(files.map((file) => [file, testsIn(file)]));
 after(() => loaded.clear());
 
 for (const [file, tests] of loaded) {
-  describe(file, () => {
-    tests.forEach(({ name }, index) => {
-      it(`${index + 1}. ${name.slice(0, 40)}`, () => {
-        if (!loaded.has(file)) loaded.set(file, testsIn(file));
-        return loaded.get(file)[index].run();
-      });
+  tests.forEach(({ name }, index) => {
+    it(`${file} ${index + 1}. ${name.slice(0, 40)}`, () => {
+      if (!loaded.has(file)) loaded.set(file, testsIn(file));
+      return loaded.get(file)[index].run();
     });
   });
 }
+
+// A test that killed one mutant is likely to kill its neighbour, so it goes first.
+afterEach(function () {
+  const { currentTest } = this;
+  const { tests } = currentTest.parent;
+  if (currentTest.isFailed()) tests.unshift(...tests.splice(tests.indexOf(currentTest), 1));
+});

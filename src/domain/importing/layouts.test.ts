@@ -184,7 +184,7 @@ test.each(['D-', 'XF', '85 12.00'])(
 );
 
 test.each([
-  ['', 'Paste your transcript first'],
+  ['', 'Paste your transcript or timetable first'],
   ['Dear student, your fees are due.', 'No courses were found'],
   ['%PDF-1.7 stream', 'This is a PDF file'],
   ['Fall 2024\nCS 135 Logic 0.50 0.50 85\nTerm GPA 3.90', 'marks out of 100'],
