@@ -27,7 +27,7 @@ exports.phoneLibraries = (phone) => {
 
   return {
     'react-native': {
-      Platform: { OS: 'android' },
+      Platform: { OS: 'ios', select: ({ ios }) => ios },
       AccessibilityInfo: {},
       AppState: {
         addEventListener(_event, listener) {

@@ -15,7 +15,7 @@ const { phoneLibraries } = require('./phoneLibraries');
 
 const PROPERTY_RUNS = 10;
 const LARGE_SAMPLE = 250;
-const SLOW_TESTS = /corrupt|of the wrong kind|class schedule with days/;
+const SLOW_TESTS = /corrupt|of the wrong kind/;
 const NOW = Date.parse('2027-01-06T13:00:00Z');
 
 const { it, after, afterEach } = globalThis;

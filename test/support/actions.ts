@@ -5,6 +5,9 @@ import { docStore } from '../../src/state/document';
 import { readClock } from '../../src/utils/deviceClock';
 import { store } from './phone';
 
+// Every export here goes to the share sheet, where a platform asks.
+useQuestions.subscribe(({ waiting }) => waiting.find(({ confirm }) => confirm === 'Share')?.answer('confirm'));
+
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 /** Starts from nothing but what is stored: a document, or any text. */

@@ -114,11 +114,6 @@ test.each([
     ['BIOL301 3 In progress', 'CHEM210 4 In progress'],
   ],
   [
-    'a class schedule with days',
-    'Spring 2027\nBIO 301 Ecology 3.0 F 10:00-10:50',
-    ['BIO 301 3 In progress'],
-  ],
-  [
     'courses in progress whose titles end in a letter',
     'Fall 2026\nCS 101 Logic B 3.000\nCOURSES IN PROGRESS\nSpring 2027\nCS 102 Programming in C 3.000',
     ['CS 101 3 B', 'CS 102 3 In progress'],
@@ -149,6 +144,10 @@ test.each([
     ['MATH 151 4 B+', 'CS 110 3 A−'],
   ],
 ])('reads %s', (_what, text, expected) => expect(summary(text)).toEqual(expected));
+
+test('an F before a time is Friday, so the text is a timetable', () => {
+  expect(paste('Spring 2027\nBIO 301 Ecology 3.0 F 10:00-10:50').problem).toMatch('timetable');
+});
 
 test('with no codes the title serves, and A0 is the A of the 4.5 scale', () => {
   const text =
