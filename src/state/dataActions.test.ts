@@ -1,4 +1,12 @@
-import { answer, answering, docState, openWith, pass, questions, titles } from '../../test/support/actions';
+import {
+  answer,
+  answering,
+  docState,
+  openWith,
+  pass,
+  questions,
+  titles,
+} from '../../test/support/actions';
 import { doc, semester, termsDoc } from '../../test/support/builders';
 import { failAll, heal, phone, store, stored } from '../../test/support/phone';
 import { changeSettings, putSemester } from '../domain/document/edits';
@@ -27,7 +35,9 @@ describe('an import', () => {
     await openWith(OLD);
     phone.fileToPick = NEW_TEXT;
     void importBackup();
-    expect((await answer('confirm')).message).toMatch(/1 course,.*GPA 2\.00.*It replaces.*2 courses,.*GPA 3\.50$/s);
+    expect((await answer('confirm')).message).toMatch(
+      /1 course,.*GPA 2\.00.*It replaces.*2 courses,.*GPA 3\.50$/s,
+    );
     expect([stored(), titles()]).toEqual([NEW, []]);
     await undo();
     await pass();
@@ -76,7 +86,9 @@ describe('an erase', () => {
     phone.disk.set(KEPT, NEW_TEXT).set('gpa.widget', '{}');
     await openWith(OLD);
     void eraseAll();
-    expect((await answer('confirm')).message).toMatch(/2 courses.*recovered, with 1 semester, 1 course,/s);
+    expect((await answer('confirm')).message).toMatch(
+      /2 courses.*recovered, with 1 semester, 1 course,/s,
+    );
     expect([phone.disk.size, docState().keptTexts, titles()]).toEqual([0, [], []]);
   });
 
@@ -203,11 +215,14 @@ describe('an export while data is off screen', () => {
     ]);
   });
 
-  test.each([exportEverything, exportUnreadable])('of one text asks nothing (%#)', async (action) => {
-    await openWith('broken');
-    await answering(action());
-    expect(sharedFiles()).toEqual([['gpa-unreadable-2027-01-06-1.json', 'broken']]);
-  });
+  test.each([exportEverything, exportUnreadable])(
+    'of one text asks nothing (%#)',
+    async (action) => {
+      await openWith('broken');
+      await answering(action());
+      expect(sharedFiles()).toEqual([['gpa-unreadable-2027-01-06-1.json', 'broken']]);
+    },
+  );
 
   test('says what it lacks, and shares nothing when it has nothing', async () => {
     await openUnanswered();
@@ -215,7 +230,9 @@ describe('an export while data is off screen', () => {
     expect((await answer('confirm')).title).toBe('Nothing could be exported');
     addSemester();
     void exportEverything();
-    expect((await answer('confirm')).message).toMatch(/^It lacks whatever.*any earlier copy.*1 semester/s);
+    expect((await answer('confirm')).message).toMatch(
+      /^It lacks whatever.*any earlier copy.*1 semester/s,
+    );
     expect(phone.shared).toHaveLength(1);
   });
 

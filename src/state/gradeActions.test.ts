@@ -1,4 +1,12 @@
-import { answer, answering, docState, openWith, pass, questions, titles } from '../../test/support/actions';
+import {
+  answer,
+  answering,
+  docState,
+  openWith,
+  pass,
+  questions,
+  titles,
+} from '../../test/support/actions';
 import { course, doc, termsDoc } from '../../test/support/builders';
 import { phone, stored } from '../../test/support/phone';
 import { changeSettings, putCourse, removeCourses } from '../domain/document/edits';
@@ -7,11 +15,22 @@ import { planOf } from '../domain/importing/plan';
 import { scaleTable } from '../domain/scales/rules';
 import { deleteCourse, saveCourse, setMark } from './courses';
 import { commitEdit, currentDoc } from './document';
-import { clearExpected, fillInAgain, fillInBlanks, setExpected, setSemesterTarget } from './expectedGrades';
+import {
+  clearExpected,
+  fillInAgain,
+  fillInBlanks,
+  setExpected,
+  setSemesterTarget,
+} from './expectedGrades';
 import { exportGrades, savePlan } from './paste';
 import { askAboutRepeat } from './repeats';
 import { previewAndSaveScale } from './scale';
-import { deleteEarlierCredits, finishOnboarding, saveEarlierCredits, saveSettings } from './settings';
+import {
+  deleteEarlierCredits,
+  finishOnboarding,
+  saveEarlierCredits,
+  saveSettings,
+} from './settings';
 import { currentUndoOffer, dismissUndo, undo } from './undo';
 
 const EARLIER = { gradedCredits: 30, gpa: 3, earnedCredits: 30 };
@@ -95,7 +114,9 @@ describe('the question about a repeat', () => {
   });
 
   test('a change of rule has an Undo of its own, and the same rule changes nothing', async () => {
-    await openWith(termsDoc(['F:3@CS1', 'B:3@CS1', 'F:3@MA1 B:3@MA1'], { CS1: 'best', MA1: 'each' }));
+    await openWith(
+      termsDoc(['F:3@CS1', 'B:3@CS1', 'F:3@MA1 B:3@MA1'], { CS1: 'best', MA1: 'each' }),
+    );
     const before = currentDoc();
     void askAboutRepeat('CS1');
     const { chosen, onChoose } = questions()[0].view;
@@ -182,7 +203,10 @@ describe('a change of scale', () => {
   test('is refused while a course has credits that the scale lacks', async () => {
     await openWith(termsDoc(['HD:15'], {}, own('HD 7, N 0')));
     expect(await answering(previewAndSaveScale({ scale: '4.0' }))).toBeNull();
-    expect([docState().saveStatus, titles()]).toEqual(['nothingToSave', ["Can't switch to the 4.0 scale"]]);
+    expect([docState().saveStatus, titles()]).toEqual([
+      'nothingToSave',
+      ["Can't switch to the 4.0 scale"],
+    ]);
   });
 
   test('is refused when a picked letter no longer fits in the earlier credits', async () => {

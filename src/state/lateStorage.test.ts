@@ -18,7 +18,8 @@ async function opened(content) {
   const adopted = jest.fn();
   const docStore = createDocStore(adopted);
   await docStore.open();
-  const edit = (requiredCredits) => docStore.commit((d) => changeSettings(d, { requiredCredits, onboarded: true }));
+  const edit = (requiredCredits) =>
+    docStore.commit((d) => changeSettings(d, { requiredCredits, onboarded: true }));
   return { ...docStore, adopted, edit, state: docStore.store.getState };
 }
 
@@ -40,7 +41,12 @@ const writeCount = () => phone.storageCalls.filter(({ kind }) => kind === 'write
 test('an edit that changes nothing writes nothing, and leaves Undo', async () => {
   const { commit, state } = await opened(OLD);
   const offer = { message: '', before: OLD };
-  await settled(commit(() => NEW, () => offer));
+  await settled(
+    commit(
+      () => NEW,
+      () => offer,
+    ),
+  );
   await settled(commit((d) => ({ ...d })));
   expect([writeCount(), state().undoOffer]).toEqual([1, offer]);
 });
@@ -134,7 +140,10 @@ describe('recovered text', () => {
     const { recover, keepAgain, state } = await withKeptText();
     await recover();
     await keepAgain(NEW_TEXT);
-    expect([phone.disk.get(KEPT), state().keptTexts]).toEqual([NEW_TEXT, [{ key: KEPT, text: NEW_TEXT }]]);
+    expect([phone.disk.get(KEPT), state().keptTexts]).toEqual([
+      NEW_TEXT,
+      [{ key: KEPT, text: NEW_TEXT }],
+    ]);
   });
 });
 
@@ -185,6 +194,9 @@ describe('unreadable text', () => {
     const readable = await opened(doc());
     phone.fault = ({ key }) => (key === KEPT ? 'reject' : undefined);
     const withheld = await opened(doc());
-    expect([readable, withheld].map(({ state }) => unreachableDataText(state()))).toEqual(['', expect.stringContaining('may be intact')]);
+    expect([readable, withheld].map(({ state }) => unreachableDataText(state()))).toEqual([
+      '',
+      expect.stringContaining('may be intact'),
+    ]);
   });
 });

@@ -3,7 +3,15 @@ import { course, doc, meeting, pastSemester, semester } from '../../test/support
 import { failAll, phone, store, stored } from '../../test/support/phone';
 import { changeSettings, putSemester } from '../domain/document/edits';
 import { replaceMeetings } from '../domain/timetable/classes';
-import { cancelDate, deleteClass, exportTimetable, moveClass, restoreDate, saveClass, useLastSavedClass } from './classes';
+import {
+  cancelDate,
+  deleteClass,
+  exportTimetable,
+  moveClass,
+  restoreDate,
+  saveClass,
+  useLastSavedClass,
+} from './classes';
 import { runClock, useClock } from './clock';
 import { commitEdit, currentDoc, docStore } from './document';
 import { launch } from './launch';
@@ -20,12 +28,16 @@ const FRIDAY = meeting('cs', 5, '14:00', '15:00');
 const FALL = pastSemester('fall', 2026);
 const WEEK = doc({ semesters: [FALL, semester()], courses: [CS1], meetings: [WEDNESDAY, FRIDAY] });
 
-const currentIds = () => currentDoc().semesters.flatMap(({ id, isCurrent }) => (isCurrent ? id : []));
+const currentIds = () =>
+  currentDoc().semesters.flatMap(({ id, isCurrent }) => (isCurrent ? id : []));
 const tellAppState = (state) => phone.appStateListeners.forEach((listener) => listener(state));
 
 describe('semesters', () => {
   test('a save stores those that moved for it, and marks the one that is current today', async () => {
-    await openWith({ ...WEEK, semesters: [{ ...FALL, isCurrent: true }, semester({ isCurrent: false })] });
+    await openWith({
+      ...WEEK,
+      semesters: [{ ...FALL, isCurrent: true }, semester({ isCurrent: false })],
+    });
     const added = pastSemester('winter', 2026, { startDate: '2026-12-10' });
     const moved = { ...FALL, endDate: '2026-12-09' };
     saveSemester(added, [moved]);
@@ -77,7 +89,10 @@ describe('classes', () => {
     await openWith({ ...WEEK, meetings: [] });
     const save = (one) => saveWith((d) => replaceMeetings(d, [], [one]), [one]);
     expect([save(FRIDAY), save({ ...WEDNESDAY, weekday: 9 })]).toEqual([true, false]);
-    expect([currentDoc().meetings, useLastSavedClass.getState().meetings]).toEqual([[FRIDAY], [FRIDAY]]);
+    expect([currentDoc().meetings, useLastSavedClass.getState().meetings]).toEqual([
+      [FRIDAY],
+      [FRIDAY],
+    ]);
   });
 
   test('guessed dates make room only when a class changes its semester', async () => {
@@ -102,7 +117,11 @@ describe('classes', () => {
     cancelDate(WEDNESDAY.id, TODAY);
     expect(currentDoc().meetings).toEqual([cancelled, FRIDAY]);
     await undo();
-    const moved = meeting('cs', 4, '09:00', '10:00', { from: '2027-01-07', until: '2027-01-07', movedFrom: TODAY });
+    const moved = meeting('cs', 4, '09:00', '10:00', {
+      from: '2027-01-07',
+      until: '2027-01-07',
+      movedFrom: TODAY,
+    });
     moveClass(WEDNESDAY, TODAY, moved);
     expect(currentDoc().meetings).toEqual([cancelled, FRIDAY, moved]);
     restoreDate(WEDNESDAY.id, TODAY);
@@ -113,7 +132,9 @@ describe('classes', () => {
     await openWith(WEEK);
     await answering(exportTimetable(undefined), 'confirm');
     await exportTimetable(semester());
-    expect(phone.shared.map(({ text }) => text)).toEqual([expect.stringContaining('20270106T090000')]);
+    expect(phone.shared.map(({ text }) => text)).toEqual([
+      expect.stringContaining('20270106T090000'),
+    ]);
   });
 });
 

@@ -24,7 +24,9 @@ exports.createLoader = (standIns) => {
       const module = { exports: {} };
       modules.set(path, module);
       const requireHere = (name) =>
-        name.startsWith('.') ? load(resolve(dirname(path), name)) : (standIns[name] ?? require(name));
+        name.startsWith('.')
+          ? load(resolve(dirname(path), name))
+          : (standIns[name] ?? require(name));
       requireHere.resolve = (name) => resolve(dirname(path), name);
       compiled.get(path)(module, module.exports, requireHere);
     }

@@ -6,7 +6,9 @@ import { readClock } from '../../src/utils/deviceClock';
 import { store } from './phone';
 
 // Every export here goes to the share sheet, where a platform asks.
-useQuestions.subscribe(({ waiting }) => waiting.find(({ confirm }) => confirm === 'Share')?.answer('confirm'));
+useQuestions.subscribe(({ waiting }) =>
+  waiting.find(({ confirm }) => confirm === 'Share')?.answer('confirm'),
+);
 
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 

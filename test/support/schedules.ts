@@ -5,7 +5,8 @@ export const day = (text) => text && `2027-${text}`;
 
 export const days = (text) => text.split(' ').map(day);
 
-export const weeksFrom = (first, count) => Array.from({ length: count }, (_, n) => shiftDate(day(first), 7 * n));
+export const weeksFrom = (first, count) =>
+  Array.from({ length: count }, (_, n) => shiftDate(day(first), 7 * n));
 
 export const readClass = (fields = {}) => ({
   label: '',

@@ -10,7 +10,8 @@ const withSemester = (fields) => doc({ semesters: [semester(fields)] });
 const withCourse = (fields) => doc({ courses: [course(fields)] });
 const withMeeting = (fields) =>
   doc({ courses: [course({ id: 'c' })], meetings: [meeting('c', 1, '09:00', '10:00', fields)] });
-const withEarlier = (fields) => doc({ settings: { earlier: { gradedCredits: 0, earnedCredits: 10, ...fields } } });
+const withEarlier = (fields) =>
+  doc({ settings: { earlier: { gradedCredits: 0, earnedCredits: 10, ...fields } } });
 
 test.each([
   ['a semester of one day', withSemester({ endDate: MONDAY })],
@@ -20,16 +21,28 @@ test.each([
 ])('%s can be stored', (_what, record) => expect(checkDoc(record).problem).toBeUndefined());
 
 test.each([
-  ['a day off that ends first', withSemester({ daysOff: [{ startDate: '2027-02-02', endDate: '2027-02-01' }] })],
-  ['an expected pass beside a real one', withCourse({ passFail: true, passed: true, expectedToPass: true })],
+  [
+    'a day off that ends first',
+    withSemester({ daysOff: [{ startDate: '2027-02-02', endDate: '2027-02-01' }] }),
+  ],
+  [
+    'an expected pass beside a real one',
+    withCourse({ passFail: true, passed: true, expectedToPass: true }),
+  ],
   ['a class of no length', withMeeting({ endMinutes: 540 })],
   ['a class that ends before its first date', withMeeting({ from: '2027-01-11', until: MONDAY })],
   ['chosen dates with a first date', withMeeting({ onlyOn: [MONDAY], from: MONDAY })],
   ['chosen dates with a last date', withMeeting({ onlyOn: [MONDAY], until: MONDAY })],
   ['a chosen date on another weekday', withMeeting({ onlyOn: [MONDAY, '2027-01-05'] })],
   ['a grade with no letter', doc({ settings: { scale: 'own', ownScale: scaleTable('A 4,  0') } })],
-  ['more earlier credits in categories than in all', withEarlier({ majorCredits: 6, genEdCredits: 5 })],
-  ['thirds of a required credit on a standard scale', doc({ settings: { requiredCredits: 120.33 } })],
+  [
+    'more earlier credits in categories than in all',
+    withEarlier({ majorCredits: 6, genEdCredits: 5 }),
+  ],
+  [
+    'thirds of a required credit on a standard scale',
+    doc({ settings: { requiredCredits: 120.33 } }),
+  ],
 ])('%s cannot be stored', (_what, record) => expect(checkDoc(record).ok).toBe(false));
 
 test('a pass/fail course can be given only a pass or a fail', () => {

@@ -28,13 +28,23 @@ describe('the current semester, with the mark on one from 01-04 to 05-14', () =>
   function currentOn(today, others) {
     const parts = others.map((text) => text.split(' '));
     const semesters = parts.map(([start, end], n) =>
-      semester({ id: `other${n}`, isCurrent: false, startDate: `2027-${start}`, endDate: `2027-${end}` }),
+      semester({
+        id: `other${n}`,
+        isCurrent: false,
+        startDate: `2027-${start}`,
+        endDate: `2027-${end}`,
+      }),
     );
     const courses = parts.map(([, , note], n) =>
       course({ semesterId: `other${n}`, exclusion: note === 'withdrawn' ? note : undefined }),
     );
-    const meetings = courses.filter((_, n) => parts[n][2] !== 'empty').map(({ id }) => meeting(id, 1, '09:00', '10:00'));
-    return currentSemester(doc({ semesters: [semester(), ...semesters], courses, meetings }), `2027-${today}`).id;
+    const meetings = courses
+      .filter((_, n) => parts[n][2] !== 'empty')
+      .map(({ id }) => meeting(id, 1, '09:00', '10:00'));
+    return currentSemester(
+      doc({ semesters: [semester(), ...semesters], courses, meetings }),
+      `2027-${today}`,
+    ).id;
   }
 
   test.each([
@@ -51,13 +61,19 @@ describe('the current semester, with the mark on one from 01-04 to 05-14', () =>
   ])('on %s, beside %j, is %s', (today, others, id) => expect(currentOn(today, others)).toBe(id));
 
   test('is none without the mark', () => {
-    expect(currentSemester(doc({ semesters: [pastSemester('s1', 2026)] }), '2026-10-01')).toBeUndefined();
+    expect(
+      currentSemester(doc({ semesters: [pastSemester('s1', 2026)] }), '2026-10-01'),
+    ).toBeUndefined();
   });
 });
 
 test('the contents of a document are its semesters and its earlier credits', () => {
   const onlyEarlier = doc({ semesters: [], settings: { earlier: EARLIER } });
-  expect([doc({ semesters: [] }), doc(), onlyEarlier].map(hasContents)).toEqual([false, true, true]);
+  expect([doc({ semesters: [] }), doc(), onlyEarlier].map(hasContents)).toEqual([
+    false,
+    true,
+    true,
+  ]);
   expect([doc(), onlyEarlier].map(contentsText)).toEqual([
     '1 semester, 0 courses, 0 class meetings',
     '0 semesters, 0 courses, 0 class meetings, 12 earlier credits',
@@ -67,7 +83,11 @@ test('the contents of a document are its semesters and its earlier credits', () 
 test('an edit only adds while every record and the earlier credits stay as they were', () => {
   const before = doc({ courses: [course()], settings: { earlier: EARLIER } });
   const afters = [
-    { ...before, courses: [...before.courses, course()], repeats: [{ codes: ['X'], counts: 'best' }] },
+    {
+      ...before,
+      courses: [...before.courses, course()],
+      repeats: [{ codes: ['X'], counts: 'best' }],
+    },
     { ...before, courses: [] },
     { ...before, settings: { ...before.settings, earlier: { ...EARLIER, earnedCredits: 1 } } },
   ];
@@ -77,7 +97,8 @@ test('an edit only adds while every record and the earlier credits stay as they 
 
 describe('locations', () => {
   const own = course({ id: 'own' });
-  const at = (location, fields, courseId = 'own') => meeting(courseId, 1, '09:00', '10:00', { location, ...fields });
+  const at = (location, fields, courseId = 'own') =>
+    meeting(courseId, 1, '09:00', '10:00', { location, ...fields });
   const lab = at('Lab', { label: 'Lab' });
   const exam = at('Gym', { from: '2027-01-04', until: '2027-01-04' });
   const others = at('Far', {}, 'other');
@@ -98,7 +119,11 @@ describe('locations', () => {
     ['Hall', null, ['Hall', 'Lab', 'Hall']],
   ])('classes follow their course from %s to %s', (from, to, expected) => {
     const meetings = [at('Hall'), lab, at('Hall', {}, 'other')];
-    const followed = withLocationFollowed(doc({ meetings }), { ...own, location: from }, { ...own, location: to });
+    const followed = withLocationFollowed(
+      doc({ meetings }),
+      { ...own, location: from },
+      { ...own, location: to },
+    );
     expect(followed.meetings).toEqual(meetings.map((m, n) => ({ ...m, location: expected[n] })));
   });
 });

@@ -10,7 +10,11 @@ import {
   withoutSpentRepeats,
 } from './repeats';
 
-const repeat = (codes, counts = 'best', earlierGrade) => ({ codes: codes.split(' '), counts, earlierGrade });
+const repeat = (codes, counts = 'best', earlierGrade) => ({
+  codes: codes.split(' '),
+  counts,
+  earlierGrade,
+});
 const withRepeats = (...repeats) => doc({ repeats });
 
 test('the rule last chosen is that of the last repeat', () => {
@@ -20,11 +24,18 @@ test('the rule last chosen is that of the last repeat', () => {
 
 test('of two attempts that are alike, the one in the major is the later', () => {
   const attempts = ['gened', 'major', 'elective'].map((category) => course({ category }));
-  expect(attemptSorter(doc())(attempts).map(({ category }) => category)).toEqual(['elective', 'gened', 'major']);
+  expect(attemptSorter(doc())(attempts).map(({ category }) => category)).toEqual([
+    'elective',
+    'gened',
+    'major',
+  ]);
 });
 
 test('an attempt inside the earlier credits has a letter, though the typed one is pass/fail', () => {
-  const [{ earlierAttempt }] = repeatsWithAttempts({ ...termsDoc(['Pass:3@A']), repeats: [repeat('A', 'best', 'D')] });
+  const [{ earlierAttempt }] = repeatsWithAttempts({
+    ...termsDoc(['Pass:3@A']),
+    repeats: [repeat('A', 'best', 'D')],
+  });
   expect(earlierAttempt).toMatchObject({ grade: 'D', passFail: false, passed: null });
 });
 
@@ -44,7 +55,11 @@ test('a corrected code takes no rule to a code that has one, and makes none', ()
 });
 
 describe('a change to a repeat', () => {
-  const [own, other, last] = [repeat('A B', 'best', 'D'), repeat('C', 'average', 'F'), repeat('Z', 'each')];
+  const [own, other, last] = [
+    repeat('A B', 'best', 'D'),
+    repeat('C', 'average', 'F'),
+    repeat('Z', 'each'),
+  ];
   const before = withRepeats(own, other, last);
 
   test('of nothing makes no repeat', () => expect(changeRepeat(before, 'N', {})).toEqual(before));
@@ -65,7 +80,9 @@ test.each([
   [repeat('A B'), repeat('A')],
   [repeat('A', 'best', 'F'), repeat('A')],
 ])('a repeat drops a code or an earlier grade that no longer applies (%#)', (spent, kept) => {
-  expect(withoutSpentRepeats({ ...termsDoc(['F:3@A', 'B:3@A']), repeats: [spent] }).repeats).toEqual([kept]);
+  expect(
+    withoutSpentRepeats({ ...termsDoc(['F:3@A', 'B:3@A']), repeats: [spent] }).repeats,
+  ).toEqual([kept]);
 });
 
 test.each([

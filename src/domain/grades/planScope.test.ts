@@ -2,7 +2,13 @@ import { course, doc, graded, semester, termsDoc } from '../../../test/support/b
 import { rulesOf } from '../scales/rules';
 import { gpaAgainstTarget, neededMarks, planFor, reachesTarget } from './planner';
 import { leftAsideNotes, passFailNotes } from './planNotes';
-import { creditsScope, degreeScope, semesterScope, semestersInProgress, semesterToPlan } from './planScope';
+import {
+  creditsScope,
+  degreeScope,
+  semesterScope,
+  semestersInProgress,
+  semesterToPlan,
+} from './planScope';
 import { cumulativeTotals } from './totals';
 
 const plus = (record, ...courses) => ({ ...record, courses: [...record.courses, ...courses] });
@@ -21,7 +27,9 @@ describe('what a plan covers', () => {
     ['after which one begins today', {}, '2027-06-01', ['2027-06-01'], undefined],
     ['on whose last day another began', {}, '2027-06-01', ['2027-05-14'], 's1'],
   ])('a semester %s', (_what, fields, today, starts, expected) => {
-    const later = starts.map((startDate) => semester({ id: 's2', isCurrent: false, startDate, endDate: '2027-08-01' }));
+    const later = starts.map((startDate) =>
+      semester({ id: 's2', isCurrent: false, startDate, endDate: '2027-08-01' }),
+    );
     const record = doc({ semesters: [semester(fields), ...later], courses: graded('?:3') });
     expect(semesterToPlan(record, today)?.id).toBe(expected);
   });
@@ -50,8 +58,13 @@ describe('what a plan covers', () => {
   });
 
   test('the notes count only the credits that they name', () => {
-    const record = plus(termsDoc(['?:0', '?:4', '?:2'], {}, { requiredCredits: 12 }), passFail('s2', 'PE'));
-    expect(leftAsideNotes(semesterScope(record, 's3'))).toEqual(['Leaves aside 4 ungraded credits in Fall 2026.']);
+    const record = plus(
+      termsDoc(['?:0', '?:4', '?:2'], {}, { requiredCredits: 12 }),
+      passFail('s2', 'PE'),
+    );
+    expect(leftAsideNotes(semesterScope(record, 's3'))).toEqual([
+      'Leaves aside 4 ungraded credits in Fall 2026.',
+    ]);
     expect(passFailNotes(degreeScope(record))).toEqual([
       'Includes 3 pass/fail credits, which will bring no points.',
       'Enter 9 to plan over the rest.',
@@ -61,7 +74,8 @@ describe('what a plan covers', () => {
 });
 
 test('with no grades no target is reached, and a GPA right on its target is not "just under"', () => {
-  const against = (record) => gpaAgainstTarget(cumulativeTotals(record), 3, rulesOf(record.settings));
+  const against = (record) =>
+    gpaAgainstTarget(cumulativeTotals(record), 3, rulesOf(record.settings));
   expect(reachesTarget(doc(), 3)).toBe(false);
   expect([doc(), termsDoc(['B:3'])].map(against)).toEqual(['—', '3.00']);
 });

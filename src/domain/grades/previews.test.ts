@@ -5,17 +5,24 @@ import { gradesOfRows, rowsOf, tableToEdit, withBlankRow, withRowChanged } from 
 import { attemptsAt } from './standingText';
 import { trendAxis } from './trend';
 
-const own = (text, fails, options) => ({ scale: 'own', ownScale: { ...scaleTable(text, fails), ...options } });
+const own = (text, fails, options) => ({
+  scale: 'own',
+  ownScale: { ...scaleTable(text, fails), ...options },
+});
 const PLAIN = own('A 4, B 3, F 0');
 const GERMAN = own('A 1, B 2, F 5', ['F']);
 
 describe('a change of scale is previewed', () => {
-  const textOf = (record, choice, picked) => scaleChangeText(record, choice, undefined, picked).join(' ');
+  const textOf = (record, choice, picked) =>
+    scaleChangeText(record, choice, undefined, picked).join(' ');
 
   test('when it replaces a table that was kept out of sight', () => {
     const kept = doc({ settings: { ...PLAIN, scale: '4.0' } });
     expect(textOf(kept, own('A 4, F 0'))).toMatch('take the place');
-    expect([textOf(kept, PLAIN), textOf(doc({ settings: PLAIN }), own('A 4, F 0'))]).toEqual(['', '']);
+    expect([textOf(kept, PLAIN), textOf(doc({ settings: PLAIN }), own('A 4, F 0'))]).toEqual([
+      '',
+      '',
+    ]);
   });
 
   test.each([
@@ -57,7 +64,9 @@ describe("the scale's editor", () => {
   test('usual points come from the other rows that have points', () => {
     const blanks = withBlankRow(withBlankRow(rows));
     const typeLetter = (list, letter) => withRowChanged(list, 3, { letter });
-    const withBlankB = withRowChanged(blanks, 4, { letter: 'B+' }).map((row) => (row.key === 4 ? { ...row, points: '' } : row));
+    const withBlankB = withRowChanged(blanks, 4, { letter: 'B+' }).map((row) =>
+      row.key === 4 ? { ...row, points: '' } : row,
+    );
     expect(typeLetter(withBlankB, 'B+')[3].points).toBe('3.3');
     expect(typeLetter(typeLetter(blanks, 'B+'), 'b+')[3].points).toBe('3.3');
   });
@@ -78,7 +87,10 @@ test('the attempts at a course are listed oldest first, with or without a rule',
     ...termsDoc(['C:3@X D:3@Y A:3@Z', 'B:3@X A:3@Y'], {}, { earlier }),
     repeats: [{ codes: ['X'], counts: 'best', earlierGrade: 'F' }],
   };
-  const gradesOf = (code) => attemptsAt(record, code).map(({ grade }) => grade).join('');
+  const gradesOf = (code) =>
+    attemptsAt(record, code)
+      .map(({ grade }) => grade)
+      .join('');
   expect(['X', 'Y', 'Z'].map(gradesOf)).toEqual(['FCB', 'DA', '']);
 });
 

@@ -6,9 +6,11 @@ import { ownLocations } from './classes';
 
 // The semester starts on Monday, 4 January.
 const TODAY = '2027-01-06';
-const at9 = (weekday, fields, courseId = 'c') => meeting(courseId, weekday, '09:00', '10:00', fields);
+const at9 = (weekday, fields, courseId = 'c') =>
+  meeting(courseId, weekday, '09:00', '10:00', fields);
 const on = (date) => ({ from: date, until: date });
-const record = (meetings, fields) => doc({ courses: [course({ id: 'c', ...fields }), course({ id: 'd' })], meetings });
+const record = (meetings, fields) =>
+  doc({ courses: [course({ id: 'c', ...fields }), course({ id: 'd' })], meetings });
 
 /** Edits the meeting with the ID "own", or else adds a class to the course "c". */
 const draftOf = (source, changes) => ({
@@ -44,8 +46,14 @@ test("dates that are the student's own are not offered for checking", () => {
 });
 
 describe('chosen weeks', () => {
-  const source = record([at9(1, { id: 'own', onlyOn: ['2027-01-25'] }), at9(3, { onlyOn: ['2027-01-13'] })]);
-  const datesAfter = (changes) => saved(source, changes).meetings.map(({ onlyOn }) => onlyOn.map((date) => date.slice(5)).join(' '));
+  const source = record([
+    at9(1, { id: 'own', onlyOn: ['2027-01-25'] }),
+    at9(3, { onlyOn: ['2027-01-13'] }),
+  ]);
+  const datesAfter = (changes) =>
+    saved(source, changes).meetings.map(({ onlyOn }) =>
+      onlyOn.map((date) => date.slice(5)).join(' '),
+    );
 
   test('open in order', () => expect(draftOf(source).weeks).toEqual(['2027-01-11', '2027-01-25']));
 
@@ -57,12 +65,18 @@ describe('chosen weeks', () => {
 
   test("take the place of a weekly class's range", () => {
     const ranged = record([at9(1, { id: 'own', from: '2027-02-01' })]);
-    expect(saved(ranged, { repeat: 'chosen', weeks: ['2027-01-11'] }).meetings).toEqual([at9(1, { id: 'own', onlyOn: ['2027-01-11'] })]);
+    expect(saved(ranged, { repeat: 'chosen', weeks: ['2027-01-11'] }).meetings).toEqual([
+      at9(1, { id: 'own', onlyOn: ['2027-01-11'] }),
+    ]);
   });
 
   test('on offer are those with one of the days, and any that is chosen', () => {
     const short = semester({ startDate: '2027-01-06', endDate: '2027-01-18' });
-    expect(weeksToOffer(short, [2, 1], ['2026-12-28'])).toEqual(['2026-12-28', '2027-01-11', '2027-01-18']);
+    expect(weeksToOffer(short, [2, 1], ['2026-12-28'])).toEqual([
+      '2026-12-28',
+      '2027-01-11',
+      '2027-01-18',
+    ]);
     expect(weeksToOffer(short, [], [])).toEqual(['2027-01-04', '2027-01-11', '2027-01-18']);
     expect(weeksToOffer({ ...short, startDate: '' }, [], [])).toEqual([]);
     expect(weeksToOffer(semester(), [], [])).toHaveLength(19);
@@ -94,8 +108,12 @@ test.each([
 });
 
 test('a stored class is judged once its dates change, and not for the order of its days', () => {
-  const source = record([1, 3].map((day) => at9(day, { id: day === 1 ? 'own' : 'wed', from: '2027-06-07' })));
-  expect([{ weekdays: [3, 1] }, { from: '2027-06-14' }].map((changes) => edit(source, changes).ok)).toEqual([true, false]);
+  const source = record(
+    [1, 3].map((day) => at9(day, { id: day === 1 ? 'own' : 'wed', from: '2027-06-07' })),
+  );
+  expect(
+    [{ weekdays: [3, 1] }, { from: '2027-06-14' }].map((changes) => edit(source, changes).ok),
+  ).toEqual([true, false]);
 });
 
 describe('locations', () => {
@@ -112,7 +130,13 @@ describe('locations', () => {
     ['so does the first of a course that has one', [], hall, { location: 'Lab' }, ['Hall', 'Lab']],
     ["a new class is where the course's others are", [at9(1, hall)], {}, {}, [null, 'Hall']],
     ["the course's own is not said again", [at9(1)], hall, hall, ['Hall', null]],
-    ['unless its class at that time says it', [at9(2, {}, 'd'), at9(1, hall)], hall, {}, ['Hall', 'Hall']],
+    [
+      'unless its class at that time says it',
+      [at9(2, {}, 'd'), at9(1, hall)],
+      hall,
+      {},
+      ['Hall', 'Hall'],
+    ],
     ["another course's class doesn't count", [at9(1, hall, 'd')], hall, {}, ['Hall', null]],
     ['nor one at another time', [at9(1, hall)], hall, { startMinutes: 700 }, ['Hall', null]],
   ])('%s', (_rule, meetings, ofCourse, changes, expected) => {
@@ -120,7 +144,10 @@ describe('locations', () => {
   });
 
   test('those of its own classes are listed beside the usual one', () => {
-    const source = record([at9(1, hall), at9(2), at9(3, { location: 'Lab' }), at9(4, { location: 'Far' }, 'd')], hall);
+    const source = record(
+      [at9(1, hall), at9(2), at9(3, { location: 'Lab' }), at9(4, { location: 'Far' }, 'd')],
+      hall,
+    );
     expect(ownLocations(source, source.courses[0])).toEqual(['Lab']);
   });
 });
@@ -143,7 +170,8 @@ test('a clash says whether it recurs', () => {
 });
 
 test('a class of over six hours is queried', () => {
-  const warningAt = (endMinutes) => preview(record([]), { weekdays: [1], endMinutes }).lengthWarning;
+  const warningAt = (endMinutes) =>
+    preview(record([]), { weekdays: [1], endMinutes }).lengthWarning;
   expect([900, 901].map(warningAt)).toEqual([null, expect.stringContaining('6 h 1 min')]);
 });
 

@@ -10,15 +10,18 @@ import { weekTitle } from './week';
 
 // Spring ends on Friday, 14 May.
 const SPRING = semester();
-const other = (id, start, end) => semester({ id, isCurrent: false, startDate: `2027-${start}`, endDate: `2027-${end}` });
+const other = (id, start, end) =>
+  semester({ id, isCurrent: false, startDate: `2027-${start}`, endDate: `2027-${end}` });
 const SUMMER = other('summer', '06-07', '08-06');
 
 /** A course has the ID of its semester. */
-const record = (semesters, ...meetings) => doc({ semesters, courses: semesters.map(({ id }) => course({ id, semesterId: id })), meetings });
+const record = (semesters, ...meetings) =>
+  doc({ semesters, courses: semesters.map(({ id }) => course({ id, semesterId: id })), meetings });
 const mondays = (id) => meeting(id, 1, '09:00', '10:00');
 const exam = (id, day, start = '14:00', end = '16:00') =>
   meeting(id, weekdayOf(`2027-${day}`), start, end, { from: `2027-${day}`, until: `2027-${day}` });
-const listed = (occurrences) => occurrences.map(({ date, course: { id } }) => `${date.slice(5)} ${id}`);
+const listed = (occurrences) =>
+  occurrences.map(({ date, course: { id } }) => `${date.slice(5)} ${id}`);
 
 test.each([
   ['05-09', [mondays('s1')], null],
@@ -27,11 +30,16 @@ test.each([
   ['05-14', [], null],
   ['05-15', [], 0],
 ])('on %s a timetable is over from this minute (%#)', (day, meetings, minute) => {
-  expect(overFromMinute(timetableOf(record([SPRING], ...meetings), SPRING), `2027-${day}`)).toBe(minute);
+  expect(overFromMinute(timetableOf(record([SPRING], ...meetings), SPRING), `2027-${day}`)).toBe(
+    minute,
+  );
 });
 
 test('a semester has ended only after its last day', () => {
-  expect(['2027-05-14', '2027-05-15'].map((today) => overText(SPRING, today))).toEqual(['Spring 2027 has no more classes', 'Spring 2027 has ended']);
+  expect(['2027-05-14', '2027-05-15'].map((today) => overText(SPRING, today))).toEqual([
+    'Spring 2027 has no more classes',
+    'Spring 2027 has ended',
+  ]);
   expect(weekTitle({ ...SPRING, endDate: '2027-01-11' }, '2027-01-11', 'mon')).toMatch('Week 2');
 });
 
@@ -41,31 +49,48 @@ test.each([
   ['05-16', 0, [exam('s1', '05-17')], false],
   ['05-17', 959, [exam('s1', '05-17', '08:00', '09:00'), exam('s1', '05-17')], false],
   ['05-17', 960, [exam('s1', '05-17')], true],
-])('on %s at minute %i a semester is over only after its exams (%#)', (day, minutes, exams, isOver) => {
-  expect(isSemesterOver(record([SPRING], ...exams), SPRING, { date: `2027-${day}`, minutes })).toBe(isOver);
-});
+])(
+  'on %s at minute %i a semester is over only after its exams (%#)',
+  (day, minutes, exams, isOver) => {
+    expect(
+      isSemesterOver(record([SPRING], ...exams), SPRING, { date: `2027-${day}`, minutes }),
+    ).toBe(isOver);
+  },
+);
 
 test.each([
   ['08-06', [], 'summer'],
   ['08-07', [], 'fall'],
   ['05-01', [mondays('s1'), mondays('fall')], 'fall'],
-])('on %s the next timetable is the first to come, or the first with classes (%#)', (day, meetings, id) => {
-  const source = record([other('fall', '08-23', '12-17'), SUMMER, SPRING], ...meetings);
-  expect(timetableAfter(source, SPRING, `2027-${day}`).semester.id).toBe(id);
-});
+])(
+  'on %s the next timetable is the first to come, or the first with classes (%#)',
+  (day, meetings, id) => {
+    const source = record([other('fall', '08-23', '12-17'), SUMMER, SPRING], ...meetings);
+    expect(timetableAfter(source, SPRING, `2027-${day}`).semester.id).toBe(id);
+  },
+);
 
 describe('across the turn of a term', () => {
   const source = record([SUMMER, SPRING], mondays('s1'), mondays('summer'));
 
   test('the mark follows the calendar', () => {
-    const marks = (today) => withCurrentMarked(source, today).semesters.map(({ isCurrent }) => isCurrent);
-    expect(['2027-06-06', '2027-06-07'].map(marks)).toEqual([[false, true], [true, false]]);
-    expect(['2027-06-06', '2027-06-07'].map((today) => successorOf(source, SPRING, today))).toEqual([undefined, SUMMER]);
+    const marks = (today) =>
+      withCurrentMarked(source, today).semesters.map(({ isCurrent }) => isCurrent);
+    expect(['2027-06-06', '2027-06-07'].map(marks)).toEqual([
+      [false, true],
+      [true, false],
+    ]);
+    expect(['2027-06-06', '2027-06-07'].map((today) => successorOf(source, SPRING, today))).toEqual(
+      [undefined, SUMMER],
+    );
     expect(withCurrentMarked(record([SUMMER]), '2027-06-07').semesters).toEqual([SUMMER]);
   });
 
   test("a day has another semester's one-offs in their order, and not its weekly classes", () => {
-    const withExam = { ...source, meetings: [...source.meetings, exam('s1', '06-14', '07:00', '08:00')] };
+    const withExam = {
+      ...source,
+      meetings: [...source.meetings, exam('s1', '06-14', '07:00', '08:00')],
+    };
     expect(listed(classesOn(withExam, '2027-06-14'))).toEqual(['06-14 s1', '06-14 summer']);
   });
 
@@ -84,25 +109,37 @@ describe('across the turn of a term', () => {
   });
 
   test('the nearer of two later semesters comes first, however they are listed', () => {
-    const three = record([other('fall', '08-23', '12-17'), SUMMER, SPRING], mondays('fall'), mondays('summer'));
+    const three = record(
+      [other('fall', '08-23', '12-17'), SUMMER, SPRING],
+      mondays('fall'),
+      mondays('summer'),
+    );
     expect(listed(nextDayAfter(three, '2027-05-10'))).toEqual(['06-07 summer']);
   });
 
   test('with no current semester nothing is ahead', () => {
     const none = record([SUMMER], exam('summer', '06-07'));
-    expect([nextDayAfter(none, '2027-05-10'), oneOffsAfter(none, '2027-05-10', 1)]).toEqual([[], []]);
+    expect([nextDayAfter(none, '2027-05-10'), oneOffsAfter(none, '2027-05-10', 1)]).toEqual([
+      [],
+      [],
+    ]);
   });
 });
 
 test('no more exams are listed than were asked for, each with its days to go', () => {
   const source = record([SPRING], exam('s1', '05-03', '08:00', '09:00'), exam('s1', '05-03'));
   expect(oneOffsAfter(source, '2027-05-01', 1)).toHaveLength(1);
-  expect(['2027-05-01', '2027-05-02'].map((today) => daysToGoText(today, '2027-05-03'))).toEqual(['in 2 days', 'tomorrow']);
+  expect(['2027-05-01', '2027-05-02'].map((today) => daysToGoText(today, '2027-05-03'))).toEqual([
+    'in 2 days',
+    'tomorrow',
+  ]);
 });
 
 test('up to six finished classes in a row share a card', () => {
   const phases = [...Array(7).fill('over'), 'on', 'over', 'ahead', 'ahead'];
-  expect(cardsOf(phases.map((phase) => ({ phase }))).map(({ length }) => length)).toEqual([6, 1, 1, 1, 1, 1]);
+  expect(cardsOf(phases.map((phase) => ({ phase }))).map(({ length }) => length)).toEqual([
+    6, 1, 1, 1, 1, 1,
+  ]);
 });
 
 describe('when a course moves out of spring', () => {

@@ -10,7 +10,8 @@ import { clockMinutes, clockText } from './timeText';
 import { snappedStart, usualLength } from './usual';
 
 const TODAY = '2027-01-06';
-const named = (...names) => names.map((name, n) => pastSemester(`s${n}`, 2020 + n, { name, createdAt: n }));
+const named = (...names) =>
+  names.map((name, n) => pastSemester(`s${n}`, 2020 + n, { name, createdAt: n }));
 
 test.each([
   ["F '24", [], 'Fall 2024'],
@@ -79,30 +80,48 @@ test.each([
 });
 
 test('a new name is written like the last that says a term', () => {
-  expect(termCalendar(named('FA20', 'Abroad'), TODAY).termAt(termNumber('Spring', 2022)).name).toBe('SP22');
+  expect(termCalendar(named('FA20', 'Abroad'), TODAY).termAt(termNumber('Spring', 2022)).name).toBe(
+    'SP22',
+  );
 });
 
 test('a term is not before its own last day, nor after its first', () => {
   const { termBefore, termAfter } = termCalendar([], TODAY);
-  expect([termBefore('2025-12-11'), termAfter('2025-08-24')].map(termName)).toEqual(['Spring 2025', 'Spring 2026']);
+  expect([termBefore('2025-12-11'), termAfter('2025-08-24')].map(termName)).toEqual([
+    'Spring 2025',
+    'Spring 2026',
+  ]);
 });
 
 test('a namesake differs only in case and spaces', () => {
-  expect(['fall  2020', 'Fall'].map((name) => hasNamesake(name, named('Abroad', 'Fall 2020')))).toEqual([true, false]);
+  expect(
+    ['fall  2020', 'Fall'].map((name) => hasNamesake(name, named('Abroad', 'Fall 2020'))),
+  ).toEqual([true, false]);
 });
 
 test('a day off outside its semester is refused, unless it was stored so', () => {
   const stored = { name: '', startDate: '2027-06-01', endDate: '2027-06-02' };
-  const context = { original: semester({ daysOff: [stored] }), others: [], withClasses: new Set(), today: TODAY };
+  const context = {
+    original: semester({ daysOff: [stored] }),
+    others: [],
+    withClasses: new Set(),
+    today: TODAY,
+  };
   const daysOff = [stored, { name: '', startDate: '2027-05-14', endDate: '2027-05-15' }];
-  expect(Object.keys(semesterFrom({ ...UNTOUCHED_SEMESTER, daysOff }, context).problem)).toEqual(['daysOff.1.endDate']);
+  expect(Object.keys(semesterFrom({ ...UNTOUCHED_SEMESTER, daysOff }, context).problem)).toEqual([
+    'daysOff.1.endDate',
+  ]);
 });
 
 describe('a new class', () => {
   const once = { from: '2027-01-04', until: '2027-01-04' };
 
   test("takes no length from an exam, or from another course's slip", () => {
-    const meetings = [meeting('d', 1, '09:00', '21:00'), meeting('d', 1, '09:00', '12:00', once), meeting('d', 2, '11:00', '12:15')];
+    const meetings = [
+      meeting('d', 1, '09:00', '21:00'),
+      meeting('d', 1, '09:00', '12:00', once),
+      meeting('d', 2, '11:00', '12:15'),
+    ];
     expect(usualLength(meetings, 'c', 540)).toBe(75);
   });
 
@@ -115,7 +134,9 @@ describe('a new class', () => {
     ['09:00', ['2 09:10 10:00', '1 08:00 09:10', '1 13:00 14:00'], '09:10'],
     ['09:00', ['2 09:10 10:00', '1 07:00 09:20'], '09:00'],
   ])('tapped at %s among %j starts at %s', (tap, periods, expected) => {
-    const meetings = periods.map((text) => text.split(' ')).map(([day, start, end]) => meeting('c', Number(day), start, end));
+    const meetings = periods
+      .map((text) => text.split(' '))
+      .map(([day, start, end]) => meeting('c', Number(day), start, end));
     expect(clockText(snappedStart(meetings, 1, clockMinutes(tap)))).toBe(expected);
   });
 });
@@ -125,13 +146,24 @@ test('a zone is known by its IANA name, each time that it is asked for', () => {
   expect([...zones, ...zones].map(isKnownZone)).toEqual([true, false, false, true, false, false]);
 });
 
-test('a week from Sunday has seven days', () => expect(weekOrder('sun')).toEqual([7, 1, 2, 3, 4, 5, 6]));
+test('a week from Sunday has seven days', () =>
+  expect(weekOrder('sun')).toEqual([7, 1, 2, 3, 4, 5, 6]));
 
 test('a calendar file names itself, its semester and a moved date exactly', () => {
-  const moved = meeting('c', 2, '09:00', '10:00', { from: '2027-01-12', until: '2027-01-12', movedFrom: '2027-01-11' });
+  const moved = meeting('c', 2, '09:00', '10:00', {
+    from: '2027-01-12',
+    until: '2027-01-12',
+    movedFrom: '2027-01-11',
+  });
   const source = doc({ courses: [course({ id: 'c', code: 'CS 1' })], meetings: [moved] });
   const { text } = calendarFile(timetableOf(source, semester({ name: 'A,B' })), 0, null).value;
   expect(text.split('\r\n')).toEqual(
-    expect.arrayContaining(['VERSION:2.0', 'X-WR-CALNAME:A B', 'SUMMARY:CS 1', 'DTSTART:20270112T090000', expect.stringMatching(/MOVED.*:2027-01-11$/)]),
+    expect.arrayContaining([
+      'VERSION:2.0',
+      'X-WR-CALNAME:A B',
+      'SUMMARY:CS 1',
+      'DTSTART:20270112T090000',
+      expect.stringMatching(/MOVED.*:2027-01-11$/),
+    ]),
   );
 });

@@ -2,7 +2,13 @@ import * as v from 'valibot';
 import { differingFields, editedTextOrNull, hasSameFields } from './fields';
 import { commonest, firstIndexWhere, mostBy } from './lists';
 import { cut } from './userText';
-import { colorSchema, filledTextSchema, fitsCreditLimits, STANDARD_CREDITS, steppedSchema } from './valueSchemas';
+import {
+  colorSchema,
+  filledTextSchema,
+  fitsCreditLimits,
+  STANDARD_CREDITS,
+  steppedSchema,
+} from './valueSchemas';
 import { inCaseOf, listText } from './wording';
 
 test.each([
@@ -14,8 +20,24 @@ test.each([
 });
 
 test('fields differ by value, in whatever order their own fields come', () => {
-  const a = { same: 1, unset: undefined, list: [1], group: { x: 1, y: 2 }, n: 1, gone: { x: 1 }, more: [1] };
-  const b = { same: 1, list: [1], group: { y: 2, x: 1 }, n: 2, gone: null, more: [1, 2], added: { x: 1 } };
+  const a = {
+    same: 1,
+    unset: undefined,
+    list: [1],
+    group: { x: 1, y: 2 },
+    n: 1,
+    gone: { x: 1 },
+    more: [1],
+  };
+  const b = {
+    same: 1,
+    list: [1],
+    group: { y: 2, x: 1 },
+    n: 2,
+    gone: null,
+    more: [1, 2],
+    added: { x: 1 },
+  };
   expect(differingFields(a, b)).toEqual(['n', 'gone', 'more', 'added']);
   expect([a, { ...a }, b].map((other) => hasSameFields(a, other))).toEqual([true, true, false]);
 });
@@ -51,5 +73,8 @@ test.each([
 ])('%s is refused', (_what, schema, value) => expect(v.is(schema, value)).toBe(false));
 
 test('a standard scale allows up to 12 credits', () => {
-  expect([12, 12.5].map((credits) => fitsCreditLimits(credits, STANDARD_CREDITS))).toEqual([true, false]);
+  expect([12, 12.5].map((credits) => fitsCreditLimits(credits, STANDARD_CREDITS))).toEqual([
+    true,
+    false,
+  ]);
 });

@@ -1,4 +1,11 @@
-import { course, doc, meeting, pastSemester, semester, termsDoc } from '../../../../test/support/builders';
+import {
+  course,
+  doc,
+  meeting,
+  pastSemester,
+  semester,
+  termsDoc,
+} from '../../../../test/support/builders';
 import { scaleTable } from '../../scales/rules';
 import { isLeftOut } from '../marks';
 import { migrateAndCheck } from '../migrations';
@@ -6,7 +13,10 @@ import { migrateAndCheck } from '../migrations';
 /** The rules and the grades left out, once migrated. */
 function outcomeOf(old, schemaVersion) {
   const { repeats = [], courses } = migrateAndCheck({ ...old, schemaVersion }).value;
-  return [...repeats.map(({ counts }) => counts), ...courses.filter(isLeftOut).map(({ grade }) => grade)].join(' ');
+  return [
+    ...repeats.map(({ counts }) => counts),
+    ...courses.filter(isLeftOut).map(({ grade }) => grade),
+  ].join(' ');
 }
 
 describe('a retaken course of version 1', () => {
@@ -14,7 +24,9 @@ describe('a retaken course of version 1', () => {
     [['F*:3@X', 'B:3@X', '?:3@X'], 'latest'],
     [['B:3@X', 'F*:3@X'], 'F'],
     [['F*:3@X B:3@X'], 'F'],
-  ])('in %j becomes "%s"', (terms, expected) => expect(outcomeOf(termsDoc(terms), 1)).toBe(expected));
+  ])('in %j becomes "%s"', (terms, expected) =>
+    expect(outcomeOf(termsDoc(terms), 1)).toBe(expected),
+  );
 
   test('is linked by the dates of the semesters, not by the order of the lists', () => {
     const { semesters, courses, ...rest } = termsDoc(['F*:3@X', 'D*:3@X', 'B:3@X']);
@@ -67,18 +79,24 @@ describe('the links of version 2', () => {
 test.each([
   [1, { daysOff: 0, datesAreGuessed: 0 }, { expected: 0 }, {}],
   [2, { targetGpa: 'x' }, { expectedToPass: 0 }, { onlyOn: 0, movedFrom: 0 }],
-])('version %i drops the fields that came later', (schemaVersion, ofSemester, ofCourse, ofMeeting) => {
-  const [one, weekly] = [course({ id: 'c' }), meeting('c', 1, '09:00', '10:00')];
-  const old = doc({
-    schemaVersion,
-    semesters: [semester(ofSemester)],
-    courses: [{ ...one, ...ofCourse }],
-    meetings: [{ ...weekly, ...ofMeeting }],
-  });
-  expect(migrateAndCheck(old).value).toEqual(doc({ courses: [one], meetings: [weekly] }));
-});
+])(
+  'version %i drops the fields that came later',
+  (schemaVersion, ofSemester, ofCourse, ofMeeting) => {
+    const [one, weekly] = [course({ id: 'c' }), meeting('c', 1, '09:00', '10:00')];
+    const old = doc({
+      schemaVersion,
+      semesters: [semester(ofSemester)],
+      courses: [{ ...one, ...ofCourse }],
+      meetings: [{ ...weekly, ...ofMeeting }],
+    });
+    expect(migrateAndCheck(old).value).toEqual(doc({ courses: [one], meetings: [weekly] }));
+  },
+);
 
-test.each([1, 2])('a damaged list of version %i is refused, and does not throw', (schemaVersion) => {
-  for (const courses of [[null], [course({ code: 7, grade: 'A' })], 'none'])
-    expect(migrateAndCheck(doc({ schemaVersion, courses })).ok).toBe(false);
-});
+test.each([1, 2])(
+  'a damaged list of version %i is refused, and does not throw',
+  (schemaVersion) => {
+    for (const courses of [[null], [course({ code: 7, grade: 'A' })], 'none'])
+      expect(migrateAndCheck(doc({ schemaVersion, courses })).ok).toBe(false);
+  },
+);

@@ -9,7 +9,14 @@ const on = (text) => ({ from: day(text), until: day(text) });
 
 describe('the fewest classes', () => {
   const textOf = ({ weekday, from, until, everyWeeks, onlyOn, skipped }) =>
-    [weekday, from && `from ${from}`, until && `until ${until}`, everyWeeks && 'fortnightly', onlyOn && `on ${onlyOn}`, skipped && `not ${skipped}`]
+    [
+      weekday,
+      from && `from ${from}`,
+      until && `until ${until}`,
+      everyWeeks && 'fortnightly',
+      onlyOn && `on ${onlyOn}`,
+      skipped && `not ${skipped}`,
+    ]
       .filter(Boolean)
       .join(' ')
       .replaceAll('2027-', '');
@@ -18,10 +25,16 @@ describe('the fewest classes', () => {
     ['01-04 01-11 02-01 02-08', ['1 not 01-18,01-25']],
     ['01-04 01-11 02-08', ['1 on 01-04,01-11,02-08']],
     ['01-04 01-18', ['1 from 01-04 until 01-18 fortnightly']],
-    ['01-04 01-11 01-13 03-01', ['1 until 01-11', '3 from 01-13 until 01-13', '1 from 03-01 until 03-01']],
+    [
+      '01-04 01-11 01-13 03-01',
+      ['1 until 01-11', '3 from 01-13 until 01-13', '1 from 03-01 until 03-01'],
+    ],
     ['01-06 01-11 01-13 01-18', ['1 from 01-06 until 01-18', '3 from 01-06 until 01-18']],
     ['01-04 01-11 01-13 01-18 01-20 01-27', ['1 until 01-27 not 01-25', '3 until 01-27 not 01-06']],
-    ['01-04 01-11 01-18 01-20 01-25 01-27 02-01', ['1 until 02-01', '3 until 02-01 not 01-06,01-13']],
+    [
+      '01-04 01-11 01-18 01-20 01-25 01-27 02-01',
+      ['1 until 02-01', '3 until 02-01 not 01-06,01-13'],
+    ],
     ['01-04 01-11 01-18 01-20 01-25 01-27 02-01 02-08', ['1', '3 from 01-20 until 01-27']],
     ['01-04 01-06 01-11 01-13 01-18 01-25 02-01 02-08 02-10', ['1', '3 on 01-06,01-13,02-10']],
   ])('for %s', (dates, expected) => {
@@ -29,13 +42,16 @@ describe('the fewest classes', () => {
   });
 
   test('keep a last date only if the class would otherwise go on', () => {
-    const untilOf = (everyWeeks) => withinSemester([{ weekday: 1, from: day('01-04'), until: day('02-01'), everyWeeks }], TERM)[0].until;
+    const untilOf = (everyWeeks) =>
+      withinSemester([{ weekday: 1, from: day('01-04'), until: day('02-01'), everyWeeks }], TERM)[0]
+        .until;
     expect([undefined, 2].map(untilOf)).toEqual([day('02-01'), undefined]);
   });
 });
 
 describe('the meetings of what was read', () => {
-  const meetingsOf = (classes, isOwnExport = false) => meetingsOfClasses(classes.map(readClass), TERM, isOwnExport);
+  const meetingsOf = (classes, isOwnExport = false) =>
+    meetingsOfClasses(classes.map(readClass), TERM, isOwnExport);
   const mondays = weeksFrom('01-04', 6);
   const [first, second] = mondays;
 
@@ -44,7 +60,9 @@ describe('the meetings of what was read', () => {
     [{ dates: [first, second], movedFrom: day('01-05') }, [first, second]],
     [{ weekdays: [1, 3], ...on('01-04') }, [first]],
   ])('%j is held once on each date', (fields, dates) => {
-    expect(meetingsOf([fields])).toMatchObject(dates.map((date) => ({ from: date, until: date, isImported: true })));
+    expect(meetingsOf([fields])).toMatchObject(
+      dates.map((date) => ({ from: date, until: date, isImported: true })),
+    );
   });
 
   test.each([
@@ -70,14 +88,21 @@ describe('the meetings of what was read', () => {
     const [, , beside] = meetingsOf([{}, { dates: mondays }, { dates: [second] }], true);
     expect([beside.onlyOn, beside.from]).toEqual([[second], undefined]);
     expect(meetingsOf([{ dates: [second] }, { dates: [second] }], true)[0].from).toBe(second);
-    expect(meetingsOf([{ dates: [first, second, day('01-13')].sort() }], true)[1].from).toBe(day('01-13'));
+    expect(meetingsOf([{ dates: [first, second, day('01-13')].sort() }], true)[1].from).toBe(
+      day('01-13'),
+    );
   });
 });
 
 describe("merging with the student's meetings", () => {
   const one = (fields) => meeting('c', 1, '09:00', '10:00', fields);
   const merge = (fresh, own, givesDates = false) =>
-    mergeMeetings(fresh.map(one), own.map(one), { course: course({ id: 'c', location: 'Hall' }), semester: TERM, givesDates, newId: () => 'new' });
+    mergeMeetings(fresh.map(one), own.map(one), {
+      course: course({ id: 'c', location: 'Hall' }),
+      semester: TERM,
+      givesDates,
+      newId: () => 'new',
+    });
   const LATER = { startMinutes: 570, endMinutes: 660 };
 
   test.each([
@@ -105,17 +130,49 @@ describe("merging with the student's meetings", () => {
     ['takes dates that are given', FROM, { until: day('02-01') }, true, { until: day('02-01') }],
     ['keeps dates that come to the same', { from: day('01-01') }, {}, true, { from: day('01-01') }],
     ['becomes fortnightly when told so', {}, FORTNIGHTLY, false, FORTNIGHTLY],
-    ['keeps its own fortnight', { ...FORTNIGHTLY, ...FROM }, FORTNIGHTLY, false, { ...FORTNIGHTLY, ...FROM }],
-    ['gains cancelled dates', { skipped: days('01-18') }, { skipped: days('01-11') }, true, { skipped: days('01-11 01-18') }],
-    ['keeps its label and room', { label: 'Lab', location: 'Hall' }, { label: 'Seminar' }, false, { label: 'Lab', location: 'Hall' }],
-    ['gains a label and a room', {}, { label: 'Lab', location: 'Annex' }, false, { label: 'Lab', location: 'Annex' }],
+    [
+      'keeps its own fortnight',
+      { ...FORTNIGHTLY, ...FROM },
+      FORTNIGHTLY,
+      false,
+      { ...FORTNIGHTLY, ...FROM },
+    ],
+    [
+      'gains cancelled dates',
+      { skipped: days('01-18') },
+      { skipped: days('01-11') },
+      true,
+      { skipped: days('01-11 01-18') },
+    ],
+    [
+      'keeps its label and room',
+      { label: 'Lab', location: 'Hall' },
+      { label: 'Seminar' },
+      false,
+      { label: 'Lab', location: 'Hall' },
+    ],
+    [
+      'gains a label and a room',
+      {},
+      { label: 'Lab', location: 'Annex' },
+      false,
+      { label: 'Lab', location: 'Annex' },
+    ],
   ])('a meeting %s', (_rule, old, fresh, givesDates, expected) => {
-    expect(merge([fresh], [{ ...old, id: 'old' }], givesDates).meetings).toEqual([one({ ...expected, id: 'old' })]);
+    expect(merge([fresh], [{ ...old, id: 'old' }], givesDates).meetings).toEqual([
+      one({ ...expected, id: 'old' }),
+    ]);
   });
 
   test("a one-off of the student's own is offered only beside another of its name", () => {
-    const own = [on('01-11'), { ...on('01-11'), label: 'Quiz' }, { ...on('01-11'), label: 'Final', id: 'final' }];
+    const own = [
+      on('01-11'),
+      { ...on('01-11'), label: 'Quiz' },
+      { ...on('01-11'), label: 'Final', id: 'final' },
+    ];
     const fresh = [on('01-18'), { label: 'Quiz' }, { ...on('01-18'), label: 'Final' }];
-    expect(merge(fresh, own).unlisted).toMatchObject([{ meeting: { id: 'final' }, isSuperseded: false }]);
+    expect(merge(fresh, own).unlisted).toMatchObject([
+      { meeting: { id: 'final' }, isSuperseded: false },
+    ]);
   });
 });
