@@ -11,7 +11,7 @@ Object.assign(globalThis, {
   matchMedia: () => ({ matches: false }),
   addEventListener: () => {},
 });
-const { dismissInstallLine, useInstall, watchInstallation } = require('./install');
+const { dismissInstallLine, useInstall, watchInstallation } = jest.requireActual('./install');
 
 test('a dismissed install line is remembered until there is a record, which the browser is asked to keep', async () => {
   const statusAfter = async (act) => {

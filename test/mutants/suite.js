@@ -61,7 +61,11 @@ function testsIn(file) {
   const withEach = (declare) => Object.assign(declare, { each: bindEach(declare, false) });
   Object.assign(globalThis, {
     expect,
-    jest: { fn, advanceTimersByTimeAsync: (ms) => clock.tickAsync(ms) },
+    jest: {
+      fn,
+      advanceTimersByTimeAsync: (ms) => clock.tickAsync(ms),
+      requireActual: (name) => load(resolve(file, '..', name)),
+    },
     test: withEach((name, body) => tests.push({ name, run: () => runTest(body) })),
     describe: withEach((_name, declareTests) => declareTests()),
     beforeEach: (setUp) => setUps.push(setUp),
