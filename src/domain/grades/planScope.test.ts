@@ -70,6 +70,9 @@ describe('what a plan covers', () => {
       'Enter 9 to plan over the rest.',
     ]);
     expect(passFailNotes(degreeScope(termsDoc(['?:3'])))).toEqual([]);
+    const lastOne = plus(termsDoc([''], {}, { requiredCredits: 3 }), passFail('s1', 'PE'));
+    expect(passFailNotes(degreeScope(lastOne))).toEqual([expect.stringContaining('3 pass/fail')]);
+    expect(passFailNotes({ ...degreeScope(lastOne), credits: 0 })).toEqual([]);
   });
 });
 
@@ -95,6 +98,10 @@ describe('plans with repeats', () => {
     const record = plus(termsDoc(['B:3', '?:3@A'], { A: 'latest' }), passFail('s2', 'A'));
     expect(planOf(record, 1.8)).toEqual({ verdict: 'secured' });
     expect(marksOf(record, 1.8).at(-1)).toBe('pass');
+  });
+
+  test('a failed pass/fail attempt is not taken as passed', () => {
+    expect(planOf(termsDoc(['B:3 Fail:3@A', '?:3@A'], { A: 'best' }), 1.8).verdict).toBe('needed');
   });
 
   test('only the top grade does when any other leaves a smaller attempt to count', () => {
