@@ -22,7 +22,8 @@ import {
   setExpected,
   setSemesterTarget,
 } from './expectedGrades';
-import { exportGrades, savePlan } from './paste';
+import { exportGrades } from './exports';
+import { savePlan } from './paste';
 import { askAboutRepeat } from './repeats';
 import { previewAndSaveScale } from './scale';
 import {

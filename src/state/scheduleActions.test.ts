@@ -6,7 +6,6 @@ import { replaceMeetings } from '../domain/timetable/classes';
 import {
   cancelDate,
   deleteClass,
-  exportTimetable,
   moveClass,
   restoreDate,
   saveClass,
@@ -14,6 +13,7 @@ import {
 } from './classes';
 import { runClock, useClock } from './clock';
 import { commitEdit, currentDoc, docStore } from './document';
+import { exportTimetable } from './exports';
 import { launch } from './launch';
 import { deleteSemester, makeCurrent, saveSemester, takeTodayOff } from './semesters';
 import { undo } from './undo';
