@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   answer,
   answering,
@@ -55,6 +56,13 @@ describe('an import', () => {
     expect([stored(), titles()]).toEqual([OLD, told]);
   });
 
+  test('of what was already there leaves no Undo once it is undone', async () => {
+    await openWith(OLD);
+    await answering(offerReplacement(OLD), 'confirm');
+    await undo();
+    expect(currentUndoOffer()).toBeNull();
+  });
+
   test('says so when storage refuses it', async () => {
     await openWith(OLD);
     failAll('write');
@@ -90,6 +98,18 @@ describe('an erase', () => {
       /2 courses.*recovered, with 1 semester, 1 course,/s,
     );
     expect([phone.disk.size, docState().keptTexts, titles()]).toEqual([0, [], []]);
+  });
+
+  test('removes the last export, but only once it has worked', async () => {
+    await openWith(OLD);
+    await exportEverything();
+    const exported = new File(phone.shared[0].uri);
+    failAll('write');
+    await answering(eraseAll(), 'confirm', 'cancel');
+    expect(exported.exists).toBe(true);
+    heal();
+    await answering(eraseAll(), 'confirm');
+    expect(exported.exists).toBe(false);
   });
 
   test('can export a backup instead', async () => {

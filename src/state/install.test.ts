@@ -21,6 +21,8 @@ test('a dismissed install line is remembered until there is a record, which the 
   };
   expect(await statusAfter(watchInstallation)).toEqual([false, false, 0]);
   expect(await statusAfter(dismissInstallLine)).toEqual([true, true, 0]);
+  // A second launch watches too.
+  expect(await statusAfter(watchInstallation)).toEqual([true, true, 0]);
   expect(await statusAfter(openWith)).toEqual([true, true, 0]);
-  expect(await statusAfter(() => saveSettings({ onboarded: true }))).toEqual([false, false, 1]);
+  expect(await statusAfter(() => saveSettings({ onboarded: true }))).toEqual([false, false, 2]);
 });

@@ -90,6 +90,13 @@ test('reading again finds what could not be read before', async () => {
   expect(state().doc).toEqual(OLD);
 });
 
+test('a discard whose write may yet land counts as a failed save', async () => {
+  phone.fault = ({ kind }) => (kind === 'read' ? 'reject' : 'hang');
+  const { discardUnreadable, state } = await opened(OLD);
+  await settled(discardUnreadable(agreed));
+  expect(state()).toMatchObject({ stored: { status: 'accountedFor' }, saveStatus: 'failed' });
+});
+
 describe('an import', () => {
   test('that is not a valid document is refused', async () => {
     const { replace } = await opened(OLD);
@@ -149,10 +156,10 @@ describe('recovered text', () => {
 
 describe('unreadable text', () => {
   test('that is already kept is not copied again', async () => {
+    const { edit, state } = await opened('broken');
     phone.disk.set(KEPT, 'broken');
-    const { edit } = await opened('broken');
     await settled(edit(1));
-    expect([...phone.disk.keys()]).toEqual([KEPT, KEY]);
+    expect([phone.disk.size, state().keptTexts]).toEqual([2, [{ key: KEPT, text: 'broken' }]]);
   });
 
   test.each([

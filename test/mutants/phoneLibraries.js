@@ -11,13 +11,21 @@ exports.phoneLibraries = (phone) => {
       else if (fault !== 'hang') resolve(act());
     });
 
+  const files = new Map();
+
   class File {
     constructor(...parts) {
       this.uri = parts.join('/');
     }
+    get exists() {
+      return [...files.keys()].some((uri) => uri.startsWith(this.uri));
+    }
     create() {}
     write(text) {
-      phone.writtenText = text;
+      files.set(this.uri, text);
+    }
+    delete() {
+      for (const uri of files.keys()) if (uri.startsWith(this.uri)) files.delete(uri);
     }
     open() {
       const readBytes = (limit) => new Uint8Array(Buffer.from(phone.fileToPick)).subarray(0, limit);
@@ -46,7 +54,7 @@ exports.phoneLibraries = (phone) => {
     'expo-file-system': { File, Directory: File, FileMode: {}, Paths: { cache: 'cache' } },
     'expo-sharing': {
       async shareAsync(uri, options) {
-        phone.shared.push({ uri, ...options, text: phone.writtenText });
+        phone.shared.push({ uri, ...options, text: files.get(uri) });
       },
     },
     'expo-document-picker': {

@@ -20,6 +20,25 @@ function semesterOf(text, n) {
 const datesOf = ({ startDate, endDate }) => `${startDate.slice(2)} ${endDate.slice(2)}`;
 
 test.each([
+  [
+    'two terms share the room equally',
+    [
+      'Fall 2026: 27-01-05 27-05-07',
+      'Summer 2027: 27-05-05 27-08-06',
+      'Winter 2027: 27-01-04 27-03-19?',
+      'Spring 2027: 27-01-04 27-03-19?',
+    ],
+    ['same', 'same', '27-02-14 27-03-25', '27-03-29 27-06-11'],
+  ],
+  [
+    'a day is room enough to follow on',
+    [
+      'Fall 2026: 27-01-12 27-05-05',
+      'Summer 2027: 27-05-07 27-08-06',
+      'Spring 2027: 27-01-05 27-05-07?',
+    ],
+    ['same', 'same', '27-05-06 27-07-14'],
+  ],
   ['a Winter in January stays', ['Winter 2027: 27-01-04 27-01-04?'], ['same']],
   ['a far-off year is left alone', ['Fall 2026: 99-01-04 99-05-04?'], ['same']],
   [
@@ -174,6 +193,13 @@ test.each([
   [[], 'Fall 2026: 27-08-24 27-12-11?', {}, 'Fall 2026, 27-08-24 27-12-11'],
 ])('beside %j, an edit of "%s" with %j', (others, edited, changes, expected) => {
   expect(previewOf(others, edited, changes)).toBe(expected);
+});
+
+test('earlier numbers make no room when one of them has dates of its own', () => {
+  const lower = ['Semester 1: 26-08-24 26-12-11', 'Semester 2: 27-01-04 27-05-07?'];
+  expect(previewOf(lower, 'Abroad: 26-01-11 26-05-07?', { name: 'Semester 3' })).toMatch(
+    'Fall 2027',
+  );
 });
 
 test('a typed Winter shows that the school has one, so it can be the term that is on', () => {

@@ -1,6 +1,7 @@
 import { course, doc, meeting, pastSemester, semester } from '../../../test/support/builders';
 import { calendarFile } from './calendarFile';
 import { isKnownZone, weekOrder } from './dates';
+import { isDateOff } from './datesOff';
 import { timetableOf } from './meetings';
 import { numberingOf } from './numberedNames';
 import { hasNamesake, semesterFrom, UNTOUCHED_SEMESTER } from './semesterDraft';
@@ -24,6 +25,7 @@ test.each([
   ['2024/25 2', [], 'Spring 2025'],
   ['2024/25-2', [], 'Spring 2025'],
   ['2024 -2 ', [], 'Fall 2024'],
+  ['2024 group 7-2', [], null],
   ['2024-2b', [], null],
   ['2024 / 25 Semester 2', [], 'Spring 2025'],
   ['Semester 5 2024', [], 'Fall 2024'],
@@ -144,6 +146,14 @@ describe('a new class', () => {
 test('a zone is known by its IANA name, each time that it is asked for', () => {
   const zones = ['Asia/Seoul', 'Eastern Standard Time', undefined];
   expect([...zones, ...zones].map(isKnownZone)).toEqual([true, false, false, true, false, false]);
+});
+
+test('a date is off within a long break that holds a short one', () => {
+  const daysOff = [
+    { startDate: '2027-01-04', endDate: '2027-03-01' },
+    { startDate: '2027-01-11', endDate: '2027-01-11' },
+  ];
+  expect(isDateOff(daysOff, '2027-02-01')).toBe(true);
 });
 
 test('a week from Sunday has seven days', () =>
