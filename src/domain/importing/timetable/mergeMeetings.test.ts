@@ -37,6 +37,7 @@ describe('the fewest classes', () => {
     ],
     ['01-04 01-11 01-18 01-20 01-25 01-27 02-01 02-08', ['1', '3 from 01-20 until 01-27']],
     ['01-04 01-06 01-11 01-13 01-18 01-25 02-01 02-08 02-10', ['1', '3 on 01-06,01-13,02-10']],
+    ['01-04 01-06 01-11 01-18 01-25 01-27', ['1 until 01-25', '3 on 01-06,01-27']],
   ])('for %s', (dates, expected) => {
     expect(fewestClasses(days(dates), TERM, new Set()).map(textOf)).toEqual(expected);
   });

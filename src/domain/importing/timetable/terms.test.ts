@@ -47,6 +47,13 @@ describe('the terms of a schedule', () => {
     expect(terms[1].courses[0].classes[0].dates).toEqual(weeksFrom('06-07', 5));
   });
 
+  test('a rule with no end does not bridge the break after it', () => {
+    const endless = readCourse('A', [
+      readClass({ dates: weeksFrom('01-04', 28), isEndless: true }),
+    ]);
+    expect(termsOf(endless, held('B', ['01-04', 5]), held('C', ['06-07', 5]))).toHaveLength(2);
+  });
+
   test('a term is named by the heading of its courses', () => {
     expect(termsOf({ ...held('A', ['01-04', 5]), termName: 'One' })[0].name).toBe('One');
   });

@@ -119,6 +119,13 @@ test.each([
   ]);
 });
 
+test('an early time in any term waits for its half of the day', () => {
+  const early = readCourse('B', [
+    readClass({ from: day('08-23'), until: day('12-17'), mayBeEvening: true }),
+  ]);
+  expect(review([ranged('A', '01-04 05-14'), early]).problem).toMatch('morning or the evening');
+});
+
 test('a term with nothing ticked makes no semester', () => {
   const empty = doc({ semesters: [] });
   expect(review([readCourse('A', [], { doubt: 'dropped' })], empty).doc).toEqual(empty);
