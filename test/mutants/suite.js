@@ -48,14 +48,15 @@ function testsIn(file) {
   const tests = [];
   const setUps = [resetPhone];
   async function runTest(body) {
-    if (file.startsWith('src/state'))
-      clock = FakeTimers.install({ now: NOW, toFake: ['Date', 'setTimeout', 'clearTimeout'] });
+    clock = file.startsWith('src/state')
+      ? FakeTimers.install({ now: NOW, toFake: ['Date', 'setTimeout', 'clearTimeout'] })
+      : undefined;
     try {
       for (const step of [...setUps, body]) await step();
     } catch (error) {
       if (!(error instanceof EndOfTest)) throw error;
     } finally {
-      clock = void clock?.uninstall();
+      clock?.uninstall();
     }
   }
   const withEach = (declare) => Object.assign(declare, { each: bindEach(declare, false) });

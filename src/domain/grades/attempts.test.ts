@@ -1,7 +1,7 @@
 import { termsDoc } from '../../../test/support/builders';
 import { rulesOf } from '../scales/rules';
 import { coursesToRepeat, courseToSave, draftOfCourse, hasTwinInSemester } from './courseDraft';
-import { standingsOf, unsettledRepeats } from './standing';
+import { outgrowsFullYear, standingsOf, unsettledRepeats } from './standing';
 import { earlierCreditsLost, earnedCreditsOf } from './totals';
 
 const withEarlierAttempt = (marks, earlier) => ({
@@ -19,6 +19,21 @@ test('only a repeat with no rule is unsettled', () => {
   const record = termsDoc(['C:3@A C:3@B', 'B:3@A B:3@B'], { A: 'latest' });
   expect([...unsettledRepeats(record).keys()]).toEqual(['B']);
 });
+
+test.each([
+  ['?', 'C', 'latest', true],
+  ['?', 'C', 'average', true],
+  ['?', '?', 'latest', false],
+  ['W', 'C', 'latest', false],
+])(
+  'a first half that goes from %s to %s under "%s" outgrows a full year: %s',
+  (from, to, rule, outgrows) => {
+    const [before, after] = [from, to].map((mark) =>
+      termsDoc([`${mark}:3@A`, 'B:3@A'], { A: rule }),
+    );
+    expect(outgrowsFullYear(before, after, 'A')).toBe(outgrows);
+  },
+);
 
 test('a replaced earlier attempt is lost to its own category only', () => {
   const record = withEarlierAttempt('A:3@A', { gradedCredits: 30, gpa: 3, earnedCredits: 30 });

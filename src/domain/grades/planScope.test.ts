@@ -1,7 +1,7 @@
 import { course, doc, graded, semester, termsDoc } from '../../../test/support/builders';
 import { rulesOf } from '../scales/rules';
 import { gpaAgainstTarget, neededMarks, planFor, reachesTarget } from './planner';
-import { leftAsideNotes, passFailNotes } from './planNotes';
+import { degreeNotes, leftAsideNotes } from './planNotes';
 import {
   creditsScope,
   degreeScope,
@@ -65,14 +65,14 @@ describe('what a plan covers', () => {
     expect(leftAsideNotes(semesterScope(record, 's3'))).toEqual([
       'Leaves aside 4 ungraded credits in Fall 2026.',
     ]);
-    expect(passFailNotes(degreeScope(record))).toEqual([
+    expect(degreeNotes(degreeScope(record))).toEqual([
       'Includes 3 pass/fail credits, which will bring no points.',
       'Enter 9 to plan over the rest.',
     ]);
-    expect(passFailNotes(degreeScope(termsDoc(['?:3'])))).toEqual([]);
+    expect(degreeNotes(degreeScope(termsDoc(['?:3'])))).toEqual([]);
     const lastOne = plus(termsDoc([''], {}, { requiredCredits: 3 }), passFail('s1', 'PE'));
-    expect(passFailNotes(degreeScope(lastOne))).toEqual([expect.stringContaining('3 pass/fail')]);
-    expect(passFailNotes({ ...degreeScope(lastOne), credits: 0 })).toEqual([]);
+    expect(degreeNotes(degreeScope(lastOne))).toEqual([expect.stringContaining('3 pass/fail')]);
+    expect(degreeNotes({ ...degreeScope(lastOne), credits: 0 })).toEqual([]);
   });
 });
 

@@ -2,7 +2,7 @@ import { doc, termsDoc } from '../../../test/support/builders';
 import { rulesOf, scaleTable } from '../scales/rules';
 import { rulesChangeText, scaleChangeText } from './scaleChangeText';
 import { gradesOfRows, rowsOf, tableToEdit, withBlankRow, withRowChanged } from './scaleDraft';
-import { attemptsAt } from './standingText';
+import { attemptsAt } from './standing';
 import { trendAxis } from './trend';
 
 const own = (text, fails, options) => ({
