@@ -56,6 +56,8 @@ function testsIn(file) {
     } catch (error) {
       if (!(error instanceof EndOfTest)) throw error;
     } finally {
+      // A save that a test left running must not land in the next.
+      await clock?.tickAsync(0);
       clock?.uninstall();
     }
   }
