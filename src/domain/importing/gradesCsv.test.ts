@@ -37,6 +37,10 @@ describe('the grades spreadsheet', () => {
     ]);
   });
 
+  test('names no category that the earlier credits lack', () => {
+    expect(columnsOf(doc({ settings: { earlier: EARLIER } }), 'Category')).toEqual(['']);
+  });
+
   test('quotes a guarded formula', () => {
     expect(gradesCsv(doc({ courses: [course({ title: '=1' })] }), '').text).toMatch(`"'=1"`);
   });

@@ -1,6 +1,7 @@
 import { doc, graded, pastSemester, termsDoc } from '../../../test/support/builders';
 import { reviewTerms } from '../../../test/support/readTerms';
 import { isLeftOut } from '../document/marks';
+import { matchText } from './planText';
 import { saveProblem } from './problems';
 
 const [FALL, SPRING, NEXT] = ['Fall 2025', 'Spring 2026', 'Fall 2026'];
@@ -21,6 +22,16 @@ test('a pass/fail course stays so when it is withdrawn', () => {
     reviewTerms([[FALL, 'X 3 W']], { into: inFall('?:3@X', { passFail: true }) }).doc.courses[0]
       .passFail,
   ).toBe(true);
+});
+
+test('a new course with no result is pass/fail only if the text says so', () => {
+  const { courses } = reviewTerms([[FALL, ['X 3 W', { row: 'Y 3', passFail: true }]]]).doc;
+  expect(courses.map(({ passFail }) => passFail)).toEqual([false, true]);
+});
+
+test('credits that a paste overwrites are named beside their course', () => {
+  const { draft, merge } = reviewTerms([[FALL, 'X 4 A']], { into: inFall('A:3@X') });
+  expect(matchText(draft.terms[0].courses[0], merge)).toBe('Overwrites 3 credits');
 });
 
 test('a paste that adds no semester moves no guessed dates', () => {

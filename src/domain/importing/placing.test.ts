@@ -153,7 +153,7 @@ describe("the student's choices", () => {
     const { draft } = reviewWith(['X', { place: 'Abroad' }], ['Y', { place: SPARE_TERM.key }]);
     expect(draft.terms).toMatchObject([
       { read: { name: 'Abroad' }, isNew: false, isGuess: false, courses: [{ code: 'X' }] },
-      { isNew: true, courses: [{ code: 'Y' }] },
+      { read: SPARE_TERM, isNew: true, courses: [{ code: 'Y' }] },
     ]);
   });
 

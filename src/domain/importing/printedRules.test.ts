@@ -157,7 +157,25 @@ describe('the rules on offer', () => {
       { cumulativeGpa: '1.11' },
       THIRDS,
     ],
-    ['not by one', [minus()], { cumulativeGpa: '1.11' }, null],
+    [
+      'by one, though the credits of the whole differ',
+      [minus()],
+      { credits: { credits: 99 } },
+      THIRDS,
+    ],
+    [
+      'or the earlier credits wait for an answer',
+      [minus()],
+      {
+        into: doc({
+          semesters: [],
+          settings: { earlier: { gradedCredits: 30, gpa: 3, earnedCredits: 30 } },
+        }),
+        cumulativeGpa: '1.11',
+      },
+      THIRDS,
+    ],
+    ['not by one, if the whole differs', [minus()], { cumulativeGpa: '1.11' }, null],
     ['not when a term stays wrong', [minus(), [SPRING, 'Y 3 B', { gpa: '1.11' }]], {}, null],
     ['no more decimals than are printed', [[FALL, 'X 3 A, Y 3 A-', { gpa: '3.90' }]], {}, null],
     [
