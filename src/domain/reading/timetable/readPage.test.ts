@@ -56,6 +56,12 @@ test.each([
   ['GEO 101 M 7:00-8:00\nART 100 W 1400-1500', ['GEO 101; 1 07:00 or evening', 'ART 100; 3 14:00']],
   ['GEO 101 9-10 MW', ['GEO 101; 13 09:00']],
   ['GEO 101\n9-10am\n2-3pm\nMW', ['GEO 101; 09:00; 13 14:00']],
+  [
+    'GEO 101 exam Mar 3 9-11am\nART 100 exam Mar 13 9-11am',
+    ['GEO 101; Exam 3 09:00 2027-03-03', 'ART 100; Exam 6 09:00 2027-03-13'],
+  ],
+  ['GEO 101 exam Mar 3 2026 9-11am', ['GEO 101; Exam 2 09:00 2026-03-03']],
+  ['Fall 2026\nGEO 101 Fall 2020 Crisis\nM 9-10am', ['GEO 101 Fall 2020 Crisis; 1 09:00']],
 ])('days, dates and times in %j', (text, expected) => expect(linesOf(text)).toEqual(expected));
 
 test.each([
@@ -86,6 +92,9 @@ test.each([
   ['GEO 101 M 9-10am, - Cabin at sea ,', ['GEO 101; 1 09:00 in Cabin at sea']],
   ['GEO 101 Lab 12 M 9-10am', ['GEO 101; Lab 1 09:00']],
   ['GEO 101 M 9-10am Science 120 Section A', ['GEO 101; 1 09:00 in Science 120 Section A']],
+  ['GEO 101 M 9-10am\nOld Hall W 2-3pm', ['GEO 101; 1 09:00', 'Old Hall notACourse; 3 14:00']],
+  ['GEO 101 M 9-10am Old Hall\nW 2-3pm', ['GEO 101; 1 09:00 in Old Hall; 3 14:00']],
+  ['GEO 101\tM 9-10am\tHall\t112.5\t3.0x', ['GEO 101; 1 09:00 in Hall']],
 ])('rooms in %j', (text, expected) => expect(linesOf(text)).toEqual(expected));
 
 test.each([
@@ -122,6 +131,9 @@ test.each([
       '(An exam with no date)',
     ],
   ],
+  ['GEO 101 M 9-10am\nBring Chapter 120 along', ['GEO 101; 1 09:00 in Bring Chapter 120 along']],
+  ['GEO 101 Rivers (Honors) M 9-10am', ['GEO 101 Rivers (Honors); 1 09:00']],
+  ['GEO 101 M 9-10am\nCredits:\n4 credits', ['GEO 101 for 4; 1 09:00']],
 ])('courses in %j', (text, expected) => expect(linesOf(text)).toEqual(expected));
 
 test('a page has its terms, and no days off or times in UTC', () => {

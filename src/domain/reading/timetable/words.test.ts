@@ -28,6 +28,7 @@ test.each([
   ['11pm-1', null],
   ['11-1am', null],
   ['15:00-14:00', null],
+  ['13:00-2:00', null],
   ['10:00-25:00', null],
 ])('the times "%s" are %s', (text, expected) => {
   const range = timeRangeOf([...text.matchAll(TIME_RANGE)][0]);
@@ -48,6 +49,8 @@ test.each([
   ['MTWTFS-', '123456'],
   ['SM-----', '71'],
   ['TT', '24'],
+  ['M-W-F-U', '1357'],
+  ['Mon-W', undefined],
   ['Tue-Fri', '2345'],
   ['Mon-Tue', '12'],
   ['Tue-Wed', '23'],
