@@ -13,6 +13,9 @@ test.each([
   ['Overall: 10.10', 'cumulative'],
   ['Overall: 3.10 so far', 'cumulative'],
   ['Fee 3.10', ''],
+  ['Term 1.0 3.5', 'term'],
+  ['Term 4.0 4.0 16.0 4.00', 'term 4.00 4 credits'],
+  ['Term 1.0 3.5 3.50', 'term 3.50 1 credits'],
   ['GPA 20.0', '20.0'],
   ['GPA 85.5', ''],
   ['GPA 3', ''],
@@ -95,4 +98,7 @@ test.each([
     'Term,Code,Credits,Grade,Term GPA,Cumulative GPA\nFall 2025,CS 101,3,A,4.00,3.50',
     ['4.00 so far 3.50', ''],
   ],
+  [`${FALL}\nYou hold 12 hours of transfer credit now`, ['', '', 'transfer 12']],
+  [`Transfer credit\nTerm GPA 2.00\nTransfer Earned 6.0\n${FALL}`, ['', '', 'transfer 6']],
+  [`${FALL}\nTransfer credit\nCS 100 3 TR\nTerm GPA 2.00`, ['', '', 'transfer 3']],
 ])('the figures of %j', (text, expected) => expect(figuresOf(text)).toEqual(expected));
