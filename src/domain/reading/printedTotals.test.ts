@@ -98,7 +98,7 @@ test.each([
     'Term,Code,Credits,Grade,Term GPA,Cumulative GPA\nFall 2025,CS 101,3,A,4.00,3.50',
     ['4.00 so far 3.50', ''],
   ],
-  [`${FALL}\nYou hold 12 hours of transfer credit now`, ['', '', 'transfer 12']],
+  [`${FALL}\nAs of 2025, 12 transfer credits held`, ['', '', 'transfer 12']],
   [`Transfer credit\nTerm GPA 2.00\nTransfer Earned 6.0\n${FALL}`, ['', '', 'transfer 6']],
   [`${FALL}\nTransfer credit\nCS 100 3 TR\nTerm GPA 2.00`, ['', '', 'transfer 3']],
 ])('the figures of %j', (text, expected) => expect(figuresOf(text)).toEqual(expected));
