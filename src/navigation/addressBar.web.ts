@@ -2,7 +2,10 @@ import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-
 import type { StackRoutes } from '../types/routes';
 
 /** Where the app is published, without its last slash. web/index.html works it out. */
-const FOLDER = new URL(document.querySelector('base')?.href ?? location.origin).pathname.slice(0, -1);
+const FOLDER = new URL(document.querySelector('base')?.href ?? location.origin).pathname.slice(
+  0,
+  -1,
+);
 
 const withoutFolder = (path: string): string =>
   path.startsWith(`${FOLDER}/`) ? path.slice(FOLDER.length) : '/';

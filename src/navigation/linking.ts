@@ -38,7 +38,12 @@ export const linking: LinkingOptions<StackRoutes> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
-        screens: { Today: paths.Today, Schedule: paths.Schedule, Grades: paths.Grades, Progress: paths.Progress },
+        screens: {
+          Today: paths.Today,
+          Schedule: paths.Schedule,
+          Grades: paths.Grades,
+          Progress: paths.Progress,
+        },
       },
       Settings: paths.Settings,
       ScaleEditor: pathWithIds(paths.ScaleEditor),
