@@ -1,6 +1,6 @@
 /** A student's own sums, as on paper. It shares no code with the app. Points are in hundredths. */
 
-export const TENTHS = { A: 400, 'A-': 370, 'B+': 330, B: 300, 'B-': 270, C: 200, D: 100, F: 0 };
+const TENTHS = { A: 400, 'A-': 370, 'B+': 330, B: 300, 'B-': 270, C: 200, D: 100, F: 0 };
 export const THIRDS = { ...TENTHS, 'A-': 367, 'B+': 333, 'B-': 267 };
 
 const sum = (rows, valueOf) => rows.reduce((total, row) => total + valueOf(row), 0);
