@@ -201,3 +201,49 @@ test.each([
     read(text).terms.map(({ name, startDate }) => [name, startDate].filter(Boolean).join(' ')),
   ).toEqual(names);
 });
+
+test.each([
+  ['48024 Logic 6 A\n48025 Proofs 6 B', ['48024|Logic|6|A', '48025|Proofs|6|B']],
+  ['18CS51 Logic 3 A\n18CS52 Proofs 3 B', ['18CS51|Logic|3|A', '18CS52|Proofs|3|B']],
+  ['CS 1 Logic 3 A\nCS 2 Proofs 3 B', ['CS 1|Logic|3|A', 'CS 2|Proofs|3|B']],
+  ['Calculus 1 3.0 A\nCS 2 3.0 B', ['Calculus 1||3|A', 'CS 2||3|B']],
+  [
+    'CS 101 3 A\nCS 102 3 A\nCS 1 Rome 476 3 B',
+    ['CS 101||3|A', 'CS 102||3|A', 'CS 1|Rome 476|3|B'],
+  ],
+  [
+    'Logic CS 101 3 A\nProofs CS 102 3 A\nEurope 476 HIST 103 3 B',
+    ['CS 101|Logic|3|A', 'CS 102|Proofs|3|A', 'HIST 103|Europe 476|3|B'],
+  ],
+  ['CS 101 3 A\nCS 102 3 A\nMath 103 3 B', ['CS 101||3|A', 'CS 102||3|A', 'MATH 103||3|B']],
+  [
+    'CS 101 3 A CS 102 3 B CS 103 3 C\nCS 104 3 D CS 105 3 F',
+    ['CS 101||3|A', 'CS 102||3|B', 'CS 103||3|C', 'CS 104||3|D', 'CS 105||3|F'],
+  ],
+])('the codes of %j', (text, rows) => expect(rowsOf(text)).toEqual(rows));
+
+test.each([
+  ['CS 101 3\nand a note', ['CS 101||3|']],
+  [
+    'CS 101 Logic 2\nand Proofs 3 A\nCS 102 Sets 3 B',
+    ['CS 101|Logic 2 and Proofs|3|A', 'CS 102|Sets|3|B'],
+  ],
+  ['CS 101 Logic 3 A\n2025\nCS 102 Proofs 3 B', ['CS 101|Logic|3|A', 'CS 102|Proofs|3|B']],
+  ['Old Town College\nFall 2025\nCS 101 Logic\nOld Town College\n3 A', ['CS 101|Logic|3|A']],
+  ['CS 101 Logic\nand\nother\nsuch\n3 A', ['CS 101|Logic and other such|3|A']],
+  ['CS 101 3 A\nCS 102 B then a note', ['CS 101||3|A', 'unread']],
+])('the lines that carry on in %j', (text, rows) => expect(rowsOf(text)).toEqual(rows));
+
+test("a table can state a repeat's rule, its earlier grade, and earlier credits with no grades", () => {
+  const header = 'Semester,Code,Credits,Grade,Credits earned,Repeat rule,Earlier grade';
+  const { courses, earlier } = read(
+    `${header}\nEarlier credits,,0,,12,,\nFall 2025,CS 101,3,A,3,Best,C−`,
+  );
+  expect(courses).toMatchObject([{ repeatRule: 'best', earlierGrade: 'C-' }]);
+  expect(earlier).toEqual({ gradedCredits: 0, earnedCredits: 12 });
+});
+
+test("a word is a grade if the student's scale has it", () => {
+  const own = { scale: 'own', ownScale: scaleTable('Good 4, Poor 0') };
+  expect(rowsOf('CS 101 Logic 3 Good', own)).toEqual(['CS 101|Logic|3|GOOD']);
+});
