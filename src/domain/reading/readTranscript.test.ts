@@ -1,28 +1,6 @@
-import { rulesOf, scaleTable } from '../scales/rules';
+import { read, rowsOf } from '../../../test/support/readRows';
+import { scaleTable } from '../scales/rules';
 import { linesOf } from './lines';
-import { readTranscript } from './readTranscript';
-
-const read = (text, choice = { scale: '4.0' }) =>
-  readTranscript(text, rulesOf(choice), '2027-01-06', new Map()).value;
-
-/** Each course as "code|title|credits|grade", with whatever else is printed, and then each line that is not used. */
-function rowsOf(text, choice) {
-  const { courses, unused } = read(text, choice);
-  return [
-    ...courses.map(({ termKey, code, title, credits, grade, points, value, repeatMark }) =>
-      [
-        [code, title, credits, grade].join('|'),
-        points && `points ${points}`,
-        value && `value ${value}`,
-        repeatMark,
-        termKey === 'transfer' && termKey,
-      ]
-        .filter(Boolean)
-        .join(' '),
-    ),
-    ...unused.flatMap(({ reason }) => reason ?? []),
-  ];
-}
 
 test.each([
   [
