@@ -111,3 +111,19 @@ test.each([
     ['Logic|3|TR transfer', 'Sets|4|B'],
   ],
 ])('%s', (_rule, heading, rows, expected) => expect(rowsUnder(heading, ...rows)).toEqual(expected));
+
+test.each([
+  ['Logic 3.0 3.5\nNumber Theory 4.0 2.5', ['Logic||3|3.5', 'Number Theory||4|2.5']],
+  ['Logic 3 A\nFee: 3 4\nTotal 3 12\nPage 1 2', ['Logic||3|A']],
+  [
+    'CS 101 3 A\nIndependent study 2.0\nField work 2 credits\nSee row 2',
+    ['CS 101||3|A', 'unread', 'unread'],
+  ],
+  ['CS 101 3 A\nStill needed: CS 102', ['CS 101||3|A']],
+  ['Code,Title,Credits,Grade\nCS 101,Logic,3,A\n,,3,B\n,,3,', ['CS 101|Logic|3|A', 'unread']],
+  ['Form AB 123 4\nFall 2025\nCS 101 3 A', ['CS 101||3|A', 'unread']],
+  [
+    'CS 101 Chemistry 2 3.00 A\nCS 102 Logic 3.00 B\nCS 103 Physics 2 4.00',
+    ['CS 101|Chemistry 2|3|A', 'CS 102|Logic|3|B', 'CS 103|Physics 2|4|'],
+  ],
+])('the lines that are courses in %j', (text, rows) => expect(rowsOf(text)).toEqual(rows));
