@@ -18,7 +18,7 @@ const LABELS: [label: string, pattern: RegExp][] = [
 
 /** For a text that is a label and at most a section: "LEC 001". Two letters count only in capitals. */
 export function labelIn(text: string): string | undefined {
-  const word = text.slice(0, 30).replace(/[ -]?[A-Z]?\d{1,3}[A-Z]?$/, '');
+  const word = text.slice(0, 30).replace(/([ -][A-Z]?|(?<=[a-z])[A-Z])?\d{1,3}[A-Z]?$/, '');
   if (word.length <= 2 && word !== word.toUpperCase()) return undefined;
   return LABELS.find(([, pattern]) => pattern.test(word.toLowerCase()))?.[0];
 }

@@ -89,6 +89,7 @@ test.each([
   ['LEC 001', 'Lecture'],
   ['Lab-B2', 'Lab'],
   ['Tut12A', 'Tutorial'],
+  ['TUT01', 'Tutorial'],
   ['LA', 'Lab'],
   ['La', undefined],
   ['L1ab', undefined],
