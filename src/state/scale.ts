@@ -24,15 +24,14 @@ export function previewAndSaveScale(
   let replacements: Replacements = new Map();
   const edit: Edit = (doc) => withPickedGrade(changeScale(doc, choice, replacements), picked);
 
-  function tellObstacle(doc: Doc): boolean {
-    const obstacle = scaleChangeObstacle(doc, choice, replacements);
-    if (obstacle) void tell(`Can't switch to the ${name}`, obstacle);
-    return obstacle !== null;
-  }
-
   return confirmThenAct(() => {
     const doc = currentDoc();
-    if (tellObstacle(doc)) return null;
+    // This runs again after the answer, whose letters can raise an obstacle that the presets didn't.
+    const obstacle = scaleChangeObstacle(doc, choice, replacements);
+    if (obstacle) {
+      void tell(`Can't switch to the ${name}`, obstacle);
+      return null;
+    }
     const isEdit = doc.settings.scale === choice.scale;
     const facts = scaleChangeText(doc, choice).join();
     const question: Question = {
@@ -52,8 +51,6 @@ export function previewAndSaveScale(
       question: facts ? question : null,
       facts,
       act() {
-        // The letters picked in the question can raise an obstacle that the presets didn't.
-        if (tellObstacle(doc)) return false;
         if (picked)
           return commitCourseEdit(
             edit,
