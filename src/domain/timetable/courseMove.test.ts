@@ -66,3 +66,9 @@ test('any class is still valid and held after a move, also into a shorter term',
     }),
   );
 });
+
+test('an exam in a week that a shorter term lacks goes to its last', () => {
+  expect(moved({ from: '2026-11-24', until: '2026-11-24' }, 'summer')).toMatchObject([
+    { from: '2027-06-29', until: '2027-06-29' },
+  ]);
+});

@@ -16,10 +16,12 @@ const daysBetweenWeeks = (from: string, to: string): number =>
  * the new semester's stay as they are.
  */
 function meetingIn(meeting: Meeting, from: Semester, to: Semester): Meeting | null {
-  const daysFor = (date: string): number =>
-    date > from.endDate
-      ? daysBetweenWeeks(from.endDate, to.endDate)
-      : daysBetweenWeeks(from.startDate, to.startDate);
+  function daysFor(date: string): number {
+    if (date > from.endDate) return daysBetweenWeeks(from.endDate, to.endDate);
+    const days = daysBetweenWeeks(from.startDate, to.startDate);
+    // A one-off in a week that a shorter term lacks goes to its last.
+    return isOneOff(meeting) ? Math.min(days, daysBetweenWeeks(date, to.endDate)) : days;
+  }
   const lastDate = shiftDate(to.endDate, EXAM_PERIOD_DAYS);
   const isThere = (date: string): boolean =>
     includesDate(to, date) || (date > to.endDate && date <= lastDate && !includesDate(from, date));
