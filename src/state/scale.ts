@@ -9,7 +9,6 @@ import {
 } from '../domain/grades/scaleChange';
 import { scaleChangeText } from '../domain/grades/scaleChangeText';
 import { rulesOf, type ScaleChoice } from '../domain/scales/rules';
-import type { Doc } from '../types/document';
 import { commitCourseEdit, markSetText } from './courses';
 import { confirmThenAct, tell, type Question } from './dialog';
 import { commitEdit, currentDoc } from './document';
