@@ -1,12 +1,14 @@
 /** The settings, with the school's own scale and the earlier credits that they can hold. */
 import * as v from 'valibot';
-import { type Settings, type EarlierCredits, type ScaleTable } from '../../types/document';
+import type { EarlierCredits, ScaleTable, Settings } from '../../types/document';
 import { earlierQualityUnits } from '../scales/qualityPoints';
 import { letterKey, letterText, pointsText, rulesOf, targetStepsOf } from '../scales/rules';
 import { toHundredths } from '../values/numbers';
 import {
+  type CreditLimits,
   creditsSchema,
   creditTotalSchema,
+  type EntriesFor,
   flagSchema,
   letterSchema,
   optional,
@@ -15,9 +17,10 @@ import {
   STANDARD_CREDITS,
   steppedSchema,
   wordSchema,
-  type CreditLimits,
-  type EntriesFor,
 } from '../values/valueSchemas';
+
+/** The most that a grade can be worth. A larger printed number is a mark or a total. */
+export const MAX_POINTS = 20;
 
 export const STANDARD_SCALES = ['4.0', '4.3', '4.5'] as const;
 export const MAX_GRADES = 40;
@@ -35,7 +38,12 @@ const ownGradeSchema = v.object(
       ),
       v.check((letter) => letterKey(letter) !== 'W', 'W is kept for a withdrawn course.'),
     ),
-    points: steppedSchema(0, 20, 1000, 'Points must be from 0 to 20, with up to three decimals.'),
+    points: steppedSchema(
+      0,
+      MAX_POINTS,
+      1000,
+      `Points must be from 0 to ${MAX_POINTS}, with up to three decimals.`,
+    ),
     earnsCredit: flagSchema('"earnsCredit"'),
   },
   'A grade needs a letter and its points.',

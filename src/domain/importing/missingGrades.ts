@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import type { ScaleTable, Settings } from '../../types/document';
 import { ok, refuse, type Result } from '../../types/result';
-import { ownScaleSchema } from '../document/settingsSchema';
+import { MAX_POINTS, ownScaleSchema } from '../document/settingsSchema';
 import { numberInCell } from '../reading/words';
 import { findGrade, type GradingRules, rulesOf, type ScaleChoice, tableOf } from '../scales/rules';
 import { bestFirst, usualPoints } from '../scales/templates';
@@ -27,7 +27,7 @@ function likelyPoints(
   { grades }: ScaleTable,
   rules: GradingRules,
 ): number | undefined {
-  if (numberInCell(letter)) return Number(letter) <= 20 ? Number(letter) : undefined;
+  if (numberInCell(letter)) return Number(letter) <= MAX_POINTS ? Number(letter) : undefined;
   if (FAILS.test(letter)) return rules.lowerIsBetter ? undefined : 0;
   if (!BETWEEN_LETTERS.test(letter)) return usualPoints(letter, grades);
   const [upper, lower] = [...letter].map((each) => findGrade(rules, each));

@@ -1,5 +1,5 @@
 import type { ScaleTable, TableGrade } from '../../types/document';
-import { STANDARD_SCALES } from '../document/settingsSchema';
+import { MAX_POINTS, STANDARD_SCALES } from '../document/settingsSchema';
 import { printedGrade } from '../reading/marks';
 import { decimalsIn } from '../reading/words';
 import { type GradingRules, rulesOf, tableOf } from '../scales/rules';
@@ -26,7 +26,7 @@ function pointsThatFit(
   );
   const ratio = Number(largest.points) / Number(largest.credits);
   return [present, ...[1, 2, 3].map((decimals) => Number(ratio.toFixed(decimals)))].find(
-    (points) => points !== undefined && points <= 20 && fits(points),
+    (points) => points !== undefined && points <= MAX_POINTS && fits(points),
   );
 }
 

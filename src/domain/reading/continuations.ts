@@ -2,11 +2,10 @@ import type { GradingRules } from '../scales/rules';
 import { isFigure, isWholeHeading, type LineKind, type SortedLine } from './lineKinds';
 import { quoteOf } from './lines';
 import { isSurelyTotals } from './printedTotals';
-import { hasDecimals, isLikelyCredits, isNumber, type Words } from './words';
+import { hasDecimals, isLikelyCredits, isNumber, MAX_ROW_WORDS, type Words } from './words';
 
 /** Joins a row to the lines that carry on with it: its figures, or the rest of a wrapped title. */
 
-const MAX_ROW_WORDS = 60;
 const MAX_TITLE_LINES = 4;
 /** A title can hold a year, a term or a word such as "Total". */
 const MAY_BE_TITLE: readonly LineKind[] = [

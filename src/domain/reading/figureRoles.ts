@@ -1,10 +1,11 @@
+import { MAX_POINTS } from '../document/settingsSchema';
 import { findGrade, type GradingRules, rulesOf, tableOf } from '../scales/rules';
 import { TEMPLATES } from '../scales/templates';
 import { groupBy, mostBy, sumOf } from '../values/lists';
 import { bareGrade, printedGrade, printedMark } from './marks';
 import { columnsWith, hasRole, mostAre, type Roles } from './roles';
 import { type Layout, type ReadColumn, type ReadRow, textsIn } from './rows';
-import { MAX_GRADE_VALUE, MAX_LIKELY_CREDITS, numberInCell } from './words';
+import { MAX_LIKELY_CREDITS, numberInCell } from './words';
 
 /** Finds the grade, the credits and the points where nobody has named them. Printed points and GPAs are the judge. */
 
@@ -166,7 +167,7 @@ function likelyNumberGrades(
     ),
   );
   const isMark = (column: ReadColumn): boolean =>
-    mostAre(textsIn(marked, column), (text) => Number(text) > MAX_GRADE_VALUE);
+    mostAre(textsIn(marked, column), (text) => Number(text) > MAX_POINTS);
   return varying.length > 0 && isMark(first) ? [first] : varying.slice(0, 1);
 }
 

@@ -1,3 +1,4 @@
+import { MAX_POINTS } from '../document/settingsSchema';
 import { isTermWord } from './termHeadings';
 import {
   hasAnyOf,
@@ -109,7 +110,7 @@ function figuresIn(words: Words): Omit<PrintedTotal, 'scope'> {
     labels.has(words[words.indexOf(word) - 1]?.key ?? '');
   const gpa =
     numbers.find(
-      (word) => hasDecimals(word) && follows(GPA_LABELS, word) && (word.value ?? 0) <= 20,
+      (word) => hasDecimals(word) && follows(GPA_LABELS, word) && (word.value ?? 0) <= MAX_POINTS,
     ) ??
     [numbers.at(-1), numbers[0]].find(
       (word) => word && hasDecimals(word) && pointsBehind(word, numbers),

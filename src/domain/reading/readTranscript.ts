@@ -1,4 +1,5 @@
 import { ok, refuse, type Result } from '../../types/result';
+import { MAX_POINTS } from '../document/settingsSchema';
 import { findGrade, type GradingRules } from '../scales/rules';
 import { groupBy, mostBy, sumOf } from '../values/lists';
 import { creditsShort } from '../values/numbers';
@@ -18,7 +19,7 @@ import { type Layout, type ReadRow, tableLayout, textsIn } from './rows';
 import { type PlacedLine, withSections } from './sections';
 import { textLayout } from './textLayout';
 import { type ExampleValue, type ReadCourse, type Transcript, TRANSFER_KEY } from './transcript';
-import { MAX_GRADE_VALUE, numberInCell } from './words';
+import { numberInCell } from './words';
 
 /** Text to a transcript: a kind for each line, then a role for each column, then the courses. */
 
@@ -160,7 +161,7 @@ export function transcriptProblem(
     if (
       mostAre(
         numbers.map(({ grade }) => grade),
-        (grade) => Number(grade) > MAX_GRADE_VALUE,
+        (grade) => Number(grade) > MAX_POINTS,
       )
     )
       return "These are marks out of 100, which can't be turned into a GPA. Paste a version with letter grades, or type the letters in their place.";

@@ -2,7 +2,15 @@ import type { GradingRules } from '../scales/rules';
 import { bareGrade, isGradeLike, isLetter, isUnit } from './marks';
 import type { PlacedLine } from './sections';
 import { type TermHeading, termHeadingAt } from './termHeadings';
-import { hasDecimals, isLikelyCredits, isNumber, type Word, type Words, wordSet } from './words';
+import {
+  hasDecimals,
+  isLikelyCredits,
+  isNumber,
+  MAX_ROW_WORDS,
+  type Word,
+  type Words,
+  wordSet,
+} from './words';
 
 /** Takes a line of text apart into its term, its code and the rest, and gives the rest a shape to align. */
 
@@ -15,8 +23,6 @@ export interface RowParts {
   /** A character for each word of `after`. */
   shape: string;
 }
-
-const MAX_ROW_WORDS = 60;
 
 /** A term beside a code belongs to that row when it stands apart, and is otherwise part of its title. */
 function ownTermOf({ words, code }: PlacedLine, today: string): TermHeading | null {

@@ -70,5 +70,4 @@ export function cellsOf(words: Words): Words[] {
   return cells;
 }
 
-/** A grade printed as a larger number is a percentage or a mark. */
-export const MAX_GRADE_VALUE = 20;
+export const MAX_ROW_WORDS = 60;
