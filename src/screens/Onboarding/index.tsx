@@ -51,7 +51,6 @@ export function Onboarding(): ReactNode {
   return (
     <ScreenLayout
       title="Welcome to GPA Planner"
-
       footer={<Button inRow label="Get started" testID="onboarding-save" onPress={save} />}
     >
       <FailedSubmitsContext value={form.failedSubmits}>
