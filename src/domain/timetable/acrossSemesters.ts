@@ -1,12 +1,13 @@
 /** What is held on any date: the classes of the semester then current, and every semester's one-offs. */
 import type { Doc, Semester } from '../../types/document';
+import { isOneOff } from '../document/courseMeetings';
 import { currentSemester } from '../document/lookups';
 import { groupBy } from '../values/lists';
 import { oncePerObject } from '../values/oncePerObject';
 import { shiftDate } from './dates';
 import { idsWithClasses } from './guessedDates';
-import { isOneOff, nextHeldDates } from './held';
-import { heldOn, inWeekOrder, timetableOf, type Occurrence, type Timetable } from './meetings';
+import { nextHeldDates } from './held';
+import { heldOn, inWeekOrder, type Occurrence, type Timetable, timetableOf } from './meetings';
 
 const oneOffEntriesOf = oncePerObject((doc: Doc): Timetable['entries'] => {
   const oneOffs = groupBy(doc.meetings.filter(isOneOff), ({ courseId }) => courseId);

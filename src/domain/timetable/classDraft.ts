@@ -1,7 +1,7 @@
 /** A class as its editor holds it. */
 import type { Category, Course, Doc, Meeting, Semester, Weekday } from '../../types/document';
 import type { ClassStart } from '../../types/routes';
-import { usualLocation } from '../document/courseMeetings';
+import { isOneOff, usualLocation } from '../document/courseMeetings';
 import { codeKey } from '../document/lookups';
 import { blankCourse } from '../grades/courseDraft';
 import { editedTextOrNull } from '../values/fields';
@@ -19,7 +19,6 @@ import {
   startOfWeek,
   weekdayOf,
 } from './dates';
-import { isOneOff } from './held';
 import { attendedCourses, timetableOf } from './meetings';
 import { snappedStart, usualLength } from './usual';
 

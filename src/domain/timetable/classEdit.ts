@@ -1,26 +1,27 @@
 /** What saving a class's draft does, and what the editor foretells of it. */
 import * as v from 'valibot';
 import type { Course, Doc, Meeting } from '../../types/document';
-import { ok, refuse, type FieldErrors, type Result } from '../../types/result';
-import { putCourse, putSemester, type Edit } from '../document/edits';
+import { type FieldErrors, ok, refuse, type Result } from '../../types/result';
+import { isOneOff } from '../document/courseMeetings';
+import { type Edit, putCourse, putSemester } from '../document/edits';
 import { meetingSchema, semesterSchema } from '../document/schema';
 import { blankCourse, courseFrom, draftOfCourse } from '../grades/courseDraft';
 import { rulesOf } from '../scales/rules';
 import { checkFields, errorsOf } from '../values/fields';
 import { byId, idOf } from '../values/lists';
 import {
+  type ClassDraft,
   courseWithTypedCode,
   meetingsOfDraft,
   NEW_COURSE,
   semesterOfDraft,
-  type ClassDraft,
 } from './classDraft';
 import { replaceMeetings } from './classes';
 import { dateWarning, lengthWarning, neverHeldError } from './classSlips';
 import { shiftDate } from './dates';
 import { classDayKey, mergeDuplicates } from './duplicates';
-import { firstClashDate, isOneOff, nextHeldDates } from './held';
-import { timetableOf, type Timetable } from './meetings';
+import { firstClashDate, nextHeldDates } from './held';
+import { type Timetable, timetableOf } from './meetings';
 
 /** The course that the class joins, unless it makes a new one. */
 export const storedCourseOf = (doc: Doc, draft: ClassDraft): Course | undefined =>

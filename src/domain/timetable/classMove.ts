@@ -1,12 +1,12 @@
 import type { Doc, Meeting } from '../../types/document';
-import { refuse, type FieldErrors, type Result } from '../../types/result';
+import { type FieldErrors, refuse, type Result } from '../../types/result';
+import { isOneOff } from '../document/courseMeetings';
 import { meetingSchema } from '../document/schema';
 import { checkFields, editedTextOrNull } from '../values/fields';
 import { dateExists } from '../values/valueSchemas';
 import { classWithMeeting, replaceMeetings, setDateCancelled } from './classes';
 import { weekdayOf } from './dates';
 import { isDateOff } from './datesOff';
-import { isOneOff } from './held';
 import type { Times } from './timeText';
 
 /** Moves one date of a class. It is stored as a cancelled date and a one-off that names it. */

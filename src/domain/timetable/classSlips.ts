@@ -1,10 +1,11 @@
 /** Slips in a class's draft that the document's schema allows. */
 import type { Meeting, Semester } from '../../types/document';
 import type { FieldErrors } from '../../types/result';
+import { isOneOff } from '../document/courseMeetings';
 import { displayName } from '../values/userText';
 import type { ClassDraft } from './classDraft';
 import { daysBetween } from './dates';
-import { isOneOff, nextHeldDates } from './held';
+import { nextHeldDates } from './held';
 import { dayText, durationText, spanText } from './timeText';
 
 const LONGEST_LIKELY_MINUTES = 6 * 60;

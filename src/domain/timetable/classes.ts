@@ -1,12 +1,12 @@
 /** A class is a course's meetings that differ only in weekday, and so in chosen and cancelled dates. */
 import type { Course, Doc, Meeting, Semester, Weekday } from '../../types/document';
-import { usualLocation } from '../document/courseMeetings';
+import { isOneOff, usualLocation } from '../document/courseMeetings';
 import { byId, groupBy, idOf } from '../values/lists';
 import { displayText } from '../values/userText';
 import { dateExists } from '../values/valueSchemas';
 import { weekOrder } from './dates';
 import { classKey } from './duplicates';
-import { isDue, isHeld, isOneOff, nextHeldDates } from './held';
+import { isDue, isHeld, nextHeldDates } from './held';
 import { inWeekOrder } from './meetings';
 import { DAY_NAMES, shortDayName, shortDayText, weekdayAndDayText } from './timeText';
 

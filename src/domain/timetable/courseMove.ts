@@ -1,7 +1,8 @@
 import type { Course, Doc, Meeting, Semester } from '../../types/document';
+import { isOneOff } from '../document/courseMeetings';
 import { byId } from '../values/lists';
 import { daysBetween, includesDate, shiftDate, startOfWeek } from './dates';
-import { isOneOff, nextHeldDates } from './held';
+import { nextHeldDates } from './held';
 
 /** What becomes of a course's classes when it moves to another semester. */
 

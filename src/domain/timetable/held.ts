@@ -23,8 +23,6 @@ type MeetingDates = Pick<
 >;
 type SemesterDates = Pick<Semester, 'startDate' | 'endDate' | 'daysOff'>;
 
-export { isOneOff };
-
 /** A one-off with a name of its own, as an exam has and a moved class doesn't. */
 export const isExam = (meeting: Meeting): boolean =>
   isOneOff(meeting) && !meeting.movedFrom && displayText(meeting.label) !== '';

@@ -1,11 +1,12 @@
 import type { Course, Doc, Meeting, Semester } from '../../types/document';
+import { isOneOff } from '../document/courseMeetings';
 import { coursesIn } from '../document/lookups';
 import { groupBy } from '../values/lists';
 import { displayName, displayText } from '../values/userText';
 import { weekdayOf } from './dates';
 import { isDateOff } from './datesOff';
 import { mergeDuplicates } from './duplicates';
-import { isDue, isExam, isHeld, isOneOff, takesPlaceOf, timesOverlap } from './held';
+import { isDue, isExam, isHeld, takesPlaceOf, timesOverlap } from './held';
 import { DAY_NAMES, rangeText, type Times } from './timeText';
 
 /** A meeting on one date, with what a timetable shows of it. Its text is ready to show. */

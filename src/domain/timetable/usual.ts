@@ -1,9 +1,8 @@
 /** What a course's and a semester's repeating classes suggest for the next one. */
 import type { Meeting, Weekday } from '../../types/document';
-import { mainMeetings } from '../document/courseMeetings';
+import { isOneOff, mainMeetings } from '../document/courseMeetings';
 import { commonest } from '../values/lists';
 import { lengthWarning } from './classSlips';
-import { isOneOff } from './held';
 
 const USUAL_MINUTES = 50;
 /** A tap on the grid gives the start of its half hour. */

@@ -1,5 +1,6 @@
 /** Which dated week the grid shows, and what is in it. Weeks are named by their first date. */
 import type { Meeting, Semester, Settings } from '../../types/document';
+import { isOneOff } from '../document/courseMeetings';
 import { displayName } from '../values/userText';
 import { dayOffName } from './agenda';
 import {
@@ -11,7 +12,7 @@ import {
   startOfWeek,
   weekdayOf,
 } from './dates';
-import { dayOffOn, isOneOff, nextHeldDates } from './held';
+import { dayOffOn, nextHeldDates } from './held';
 import { dueOn, type Occurrence, type Timetable } from './meetings';
 import { shortDayText, shortSpanText } from './timeText';
 

@@ -9,6 +9,7 @@ import { Card } from '../../../components/UI/Card';
 import { Chips } from '../../../components/UI/Chips';
 import { Tap } from '../../../components/UI/Tap';
 import { space, TOUCH } from '../../../constants/metrics';
+import { isOneOff } from '../../../domain/document/courseMeetings';
 import { clashesWith } from '../../../domain/timetable/classEdit';
 import {
   cancellableDates,
@@ -18,7 +19,6 @@ import {
   type CourseClass,
   repeatText,
 } from '../../../domain/timetable/classes';
-import { isOneOff } from '../../../domain/timetable/held';
 import { locationOf, type Timetable } from '../../../domain/timetable/meetings';
 import { rangeText, shortDayText, weekdayAndDayText } from '../../../domain/timetable/timeText';
 import { idOf } from '../../../domain/values/lists';
